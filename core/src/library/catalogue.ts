@@ -1,0 +1,35 @@
+import { bakery } from './businessTypes/bakery';
+import { cafe } from './businessTypes/cafe';
+import { clinic } from './businessTypes/clinic';
+import { clothesShop } from './businessTypes/clothesShop';
+import { dietitian } from './businessTypes/dietitian';
+import { fitnessCoach } from './businessTypes/fitnessCoach';
+import { grocery } from './businessTypes/grocery';
+import { gym } from './businessTypes/gym';
+import { hotel } from './businessTypes/hotel';
+import { office } from './businessTypes/office';
+import { pharmacy } from './businessTypes/pharmacy';
+import { restaurant } from './businessTypes/restaurant';
+import { salon } from './businessTypes/salon';
+import { warehouse } from './businessTypes/warehouse';
+import { yearEnd } from './businessTypes/yearEnd';
+import type { BusinessType } from './types';
+
+/** The ready-made checklists of Get Inspired, in the order they are shown. */
+export const businessTypes: BusinessType[] = [
+  cafe,
+  restaurant,
+  bakery,
+  grocery,
+  clothesShop,
+  pharmacy,
+  salon,
+  hotel,
+  gym,
+  clinic,
+  office,
+  warehouse,
+  fitnessCoach,
+  dietitian,
+  yearEnd,
+];

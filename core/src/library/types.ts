@@ -1,0 +1,35 @@
+export type Wording = { en: string; tr: string };
+
+/** Monday is 1 and Sunday is 7. */
+type IsoWeekday = 1 | 2 | 3 | 4 | 5 | 6 | 7;
+
+export type LibraryItem = {
+  title: Wording;
+  /** Set on tasks that record something, such as a temperature or a count. */
+  noteRequired?: boolean;
+} & (
+  | { frequency: 'once' }
+  | { frequency: 'daily' }
+  | { frequency: 'weekly'; weekday: IsoWeekday }
+  | {
+      frequency: 'monthly';
+      /** From 1 to 31. */
+      monthDay: number;
+    }
+);
+
+export type LibraryList = {
+  /** Kebab-case, unique across the library, and the same in every release. */
+  id: string;
+  /** Becomes the heading over these tasks on an employee's screen. At most 40 characters. */
+  name: Wording;
+  /** Whether one assignee's tick finishes a task, or each assignee ticks their own. */
+  completion: 'anyone' | 'everyone';
+  items: LibraryItem[];
+};
+
+export type BusinessType = {
+  id: string;
+  name: Wording;
+  lists: LibraryList[];
+};
