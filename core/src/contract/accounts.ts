@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { foldCase } from '../text/letters';
+import { idSchema, languageSchema, optionalText, requiredText, storableText } from './common';
+import { memberSchema, PASSWORD_MAX_LENGTH } from './members';
+import { workspaceSchema } from './workspaces';
+
+export const PROVIDERS = ['google', 'apple'] as const;
+export type Provider = (typeof PROVIDERS)[number];
+
+export const providerSignInSchema = z.object({
+  identityToken: requiredText(8192),
+  name: optionalText(LIMITS.nameLength),
+  nonce: optionalText(200),
+});
+export type ProviderSignIn = z.infer<typeof providerSignInSchema>;
+
+export const staffSignInSchema = z.object({
+  username: requiredText(LIMITS.nameLength).overwrite(foldCase),
+  password: storableText.min(1).max(PASSWORD_MAX_LENGTH),
+  workspaceId: idSchema.nullish(),
+  workspaceCode: storableText
+    .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
+    .max(20)
+    .nullish(),
+});
+export type StaffSignIn = z.infer<typeof staffSignInSchema>;
+
+export const signInReplySchema = z.object({ token: z.string() });
+export type SignInReply = z.infer<typeof signInReplySchema>;
+
+export const signInOptionsSchema = z.object({ providers: z.array(z.enum(PROVIDERS)) });
+export type SignInOptions = z.infer<typeof signInOptionsSchema>;
+
+export const membershipSchema = z.object({ workspace: workspaceSchema, member: memberSchema });
+export type Membership = z.infer<typeof membershipSchema>;
+
+export const accountSchema = z.object({
+  userId: z.string(),
+  name: z.string().nullable(),
+  /** Null for staff, who sign in with a password. */
+  provider: z.enum(PROVIDERS).nullable(),
+  language: languageSchema.nullable(),
+  passwordIsTemporary: z.boolean(),
+  memberships: z.array(membershipSchema),
+  /** Whether this server has a push gateway, and whether this sign-in's phone is registered. */
+  push: z.enum(['unavailable', 'available', 'registered']),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const accountChangesSchema = z.object({ language: languageSchema });
+export type AccountChanges = z.infer<typeof accountChangesSchema>;

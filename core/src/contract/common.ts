@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { daysBetween, type Day } from '../calendar/days';
+import { toInstant } from '../calendar/instants';
+import { LIMITS } from '../limits';
+import { LANGUAGES } from '../text/phrases';
+import { explain } from './fieldErrors';
+
+// Input schemas check and tidy what people send. Reply schemas only name the fields that may leave
+// the server, so they use plain strings.
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export const storableText = z
+  .string()
+  .refine((value) => !UNSTORABLE.test(value), explain('fields.brokenText'));
+
+export function requiredText(limit: number): z.ZodString {
+  return storableText.trim().min(1).max(limit);
+}
+
+/** Blank text becomes null. Text that was left out stays undefined, so that an edit can skip it. */
+export function optionalText(
+  limit: number,
+): z.ZodOptional<z.ZodType<string | null, string | null>> {
+  return storableText
+    .trim()
+    .max(limit)
+    .nullable()
+    .transform((value) => value || null)
+    .optional();
+}
+
+export const idSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const languageSchema = z.enum(LANGUAGES);
+
+const isoDate = z.iso.date();
+const isoInstant = z.iso.datetime({ offset: true });
+
+export const daySchema = z
+  .string()
+  .trim()
+  .refine((day) => day.startsWith('20') && isoDate.safeParse(day).success, explain('fields.day'))
+  .meta({ format: 'date' });
+
+export const timeSchema = z
+  .string()
+  .trim()
+  .refine((time) => /^([01]\d|2[0-3]):[0-5]\d$/.test(time), explain('fields.time'))
+  .meta({ description: 'HH:mm' });
+
+// A phone whose battery ran flat may believe that it is 1970.
+export const instantSchema = z
+  .string()
+  .refine(
+    (instant) => /^(19|20)/.test(instant) && isoInstant.safeParse(instant).success,
+    explain('fields.instant'),
+  )
+  .meta({ format: 'date-time' })
+  .transform((instant) => toInstant(Date.parse(instant)));
+
+/** What every queued action may carry. */
+export const deviceTimesSchema = z.object({
+  deviceTime: instantSchema.optional(),
+  sentAt: instantSchema.optional(),
+});
+
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+/** Add fields with `.safeExtend`, which keeps these checks. */
+export const dayRangeSchema = z
+  .object({ from: daySchema, to: daySchema })
+  .refine(({ from, to }) => to >= from, explain('fields.endBeforeStart', 'to'))
+  .refine(
+    ({ from, to }) => daysBetween(from, to) < LIMITS.rangeDays,
+    explain('fields.rangeTooLong', 'to'),
+  );
+
+export const emptyReplySchema = z.object({});
+
+export interface List<Item> {
+  items: Item[];
+  /** Pass it back as `cursor` for the next page. Null on the last one. */
+  next: string | null;
+}
+
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), next: z.string().nullable() });
+}
+
+/** Every reply of ours carries the server's time here. A Wi-Fi login page does not. */
+export const SERVER_TIME_HEADER = 'x-server-time';

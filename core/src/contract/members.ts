@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { foldCase } from '../text/letters';
+import { requiredText, storableText } from './common';
+import { explain } from './fieldErrors';
+
+export const ROLES = ['employee', 'manager'] as const;
+export const roleSchema = z.enum(ROLES);
+export type Role = z.infer<typeof roleSchema>;
+
+const usernameSchema = z
+  .string()
+  .trim()
+  .overwrite(foldCase)
+  .refine((username) => /^[a-z0-9._]{3,30}$/.test(username), explain('fields.username'));
+
+export const PASSWORD_MAX_LENGTH = 200;
+export const passwordSchema = storableText.min(8).max(PASSWORD_MAX_LENGTH);
+
+export const newMemberSchema = z.object({
+  displayName: requiredText(LIMITS.nameLength),
+  username: usernameSchema,
+  password: passwordSchema,
+  role: roleSchema.optional(),
+});
+export type NewMember = z.infer<typeof newMemberSchema>;
+
+export const memberChangesSchema = newMemberSchema.extend({ active: z.boolean() }).partial();
+export type MemberChanges = z.infer<typeof memberChangesSchema>;
+
+export const memberSchema = z.object({
+  id: z.string(),
+  workspaceId: z.string(),
+  userId: z.string(),
+  displayName: z.string(),
+  username: z.string().nullable(),
+  role: roleSchema,
+  active: z.boolean(),
+  telegramChatId: z.string().nullable(),
+  pushEnabled: z.boolean(),
+});
+export type Member = z.infer<typeof memberSchema>;

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { idSchema, listOf, requiredText } from './common';
+import { instanceSchema } from './instances';
+
+export const messageKindSchema = z.enum([
+  'reminder',
+  'summary',
+  'sentBack',
+  'leaveRequested',
+  'leaveDecided',
+  'announcement',
+  'test',
+]);
+export type MessageKind = z.infer<typeof messageKindSchema>;
+
+export const messageSchema = z.object({
+  id: z.string(),
+  kind: messageKindSchema,
+  title: z.string(),
+  body: z.string(),
+  instanceIds: z.array(z.string()),
+  createdAt: z.string(),
+  readAt: z.string().nullable(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const inboxQuerySchema = z.object({ cursor: idSchema.optional() });
+
+export const unreadSchema = z.object({ count: z.number() });
+export type Unread = z.infer<typeof unreadSchema>;
+
+export const readMessagesSchema = z.object({ messageIds: z.array(idSchema).min(1).max(500) });
+export type ReadMessages = z.infer<typeof readMessagesSchema>;
+
+export const pushRegistrationSchema = z.object({ deviceToken: requiredText(1024) });
+
+export const pushSettingSchema = z.object({ pushEnabled: z.boolean() });
+export type PushSetting = z.infer<typeof pushSettingSchema>;
+
+/** A message in the inbox, with its tasks as they stand now. */
+const inboxMessageSchema = messageSchema.extend({ instances: z.array(instanceSchema) });
+export type InboxMessage = z.infer<typeof inboxMessageSchema>;
+export const inboxSchema = listOf(inboxMessageSchema);

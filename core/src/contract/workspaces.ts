@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { findTimeZone } from '../calendar/workingDay';
+import { LIMITS } from '../limits';
+import { languageSchema, requiredText, timeSchema } from './common';
+import { explain } from './fieldErrors';
+
+const LATEST_DAY_START = '06:00';
+
+export const WORKSPACE_DEFAULTS = { lateGraceMin: 5, summaryTime: '18:00', dayStartsAt: '00:00' };
+
+export const newWorkspaceSchema = z.object({
+  name: requiredText(LIMITS.nameLength),
+  timeZone: z
+    .string()
+    .trim()
+    .refine((name) => findTimeZone(name) !== null, explain('fields.timeZone'))
+    .overwrite((name) => findTimeZone(name) ?? name),
+  language: languageSchema,
+  lateGraceMin: z.int().min(0).max(120).optional(),
+  summaryTime: timeSchema.optional(),
+  dayStartsAt: timeSchema
+    .refine((time) => time <= LATEST_DAY_START, explain('fields.dayStart'))
+    .optional(),
+});
+export type NewWorkspace = z.infer<typeof newWorkspaceSchema>;
+
+export const workspaceChangesSchema = newWorkspaceSchema.partial();
+export type WorkspaceChanges = z.infer<typeof workspaceChangesSchema>;
+
+export const workspaceSchema = z.object({
+  id: z.string(),
+  code: z.string(),
+  name: z.string(),
+  timeZone: z.string(),
+  language: languageSchema,
+  lateGraceMin: z.number(),
+  summaryTime: z.string(),
+  dayStartsAt: z.string(),
+  calendarChangedOn: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Workspace = z.infer<typeof workspaceSchema>;

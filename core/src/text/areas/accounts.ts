@@ -1,0 +1,142 @@
+import type { Phrases, Refusals } from '../phrases';
+
+export const accounts = {
+  tagline: { en: 'The day’s work, like clockwork.', tr: 'Günün işleri tıkır tıkır.' },
+  forOwners: {
+    en: 'Own a business, or coach people? Start free.',
+    tr: 'İşletme sahibi ya da koç musunuz? Ücretsiz başlayın.',
+  },
+  google: { en: 'Continue with Google', tr: 'Google ile devam et' },
+  apple: { en: 'Continue with Apple', tr: 'Apple ile devam et' },
+  providerFailed: {
+    en: "Signing in didn't work. Please try again.",
+    tr: 'Giriş yapılamadı. Lütfen tekrar deneyin.',
+  },
+  staffSignIn: { en: 'Staff sign-in', tr: 'Personel girişi' },
+  staffHelp: {
+    en: 'Use what your manager gave you.',
+    tr: 'Yöneticinizin verdiği bilgileri kullanın.',
+  },
+  username: { en: 'Username', tr: 'Kullanıcı adı' },
+  password: { en: 'Password', tr: 'Şifre' },
+  workspaceCode: { en: 'Workspace code', tr: 'İşyeri kodu' },
+  workspaceCodeHelp: {
+    en: 'It is in the sign-in details from your manager.',
+    tr: 'Yöneticinizin gönderdiği giriş bilgilerinde yazar.',
+  },
+  signIn: { en: 'Sign in', tr: 'Giriş yap' },
+  signOut: { en: 'Sign out', tr: 'Çıkış yap' },
+  signOutTitle: { en: 'Sign out?', tr: 'Çıkış yapılsın mı?' },
+  signOutHelp: {
+    en: 'Reminders will stop on this phone.',
+    tr: 'Bu telefona artık hatırlatma gelmez.',
+  },
+  signOutUnsent: {
+    en: {
+      one: "1 thing you did hasn't been sent yet. It stays on this phone and is sent when you sign in here again.",
+      other:
+        "%{count} things you did haven't been sent yet. They stay on this phone and are sent when you sign in here again.",
+    },
+    tr: '%{count} işleminiz henüz gönderilmedi. Bu telefonda saklanır ve yeniden giriş yaptığınızda gönderilir.',
+  },
+  workspaces: { en: 'Your workspaces', tr: 'İşyerleriniz' },
+  switchWorkspace: { en: 'Switch workspace', tr: 'İşyeri değiştir' },
+  noWorkspace: { en: 'Welcome to Tıkır', tr: "Tıkır'a hoş geldiniz" },
+  noWorkspaceHelp: {
+    en: 'Create a workspace for your shop, your branch or your clients.',
+    tr: 'Dükkânınız, şubeniz ya da danışanlarınız için bir işyeri oluşturun.',
+  },
+  newWorkspace: { en: 'New workspace', tr: 'Yeni işyeri' },
+  createWorkspace: { en: 'Create workspace', tr: 'İşyerini oluştur' },
+  workspaceSettings: { en: 'Workspace settings', tr: 'İşyeri ayarları' },
+  workspaceSettingsHelp: {
+    en: 'Name, summary time, day start',
+    tr: 'Ad, özet saati, gün başlangıcı',
+  },
+  workspaceName: { en: 'Name', tr: 'Ad' },
+  workspaceNameExample: { en: 'Such as Kadıköy Branch', tr: 'Örneğin Kadıköy Şubesi' },
+  timeZone: { en: 'Time zone', tr: 'Saat dilimi' },
+  language: { en: 'Language', tr: 'Dil' },
+  tr: { en: 'Türkçe', tr: 'Türkçe' },
+  en: { en: 'English', tr: 'English' },
+  lateGrace: { en: 'Minutes allowed before a start is late', tr: 'Geç kalma payı (dakika)' },
+  summaryTime: { en: 'Summary time', tr: 'Özet saati' },
+  summaryTimeHelp: {
+    en: 'Managers then get one message saying whose tasks are still open.',
+    tr: 'Bu saatte yöneticilere, kimin görevi kaldığını bildiren tek bir mesaj gelir.',
+  },
+  dayStartsAt: { en: 'A new day starts at', tr: 'Yeni günün başladığı saat' },
+  dayStartsAtHelp: {
+    en: 'If you close after midnight, choose a later time. With 04:00, Saturday 01:30 still counts as Friday.',
+    tr: 'Gece yarısından sonra kapatıyorsanız daha geç bir saat seçin. 04:00 seçilirse cumartesi 01:30 hâlâ cuma sayılır.',
+  },
+} satisfies Phrases;
+
+export const accountRefusals = {
+  not_signed_in: { status: 401, en: 'Please sign in again.', tr: 'Lütfen yeniden giriş yapın.' },
+  wrong_credentials: {
+    status: 401,
+    en: 'Username or password incorrect.',
+    tr: 'Kullanıcı adı veya şifre hatalı.',
+  },
+  identity_rejected: {
+    status: 401,
+    en: "That sign-in couldn't be confirmed. Please try again.",
+    tr: 'Giriş doğrulanamadı. Lütfen tekrar deneyin.',
+  },
+  provider_off: {
+    status: 401,
+    en: 'This way of signing in is not set up on this server.',
+    tr: 'Bu giriş yöntemi bu sunucuda açık değil.',
+  },
+  provider_unreachable: {
+    status: 503,
+    en: "The sign-in service can't be reached. Please try again shortly.",
+    tr: 'Giriş hizmetine ulaşılamıyor. Lütfen biraz sonra tekrar deneyin.',
+  },
+  account_disabled: {
+    status: 403,
+    en: 'Account disabled by your manager.',
+    tr: 'Hesabınız yöneticiniz tarafından devre dışı bırakıldı.',
+  },
+  managers_only: {
+    status: 403,
+    en: 'Only a manager can do this.',
+    tr: 'Bunu yalnızca bir yönetici yapabilir.',
+  },
+  own_password_first: {
+    status: 403,
+    en: 'Choose your own password first, under More.',
+    tr: 'Önce Diğer bölümünden kendi şifrenizi belirleyin.',
+  },
+  workspace_missing: {
+    status: 400,
+    en: "Send the workspace's id in the X-Workspace-Id header.",
+    tr: 'İşyerinin kimliğini X-Workspace-Id başlığında gönderin.',
+  },
+  workspace_not_found: {
+    status: 404,
+    en: "This workspace isn't one of yours.",
+    tr: 'Bu işyeri sizin işyerlerinizden biri değil.',
+  },
+  workspace_required: {
+    status: 409,
+    en: 'Enter your workspace code too.',
+    tr: 'İşyeri kodunuzu da girin.',
+  },
+  too_many_sign_ins: {
+    status: 429,
+    en: 'Too many failed sign-ins: the limit is 10 in 15 minutes. Try again later.',
+    tr: 'Çok fazla hatalı giriş: 15 dakikada en fazla 10 deneme yapılabilir. Biraz sonra tekrar deneyin.',
+  },
+  action_id_too_long: {
+    status: 400,
+    en: 'An Idempotency-Key can be at most 200 characters.',
+    tr: 'Idempotency-Key en fazla 200 karakter olabilir.',
+  },
+  action_id_reused: {
+    status: 409,
+    en: 'This Idempotency-Key was used for another action.',
+    tr: 'Bu Idempotency-Key başka bir işlem için kullanıldı.',
+  },
+} satisfies Refusals;

@@ -1,0 +1,3 @@
+import type { Phrases } from '../phrases';
+
+export const announcements = { title: { en: 'Announcements', tr: 'Duyurular' } } satisfies Phrases;

@@ -1,0 +1,52 @@
+import type { Phrases } from '../phrases';
+
+export const deliveryLog = {
+  title: { en: 'Reminder log', tr: 'Hatırlatma kaydı' },
+  help: {
+    en: 'Who was reminded, and if not, why',
+    tr: 'Kime hatırlatıldı, hatırlatılmadıysa neden',
+  },
+  empty: { en: 'No reminders fell due', tr: 'Zamanı gelen hatırlatma yok' },
+  emptyHelp: {
+    en: 'A task is only reminded of if it has a reminder time, from its due day on.',
+    tr: 'Bir görev ancak hatırlatma saati varsa ve günü geldiyse hatırlatılır.',
+  },
+  previousDay: { en: 'Previous day', tr: 'Önceki gün' },
+  nextDay: { en: 'Next day', tr: 'Sonraki gün' },
+  inbox: { en: 'In the app', tr: 'Uygulamada' },
+  phone: { en: 'Phone', tr: 'Telefon' },
+  push: { en: 'Push', tr: 'Anlık bildirim' },
+  telegram: { en: 'Telegram', tr: 'Telegram' },
+  notReminded: { en: 'Not reminded', tr: 'Hatırlatılmadı' },
+  sent: { en: 'sent at %{time}', tr: 'gönderildi, %{time}' },
+  sentLate: { en: 'sent late, at %{time}', tr: 'geç gönderildi, %{time}' },
+  opened: { en: 'opened at %{time}', tr: 'açıldı, %{time}' },
+  notOpened: { en: 'not opened yet', tr: 'henüz açılmadı' },
+  setOnPhone: { en: 'set on their phone', tr: 'telefonuna kuruldu' },
+  notSetOnPhone: {
+    en: "their phone hasn't said that it set this",
+    tr: 'telefonu bunu kurduğunu bildirmedi',
+  },
+  waiting: { en: 'on its way', tr: 'gönderiliyor' },
+  retrying: { en: '%{reason}; we will try again', tr: '%{reason}; yeniden denenecek' },
+  skipped: { en: 'skipped: %{reason}', tr: 'atlandı: %{reason}' },
+  failed: { en: 'failed: %{reason}', tr: 'başarısız: %{reason}' },
+  deactivated: { en: 'their account is deactivated', tr: 'hesabı devre dışı' },
+  away: { en: 'they were on leave or had a day off', tr: 'izinliydi' },
+  finished: { en: 'it was no longer open', tr: 'görev artık açık değildi' },
+  set_too_late: {
+    en: 'it was set after this time had passed',
+    tr: 'bu saat geçtikten sonra ayarlandı',
+  },
+  not_configured: { en: 'not set up on this server', tr: 'bu sunucuda kurulu değil' },
+  not_linked: { en: 'not linked', tr: 'bağlı değil' },
+  turned_off: { en: 'they turned alerts off', tr: 'bildirimleri kapatmış' },
+  no_device: { en: 'no phone is registered', tr: 'kayıtlı telefon yok' },
+  unreachable: { en: "the service didn't answer", tr: 'servis yanıt vermedi' },
+  blocked: {
+    en: 'they blocked the bot or closed their account',
+    tr: 'botu engellemiş ya da hesabını kapatmış',
+  },
+  rejected: { en: 'the service refused the message', tr: 'servis mesajı kabul etmedi' },
+  expired: { en: "it couldn't be sent in time", tr: 'zamanında gönderilemedi' },
+} satisfies Phrases;

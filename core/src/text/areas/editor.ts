@@ -1,0 +1,77 @@
+import type { Phrases } from '../phrases';
+
+export const editor = {
+  newTask: { en: 'New task', tr: 'Yeni görev' },
+  editTask: { en: 'Edit task', tr: 'Görevi düzenle' },
+  what: { en: 'What needs doing?', tr: 'Ne yapılacak?' },
+  whatExample: { en: 'Such as Close the till', tr: 'Örneğin Kasayı kapat' },
+  howOften: { en: 'How often?', tr: 'Ne sıklıkla?' },
+  daily: { en: 'Daily', tr: 'Günlük' },
+  weekly: { en: 'Weekly', tr: 'Haftalık' },
+  monthly: { en: 'Monthly', tr: 'Aylık' },
+  once: { en: 'Once', tr: 'Tek sefer' },
+  weekday: { en: 'On which day?', tr: 'Hangi gün?' },
+  monthDay: { en: 'Day of the month', tr: 'Ayın kaçında?' },
+  monthDayHelp: {
+    en: 'In a shorter month it is due on the last day.',
+    tr: 'Daha kısa aylarda ayın son günü geçerli olur.',
+  },
+  dueDate: { en: 'Date', tr: 'Tarih' },
+  who: { en: 'Who does it?', tr: 'Kim yapacak?' },
+  completion: { en: 'Who must do it?', tr: 'Kimin yapması gerekiyor?' },
+  anyone: { en: 'One person is enough', tr: 'Bir kişinin yapması yeterli' },
+  anyoneHelp: {
+    en: 'The first tick finishes it for all, and they see who did it.',
+    tr: 'İlk işaretleyen herkes adına bitirir; kimin yaptığı görünür.',
+  },
+  everyone: { en: 'Each person does it', tr: 'Herkes ayrı ayrı yapar' },
+  everyoneHelp: {
+    en: "Nobody sees another's name, tick or note.",
+    tr: 'Kimse diğerinin adını, işaretini ya da notunu görmez.',
+  },
+  remindWhen: { en: "Remind them if it isn't done", tr: 'Yapılmazsa hatırlat' },
+  reminderTime: { en: 'Reminder time', tr: 'Hatırlatma saati' },
+  noReminder: { en: 'No reminder', tr: 'Hatırlatma yok' },
+  moreOptions: { en: 'More options', tr: 'Diğer seçenekler' },
+  description: { en: 'Description', tr: 'Açıklama' },
+  list: { en: 'List', tr: 'Liste' },
+  listExample: { en: 'Such as Opening or Closing', tr: 'Örneğin Açılış ya da Kapanış' },
+  weekdays: { en: 'On these days', tr: 'Şu günlerde' },
+  noteRequired: { en: 'Needs a note', tr: 'Not zorunlu' },
+  noteRequiredHelp: {
+    en: 'For a reading, such as a temperature.',
+    tr: 'Sıcaklık gibi bir ölçüm için.',
+  },
+  duplicate: { en: 'Duplicate', tr: 'Kopyasını oluştur' },
+  deleteTitle: { en: 'Delete “%{title}”?', tr: '“%{title}” silinsin mi?' },
+  deleteHelp: {
+    en: 'It stops now. Its past stays in the reports.',
+    tr: 'Görev hemen durur. Geçmişi raporlarda kalır.',
+  },
+  everyDay: { en: 'Every day', tr: 'Her gün' },
+  everyWeekday: { en: 'Every %{days}', tr: 'Her %{days}' },
+  everyMonth: { en: 'Every month on day %{day}', tr: 'Her ayın %{day}. günü' },
+  onceOn: { en: 'Once, on %{day}', tr: 'Tek sefer, %{day}' },
+  reminded: {
+    en: {
+      one: "%{names} is reminded at %{time} if it isn't done.",
+      other: "%{names} are reminded at %{time} if it isn't done.",
+    },
+    tr: 'Yapılmazsa %{names} için saat %{time} olunca hatırlatma gider.',
+  },
+  notReminded: { en: 'For %{names}, with no reminder.', tr: '%{names} için, hatırlatmasız.' },
+  firstDue: { en: 'First due %{day}.', tr: 'İlk kez %{day} yapılacak.' },
+  nextDue: { en: 'Next due %{day}.', tr: 'Sıradaki: %{day}.' },
+  nextRing: {
+    en: 'Next reminder: %{day} at %{time}, for %{names}.',
+    tr: 'Sıradaki hatırlatma: %{day} %{time}, %{names} için.',
+  },
+  onlyInApp: {
+    en: '%{names} would see it only in the app: no phone alerts and no Telegram yet.',
+    tr: '%{names} bunu yalnızca uygulamada görür: telefon bildirimi de Telegram da henüz açık değil.',
+  },
+  notPickedUp: {
+    en: 'Not on the phone yet for %{names}. A phone picks it up when the app is next opened.',
+    tr: 'Henüz telefonuna ulaşmayanlar: %{names}. Uygulama açılınca ulaşır.',
+  },
+} satisfies Phrases;

@@ -1,0 +1,43 @@
+import type { Phrases } from '../phrases';
+
+export const messages = {
+  reminderTitle: {
+    en: {
+      one: '%{workspace}: 1 task is still open',
+      other: '%{workspace}: %{count} tasks are still open',
+    },
+    tr: '%{workspace}: %{count} görev sizi bekliyor',
+  },
+  phoneReminderTitle: {
+    en: {
+      one: '%{workspace}: has this been done?',
+      other: '%{workspace}: have these %{count} been done?',
+    },
+    tr: {
+      one: '%{workspace}: bu görev yapıldı mı?',
+      other: '%{workspace}: bu %{count} görev yapıldı mı?',
+    },
+  },
+  summaryTitle: { en: "%{workspace}: today's summary", tr: '%{workspace}: günün özeti' },
+  phoneSummaryBody: {
+    en: 'See whose tasks are still open.',
+    tr: 'Kimin görevi kalmış, bir göz atın.',
+  },
+  openTotals: {
+    en: { one: '1 task is open for %{people}.', other: '%{count} tasks are open for %{people}.' },
+    tr: '%{people} için %{count} açık görev var.',
+  },
+  people: { en: { one: '1 person', other: '%{count} people' }, tr: '%{count} kişi' },
+  allDone: { en: 'All tasks are done.', tr: 'Bütün görevler tamamlandı.' },
+  noneOpen: { en: 'Nobody here has an open task.', tr: 'Bugün çalışanların açık görevi yok.' },
+  uncovered: { en: 'Nobody is here to do', tr: 'Bugün yapacak kimse yok' },
+  andMore: { en: 'and %{count} more', tr: 've %{count} tane daha' },
+  sentBackTitle: {
+    en: '%{workspace}: %{name} sent a task back',
+    tr: '%{workspace}: %{name} bir görevi geri gönderdi',
+  },
+  testTitle: { en: '%{workspace}: test reminder', tr: '%{workspace}: deneme hatırlatması' },
+  testBody: { en: 'Reminders reach you here.', tr: 'Hatırlatmalar size buradan ulaşıyor.' },
+  snooze: { en: 'In 30 minutes', tr: '30 dakika sonra' },
+  addNote: { en: 'Add note', tr: 'Not ekle' },
+} satisfies Phrases;

@@ -1,0 +1,36 @@
+import type { Phrases } from '../phrases';
+
+export const queue = {
+  pending: { en: 'Waiting to send', tr: 'Gönderilmeyi bekliyor' },
+  offline: {
+    en: 'No connection. Ticks and clock taps are kept and sent later.',
+    tr: 'Bağlantı yok. İşaretler ve mesai kayıtları saklanır, sonra gönderilir.',
+  },
+  notSent: { en: 'Not sent', tr: 'Gönderilemeyenler' },
+  notSentCount: {
+    en: { one: '1 thing was not sent', other: '%{count} things were not sent' },
+    tr: '%{count} işlem gönderilemedi',
+  },
+  allSent: { en: 'Nothing is stuck', tr: 'Takılan işlem yok' },
+  allSentHelp: {
+    en: "Anything that couldn't be saved would show here, with the reason.",
+    tr: 'Kaydedilemeyen bir işlem olursa nedeniyle birlikte burada görünür.',
+  },
+  dismiss: { en: 'Dismiss', tr: 'Kaldır' },
+  couldNotStore: {
+    en: "That wasn't saved: this phone's storage may be full. Free some space and try again.",
+    tr: 'Kaydedilemedi: telefonun hafızası dolu olabilir. Yer açıp tekrar deneyin.',
+  },
+  couldNotKeepCopy: {
+    en: "Couldn't keep a copy on this phone: its storage may be full.",
+    tr: 'Bu telefona kopya kaydedilemedi: hafıza dolu olabilir.',
+  },
+  beaten: { en: '%{title}: %{message}', tr: '%{title}: %{message}' },
+  noteKept: { en: 'Your note is kept in its history.', tr: 'Notunuz görevin geçmişinde saklandı.' },
+  complete: { en: 'Tick: %{title}', tr: 'İşaretleme: %{title}' },
+  unable: { en: "Couldn't do: %{title}", tr: 'Yapılamadı: %{title}' },
+  note: { en: 'Note: %{title}', tr: 'Not: %{title}' },
+  undo: { en: 'Undo: %{title}', tr: 'Geri alma: %{title}' },
+  'send-back': { en: 'Send back: %{title}', tr: 'Geri gönderme: %{title}' },
+  snooze: { en: 'Remind me in 30 minutes', tr: '30 dakika sonra hatırlat' },
+} satisfies Phrases;

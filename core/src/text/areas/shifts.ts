@@ -1,0 +1,5 @@
+import type { Phrases, Refusals } from '../phrases';
+
+export const shifts = {} satisfies Phrases;
+
+export const shiftRefusals = {} satisfies Refusals;

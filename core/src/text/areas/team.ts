@@ -1,0 +1,63 @@
+import type { Phrases, Refusals } from '../phrases';
+
+export const team = {
+  manager: { en: 'Manager', tr: 'Yönetici' },
+  employee: { en: 'Employee', tr: 'Çalışan' },
+  deactivated: { en: 'Deactivated', tr: 'Devre dışı' },
+  search: { en: 'Search the team', tr: 'Ekipte ara' },
+  add: { en: 'Add a person', tr: 'Kişi ekle' },
+  edit: { en: 'Edit person', tr: 'Kişiyi düzenle' },
+  alone: { en: 'Just you so far', tr: 'Şimdilik yalnızca siz varsınız' },
+  aloneHelp: {
+    en: "Add your staff or clients. They don't register: you give them a username and password.",
+    tr: 'Çalışanlarınızı ya da danışanlarınızı ekleyin. Kayıt olmaları gerekmez; kullanıcı adını ve şifreyi siz verirsiniz.',
+  },
+  displayName: { en: 'Name', tr: 'Ad soyad' },
+  usernameHelp: {
+    en: 'They sign in with this, such as deniz.k',
+    tr: 'Bununla giriş yapacak, örneğin deniz.k',
+  },
+  temporaryPassword: { en: 'Temporary password', tr: 'Geçici şifre' },
+  passwordHelp: { en: 'At least 8 characters.', tr: 'En az 8 karakter.' },
+  role: { en: 'Role', tr: 'Rol' },
+  deactivate: { en: 'Deactivate', tr: 'Devre dışı bırak' },
+  deactivateTitle: { en: 'Deactivate %{name}?', tr: '%{name} devre dışı bırakılsın mı?' },
+  deactivateHelp: {
+    en: "They won't be able to sign in, and get no more tasks. Their history is kept.",
+    tr: 'Artık giriş yapamaz ve görev almaz. Geçmiş kayıtları saklanır.',
+  },
+  reactivate: { en: 'Reactivate', tr: 'Yeniden etkinleştir' },
+} satisfies Phrases;
+
+export const teamRefusals = {
+  username_taken: {
+    status: 409,
+    en: 'Someone in this workspace has that username. Choose another.',
+    tr: 'Bu kullanıcı adı bu işyerinde kullanılıyor. Başka bir ad seçin.',
+  },
+  too_many_members: {
+    status: 409,
+    en: 'A workspace can have at most 1,000 people.',
+    tr: 'Bir işyerinde en fazla 1.000 kişi olabilir.',
+  },
+  creator_stays: {
+    status: 409,
+    en: 'Whoever created the workspace stays one of its managers.',
+    tr: 'İşyerini oluşturan kişi yönetici olarak kalır.',
+  },
+  last_manager: {
+    status: 409,
+    en: 'A workspace needs at least one active manager.',
+    tr: 'İşyerinde en az bir etkin yönetici olmalı.',
+  },
+  owner_has_no_password: {
+    status: 403,
+    en: 'This person signs in with Google or Apple, and has no username or password.',
+    tr: 'Bu kişi Google ya da Apple ile giriş yapıyor; kullanıcı adı ve şifresi olmaz.',
+  },
+  reset_needs_all_workspaces: {
+    status: 403,
+    en: "Only someone who manages all of this person's workspaces can reset their password.",
+    tr: 'Bu kişinin şifresini yalnızca onun bütün işyerlerini yöneten biri sıfırlayabilir.',
+  },
+} satisfies Refusals;

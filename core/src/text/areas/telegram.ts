@@ -1,0 +1,97 @@
+import type { Phrases, Refusals } from '../phrases';
+
+export const telegram = {
+  telegram: { en: 'Telegram', tr: 'Telegram' },
+  linked: { en: 'Linked', tr: 'Bağlı' },
+  unlinked: { en: 'Not linked', tr: 'Bağlı değil' },
+  blocked: { en: 'Link it again', tr: 'Yeniden bağlayın' },
+  unavailable: { en: 'Not set up on this server', tr: 'Bu sunucuda kurulu değil' },
+  linkedHelp: {
+    en: 'Reminders also arrive on Telegram, where you can tick them.',
+    tr: "Hatırlatmalar Telegram'a da gelir; oradan işaretleyebilirsiniz.",
+  },
+  unlinkedHelp: {
+    en: 'Get your reminders on Telegram too, and tick them there.',
+    tr: "Hatırlatmalarınızı Telegram'dan da alın, oradan işaretleyin.",
+  },
+  blockedHelp: {
+    en: 'Telegram refused our last message. Unblock the bot, then link it again.',
+    tr: 'Telegram son mesajımızı kabul etmedi. Botun engelini kaldırıp yeniden bağlayın.',
+  },
+  unavailableHelp: {
+    en: 'Whoever runs your Tıkır server can add a Telegram bot.',
+    tr: 'Tıkır sunucunuzu yöneten kişi bir Telegram botu ekleyebilir.',
+  },
+  add: { en: 'Add Telegram account', tr: 'Telegram hesabı ekle' },
+  unlink: { en: 'Unlink', tr: 'Bağlantıyı kaldır' },
+  qrCode: { en: 'QR code of your Telegram link', tr: 'Telegram bağlantınızın QR kodu' },
+  steps: {
+    en: 'Open the link, or scan this code with the phone that has Telegram. Then press Start. It works once, for an hour.',
+    tr: "Bağlantıyı açın ya da bu kodu Telegram'ın yüklü olduğu telefonla okutun. Sonra Başlat'a basın. Bir saat içinde, bir kez kullanılabilir.",
+  },
+  thisPhone: { en: 'Open Telegram on this phone', tr: "Bu telefonda Telegram'ı aç" },
+  shareLink: { en: 'Share the link', tr: 'Bağlantıyı paylaş' },
+  scan: { en: 'Scan a QR code', tr: 'QR kod okut' },
+  scanHelp: {
+    en: 'Point the camera at the code that Tıkır shows on another screen.',
+    tr: "Kamerayı, Tıkır'ın başka bir ekranda gösterdiği koda tutun.",
+  },
+  notOurCode: { en: "That isn't a Tıkır code.", tr: 'Bu bir Tıkır kodu değil.' },
+  cameraNeeded: {
+    en: 'Tıkır needs the camera to read the code.',
+    tr: 'Kodu okumak için kamera izni gerekiyor.',
+  },
+  allowCamera: { en: 'Allow the camera', tr: 'Kameraya izin ver' },
+  welcome: {
+    en: 'Linked. Reminders for %{name} at %{workspace} will arrive here.',
+    tr: 'Bağlandı. %{workspace} hatırlatmaları (%{name}) artık buraya gelecek.',
+  },
+  linkExpired: {
+    en: 'That link has been used or is too old. Get a new one in Tıkır, under More → Telegram.',
+    tr: "Bu bağlantı kullanılmış ya da süresi dolmuş. Tıkır'da Diğer → Telegram bölümünden yenisini alın.",
+  },
+  howToLink: {
+    en: 'To get your reminders here, open Tıkır and go to More → Telegram.',
+    tr: "Hatırlatmaları buradan almak için Tıkır'da Diğer → Telegram bölümüne gidin.",
+  },
+  help: {
+    en: 'To add a note, hold the message about the task, choose Reply and write it.',
+    tr: "Not eklemek için görevle ilgili mesaja basılı tutun, Yanıtla'yı seçip notunuzu yazın.",
+  },
+  doneButton: { en: '✓ Done: %{title}', tr: '✓ Yapıldı: %{title}' },
+  snoozeButton: { en: 'Remind me in 30 minutes', tr: '30 dakika sonra hatırlat' },
+  done: {
+    en: '✓ %{title}\nReply to this message to add a note.',
+    tr: '✓ %{title}\nNot eklemek için bu mesajı yanıtlayın.',
+  },
+  doneWithNote: {
+    en: '✓ %{title}\nDone, with your note.',
+    tr: '✓ %{title}\nNotunuzla birlikte işaretlendi.',
+  },
+  noteSaved: { en: '%{title}\nYour note is saved.', tr: '%{title}\nNotunuz kaydedildi.' },
+  askForNote: {
+    en: '%{title}\nThis task needs a note. Reply with it to finish.',
+    tr: '%{title}\nBu görev için not gerekiyor. Bitirmek için notunuzu yanıt olarak yazın.',
+  },
+  nothingToSnooze: {
+    en: 'None of these tasks is open now.',
+    tr: 'Bu görevlerin hiçbiri artık açık değil.',
+  },
+  whichTask: {
+    en: 'Which task is this note for? It will be ticked too.',
+    tr: 'Bu not hangi görev için? Görev de işaretlenecek.',
+  },
+} satisfies Phrases;
+
+export const telegramRefusals = {
+  telegram_unavailable: {
+    status: 409,
+    en: 'Telegram is not set up on this server.',
+    tr: 'Bu sunucuda Telegram kurulu değil.',
+  },
+  telegram_not_yours: {
+    status: 403,
+    en: "This Telegram account isn't linked to that task.",
+    tr: 'Bu Telegram hesabı o göreve bağlı değil.',
+  },
+} satisfies Refusals;

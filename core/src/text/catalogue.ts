@@ -1,0 +1,55 @@
+import { accounts, accountRefusals } from './areas/accounts';
+import { announcements } from './areas/announcements';
+import { branches, branchRefusals } from './areas/branches';
+import { common, commonRefusals } from './areas/common';
+import { deliveryLog } from './areas/deliveryLog';
+import { editor } from './areas/editor';
+import { fields } from './areas/fields';
+import { home } from './areas/home';
+import { leave, leaveRefusals } from './areas/leave';
+import { library } from './areas/library';
+import { messages } from './areas/messages';
+import { queue } from './areas/queue';
+import { reminders, reminderRefusals } from './areas/reminders';
+import { reports, reportRefusals } from './areas/reports';
+import { schedule } from './areas/schedule';
+import { shifts, shiftRefusals } from './areas/shifts';
+import { tasks, taskRefusals } from './areas/tasks';
+import { team, teamRefusals } from './areas/team';
+import { telegram, telegramRefusals } from './areas/telegram';
+
+export const refusals = {
+  ...accountRefusals,
+  ...branchRefusals,
+  ...commonRefusals,
+  ...leaveRefusals,
+  ...reminderRefusals,
+  ...reportRefusals,
+  ...shiftRefusals,
+  ...taskRefusals,
+  ...teamRefusals,
+  ...telegramRefusals,
+};
+
+export const catalogue = {
+  accounts,
+  announcements,
+  branches,
+  common,
+  deliveryLog,
+  editor,
+  fields,
+  home,
+  leave,
+  library,
+  messages,
+  queue,
+  refusals,
+  reminders,
+  reports,
+  schedule,
+  shifts,
+  tasks,
+  team,
+  telegram,
+};
