@@ -1,0 +1,55 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { SERVER_TIME_HEADER } from '@tikir/core/contract/common';
+import { LIMITS } from '@tikir/core/limits';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { guardRoutes } from './http/access';
+import type { Api } from './http/api';
+import { answerErrors, answerError } from './http/errors';
+import { publishOpenApi } from './http/openApi';
+import { addRoutes } from './http/routes';
+import { checkWithSchemas } from './http/schemas';
+import { serveWebApp } from './http/webApp';
+import type { Services } from './services';
+
+interface ServerOptions {
+  /** The exported web bundle. Without it the server is the API alone. */
+  webAppFolder?: string;
+  /** Proxies beyond this machine whose `X-Forwarded-For` names the caller. */
+  trustedProxies?: string[];
+}
+
+export async function createServer(services: Services, options: ServerOptions = {}): Promise<Api> {
+  const api = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    bodyLimit: LIMITS.requestBytes,
+    trustProxy: ['loopback', ...(options.trustedProxies ?? [])],
+    frameworkErrors: answerError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.headers({ [SERVER_TIME_HEADER]: services.clock.now(), 'cache-control': 'no-store' });
+    done();
+  });
+  checkWithSchemas(api);
+  answerErrors(api);
+
+  await api.register(helmet, {
+    // The providers' sign-in windows must be able to answer the page that opened them.
+    crossOriginOpenerPolicy: false,
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  // Any origin may call, because a call proves itself with a token and never with a cookie.
+  await api.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER],
+    maxAge: 7200,
+  });
+  if (options.webAppFolder) await serveWebApp(api, options.webAppFolder);
+
+  guardRoutes(api, services);
+  await publishOpenApi(api);
+  await addRoutes(api, services);
+  return api;
+}

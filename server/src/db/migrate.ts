@@ -1,0 +1,45 @@
+import { Logger, runMigrations } from 'graphile-worker';
+import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import pg from 'pg';
+import { accounts } from './migrations/001-accounts';
+import { absences } from './migrations/002-absences';
+import { tasks } from './migrations/003-tasks';
+import { messages } from './migrations/004-messages';
+import { shifts } from './migrations/005-shifts';
+import { announcements } from './migrations/006-announcements';
+
+function migration(statements: string): Migration {
+  return {
+    up: async (db) => {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}
+
+/** A released migration never changes: add another. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': migration(accounts),
+  '002-absences': migration(absences),
+  '003-tasks': migration(tasks),
+  '004-messages': migration(messages),
+  '005-shifts': migration(shifts),
+  '006-announcements': migration(announcements),
+};
+
+/** Brings our tables and the job queue's up to date. Processes that start together take turns. */
+export async function migrate(url: string): Promise<void> {
+  const pool = new pg.Pool({ connectionString: url, max: 1, idleTimeoutMillis: 0 });
+  const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
+  try {
+    // Held by the pool's one connection until it closes.
+    await sql`select pg_advisory_lock(hashtext('tikir migrations'))`.execute(db);
+    await runMigrations({ connectionString: url, logger: new Logger(() => () => {}) });
+    const provider = {
+      getMigrations: (): Promise<typeof MIGRATIONS> => Promise.resolve(MIGRATIONS),
+    };
+    const { error } = await new Migrator({ db, provider }).migrateToLatest();
+    if (error) throw error;
+  } finally {
+    await db.destroy();
+  }
+}

@@ -1,0 +1,31 @@
+import type { Day } from '@tikir/core/calendar/days';
+import type { Instant } from '@tikir/core/calendar/instants';
+import type { Time } from '@tikir/core/calendar/workingDay';
+import type { Generated } from 'kysely';
+
+export interface AbsenceTables {
+  leaveRequests: {
+    id: Generated<string>;
+    workspaceId: string;
+    memberId: string;
+    type: 'annual' | 'sick' | 'personal';
+    from: Day;
+    to: Day;
+    note: string | null;
+    state: Generated<'pending' | 'approved' | 'declined' | 'cancelled'>;
+    declineReason: string | null;
+    decidedBy: string | null;
+    createdAt: Instant;
+  };
+  scheduleSlots: {
+    id: Generated<string>;
+    workspaceId: string;
+    memberId: string;
+    date: Day;
+    start: Time | null;
+    end: Time | null;
+    dayOff: Generated<boolean>;
+  };
+  /** A view, and the one definition of "away": approved leave, and cells marked "Day off". */
+  absences: { workspaceId: string; memberId: string; from: Day; to: Day };
+}

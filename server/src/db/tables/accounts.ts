@@ -1,0 +1,63 @@
+import type { Day } from '@tikir/core/calendar/days';
+import type { Instant } from '@tikir/core/calendar/instants';
+import type { Time } from '@tikir/core/calendar/workingDay';
+import type { Provider } from '@tikir/core/contract/accounts';
+import type { Role } from '@tikir/core/contract/members';
+import type { Workspace } from '@tikir/core/contract/workspaces';
+import type { Language } from '@tikir/core/text/phrases';
+import type { ColumnType, Generated, Selectable } from 'kysely';
+
+interface WorkspacesTable extends Omit<Workspace, 'id'> {
+  id: Generated<string>;
+  createdBy: string | null;
+  /** Grows whenever something changes that phones keep: tasks, settings, members or absences. */
+  revision: Generated<number>;
+  /** The last working day whose instances were made. */
+  openedDay: Day;
+  /** The reminder times that have been dealt with on that day. */
+  rungTimes: Generated<Time[]>;
+  /** The last day whose summary has been dealt with. */
+  summaryDay: Day | null;
+  /** When the sweep should next look at this workspace. */
+  dueAt: Instant;
+}
+export type WorkspaceRow = Selectable<WorkspacesTable>;
+
+interface MembersTable {
+  id: Generated<string>;
+  workspaceId: string;
+  userId: string;
+  displayName: string;
+  username: string | null;
+  role: Role;
+  active: Generated<boolean>;
+  telegramChatId: string | null;
+  telegramBlocked: Generated<boolean>;
+  pushEnabled: Generated<boolean>;
+  remindedNowAt: Instant | null;
+}
+export type MemberRow = Selectable<MembersTable>;
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    provider: Provider | null;
+    subject: string | null;
+    name: string | null;
+    passwordHash: string | null;
+    passwordIsTemporary: Generated<boolean>;
+    language: Language | null;
+  };
+  sessions: { tokenHash: string; userId: string; lastUsedAt: Instant; deviceToken: string | null };
+  signInAttempts: { username: string; address: string; firstAt: Instant; count: number };
+  workspaces: WorkspacesTable;
+  members: MembersTable;
+  /** Queued actions that have taken effect, so that a repeat gets the same answer. */
+  actions: {
+    memberId: string;
+    id: string;
+    path: string;
+    result: ColumnType<unknown, string, never>;
+    createdAt: Instant;
+  };
+}

@@ -1,0 +1,3 @@
+export interface AnnouncementTables {
+  announcements: { id: string; workspaceId: string; body: string };
+}

@@ -1,0 +1,3 @@
+export interface ShiftTables {
+  shifts: { id: string; workspaceId: string; memberId: string };
+}

@@ -1,0 +1,64 @@
+import {
+  accountChangesSchema,
+  accountSchema,
+  PROVIDERS,
+  providerSignInSchema,
+  signInOptionsSchema,
+  signInReplySchema,
+  staffSignInSchema,
+} from '@tikir/core/contract/accounts';
+import { emptyReplySchema } from '@tikir/core/contract/common';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { readAccount } from './readAccount';
+import { endSessions } from './sessions';
+import { signInOwner } from './signInOwner';
+import { signInStaff } from './signInStaff';
+
+export function accountRoutes(api: Api, services: Services): void {
+  const { db, clock, identity } = services;
+
+  api.get('/auth/options', {
+    config: { access: 'public' },
+    schema: { response: { 200: signInOptionsSchema } },
+    handler: () => ({ providers: identity.providers }),
+  });
+
+  for (const provider of PROVIDERS) {
+    api.post(`/auth/${provider}`, {
+      config: { access: 'public' },
+      schema: { body: providerSignInSchema, response: { 200: signInReplySchema } },
+      handler: ({ body }) => signInOwner(services, provider, body),
+    });
+  }
+
+  api.post('/auth/staff', {
+    config: { access: 'public' },
+    schema: { body: staffSignInSchema, response: { 200: signInReplySchema } },
+    handler: ({ body, ip }) => signInStaff(db, body, ip, clock.now()),
+  });
+
+  api.post('/auth/sign-out', {
+    config: { access: 'user' },
+    schema: { response: { 200: emptyReplySchema } },
+    handler: async ({ session }) => {
+      await endSessions(services, (eb) => eb('tokenHash', '=', session.tokenHash));
+      return {};
+    },
+  });
+
+  api.get('/me', {
+    config: { access: 'user' },
+    schema: { response: { 200: accountSchema } },
+    handler: ({ session }) => readAccount(services, session),
+  });
+
+  api.patch('/me', {
+    config: { access: 'user' },
+    schema: { body: accountChangesSchema, response: { 200: accountSchema } },
+    handler: async ({ session, body }) => {
+      await db.updateTable('users').set(body).where('id', '=', session.userId).execute();
+      return readAccount(services, session);
+    },
+  });
+}

@@ -1,0 +1,26 @@
+import type { Provider, ProviderSignIn, SignInReply } from '@tikir/core/contract/accounts';
+import { sql } from 'kysely';
+import type { Services } from '../../services';
+import { startSession } from './sessions';
+
+/** Signs an owner in with Google or Apple, and creates their account the first time. */
+export async function signInOwner(
+  { db, clock, identity }: Services,
+  provider: Provider,
+  input: ProviderSignIn,
+): Promise<SignInReply> {
+  const now = clock.now();
+  const { subject, name } = await identity.verify(provider, input, now);
+  const user = await db
+    .insertInto('users')
+    .values({ provider, subject, name: input.name ?? name })
+    // Apple gives the name only once, so a later sign-in must not clear it.
+    .onConflict((conflict) =>
+      conflict
+        .columns(['provider', 'subject'])
+        .doUpdateSet({ name: sql`coalesce(excluded.name, users.name)` }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return startSession(db, user.id, now);
+}

@@ -1,0 +1,64 @@
+import type { Instant } from '@tikir/core/calendar/instants';
+import type { SignInReply, StaffSignIn } from '@tikir/core/contract/accounts';
+import { Refusal } from '@tikir/core/contract/refusal';
+import { sql, type NotNull } from 'kysely';
+import type { Database } from '../../db/database';
+import { hashPassword, passwordMatches } from './passwords';
+import { startSession } from './sessions';
+import { forgiveAttempt, takeAttempt } from './signInAttempts';
+
+const MOST_ACCOUNTS_TRIED = 5;
+
+interface Candidate {
+  id: string;
+  passwordHash: string;
+  active: boolean;
+}
+
+function findCandidates(db: Database, input: StaffSignIn): Promise<Candidate[]> {
+  let query = db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .innerJoin('workspaces', 'workspaces.id', 'members.workspaceId')
+    .select(['users.id', 'users.passwordHash', sql<boolean>`bool_or(members.active)`.as('active')])
+    .where('members.username', '=', input.username)
+    .where('users.passwordHash', 'is not', null)
+    .$narrowType<{ passwordHash: NotNull }>()
+    .groupBy('users.id')
+    .limit(MOST_ACCOUNTS_TRIED + 1);
+  if (input.workspaceId) query = query.where('workspaces.id', '=', input.workspaceId);
+  if (input.workspaceCode) query = query.where('workspaces.code', '=', input.workspaceCode);
+  return query.execute();
+}
+
+async function withPassword(candidates: Candidate[], password: string): Promise<Candidate[]> {
+  // An unknown username takes as long to refuse as a wrong password does.
+  if (candidates.length === 0) await hashPassword(password);
+  const matches = await Promise.all(
+    candidates.map((candidate) => passwordMatches(candidate.passwordHash, password)),
+  );
+  return candidates.filter((_, index) => matches[index]);
+}
+
+export async function signInStaff(
+  db: Database,
+  input: StaffSignIn,
+  address: string,
+  now: Instant,
+): Promise<SignInReply> {
+  const candidates = await findCandidates(db, input);
+  if (candidates.length > MOST_ACCOUNTS_TRIED) throw new Refusal('workspace_required');
+
+  const attempt = { username: input.username, address };
+  if (!(await takeAttempt(db, attempt, now))) throw new Refusal('too_many_sign_ins');
+  const [account, another] = await withPassword(candidates, input.password);
+  if (!account) throw new Refusal('wrong_credentials');
+  await forgiveAttempt(db, attempt);
+
+  // A right password was tried on the namesakes too. Unlimited, that would be a way to guess theirs.
+  const amongNamesakes = { ...attempt, address: `${address} among namesakes` };
+  const triedThemTooOften = candidates.length > 1 && !(await takeAttempt(db, amongNamesakes, now));
+  if (another || triedThemTooOften) throw new Refusal('workspace_required');
+  if (!account.active) throw new Refusal('account_disabled');
+  return startSession(db, account.id, now);
+}

@@ -1,0 +1,42 @@
+import { addDays } from '@tikir/core/calendar/days';
+import type { List } from '@tikir/core/contract/common';
+import type { Instance, InstanceQuery, Today, TodayQuery } from '@tikir/core/contract/instances';
+import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
+import type { Database } from '../../db/database';
+import { pageOf } from '../../db/pages';
+import type { Caller } from '../accounts/identify';
+import { whoseRows } from '../members/scope';
+import { selectInstances, type InstanceQueryBuilder } from './queries';
+
+const PAGE_SIZE = 5000;
+
+async function readPage(
+  all: InstanceQueryBuilder,
+  caller: Caller,
+  asked: TodayQuery,
+): Promise<List<Instance>> {
+  const memberId = whoseRows(caller, asked.memberId);
+  let query = all.orderBy('id').limit(PAGE_SIZE + 1);
+  if (memberId) query = query.where('memberId', '=', memberId);
+  if (asked.cursor) query = query.where('id', '>', asked.cursor);
+  return pageOf(await query.execute(), PAGE_SIZE);
+}
+
+/** The instances of the current periods. */
+export async function listToday(db: Database, caller: Caller, asked: TodayQuery): Promise<Today> {
+  const current = selectInstances(db, caller.workspace.id).where('periodEnd', '>=', caller.today);
+  return { ...(await readPage(current, caller, asked)), revision: caller.workspace.revision };
+}
+
+/** The instances that are due in a range of days. */
+export function listInstances(
+  db: Database,
+  caller: Caller,
+  asked: InstanceQuery,
+): Promise<List<Instance>> {
+  const due = selectInstances(db, caller.workspace.id)
+    .where((eb) => eb.between('dueDate', asked.from, asked.to))
+    // Implied by the due day, and stated because the index is on the period's end.
+    .where((eb) => eb.between('periodEnd', asked.from, addDays(asked.to, LONGEST_PERIOD_DAYS)));
+  return readPage(asked.state ? due.where('state', '=', asked.state) : due, caller, asked);
+}

@@ -1,0 +1,37 @@
+import type { Instance } from '@tikir/core/contract/instances';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../db/database';
+import type { Tables } from '../../db/tables';
+
+/** The columns that make an `Instance`. */
+export const INSTANCE_COLUMNS = [
+  'id',
+  'taskDefId',
+  'memberId',
+  'title',
+  'frequency',
+  'completion',
+  'periodKey',
+  'periodEnd',
+  'dueDate',
+  'state',
+  'note',
+  'doneAt',
+  'doneBy',
+  'doneFor',
+  'sentLater',
+  'sentBackReason',
+  'version',
+  sql<string | null>`(select display_name from members where members.id = done_by)`.as(
+    'doneByName',
+  ),
+] as const;
+
+export type InstanceQueryBuilder = SelectQueryBuilder<Tables, 'visibleInstances', Instance>;
+
+export function selectInstances(db: Database, workspaceId: string): InstanceQueryBuilder {
+  return db
+    .selectFrom('visibleInstances')
+    .select(INSTANCE_COLUMNS)
+    .where('workspaceId', '=', workspaceId);
+}

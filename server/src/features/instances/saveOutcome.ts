@@ -1,0 +1,88 @@
+import { wasSentLater } from '@tikir/core/calendar/actionTime';
+import { todayAt } from '@tikir/core/calendar/workingDay';
+import type { Instance } from '@tikir/core/contract/instances';
+import { isAnswered, outcomeAfter, outcomeOf, type TaskAction } from '@tikir/core/tasks/outcome';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import { anyOf } from '../../db/sql';
+import type { WorkspaceNow } from '../accounts/identify';
+import { closePeriods } from '../tasks/closePeriods';
+import { liveTasks } from '../tasks/queries';
+import { applyEdits, withdrawRepeatedOneOffs } from '../tasks/syncInstances';
+import type { LockedInstance } from './lockInstance';
+import { INSTANCE_COLUMNS } from './queries';
+
+/** A tick reaches the colleagues who are still waiting. What follows it reaches those it finished. */
+export function affectedBy(
+  { kind }: TaskAction,
+  instance: LockedInstance,
+  group: LockedInstance[],
+): LockedInstance[] {
+  const isWaiting = ({ state, withdrawnAt }: LockedInstance): boolean =>
+    (state === 'open' || state === 'missed') && !withdrawnAt;
+  const sharesTheTick = ({ state }: LockedInstance): boolean =>
+    state === 'done' && instance.state === 'done';
+  const follows = kind === 'complete' ? isWaiting : sharesTheTick;
+  return group.filter((other) => other === instance || follows(other));
+}
+
+/** A reopened instance takes the edits that passed it by, or is closed if its period is over. */
+async function catchUp(
+  trx: Database,
+  current: WorkspaceNow,
+  instance: Instance,
+  ids: string[],
+): Promise<Instance> {
+  const { workspace } = current;
+  const tasks = await liveTasks(trx, workspace.id)
+    .selectAll()
+    .where('id', '=', instance.taskDefId)
+    .execute();
+  await applyEdits(trx, current, tasks);
+  await closePeriods(trx, workspace.id, instance.periodEnd, sql`id = any(${ids})`);
+  return trx
+    .selectFrom('instances')
+    .select(INSTANCE_COLUMNS)
+    .where('id', '=', instance.id)
+    .executeTakeFirstOrThrow();
+}
+
+/** Stores what an allowed action makes of the instance and of those that share it. */
+export async function saveOutcome(
+  trx: Database,
+  current: WorkspaceNow,
+  action: TaskAction,
+  instance: LockedInstance,
+  group: LockedInstance[],
+): Promise<Instance> {
+  // Taking back a "Couldn't do it" can't reopen what a colleague has done since.
+  const doneSince = instance.state === 'unable' && group.find(({ state }) => state === 'done');
+  const wanted = outcomeAfter(instance, action);
+  const outcome = doneSince && !isAnswered(wanted) ? outcomeOf(doneSince) : wanted;
+
+  const isNoteEdit = action.kind === 'note';
+  const sentLater = isNoteEdit
+    ? instance.sentLater
+    : isAnswered(outcome) && wasSentLater(action.at, current.now);
+  const answeredOn = isAnswered(outcome) ? todayAt(current.workspace, action.at) : null;
+  const ids = affectedBy(action, instance, group).map(({ id }) => id);
+  await trx
+    .updateTable('instances')
+    .set({
+      state: outcome.state,
+      note: outcome.note,
+      doneAt: outcome.doneAt,
+      doneBy: outcome.doneBy,
+      doneFor: outcome.doneFor,
+      sentBackReason: outcome.sentBackReason,
+      sentLater,
+      answeredOn: isNoteEdit ? undefined : answeredOn,
+      version: sql`version + 1`,
+    })
+    .where('id', '=', anyOf(ids))
+    .execute();
+
+  if (!isAnswered(outcome)) return catchUp(trx, current, instance, ids);
+  if (instance.withdrawnAt) await withdrawRepeatedOneOffs(trx, current, [instance.taskDefId]);
+  return { ...instance, ...outcome, sentLater, version: instance.version + 1 };
+}

@@ -1,0 +1,43 @@
+import type { Member } from '@tikir/core/contract/members';
+import { Refusal } from '@tikir/core/contract/refusal';
+import type { Database } from '../../db/database';
+import type { Services } from '../../services';
+import { endSessions } from '../accounts/sessions';
+
+async function managesEveryWorkspaceOf(
+  db: Database,
+  manager: Member,
+  person: Member,
+): Promise<boolean> {
+  const managed = db
+    .selectFrom('members')
+    .select('workspaceId')
+    .where('userId', '=', manager.userId)
+    .where('role', '=', 'manager')
+    .where('active', '=', true);
+  const beyondReach = await db
+    .selectFrom('members')
+    .select('id')
+    .where('userId', '=', person.userId)
+    .where('workspaceId', 'not in', managed)
+    .execute();
+  return beyondReach.length === 0;
+}
+
+/** Gives a person a new temporary password, and signs them out everywhere. */
+export async function resetPassword(
+  services: Services,
+  manager: Member,
+  person: Member,
+  passwordHash: string,
+): Promise<void> {
+  if (!(await managesEveryWorkspaceOf(services.db, manager, person))) {
+    throw new Refusal('reset_needs_all_workspaces', { field: 'password' });
+  }
+  await services.db
+    .updateTable('users')
+    .set({ passwordHash, passwordIsTemporary: true })
+    .where('id', '=', person.userId)
+    .execute();
+  await endSessions(services, (eb) => eb('userId', '=', person.userId));
+}

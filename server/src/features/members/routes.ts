@@ -1,0 +1,30 @@
+import { idParamsSchema, listOf } from '@tikir/core/contract/common';
+import { memberChangesSchema, memberSchema, newMemberSchema } from '@tikir/core/contract/members';
+import { wholeList } from '../../db/pages';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { addMember } from './addMember';
+import { listMembers } from './queries';
+import { updateMember } from './updateMember';
+
+export function memberRoutes(api: Api, services: Services): void {
+  const { db } = services;
+
+  api.get('/members', {
+    config: { access: 'manager' },
+    schema: { response: { 200: listOf(memberSchema) } },
+    handler: async ({ caller }) => wholeList(await listMembers(db, caller.workspace.id)),
+  });
+
+  api.post('/members', {
+    config: { access: 'manager' },
+    schema: { body: newMemberSchema, response: { 200: memberSchema } },
+    handler: ({ caller, body }) => addMember(db, caller, body),
+  });
+
+  api.patch('/members/:id', {
+    config: { access: 'manager' },
+    schema: { params: idParamsSchema, body: memberChangesSchema, response: { 200: memberSchema } },
+    handler: ({ caller, params, body }) => updateMember(services, caller, params.id, body),
+  });
+}

@@ -1,0 +1,55 @@
+import type { Member, MemberChanges } from '@tikir/core/contract/members';
+import { Refusal } from '@tikir/core/contract/refusal';
+import type { Database } from '../../db/database';
+import type { WorkspaceRow } from '../../db/tables/accounts';
+import type { Services } from '../../services';
+import type { Caller } from '../accounts/identify';
+import { hashPassword } from '../accounts/passwords';
+import { followMemberActivity } from '../tasks/followMemberActivity';
+import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { activeManagerIds, findMember, refuseTakenUsername } from './queries';
+import { resetPassword } from './resetPassword';
+
+function isActiveManager({ role, active }: Member): boolean {
+  return role === 'manager' && active;
+}
+
+async function checkMayStepDown(
+  trx: Database,
+  workspace: WorkspaceRow,
+  manager: Member,
+): Promise<void> {
+  if (manager.userId === workspace.createdBy) throw new Refusal('creator_stays');
+  const managerIds = await activeManagerIds(trx, workspace.id);
+  if (managerIds.length === 1) throw new Refusal('last_manager');
+}
+
+export async function updateMember(
+  services: Services,
+  caller: Caller,
+  id: string,
+  { password, ...changes }: MemberChanges,
+): Promise<Member> {
+  const passwordHash = password && (await hashPassword(password));
+
+  return reviseWorkspace(services.db, caller, async (trx, current) => {
+    const before = await findMember(trx, current.workspace.id, id);
+    const member = { ...before, ...changes };
+    if (!before.username && (changes.username || password))
+      throw new Refusal('owner_has_no_password');
+    if (isActiveManager(before) && !isActiveManager(member))
+      await checkMayStepDown(trx, current.workspace, before);
+
+    const { displayName, username, role, active } = member;
+    await trx
+      .updateTable('members')
+      .set({ displayName, username, role, active })
+      .where('id', '=', id)
+      .execute()
+      .catch(refuseTakenUsername);
+    if (active !== before.active) await followMemberActivity(trx, current, member);
+    if (passwordHash)
+      await resetPassword({ ...services, db: trx }, caller.member, member, passwordHash);
+    return member;
+  });
+}

@@ -1,0 +1,59 @@
+import { byId, unique } from '@tikir/core/collections';
+import type { List } from '@tikir/core/contract/common';
+import type { InboxMessage, ReadMessages, Unread } from '@tikir/core/contract/messages';
+import type { Database } from '../../db/database';
+import { pageOf } from '../../db/pages';
+import { anyOf } from '../../db/sql';
+import type { Caller } from '../accounts/identify';
+import { selectInstances } from '../instances/queries';
+
+const PAGE_SIZE = 50;
+
+/** The caller's messages, newest first. */
+export async function listInbox(
+  db: Database,
+  { member, workspace }: Caller,
+  cursor: string | undefined,
+): Promise<List<InboxMessage>> {
+  const own = db.selectFrom('messages').where('memberId', '=', member.id);
+  let query = own
+    .selectAll()
+    .orderBy('sequence', 'desc')
+    .limit(PAGE_SIZE + 1);
+  if (cursor) query = query.where('sequence', '<', own.select('sequence').where('id', '=', cursor));
+  const { items, next } = pageOf(await query.execute(), PAGE_SIZE);
+
+  const ids = unique(items.flatMap((message) => message.instanceIds));
+  const instances = byId(
+    await selectInstances(db, workspace.id).where('id', '=', anyOf(ids)).execute(),
+  );
+  const withTasks = items.map((message) => ({
+    ...message,
+    instances: message.instanceIds.flatMap((id) => instances.get(id) ?? []),
+  }));
+  return { items: withTasks, next };
+}
+
+export function countUnread(db: Database, { member }: Caller): Promise<Unread> {
+  return db
+    .selectFrom('messages')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('memberId', '=', member.id)
+    .where('readAt', 'is', null)
+    .executeTakeFirstOrThrow();
+}
+
+export async function markRead(
+  db: Database,
+  caller: Caller,
+  { messageIds }: ReadMessages,
+): Promise<Unread> {
+  await db
+    .updateTable('messages')
+    .set({ readAt: caller.now })
+    .where('id', '=', anyOf(messageIds))
+    .where('memberId', '=', caller.member.id)
+    .where('readAt', 'is', null)
+    .execute();
+  return countUnread(db, caller);
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@tikir/core/calendar/days';
+import { dayEnd } from '@tikir/core/calendar/workingDay';
+import { byId } from '@tikir/core/collections';
+import type { MessageKind } from '@tikir/core/contract/messages';
+import { CHANNELS } from '@tikir/core/contract/reminders';
+import type { MessageText } from '@tikir/core/reminders/wording';
+import { translator, type Translate } from '@tikir/core/text/translate';
+import { anyOf } from '../../db/sql';
+import { queueJob } from '../../jobs/queue';
+import type { Services } from '../../services';
+import type { WorkspaceNow } from '../accounts/identify';
+import { whyClosed } from './channels';
+
+export interface Draft {
+  memberId: string;
+  kind: MessageKind;
+  instanceIds?: string[];
+  /** Called with the reader's language. Name the workspace in it. */
+  write: (t: Translate) => MessageText;
+}
+
+// A reminder or a summary is about one day. Other news is still worth sending a few days later.
+const DAYS_WORTH_SENDING = 3;
+
+function isAboutTheDay(kind: MessageKind): boolean {
+  return kind === 'reminder' || kind === 'summary';
+}
+
+/**
+ * Puts one message in each person's inbox, and queues it for their other channels. Call it with the
+ * transaction that causes it as `services.db`. Returns the message ids by member id.
+ */
+export async function sendMessages(
+  services: Services,
+  { workspace, now, today }: WorkspaceNow,
+  drafts: Draft[],
+): Promise<Map<string, string>> {
+  if (drafts.length === 0) return new Map();
+  const { db } = services;
+  const readers = await db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['members.id', 'language', 'pushEnabled', 'telegramChatId'])
+    .where('members.id', '=', anyOf(drafts.map((draft) => draft.memberId)))
+    .where('workspaceId', '=', workspace.id)
+    .where('active', '=', true)
+    .execute()
+    .then(byId);
+  const addressed = drafts.flatMap((draft) => {
+    const reader = readers.get(draft.memberId);
+    return reader ? { ...draft, id: randomUUID(), reader } : [];
+  });
+  if (addressed.length === 0) return new Map();
+
+  const messages = addressed.map(({ id, memberId, kind, instanceIds = [], write, reader }) => ({
+    id,
+    memberId,
+    kind,
+    instanceIds,
+    ...write(translator(reader.language ?? workspace.language)),
+    day: today,
+    createdAt: now,
+    expiresAt: dayEnd(workspace, addDays(today, isAboutTheDay(kind) ? 0 : DAYS_WORTH_SENDING)),
+  }));
+  const deliveries = addressed.flatMap(({ id, memberId, reader }) =>
+    CHANNELS.map((channel) => {
+      const reason = whyClosed(services, channel, reader);
+      const state = reason ? ('skipped' as const) : ('waiting' as const);
+      return {
+        messageId: id,
+        channel,
+        workspaceId: workspace.id,
+        memberId,
+        state,
+        reason,
+        dueAt: reason ? null : now,
+      };
+    }),
+  );
+  await db.insertInto('messages').values(messages).execute();
+  await db.insertInto('deliveries').values(deliveries).execute();
+
+  const waiting = new Set(deliveries.filter(({ dueAt }) => dueAt).map(({ channel }) => channel));
+  if (waiting.has('push')) await queueJob(db, 'push', { workspaceId: workspace.id });
+  if (waiting.has('telegram')) await queueJob(db, 'telegram');
+  return new Map(addressed.map(({ id, memberId }) => [memberId, id]));
+}

@@ -1,0 +1,43 @@
+import pTimeout from 'p-timeout';
+import type { Services } from '../../services';
+import { claimDeliveries, dueDeliveries, recordAttempts, type Attempt } from './deliveries';
+import { prepareDeliveries, type Outgoing } from './prepareDeliveries';
+import { PUSH_TIMEOUT } from './pushDevices';
+
+const BATCH_SIZE = 200;
+const MOST_ATTEMPTS = 2;
+const RETRY_SECONDS = 20;
+
+async function attemptPush({ push, log }: Services, message: Outgoing): Promise<Attempt> {
+  const { messageId, memberId, workspaceId, kind, title, body } = message;
+  if (!push) return { messageId, state: 'skipped', reason: 'not_configured' };
+  const data = { kind, messageId, workspaceId, instanceIds: message.stillOpen.map(({ id }) => id) };
+  try {
+    await pTimeout(push.send(memberId, title, body, data), PUSH_TIMEOUT);
+    // The gateway is asked either way, but with no phone registered the log must not say "sent".
+    if (!message.hasDevice) return { messageId, state: 'skipped', reason: 'no_device' };
+    return { messageId, state: 'sent', reason: null };
+  } catch (error) {
+    log.warn({ err: error, messageId }, 'push failed');
+    const state = message.attempts < MOST_ATTEMPTS ? 'waiting' : 'failed';
+    return { messageId, state, reason: 'unreachable', retryInSeconds: RETRY_SECONDS };
+  }
+}
+
+/** Hands one workspace's due messages to the push gateway. */
+export async function sendPushes(services: Services, workspaceId: string): Promise<void> {
+  const { db, clock } = services;
+  let claimed: string[];
+  do {
+    const now = clock.now();
+    const batch = dueDeliveries(db, 'push', now)
+      .where('workspaceId', '=', workspaceId)
+      .limit(BATCH_SIZE)
+      .forNoKeyUpdate()
+      .skipLocked();
+    claimed = await claimDeliveries(db, 'push', now, batch);
+    const messages = await prepareDeliveries(services, 'push', claimed);
+    const attempts = await Promise.all(messages.map((message) => attemptPush(services, message)));
+    await recordAttempts(services, 'push', attempts);
+  } while (claimed.length === BATCH_SIZE);
+}

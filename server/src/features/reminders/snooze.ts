@@ -1,0 +1,39 @@
+import { actionTime } from '@tikir/core/calendar/actionTime';
+import { unique } from '@tikir/core/collections';
+import { Refusal } from '@tikir/core/contract/refusal';
+import type { Snoozed, SnoozeInput } from '@tikir/core/contract/reminders';
+import { snoozeEnd } from '@tikir/core/reminders/ringing';
+import type { Database } from '../../db/database';
+import { anyOf } from '../../db/sql';
+import type { Caller } from '../accounts/identify';
+
+/** Adds one reminder for the caller. Snoozing a task again moves its reminder rather than doubling it. */
+export async function snooze(
+  trx: Database,
+  { workspace, member, now }: Caller,
+  input: SnoozeInput,
+): Promise<Snoozed> {
+  const instanceIds = unique(input.instanceIds);
+  const own = await trx
+    .selectFrom('instances')
+    .select('id')
+    .where('id', '=', anyOf(instanceIds))
+    .where('memberId', '=', member.id)
+    .execute();
+  if (own.length !== instanceIds.length) throw new Refusal('not_found');
+
+  const dueAt = snoozeEnd(actionTime(input, now));
+  await trx
+    .insertInto('snoozes')
+    .values(
+      instanceIds.map((instanceId) => ({
+        instanceId,
+        workspaceId: workspace.id,
+        memberId: member.id,
+        dueAt,
+      })),
+    )
+    .onConflict((conflict) => conflict.column('instanceId').doUpdateSet({ dueAt }))
+    .execute();
+  return { instanceIds, dueAt };
+}

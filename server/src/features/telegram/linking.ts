@@ -1,0 +1,66 @@
+import { addMinutes } from '@tikir/core/calendar/instants';
+import { Refusal } from '@tikir/core/contract/refusal';
+import {
+  telegramLinkUrl,
+  type TelegramLink,
+  type TelegramStatus,
+} from '@tikir/core/contract/telegram';
+import type { MemberRow } from '../../db/tables/accounts';
+import type { Services } from '../../services';
+import type { Caller } from '../accounts/identify';
+import { hashToken, newToken } from '../accounts/tokens';
+
+const LINK_LASTS_MIN = 60;
+
+export function telegramStatus({ telegram }: Services, member: MemberRow): TelegramStatus {
+  if (!telegram) return { state: 'unavailable', botUsername: null };
+  const { botUsername } = telegram;
+  if (member.telegramChatId) return { state: 'linked', botUsername };
+  return { state: member.telegramBlocked ? 'blocked' : 'unlinked', botUsername };
+}
+
+export async function createLink(
+  { db, telegram }: Services,
+  { member, now }: Caller,
+): Promise<TelegramLink> {
+  if (!telegram) throw new Refusal('telegram_unavailable');
+  const token = newToken();
+  const expiresAt = addMinutes(now, LINK_LASTS_MIN);
+  await db
+    .insertInto('telegramLinkTokens')
+    .values({ tokenHash: hashToken(token), memberId: member.id, expiresAt })
+    .execute();
+  return { url: telegramLinkUrl(telegram.botUsername, token), expiresAt };
+}
+
+/** Links the chat and returns the member's id, or null if the token is unknown, used or too old. */
+export function redeemLink(
+  { db, clock }: Services,
+  token: string,
+  chatId: string,
+): Promise<string | null> {
+  return db.transaction().execute(async (trx) => {
+    const used = await trx
+      .deleteFrom('telegramLinkTokens')
+      .where('tokenHash', '=', hashToken(token))
+      .where('expiresAt', '>', clock.now())
+      .returning('memberId')
+      .executeTakeFirst();
+    if (!used) return null;
+    const linked = await trx
+      .updateTable('members')
+      .set({ telegramChatId: chatId, telegramBlocked: false })
+      .where('id', '=', used.memberId)
+      .where('active', '=', true)
+      .returning('id')
+      .executeTakeFirst();
+    return linked?.id ?? null;
+  });
+}
+
+export async function unlink(services: Services, { member }: Caller): Promise<TelegramStatus> {
+  const unlinked = { telegramChatId: null, telegramBlocked: false };
+  await services.db.deleteFrom('telegramLinkTokens').where('memberId', '=', member.id).execute();
+  await services.db.updateTable('members').set(unlinked).where('id', '=', member.id).execute();
+  return telegramStatus(services, { ...member, ...unlinked });
+}

@@ -1,0 +1,48 @@
+import { idParamsSchema, listOf } from '@tikir/core/contract/common';
+import { roleSchema } from '@tikir/core/contract/members';
+import { Refusal } from '@tikir/core/contract/refusal';
+import {
+  newWorkspaceSchema,
+  workspaceChangesSchema,
+  workspaceSchema,
+} from '@tikir/core/contract/workspaces';
+import { wholeList } from '../../db/pages';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { listMemberships } from '../accounts/readAccount';
+import { createWorkspace } from './createWorkspace';
+import { updateWorkspace } from './updateWorkspace';
+
+export function workspaceRoutes(api: Api, services: Services): void {
+  const { db } = services;
+
+  api.get('/workspaces', {
+    config: { access: 'user' },
+    schema: { response: { 200: listOf(workspaceSchema.extend({ role: roleSchema })) } },
+    handler: async ({ session }) => {
+      const memberships = await listMemberships(db, session.userId);
+      return wholeList(
+        memberships.map(({ workspace, member }) => ({ ...workspace, role: member.role })),
+      );
+    },
+  });
+
+  api.post('/workspaces', {
+    config: { access: 'user' },
+    schema: { body: newWorkspaceSchema, response: { 200: workspaceSchema } },
+    handler: ({ session, body }) => createWorkspace(services, session, body),
+  });
+
+  api.patch('/workspaces/:id', {
+    config: { access: 'manager' },
+    schema: {
+      params: idParamsSchema,
+      body: workspaceChangesSchema,
+      response: { 200: workspaceSchema },
+    },
+    handler: ({ caller, params, body }) => {
+      if (params.id !== caller.workspace.id) throw new Refusal('workspace_not_found');
+      return updateWorkspace(db, caller, body);
+    },
+  });
+}

@@ -1,0 +1,37 @@
+import { Api } from 'grammy';
+
+export const TELEGRAM_WEBHOOK_PATH = '/telegram/webhook';
+const TIMEOUT_SECONDS = 8;
+
+export interface TelegramGateway {
+  api: Api;
+  botUsername: string;
+  webhookSecret: string;
+  /** Tells Telegram where to send updates. */
+  registerWebhook(): Promise<void>;
+}
+
+interface TelegramSettings {
+  token: string;
+  botUsername: string;
+  webhookSecret: string;
+  publicUrl: string;
+  /** Another Bot API server than Telegram's own. */
+  apiRoot?: string;
+}
+
+export function createTelegramGateway(settings: TelegramSettings): TelegramGateway {
+  const { token, botUsername, webhookSecret, publicUrl, apiRoot } = settings;
+  const api = new Api(token, { apiRoot, timeoutSeconds: TIMEOUT_SECONDS });
+  return {
+    api,
+    botUsername,
+    webhookSecret,
+    registerWebhook: async () => {
+      await api.setWebhook(new URL(TELEGRAM_WEBHOOK_PATH, publicUrl).href, {
+        secret_token: webhookSecret,
+        allowed_updates: ['message', 'callback_query'],
+      });
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { idSchema } from '@tikir/core/contract/common';
+import { Refusal } from '@tikir/core/contract/refusal';
+import type { FastifyRequest, RouteOptions } from 'fastify';
+import { identify, type Caller, type Session } from '../features/accounts/identify';
+import { ensureTodayIsOpen } from '../features/tasks/openDays';
+import type { Services } from '../services';
+import type { Api } from './api';
+
+/** Anyone; anyone signed in; an active member of the workspace; one of its managers. */
+export type Access = 'public' | 'user' | 'member' | 'manager';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyInstance {
+    routeTable: RouteOptions[];
+  }
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    session: Session;
+    /** Set on member and manager routes. */
+    caller: Caller;
+  }
+}
+
+async function admit(
+  { db, clock }: Services,
+  request: FastifyRequest,
+  access: Access,
+): Promise<void> {
+  const now = clock.now();
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new Refusal('not_signed_in');
+  const workspaceId = idSchema.safeParse(request.headers['x-workspace-id']).data ?? null;
+
+  const { session, member, workspace } = await identify(db, token, workspaceId, now);
+  request.session = session;
+  if (access === 'user') return;
+
+  if (!workspaceId) throw new Refusal('workspace_missing');
+  if (!member || !workspace) throw new Refusal('workspace_not_found');
+  if (!member.active) throw new Refusal('account_disabled');
+  if (access === 'manager' && member.role !== 'manager') throw new Refusal('managers_only');
+  const today = await ensureTodayIsOpen(db, workspace, now);
+  request.caller = { member, workspace, now, today };
+}
+
+/** From here on, a route must say who may call it, and is guarded accordingly. */
+export function guardRoutes(api: Api, services: Services): void {
+  api.decorate('routeTable', []);
+  api.decorateRequest('session');
+  api.decorateRequest('caller');
+
+  api.addHook('onRoute', (route) => {
+    if (!route.config?.access) {
+      throw new Error(`${String(route.method)} ${route.url} does not say who may call it`);
+    }
+    api.routeTable.push(route);
+  });
+  api.addHook('onRequest', async (request) => {
+    const { access = 'public' } = request.routeOptions.config;
+    if (access !== 'public') await admit(services, request, access);
+  });
+}

@@ -1,0 +1,44 @@
+import { fieldErrors } from '@tikir/core/contract/fieldErrors';
+import { Refusal } from '@tikir/core/contract/refusal';
+import { LANGUAGES } from '@tikir/core/text/phrases';
+import { translator, type Translate } from '@tikir/core/text/translate';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
+import { ZodError } from 'zod';
+import { isConnectionError, isMissingParent } from '../db/errors';
+import type { Api } from './api';
+
+function readersLanguage(request: FastifyRequest): Translate {
+  const preferred = new Negotiator(request).language(['en', 'tr']);
+  return translator(LANGUAGES.find((language) => language === preferred) ?? 'en');
+}
+
+function asRefusal(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return new Refusal('too_large');
+  if (error.statusCode && error.statusCode < 500) return new Refusal('unreadable_request');
+  if (isMissingParent(error)) return new Refusal('not_found');
+  return new Refusal(isConnectionError(error) ? 'unavailable' : 'server_error');
+}
+
+export function answerError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const t = readersLanguage(request);
+  if (error instanceof ZodError) {
+    const fields = fieldErrors(error, t);
+    const message = [t('refusals.bad_input'), ...new Set(Object.values(fields))].join(' ');
+    return reply.status(400).send({ code: 'bad_input', message, fields });
+  }
+  const refusal = asRefusal(error);
+  if (refusal.status >= 500) request.log.error({ err: error }, 'request failed');
+  return reply.status(refusal.status).send(refusal.toReply(t));
+}
+
+/** Makes every failure answer `{ code, message }` in the reader's language. */
+export function answerErrors(api: Api): void {
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler((request, reply) => answerError(new Refusal('not_found'), request, reply));
+}

@@ -1,0 +1,41 @@
+import { accountRoutes } from '../features/accounts/routes';
+import { announcementRoutes } from '../features/announcements/routes';
+import { branchRoutes } from '../features/branches/routes';
+import { healthRoutes } from '../features/health/routes';
+import { instanceRoutes } from '../features/instances/routes';
+import { leaveRoutes } from '../features/leave/routes';
+import { libraryRoutes } from '../features/library/routes';
+import { memberRoutes } from '../features/members/routes';
+import { messageRoutes } from '../features/messages/routes';
+import { reminderRoutes } from '../features/reminders/routes';
+import { reportRoutes } from '../features/reports/routes';
+import { scheduleRoutes } from '../features/schedule/routes';
+import { shiftRoutes } from '../features/shifts/routes';
+import { taskRoutes } from '../features/tasks/routes';
+import { telegramRoutes } from '../features/telegram/routes';
+import { workspaceRoutes } from '../features/workspaces/routes';
+import type { Services } from '../services';
+import type { Api } from './api';
+
+const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] = [
+  accountRoutes,
+  announcementRoutes,
+  branchRoutes,
+  healthRoutes,
+  instanceRoutes,
+  leaveRoutes,
+  libraryRoutes,
+  memberRoutes,
+  messageRoutes,
+  reminderRoutes,
+  reportRoutes,
+  scheduleRoutes,
+  shiftRoutes,
+  taskRoutes,
+  telegramRoutes,
+  workspaceRoutes,
+];
+
+export async function addRoutes(api: Api, services: Services): Promise<void> {
+  for (const addArea of AREAS) await addArea(api, services);
+}

@@ -1,0 +1,29 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../db/database';
+
+/** Our own rows say what is due. A job only asks some process to look, so losing one is harmless. */
+export type JobName = 'workspace' | 'push' | 'telegram' | 'cleanUp';
+
+/** A call that queues a job, or renews the same one if it is still waiting. */
+export function addJob(
+  name: RawBuilder<unknown>,
+  workspaceId: RawBuilder<unknown>,
+  delayMs = 0,
+): RawBuilder<unknown> {
+  return sql`graphile_worker.add_job(
+    ${name},
+    json_build_object('workspaceId', ${workspaceId}),
+    job_key => concat(${name}, ':', ${workspaceId}),
+    run_at => now() + ${delayMs} * interval '1 millisecond',
+    max_attempts => 1,
+    job_key_mode => 'preserve_run_at')`;
+}
+
+export async function queueJob(
+  db: Database,
+  name: JobName,
+  { workspaceId, delayMs }: { workspaceId?: string; delayMs?: number } = {},
+): Promise<void> {
+  const call = addJob(sql`${name}::text`, sql`${workspaceId ?? null}::uuid`, delayMs);
+  await sql`select from ${call}`.execute(db);
+}

@@ -1,0 +1,36 @@
+import { sendPushes } from '../features/messages/sendPushes';
+import { ringDueReminders } from '../features/reminders/ringDueReminders';
+import { ensureTodayIsOpen } from '../features/tasks/openDays';
+import { sendTelegramRound } from '../features/telegram/sendTelegramRound';
+import type { Services } from '../services';
+import { cleanUp } from './cleanUp';
+import type { JobName } from './queue';
+import type { DueWork } from './sweep';
+
+async function runWorkspace(services: Services, workspaceId: string): Promise<void> {
+  const now = services.clock.now();
+  const workspace = await services.db
+    .selectFrom('workspaces')
+    .selectAll()
+    .where('id', '=', workspaceId)
+    .executeTakeFirst();
+  if (!workspace) return;
+  await ensureTodayIsOpen(services.db, workspace, now);
+  await ringDueReminders(services, workspaceId, now);
+}
+
+const JOBS: Record<JobName, (services: Services, workspaceId: string) => Promise<void>> = {
+  workspace: runWorkspace,
+  push: sendPushes,
+  telegram: sendTelegramRound,
+  cleanUp,
+};
+
+/** A failure is only logged: the work is still due, so the next sweep queues it again. */
+export async function runJob(services: Services, { name, workspaceId }: DueWork): Promise<void> {
+  try {
+    await JOBS[name](services, workspaceId);
+  } catch (error) {
+    services.log.error({ err: error, job: name, workspaceId }, 'job failed');
+  }
+}

@@ -1,0 +1,27 @@
+import type { Instant } from '@tikir/core/calendar/instants';
+import { sql, type RawBuilder } from 'kysely';
+import type { Services } from '../services';
+import { addJob, type JobName } from './queue';
+
+export interface DueWork {
+  name: JobName;
+  workspaceId: string;
+}
+
+/** Everything that is due and unfinished, in all workspaces. */
+export function dueWork(now: Instant): RawBuilder<DueWork> {
+  return sql<DueWork>`
+    select 'workspace' as name, id as workspace_id from workspaces where due_at <= ${now}
+    union
+    select 'workspace', workspace_id from snoozes where due_at <= ${now}
+    union
+    select channel, case when channel = 'push' then workspace_id end
+    from deliveries where due_at <= ${now}`;
+}
+
+/** Queues a job for all due work. It is one query, however many workspaces there are. */
+export async function sweep({ db, clock }: Services): Promise<void> {
+  await sql`
+    select from (${dueWork(clock.now())} order by name, workspace_id) as due,
+    ${addJob(sql`due.name`, sql`due.workspace_id`)}`.execute(db);
+}

@@ -1,0 +1,55 @@
+import { fileURLToPath } from 'node:url';
+import { systemClock } from './clock';
+import { createServer } from './createServer';
+import { openDatabase } from './db/database';
+import { migrate } from './db/migrate';
+import { createIdentityGateway } from './gateways/identity';
+import { createTelegramGateway, type TelegramGateway } from './gateways/telegram';
+import { startJobs } from './jobs/startJobs';
+import { createLog } from './log';
+import { runUntilSignalled, type Stop } from './runUntilSignalled';
+import type { Services } from './services';
+import { readSettings, type Settings } from './settings';
+
+const WEB_APP_FOLDER = fileURLToPath(new URL('../../app/dist', import.meta.url));
+
+function telegramFrom(settings: Settings): TelegramGateway | undefined {
+  const {
+    TELEGRAM_BOT_TOKEN: token,
+    TELEGRAM_BOT_USERNAME: botUsername,
+    TELEGRAM_WEBHOOK_SECRET: webhookSecret,
+    PUBLIC_URL: publicUrl,
+  } = settings;
+  if (!token || !botUsername || !webhookSecret || !publicUrl) return undefined;
+  return createTelegramGateway({ token, botUsername, webhookSecret, publicUrl });
+}
+
+async function start(): Promise<Stop> {
+  const settings = readSettings(process.env);
+  await migrate(settings.DATABASE_URL);
+
+  const log = createLog(settings.LOG_LEVEL);
+  const services: Services = {
+    db: openDatabase(settings.DATABASE_URL, log),
+    clock: systemClock,
+    log,
+    identity: createIdentityGateway({
+      google: settings.GOOGLE_CLIENT_IDS,
+      apple: settings.APPLE_CLIENT_IDS,
+    }),
+    telegram: telegramFrom(settings),
+  };
+  const server = await createServer(services, {
+    webAppFolder: WEB_APP_FOLDER,
+    trustedProxies: settings.TRUSTED_PROXIES,
+  });
+  await server.listen({ host: settings.HOST, port: settings.PORT });
+  const stopJobs = await startJobs(services, settings.DATABASE_URL);
+
+  return async () => {
+    await Promise.all([server.close(), stopJobs()]);
+    await services.db.destroy();
+  };
+}
+
+await runUntilSignalled(start);

@@ -1,0 +1,16 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Database } from './db/database';
+import type { IdentityGateway } from './gateways/identity';
+import type { PushGateway } from './gateways/push';
+import type { TelegramGateway } from './gateways/telegram';
+
+/** Everything outside the process. An entry point builds these and hands them in. */
+export interface Services {
+  db: Database;
+  clock: Clock;
+  log: Logger;
+  identity: IdentityGateway;
+  push?: PushGateway;
+  telegram?: TelegramGateway;
+}
