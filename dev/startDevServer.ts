@@ -1,0 +1,77 @@
+import type { AddressInfo } from 'node:net';
+import { createServer } from '@tikir/server/createServer';
+import { openDatabase } from '@tikir/server/db/database';
+import { createTelegramGateway } from '@tikir/server/gateways/telegram';
+import type { Api } from '@tikir/server/http/api';
+import { startJobs } from '@tikir/server/jobs/startJobs';
+import { createLog } from '@tikir/server/log';
+import type { Stop } from '@tikir/server/runUntilSignalled';
+import type { Services } from '@tikir/server/services';
+import { addControls, type StandIns } from './controls/routes';
+import { createFakeClock } from './fakeClock';
+import { fakeIdentity } from './fakeIdentity';
+import { createFakePush } from './fakePush';
+import { startFakeTelegram } from './fakeTelegram';
+
+interface DevServerOptions {
+  /** A database that has been migrated. */
+  databaseUrl: string;
+  host?: string;
+  port?: number;
+  logLevel?: string;
+  withPush?: boolean;
+  /** Without the background jobs, due work runs only when the clock is set. */
+  withJobs?: boolean;
+  webAppFolder?: string;
+}
+
+export interface DevServer extends StandIns {
+  url: string;
+  api: Api;
+  services: Services;
+  stop: Stop;
+}
+
+/** The real server, with stand-ins handed in for everything outside it but the database. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const {
+    databaseUrl,
+    host = '127.0.0.1',
+    port = 0,
+    logLevel = 'error',
+    withPush = true,
+    withJobs = true,
+  } = options;
+  const standIns = {
+    clock: createFakeClock(),
+    push: createFakePush(),
+    telegram: await startFakeTelegram(),
+  };
+  const log = createLog(logLevel);
+  const services: Services = {
+    db: openDatabase(databaseUrl, log),
+    log,
+    clock: standIns.clock,
+    identity: fakeIdentity,
+    push: withPush ? standIns.push : undefined,
+    telegram: createTelegramGateway({
+      token: '1:dev-bot-token',
+      botUsername: 'tikir_dev_bot',
+      webhookSecret: 'dev-webhook-secret',
+      publicUrl: `http://localhost:${port}`,
+      apiRoot: standIns.telegram.apiRoot,
+    }),
+  };
+
+  const api = await createServer(services, { webAppFolder: options.webAppFolder });
+  addControls(api, services, standIns);
+  await api.listen({ host, port });
+  const stopJobs = withJobs ? await startJobs(services, databaseUrl) : undefined;
+
+  const stop = async (): Promise<void> => {
+    await Promise.all([api.close(), stopJobs?.(), standIns.telegram.close()]);
+    await services.db.destroy();
+  };
+  const url = `http://${host === '0.0.0.0' ? 'localhost' : host}:${(api.server.address() as AddressInfo).port}`;
+  return { ...standIns, url, api, services, stop };
+}

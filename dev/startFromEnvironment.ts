@@ -1,0 +1,31 @@
+import { migrate } from '@tikir/server/db/migrate';
+import { createDatabaseIfMissing, DATABASE_URL } from './databases';
+import { seedDemoCafe } from './demo/seedDemoCafe';
+import { startDevServer, type DevServer } from './startDevServer';
+
+/** Makes the database if it is missing, migrates it, starts the server and seeds the demo café. */
+export async function startFromEnvironment(defaultHost: string): Promise<DevServer> {
+  const { HOST, PORT, SEED, PUSH, LOG_LEVEL, WEB_APP_FOLDER } = process.env;
+  await createDatabaseIfMissing(DATABASE_URL);
+  await migrate(DATABASE_URL);
+
+  const server = await startDevServer({
+    databaseUrl: DATABASE_URL,
+    host: HOST || defaultHost,
+    port: Number(PORT || 3000),
+    logLevel: LOG_LEVEL || 'warn',
+    withPush: PUSH !== 'false',
+    webAppFolder: WEB_APP_FOLDER,
+  });
+  const someone = await server.services.db
+    .selectFrom('users')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (SEED !== 'false' && !someone) await seedDemoCafe(server.url);
+
+  console.log(
+    `Tıkır's dev server is at ${server.url} (test logins and controls: ${server.url}/dev)`,
+  );
+  return server;
+}
