@@ -24,6 +24,14 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+/** What a notification is about, so that its buttons act on the right tasks. */
+export const alertSubjectSchema = z.object({
+  kind: messageKindSchema,
+  workspaceId: idSchema,
+  instanceIds: z.array(idSchema),
+});
+export type AlertSubject = z.infer<typeof alertSubjectSchema>;
+
 export const inboxQuerySchema = z.object({ cursor: idSchema.optional() });
 
 export const unreadSchema = z.object({ count: z.number() });

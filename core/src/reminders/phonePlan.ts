@@ -5,7 +5,7 @@ import { ascending, byId, groupBy, unique } from '../collections';
 import type { Agenda, AssignedTask } from '../contract/agenda';
 import type { Instance } from '../contract/instances';
 import { instancesOn } from '../tasks/instancesOn';
-import { ringsAt, whySilent } from './ringing';
+import { isAwayOn, ringsAt, whySilent } from './ringing';
 
 /** iOS keeps 64 waiting notifications and silently drops the rest. */
 const MOST_ALERTS = 60;
@@ -38,7 +38,7 @@ function ringTimes(agenda: Agenda, task: AssignedTask, instance: Instance, day: 
 
 function remindersOn(agenda: Agenda, day: Day): Alert[] {
   const tasks = byId(agenda.tasks);
-  const away = agenda.away.some(({ from, to }) => from <= day && day <= to);
+  const away = isAwayOn(agenda.away, day);
   const rings = instancesOn(agenda, day).flatMap((instance) => {
     const task = tasks.get(instance.taskDefId);
     if (!task) return [];

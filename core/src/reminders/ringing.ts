@@ -1,6 +1,7 @@
 import type { Day } from '../calendar/days';
 import { addMinutes, startOfMinute, type Instant } from '../calendar/instants';
 import { dayEnd, dayStart, instantAt, type Calendar, type Time } from '../calendar/workingDay';
+import type { DayRange } from '../contract/common';
 import type { InstanceState } from '../contract/instances';
 
 const SNOOZE_MIN = 30;
@@ -16,6 +17,10 @@ export function ringsAt(calendar: Calendar, day: Day, time: Time): Instant {
 
 export function snoozeEnd(snoozedAt: Instant): Instant {
   return startOfMinute(addMinutes(snoozedAt, SNOOZE_MIN));
+}
+
+export function isAwayOn(away: DayRange[], day: Day): boolean {
+  return away.some(({ from, to }) => from <= day && day <= to);
 }
 
 export const SILENCES = ['deactivated', 'away', 'finished', 'set_too_late'] as const;

@@ -23,6 +23,10 @@ export function instanceId(taskDefId: string, memberId: string, periodKey: strin
   return instanceIdPrefix(taskDefId, periodKey) + memberId.slice(-ID_TAIL_LENGTH);
 }
 
+export function belongsTo(id: string, memberId: string): boolean {
+  return id.endsWith(memberId.slice(-ID_TAIL_LENGTH));
+}
+
 /** The lowest and highest id that an instance of the same task and period can have. */
 export function siblingIdRange(id: string): { first: string; last: string } {
   const prefix = id.slice(0, -ID_TAIL_LENGTH);

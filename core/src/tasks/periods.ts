@@ -78,7 +78,7 @@ export function tidyRecurrence(task: Recurrence): Required<Recurrence> {
   const { frequency, weekdays = null, weekday = null, monthDay = null, dueDate = null } = task;
   return {
     frequency,
-    weekdays: frequency === 'daily' ? weekdays : null,
+    weekdays: frequency === 'daily' && weekdays?.length !== 7 ? weekdays : null,
     weekday: frequency === 'weekly' ? weekday : null,
     monthDay: frequency === 'monthly' ? monthDay : null,
     dueDate: frequency === 'once' ? dueDate : null,

@@ -1,9 +1,8 @@
-/** What a notification's buttons need in order to act on the right tasks. */
-export interface PushData {
-  kind: string;
+import type { AlertSubject } from '@tikir/core/contract/messages';
+
+/** An adapter passes this on as the notification's data. */
+export interface PushData extends AlertSubject {
   messageId: string;
-  workspaceId: string;
-  instanceIds: string[];
 }
 
 /** A way to reach phones while the app is closed. A call that rejects counts as failed. */

@@ -27,6 +27,7 @@ export const accounts = {
   signIn: { en: 'Sign in', tr: 'Giriş yap' },
   signOut: { en: 'Sign out', tr: 'Çıkış yap' },
   signOutTitle: { en: 'Sign out?', tr: 'Çıkış yapılsın mı?' },
+  signOutYes: { en: 'Yes, sign out', tr: 'Evet, çıkış yap' },
   signOutHelp: {
     en: 'Reminders will stop on this phone.',
     tr: 'Bu telefona artık hatırlatma gelmez.',

@@ -10,6 +10,16 @@ export const common = {
   ok: { en: 'OK', tr: 'Tamam' },
   delete: { en: 'Delete', tr: 'Sil' },
   search: { en: 'Search', tr: 'Ara' },
+  clear: { en: 'Clear', tr: 'Temizle' },
+  copied: {
+    en: 'Copied. Paste it into a message.',
+    tr: 'Kopyalandı. Bir mesaja yapıştırabilirsiniz.',
+  },
+  couldNotCopy: {
+    en: "This browser didn't allow copying.",
+    tr: 'Tarayıcı kopyalamaya izin vermedi.',
+  },
+  showOlder: { en: 'Show older', tr: 'Daha eskileri göster' },
   choose: { en: 'Choose', tr: 'Seçin' },
   everyone: { en: 'Everyone', tr: 'Herkes' },
   person: { en: 'Person', tr: 'Kişi' },

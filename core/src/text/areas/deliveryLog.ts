@@ -6,6 +6,7 @@ export const deliveryLog = {
     en: 'Who was reminded, and if not, why',
     tr: 'Kime hatırlatıldı, hatırlatılmadıysa neden',
   },
+  ownHelp: { en: 'What was sent to you, and when', tr: 'Size ne zaman, ne gönderildi' },
   empty: { en: 'No reminders fell due', tr: 'Zamanı gelen hatırlatma yok' },
   emptyHelp: {
     en: 'A task is only reminded of if it has a reminder time, from its due day on.',

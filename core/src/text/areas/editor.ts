@@ -18,6 +18,7 @@ export const editor = {
   },
   dueDate: { en: 'Date', tr: 'Tarih' },
   who: { en: 'Who does it?', tr: 'Kim yapacak?' },
+  allStaff: { en: 'All staff', tr: 'Tüm çalışanlar' },
   completion: { en: 'Who must do it?', tr: 'Kimin yapması gerekiyor?' },
   anyone: { en: 'One person is enough', tr: 'Bir kişinin yapması yeterli' },
   anyoneHelp: {
@@ -43,6 +44,7 @@ export const editor = {
     tr: 'Sıcaklık gibi bir ölçüm için.',
   },
   duplicate: { en: 'Duplicate', tr: 'Kopyasını oluştur' },
+  deleteTask: { en: 'Delete the task', tr: 'Görevi sil' },
   deleteTitle: { en: 'Delete “%{title}”?', tr: '“%{title}” silinsin mi?' },
   deleteHelp: {
     en: 'It stops now. Its past stays in the reports.',

@@ -28,6 +28,10 @@ export const reminders = {
   openCount: { en: '%{count} open', tr: '%{count} açık' },
   remindNow: { en: 'Remind now', tr: 'Şimdi hatırlat' },
   remindedNow: { en: '%{name} was reminded.', tr: '%{name} için hatırlatma gönderildi.' },
+  remindedInApp: {
+    en: '%{name} will see it when they next open Tıkır.',
+    tr: '%{name} hatırlatmayı uygulamayı açınca görecek.',
+  },
   askTitle: { en: 'Turn on reminders', tr: 'Hatırlatmaları açın' },
   askWhy: {
     en: 'Tıkır rings only when a task of yours is still open at its reminder time.',

@@ -3,6 +3,14 @@ import type { Phrases, Refusals } from '../phrases';
 export const team = {
   manager: { en: 'Manager', tr: 'Yönetici' },
   employee: { en: 'Employee', tr: 'Çalışan' },
+  managerHelp: {
+    en: "Sets tasks, and sees everyone's work and hours.",
+    tr: 'Görev verir; herkesin işini ve mesaisini görür.',
+  },
+  employeeHelp: {
+    en: "Sees only their own tasks. Right for a coach's clients too.",
+    tr: 'Yalnızca kendi görevlerini görür. Danışanlar için de bunu seçin.',
+  },
   deactivated: { en: 'Deactivated', tr: 'Devre dışı' },
   search: { en: 'Search the team', tr: 'Ekipte ara' },
   add: { en: 'Add a person', tr: 'Kişi ekle' },
@@ -26,6 +34,7 @@ export const team = {
     en: "They won't be able to sign in, and get no more tasks. Their history is kept.",
     tr: 'Artık giriş yapamaz ve görev almaz. Geçmiş kayıtları saklanır.',
   },
+  deactivateYes: { en: 'Yes, deactivate', tr: 'Evet, devre dışı bırak' },
   reactivate: { en: 'Reactivate', tr: 'Yeniden etkinleştir' },
 } satisfies Phrases;
 

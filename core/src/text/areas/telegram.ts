@@ -32,6 +32,7 @@ export const telegram = {
   thisPhone: { en: 'Open Telegram on this phone', tr: "Bu telefonda Telegram'ı aç" },
   shareLink: { en: 'Share the link', tr: 'Bağlantıyı paylaş' },
   scan: { en: 'Scan a QR code', tr: 'QR kod okut' },
+  camera: { en: 'Camera', tr: 'Kamera' },
   scanHelp: {
     en: 'Point the camera at the code that Tıkır shows on another screen.',
     tr: "Kamerayı, Tıkır'ın başka bir ekranda gösterdiği koda tutun.",
