@@ -1,0 +1,69 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { List } from '@tikir/core/contract/common';
+import type { AppDispatch } from '../../store/types';
+import { callServer, type Call, type CallError, type CallResult } from './callServer';
+
+interface Request extends Call {
+  /** Follows a list's cursor to its end. */
+  allPages?: boolean;
+}
+
+async function readAllPages(
+  dispatch: AppDispatch,
+  call: Call,
+  cursor?: string,
+): Promise<CallResult<List<unknown>>> {
+  const page = await dispatch(
+    callServer<List<unknown>>({ ...call, params: { ...call.params, cursor } }),
+  );
+  if (!page.data?.next) return page;
+  const rest = await readAllPages(dispatch, call, page.data.next);
+  return rest.error
+    ? rest
+    : { data: { items: page.data.items.concat(rest.data.items), next: null } };
+}
+
+const baseQuery: BaseQueryFn<Request, unknown, CallError> = (request, store) => {
+  const dispatch: AppDispatch = store.dispatch;
+  return request.allPages ? readAllPages(dispatch, request) : dispatch(callServer(request));
+};
+
+/** Each resource's file adds its endpoints to this. Its cache is emptied when the workspace changes. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: ['Read'],
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  endpoints: () => ({}),
+});
+
+interface Tag {
+  type: 'Read';
+  id?: 'actions';
+}
+
+export const EVERY_READ: Tag[] = [{ type: 'Read' }];
+export const READS_OF_ACTIONS: Tag[] = [{ type: 'Read', id: 'actions' }];
+
+type Query<Input> = (input: Input) => Request;
+
+/** A query that is read again after any form is saved. */
+export function reading<Input>(query: Query<Input>): { query: Query<Input>; providesTags: Tag[] } {
+  return { query, providesTags: EVERY_READ };
+}
+
+/** A query that is also read again after each queued action, such as a tick, reaches the server. */
+export function readingActions<Input>(query: Query<Input>): {
+  query: Query<Input>;
+  providesTags: Tag[];
+} {
+  return { query, providesTags: READS_OF_ACTIONS };
+}
+
+/** A mutation. Saves are rare, so each simply refreshes everything that is on screen. */
+export function writing<Input>(query: Query<Input>): {
+  query: Query<Input>;
+  invalidatesTags: Tag[];
+} {
+  return { query, invalidatesTags: EVERY_READ };
+}

@@ -1,0 +1,72 @@
+import { errorReplySchema, type ErrorReply } from '@tikir/core/contract/refusal';
+import { SERVER_TIME_HEADER } from '@tikir/core/contract/common';
+import { create, type AxiosInstance } from 'axios';
+import { accessDoubted } from '../../store/account';
+import { keepTime } from '../../store/clock';
+import { selectLanguage, selectTranslate, selectWorkspaceId } from '../../store/selectors';
+import { serverAnswered, serverUnreachable, signedOut } from '../../store/session';
+import type { Thunk } from '../../store/types';
+
+const TIMEOUT_MS = 15_000;
+
+export interface Call {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  url: string;
+  params?: object;
+  body?: object;
+  /** The open workspace, unless given. */
+  workspaceId?: string;
+  /** The signed-in person's, unless given. */
+  token?: string;
+  /** Makes a repeat of the call take effect once. */
+  actionId?: string;
+}
+
+export interface CallError extends ErrorReply {
+  /** Null when no reply of ours came. */
+  status: number | null;
+}
+
+export type CallResult<Reply> =
+  { data: Reply; error?: undefined } | { data?: undefined; error: CallError };
+
+export function createClient(serverUrl: string): AxiosInstance {
+  return create({ baseURL: serverUrl, timeout: TIMEOUT_MS, validateStatus: null });
+}
+
+/** Makes one call. It never rejects: a failure comes back as an error in the reader's words. */
+export function callServer<Reply>(call: Call): Thunk<Promise<CallResult<Reply>>> {
+  return async (dispatch, getState, { client, device }) => {
+    const state = getState();
+    const token = call.token ?? state.session.signIn?.token;
+    const headers = {
+      Authorization: token && `Bearer ${token}`,
+      'X-Workspace-Id': call.workspaceId ?? selectWorkspaceId(state),
+      'Accept-Language': selectLanguage(state),
+      'Idempotency-Key': call.actionId,
+    };
+    const { method = 'GET', url, params } = call;
+    const data = method === 'GET' ? undefined : (call.body ?? {});
+    const askedAt = device.now();
+    const reply = await client.request({ method, url, params, data, headers }).catch(() => null);
+
+    // A reply that outlives its sign-in must not reach whoever uses the phone next.
+    const isStale = getState().session.signIn !== state.session.signIn;
+    const serverTime: string | undefined = reply?.headers[SERVER_TIME_HEADER];
+    if (!reply || !serverTime || typeof reply.data !== 'object' || isStale) {
+      if (!isStale) dispatch(serverUnreachable());
+      const message = selectTranslate(state)('common.needsNetwork');
+      return { error: { status: null, code: 'no_connection', message } };
+    }
+
+    dispatch(serverAnswered({ askedAt, serverTime, answeredAt: device.now() }));
+    dispatch(keepTime());
+    if (reply.status < 300) return { data: reply.data };
+
+    const error = { ...errorReplySchema.parse(reply.data), status: reply.status };
+    if (error.code === 'not_signed_in') dispatch(signedOut({ because: error.message }));
+    const isAboutAccess = error.status === 403 || error.code === 'workspace_not_found';
+    if (isAboutAccess && url !== '/me') dispatch(accessDoubted());
+    return { error };
+  };
+}

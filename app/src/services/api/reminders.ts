@@ -1,0 +1,36 @@
+import type { List } from '@tikir/core/contract/common';
+import type { Member } from '@tikir/core/contract/members';
+import type { PushSetting } from '@tikir/core/contract/messages';
+import type {
+  DeliveryLogEntry,
+  DeliveryLogQuery,
+  Reach,
+  Summary,
+} from '@tikir/core/contract/reminders';
+import { api, reading, readingActions, writing } from './api';
+
+export const {
+  useSummaryQuery,
+  useReachQuery,
+  useDeliveryLogQuery,
+  useRemindNowMutation,
+  useSendTestReminderMutation,
+  useSetPushMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    summary: build.query<Summary, void>(readingActions(() => ({ url: '/reminders/summary' }))),
+    reach: build.query<List<Reach>, void>(reading(() => ({ url: '/reminders/reach' }))),
+    deliveryLog: build.query<List<DeliveryLogEntry>, DeliveryLogQuery>(
+      reading((params) => ({ url: '/reminders/log', params, allPages: true })),
+    ),
+    remindNow: build.mutation<object, { memberId: string }>(
+      writing((body) => ({ method: 'POST', url: '/reminders/now', body })),
+    ),
+    sendTestReminder: build.mutation<object, void>(
+      writing(() => ({ method: 'POST', url: '/reminders/test' })),
+    ),
+    setPush: build.mutation<Member, PushSetting>(
+      writing((body) => ({ method: 'PUT', url: '/push/setting', body })),
+    ),
+  }),
+});

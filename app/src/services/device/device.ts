@@ -1,0 +1,30 @@
+import type { Instant } from '@tikir/core/calendar/instants';
+import type { Provider, ProviderSignIn } from '@tikir/core/contract/accounts';
+import type { Language } from '@tikir/core/text/phrases';
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Storage extends KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** The ways to sign in that this build offers. Each resolves to null if the person backs out. */
+export type ProviderFlows = Partial<Record<Provider, () => Promise<ProviderSignIn | null>>>;
+
+/** What the app needs from outside itself. An entry point hands it in. */
+export interface Device {
+  serverUrl: string;
+  /** The language of the phone's own settings. */
+  language: Language;
+  /** The phone's own clock, right or wrong. */
+  now(): Instant;
+  storage: Storage;
+  secrets: KeyValueStore;
+  providers: ProviderFlows;
+  /** The token by which a push gateway reaches this phone, or null if it has none. */
+  pushToken(): Promise<string | null>;
+}

@@ -1,0 +1,38 @@
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import type { ProviderSignIn } from '@tikir/core/contract/accounts';
+import * as Apple from 'expo-apple-authentication';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import type { ProviderFlows } from './device';
+
+const webClientId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
+const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+async function signInWithGoogle(): Promise<ProviderSignIn | null> {
+  GoogleSignin.configure({ webClientId, iosClientId });
+  await GoogleSignin.hasPlayServices();
+  // Or the next person on a shared phone would be let in as the last one, unasked.
+  await GoogleSignin.signOut();
+  const { data } = await GoogleSignin.signIn();
+  return data?.idToken ? { identityToken: data.idToken } : null;
+}
+
+async function signInWithApple(): Promise<ProviderSignIn | null> {
+  const nonce = randomUUID();
+  const requestedScopes = [Apple.AppleAuthenticationScope.FULL_NAME];
+  try {
+    const { identityToken, fullName } = await Apple.signInAsync({ nonce, requestedScopes });
+    const name = fullName && Apple.formatFullName(fullName);
+    return identityToken ? { identityToken, nonce, name } : null;
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
+    throw error;
+  }
+}
+
+const isIos = Platform.OS === 'ios';
+
+export const providerFlows: ProviderFlows = {
+  google: (isIos ? iosClientId : webClientId) ? signInWithGoogle : undefined,
+  apple: isIos ? signInWithApple : undefined,
+};

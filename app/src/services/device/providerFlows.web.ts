@@ -1,0 +1,3 @@
+import type { ProviderFlows } from './device';
+
+export const providerFlows: ProviderFlows = {};

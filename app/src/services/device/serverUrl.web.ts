@@ -1,0 +1,2 @@
+/** The web app is served by its own server. */
+export const serverUrl: string = window.location.origin;

@@ -1,0 +1,117 @@
+import { alertSubjectSchema } from '@tikir/core/contract/messages';
+import type { Translate } from '@tikir/core/text/translate';
+import * as Notifications from 'expo-notifications';
+import isEqual from 'fast-deep-equal';
+import { onAnswer } from './alertAnswers';
+import type { AlertPermission, LocalAlert, SystemAlerts } from './alertTypes';
+
+const CHANNEL = 'reminders';
+/** The category that gives a notification its three buttons. A push adapter names it too. */
+const ONE_TASK = 'oneTask';
+const TEST_ID = 'test';
+const TEST_DELAY_SECONDS = 5;
+
+const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
+
+function toPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): AlertPermission {
+  if (granted) return 'granted';
+  // Android 13 and later say "denied" even before they have asked.
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function prepare(t: Translate): Promise<void> {
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: t('reminders.reminders'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  // A closed app never hears a button that doesn't open it.
+  const options = { opensAppToForeground: true };
+  const textInput = { submitButtonTitle: t('tasks.done'), placeholder: t('messages.addNote') };
+  await Notifications.setNotificationCategoryAsync(ONE_TASK, [
+    { identifier: 'done', buttonTitle: t('tasks.done'), options },
+    { identifier: 'note', buttonTitle: t('messages.addNote'), options, textInput },
+    { identifier: 'snooze', buttonTitle: t('messages.snooze'), options },
+  ]);
+}
+
+function contentOf({
+  title,
+  body,
+  subject,
+  at,
+}: LocalAlert): Notifications.NotificationContentInput {
+  const buttons = subject.instanceIds.length === 1 ? { categoryIdentifier: ONE_TASK } : {};
+  // The time is in the data because the two systems report a trigger in different ways.
+  return { title, body, data: { ...subject, at }, sound: true, ...buttons };
+}
+
+function isSetAlready(alert: LocalAlert, waiting: Notifications.NotificationRequest[]): boolean {
+  const set = waiting.find(({ identifier }) => identifier === alert.id)?.content;
+  return (
+    set?.title === alert.title &&
+    set.body === alert.body &&
+    isEqual(set.data, contentOf(alert).data)
+  );
+}
+
+async function schedule(alerts: LocalAlert[], afresh: boolean): Promise<void> {
+  const waiting = await Notifications.getAllScheduledNotificationsAsync();
+  const wanted = new Set([TEST_ID, ...alerts.map(({ id }) => id)]);
+  // Cancelled first, to stay within iOS's limit at every moment.
+  for (const { identifier } of waiting) {
+    if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const alert of alerts.filter((one) => afresh || !isSetAlready(one, waiting))) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: alert.id,
+      content: contentOf(alert),
+      trigger: { type: DATE, date: Date.parse(alert.at), channelId: CHANNEL },
+    });
+  }
+}
+
+async function dismissAbout(instanceIds: Set<string>): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    const subject = alertSubjectSchema.safeParse(request.content.data).data;
+    const isSettled =
+      subject?.kind === 'reminder' && subject.instanceIds.every((id) => instanceIds.has(id));
+    if (isSettled) await Notifications.dismissNotificationAsync(request.identifier);
+  }
+}
+
+export const systemAlerts: SystemAlerts = {
+  permission: () => Notifications.getPermissionsAsync().then(toPermission),
+  ask: () => Notifications.requestPermissionsAsync().then(toPermission),
+  prepare,
+  schedule,
+  dismissAbout,
+  onAnswer,
+  ringTest: async (text) => {
+    await Notifications.scheduleNotificationAsync({
+      identifier: TEST_ID,
+      content: { ...text, sound: true },
+      trigger: { type: TIME_INTERVAL, seconds: TEST_DELAY_SECONDS, channelId: CHANNEL },
+    });
+  },
+  clear: async () => {
+    Notifications.clearLastNotificationResponse();
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+};
+
+export async function devicePushToken(): Promise<string | null> {
+  return String((await Notifications.getDevicePushTokenAsync()).data);
+}

@@ -1,0 +1,72 @@
+import type { Instant } from '@tikir/core/calendar/instants';
+import type { Membership } from '@tikir/core/contract/accounts';
+import type { Agenda } from '@tikir/core/contract/agenda';
+import { planAlerts } from '@tikir/core/reminders/phonePlan';
+import { isAnswered } from '@tikir/core/tasks/outcome';
+import isEqual from 'fast-deep-equal';
+import { callServer } from '../../services/api/callServer';
+import { systemAlerts } from '../../services/device/systemAlerts';
+import { readNow } from '../clock';
+import { agendasWithQueue } from '../queue/overlay';
+import { selectTranslate } from '../selectors';
+import type { RootState, Thunk } from '../types';
+import { selectClockErrorMin, toLocalAlert } from './localAlert';
+import { permissionRead, planReported } from './slice';
+
+/** A phone that the server pushes to schedules nothing, so that there is one alert either way. */
+export function ringsItself({ alerts, account }: RootState, { member }: Membership): boolean {
+  return (
+    alerts.permission === 'granted' && account.details?.push !== 'registered' && member.pushEnabled
+  );
+}
+
+/** Tells the server, so that a manager can see whose phone has picked a reminder up. */
+function reportPlan({ workspace, revision }: Agenda, coversUntil: Instant | null): Thunk {
+  return async (dispatch, getState) => {
+    const { alerts, session } = getState();
+    const workspaceId = workspace.id;
+    const report = { revision, coversUntil };
+    if (!session.online || !session.signIn || isEqual(alerts.reported[workspaceId], report)) return;
+
+    const { error } = await dispatch(
+      callServer({ method: 'PUT', url: '/reminders/phone-plan', body: report, workspaceId }),
+    );
+    if (!error) dispatch(planReported({ workspaceId, report }));
+  };
+}
+
+/**
+ * Brings the system's waiting notifications into line with the agendas and the queue. `afresh` sets
+ * even unchanged ones again, because Android drops or loosens alarms without saying so.
+ */
+export function replan({ afresh = false } = {}): Thunk {
+  return async (dispatch, getState, { locks }) => {
+    const reports = await locks.alerts.runExclusive(async () => {
+      dispatch(permissionRead(await systemAlerts.permission()));
+      const state = getState();
+      if (state.alerts.permission === 'unsupported') return [];
+      if (!state.session.signIn) await systemAlerts.clear();
+
+      const t = selectTranslate(state);
+      const now = dispatch(readNow());
+      const agendas = agendasWithQueue(state, now);
+      const plan = planAlerts(
+        agendas.filter((agenda) => ringsItself(state, agenda)),
+        now,
+      );
+      const answered = agendas.flatMap(({ instances }) => instances.filter(isAnswered));
+
+      await systemAlerts.prepare(t);
+      await systemAlerts.schedule(
+        plan.alerts.map((alert) => toLocalAlert(t, alert, selectClockErrorMin(state))),
+        afresh,
+      );
+      await systemAlerts.dismissAbout(new Set(answered.map(({ id }) => id)));
+      return agendas.map((agenda) =>
+        reportPlan(agenda, ringsItself(state, agenda) ? plan.coversUntil : null),
+      );
+    });
+    // Outside the lock, so that a poor signal never delays cancelling an alert.
+    for (const report of reports) await dispatch(report);
+  };
+}

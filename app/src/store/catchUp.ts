@@ -1,0 +1,16 @@
+import { replan } from './alerts/replan';
+import { keepTime } from './clock';
+import { restore, saveCopies } from './copies';
+import { sendQueue } from './queue/sendQueue';
+import { refreshEverything } from './refresh';
+import type { Thunk } from './types';
+
+/** All that is owed after time away: on launch, on coming to the front, and in the background task. */
+export function catchUp(): Thunk {
+  return async (dispatch, getState) => {
+    if (!getState().session.restored) await dispatch(restore());
+    dispatch(keepTime());
+    await Promise.all([dispatch(sendQueue()), dispatch(refreshEverything())]);
+    await Promise.all([dispatch(replan({ afresh: true })), dispatch(saveCopies())]);
+  };
+}

@@ -1,0 +1,33 @@
+import { configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
+import { api } from '../services/api/api';
+import { createClient } from '../services/api/callServer';
+import type { Device } from '../services/device/device';
+import { restored } from './copies';
+import { createReactions } from './reactions';
+import { slices } from './slices';
+import type { AppDispatch, RootState, Tools } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+const reducer: Reducer<RootState> = (state, action) =>
+  restored.match(action) ? { ...slices(state, action), ...action.payload } : slices(state, action);
+
+export function createStore(device: Device): AppStore {
+  const tools: Tools = {
+    device,
+    client: createClient(device.serverUrl),
+    locks: { queue: new Mutex(), sending: new Mutex(), copies: new Mutex(), alerts: new Mutex() },
+    savedCopies: new Map(),
+  };
+  // The two checks walk the whole state on each action, which a long list makes slow.
+  const options = {
+    thunk: { extraArgument: tools },
+    immutableCheck: false,
+    serializableCheck: false,
+  };
+  return configureStore({
+    reducer,
+    middleware: (defaults) => defaults(options).concat(api.middleware, createReactions()),
+  });
+}

@@ -1,0 +1,54 @@
+import type { Instant } from '@tikir/core/calendar/instants';
+import { TASK_ACTIONS, type TaskActionKind } from '@tikir/core/contract/instances';
+import type { Translate } from '@tikir/core/text/translate';
+
+export interface TaskIntent {
+  kind: TaskActionKind;
+  instanceId: string;
+  title: string;
+  note: string | null;
+  taskDefId?: string;
+  periodKey?: string;
+}
+
+interface SnoozeIntent {
+  kind: 'snooze';
+  instanceIds: string[];
+}
+
+/** Something that a person does, which must reach the server however poor the signal is. */
+export type Intent = TaskIntent | SnoozeIntent;
+
+interface Envelope {
+  /** Of the stored format. Every later release must be able to read and send this one. */
+  version: 1;
+  id: string;
+  /** Its place in the queue. */
+  order: number;
+  userId: string;
+  workspaceId: string;
+  /** When it was made, by the phone's own clock. */
+  deviceTime: Instant;
+  /** When it was made, by the app's corrected clock. */
+  at: Instant;
+  /** Why the server refused it. Null while it waits to be sent. */
+  refusal: string | null;
+}
+
+export type QueuedAction<Kind extends Intent = Intent> = Kind & Envelope;
+
+export function isTaskAction(action: QueuedAction): action is QueuedAction<TaskIntent> {
+  return TASK_ACTIONS.some((kind) => kind === action.kind);
+}
+
+export function requestOf(action: QueuedAction): { url: string; body: object } {
+  if (isTaskAction(action)) {
+    const { kind, instanceId, note, taskDefId, periodKey } = action;
+    return { url: `/instances/${instanceId}/${kind}`, body: { note, taskDefId, periodKey } };
+  }
+  return { url: '/reminders/snooze', body: { instanceIds: action.instanceIds } };
+}
+
+export function describeAction(t: Translate, action: QueuedAction): string {
+  return t(`queue.${action.kind}`, { title: isTaskAction(action) ? action.title : '' });
+}

@@ -1,0 +1,74 @@
+import { callServer, type CallError } from '../../services/api/callServer';
+import { saveCopies } from '../copies';
+import { refreshAgenda } from '../refresh';
+import { selectTranslate } from '../selectors';
+import type { Thunk } from '../types';
+import { warned } from '../warnings';
+import { isTaskAction, requestOf, type QueuedAction, type TaskIntent } from './actions';
+import { actionConfirmed, selectWaiting, sendingFinished, sendingStalled } from './slice';
+import { dropAction, loadQueue, storeAction } from './storedQueue';
+
+function isWorthRepeating({ status }: CallError): boolean {
+  return status === null || status === 401 || status === 429 || status >= 500;
+}
+
+/** The first tick to arrive wins. This one goes, and its person is told who was first. */
+function giveWay(action: QueuedAction<TaskIntent>, { message }: CallError): Thunk {
+  return async (dispatch, getState) => {
+    const t = selectTranslate(getState());
+    const beaten = t('queue.beaten', { title: action.title, message });
+    dispatch(warned(action.note ? `${beaten} ${t('queue.noteKept')}` : beaten));
+    // Read first, so that the row goes from this tick to the colleague's without showing as open.
+    await dispatch(refreshAgenda(action.workspaceId));
+    await dispatch(dropAction(action));
+  };
+}
+
+/** Resolves to whether the action got its answer, good or bad, so that the next may follow. */
+function send(action: QueuedAction): Thunk<Promise<boolean>> {
+  return async (dispatch, _getState, { device }) => {
+    const { id: actionId, workspaceId, deviceTime } = action;
+    const request = requestOf(action);
+    const body = { ...request.body, deviceTime, sentAt: device.now() };
+    const { data, error } = await dispatch(
+      callServer({ method: 'POST', url: request.url, body, workspaceId, actionId }),
+    );
+    if (error && isWorthRepeating(error)) return false;
+
+    if (!error) {
+      dispatch(actionConfirmed({ action, reply: data }));
+      // In this order, so that a crash in between repeats the action rather than forgets it.
+      await dispatch(saveCopies());
+      await dispatch(dropAction(action));
+    } else if (error.code === 'already_done' && isTaskAction(action)) {
+      await dispatch(giveWay(action, error));
+    } else {
+      await dispatch(storeAction({ ...action, refusal: error.message }));
+    }
+    return true;
+  };
+}
+
+function sendInTurn(): Thunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    await dispatch(loadQueue());
+    for (let [next] = selectWaiting(getState()); next; [next] = selectWaiting(getState())) {
+      if (!(await dispatch(send(next)))) return false;
+    }
+    return true;
+  };
+}
+
+/** Sends the signed-in person's waiting actions, one at a time and oldest first. It never rejects. */
+export function sendQueue(): Thunk {
+  return (dispatch, getState, { locks }) => {
+    if (locks.sending.isLocked()) return locks.sending.waitForUnlock();
+    return locks.sending.runExclusive(async () => {
+      const allAnswered = await dispatch(sendInTurn()).catch(() => {
+        dispatch(warned(selectTranslate(getState())('queue.couldNotKeepCopy')));
+        return false;
+      });
+      dispatch(allAnswered ? sendingFinished() : sendingStalled());
+    });
+  };
+}

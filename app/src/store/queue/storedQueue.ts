@@ -1,0 +1,41 @@
+import { selectTranslate } from '../selectors';
+import type { Thunk } from '../types';
+import type { QueuedAction } from './actions';
+import { actionDropped, actionsStored } from './slice';
+
+// Each action has a key of its own, so two browser tabs can't overwrite each other's.
+const KEY_PREFIX = 'tikir.queue.';
+
+/** Takes in the stored actions that the store doesn't hold: an earlier run's, or another tab's. */
+export function loadQueue(): Thunk {
+  return (dispatch, getState, { device: { storage }, locks }) =>
+    locks.queue.runExclusive(async () => {
+      const held = new Set(getState().queue.actions.map(({ id }) => KEY_PREFIX + id));
+      const keys = (await storage.getAllKeys()).filter(
+        (key) => key.startsWith(KEY_PREFIX) && !held.has(key),
+      );
+      const texts = await Promise.all(keys.map((key) => storage.getItem(key)));
+      const found: QueuedAction[] = texts.flatMap((text) => (text ? JSON.parse(text) : []));
+      if (found.length > 0) dispatch(actionsStored(found));
+    });
+}
+
+/** Stores the action, and only then shows it. Rejects, in the reader's words, if storage fails. */
+export function storeAction(action: QueuedAction): Thunk {
+  return async (dispatch, getState, { device }) => {
+    await device.storage
+      .setItem(KEY_PREFIX + action.id, JSON.stringify(action))
+      .catch((cause: unknown) => {
+        throw new Error(selectTranslate(getState())('queue.couldNotStore'), { cause });
+      });
+    dispatch(actionsStored([action]));
+  };
+}
+
+export function dropAction(action: QueuedAction): Thunk {
+  return (dispatch, _getState, { device, locks }) =>
+    locks.queue.runExclusive(async () => {
+      await device.storage.removeItem(KEY_PREFIX + action.id);
+      dispatch(actionDropped(action));
+    });
+}

@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Membership } from '@tikir/core/contract/accounts';
+import type { Agenda } from '@tikir/core/contract/agenda';
+import type { Language } from '@tikir/core/text/phrases';
+import { translator } from '@tikir/core/text/translate';
+import type { RootState } from './types';
+
+const NO_MEMBERSHIPS: Membership[] = [];
+
+export function selectMemberships({ account }: RootState): Membership[] {
+  return account.details?.memberships ?? NO_MEMBERSHIPS;
+}
+
+/** The open workspace and the person's place in it. */
+export function selectMembership(state: RootState): Membership | undefined {
+  return selectMemberships(state).find(
+    ({ workspace }) => workspace.id === state.account.workspaceId,
+  );
+}
+
+export function selectWorkspaceId(state: RootState): string | undefined {
+  return selectMembership(state)?.workspace.id;
+}
+
+export function selectAgenda(state: RootState): Agenda | undefined {
+  const workspaceId = selectWorkspaceId(state);
+  return workspaceId ? state.agendas[workspaceId] : undefined;
+}
+
+export function selectLanguage({ account, phone, session }: RootState): Language {
+  return account.details?.language ?? phone.language ?? session.phoneLanguage;
+}
+
+export const selectTranslate = createSelector([selectLanguage], translator);

@@ -1,0 +1,64 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { startOfMinute, toInstant, type Instant } from '@tikir/core/calendar/instants';
+import type { Language } from '@tikir/core/text/phrases';
+
+export interface SignIn {
+  token: string;
+  userId: string;
+}
+
+interface Session {
+  /** Whether storage has been read. Nothing shows before that. */
+  restored: boolean;
+  signIn: SignIn | null;
+  /** Why the server ended the last sign-in, if it did. */
+  endedBecause: string | null;
+  phoneLanguage: Language;
+  /** Whether the last call got an answer. */
+  online: boolean;
+  /** The server's time as best known, to the minute. */
+  minute: Instant;
+}
+
+/** The server's clock, read at some moment between two readings of the phone's. */
+interface ClockReadings {
+  askedAt: Instant;
+  serverTime: Instant;
+  answeredAt: Instant;
+}
+
+const initialState: Session = {
+  restored: false,
+  signIn: null,
+  endedBecause: null,
+  phoneLanguage: 'en',
+  online: true,
+  minute: toInstant(0),
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    signedIn(session, { payload }: PayloadAction<SignIn>) {
+      session.signIn = payload;
+      session.endedBecause = null;
+    },
+    signedOut(session, { payload }: PayloadAction<{ because: string | null }>) {
+      session.signIn = null;
+      session.endedBecause = payload.because;
+    },
+    serverAnswered(session, _readings: PayloadAction<ClockReadings>) {
+      session.online = true;
+    },
+    serverUnreachable(session) {
+      session.online = false;
+    },
+    clockRead(session, { payload }: PayloadAction<Instant>) {
+      session.minute = startOfMinute(payload);
+    },
+  },
+});
+
+export const { signedIn, signedOut, serverAnswered, serverUnreachable, clockRead } =
+  sessionSlice.actions;

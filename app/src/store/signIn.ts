@@ -1,0 +1,70 @@
+import type {
+  Account,
+  Provider,
+  ProviderSignIn,
+  SignInReply,
+  StaffSignIn,
+} from '@tikir/core/contract/accounts';
+import { callServer, type Call } from '../services/api/callServer';
+import type { KeyValueStore } from '../services/device/device';
+import { accountRead } from './account';
+import { workspaceCodeUsed } from './phone';
+import { selectLanguage } from './selectors';
+import { signedIn, signedOut, type SignIn } from './session';
+import type { Thunk } from './types';
+
+const SECRET_KEY = 'tikir.signIn';
+
+export async function readSignIn(secrets: KeyValueStore): Promise<SignIn | null> {
+  // Android can lose the key that unlocks it. Signing in again is then the way back.
+  const stored = await secrets.getItem(SECRET_KEY).catch(() => null);
+  return stored ? JSON.parse(stored) : null;
+}
+
+export function forgetSignIn(): Thunk {
+  return (_dispatch, _getState, { device }) => device.secrets.removeItem(SECRET_KEY);
+}
+
+/** Rejects with the server's refusal. */
+function signIn(url: string, body: object): Thunk {
+  return async (dispatch, getState, { device }) => {
+    const ask = async <Reply>(call: Call): Promise<Reply> => {
+      const result = await dispatch(callServer<Reply>(call));
+      if (result.error) throw result.error;
+      return result.data;
+    };
+
+    const { token } = await ask<SignInReply>({ method: 'POST', url, body });
+    let account = await ask<Account>({ url: '/me', token });
+    if (!account.language) {
+      // So that their messages come in the language in which they read the app.
+      const language = selectLanguage(getState());
+      account = await ask<Account>({ method: 'PATCH', url: '/me', body: { language }, token });
+    }
+
+    const details = { token, userId: account.userId };
+    await device.secrets.setItem(SECRET_KEY, JSON.stringify(details));
+    dispatch(signedIn(details));
+    dispatch(accountRead(account));
+  };
+}
+
+export function signInAsStaff(input: StaffSignIn): Thunk {
+  return async (dispatch) => {
+    await dispatch(signIn('/auth/staff', input));
+    dispatch(workspaceCodeUsed(input.workspaceCode || null));
+  };
+}
+
+export function signInAsOwner(provider: Provider, proof: ProviderSignIn): Thunk {
+  return signIn(`/auth/${provider}`, proof);
+}
+
+/** Works with no network too: the server then drops the sign-in once it has gone unused. */
+export function signOut(): Thunk {
+  return async (dispatch) => {
+    const told = dispatch(callServer({ method: 'POST', url: '/auth/sign-out' }));
+    dispatch(signedOut({ because: null }));
+    await told;
+  };
+}
