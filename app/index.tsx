@@ -1,0 +1,7 @@
+import { launch } from './src/launch';
+import { builtIn } from './src/services/device/builtIn';
+import { providerFlows } from './src/services/device/providerFlows';
+import { serverUrl } from './src/services/device/serverUrl';
+import { devicePushToken } from './src/services/device/systemAlerts';
+
+launch({ ...builtIn, serverUrl, providers: providerFlows, pushToken: devicePushToken });

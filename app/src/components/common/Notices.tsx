@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import type { Notice } from '../../services/notices';
+import { COLUMN_WIDTH, darkTheme, GUTTER, lightTheme, RADIUS } from '../../theme/themes';
+import { ThemeContext, useTheme } from '../../theme/useTheme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+const ABOVE_TABS = 72;
+
+function NoticeCard({ text, tone, action }: Notice): ReactNode {
+  // The opposite theme, so that it stands out from the cards behind it.
+  const theme = useTheme().dark ? lightTheme : darkTheme;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+
+  const act = (): void => {
+    Toast.hide();
+    action?.onPress();
+  };
+  return (
+    <ThemeContext value={theme}>
+      <Row role="status" style={[styles.notice, { backgroundColor: theme.card }]}>
+        <Icon of={tone === 'success' ? CircleCheck : CircleAlert} tone={tone} />
+        <Column fill style={styles.text}>
+          <Text variant="label" numberOfLines={action ? 2 : undefined}>
+            {text}
+          </Text>
+        </Column>
+        {action && <Button label={action.label} look="plain" onPress={act} style={styles.action} />}
+      </Row>
+    </ThemeContext>
+  );
+}
+
+const config: ToastConfig = {
+  notice: ({ isVisible, props }) => isVisible && <NoticeCard {...props} />,
+};
+
+/** Where `showNotice` shows. */
+export function Notices(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast config={config} type="notice" position="bottom" bottomOffset={bottom + ABOVE_TABS} />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    width: '92%',
+    maxWidth: COLUMN_WIDTH - 2 * GUTTER,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.card,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.3)',
+  },
+  text: { paddingVertical: 10 },
+  action: { marginRight: -12 },
+});

@@ -1,0 +1,97 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../../hooks/useStore';
+import { COLUMN_WIDTH, GUTTER, RADIUS } from '../../theme/themes';
+import { themedStyles } from '../../theme/useTheme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** Buttons that stay in view, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the children are a list that scrolls by itself. */
+  scrolls?: boolean;
+}
+
+/** A bottom sheet. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, footer, scrolls = true, children }: Props): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const animationType = useReducedMotion() ? 'none' : 'fade';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={animationType}
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + 16 }]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + 12 }]}>
+          <Row spread style={styles.header}>
+            <Text variant="section" numberOfLines={3}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && (
+            <Column gap={4} style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  backdrop: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: theme.backdrop,
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: theme.card,
+  },
+  header: {
+    paddingLeft: GUTTER,
+    paddingRight: 8,
+    paddingVertical: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.border,
+  },
+  content: { gap: 12, paddingHorizontal: GUTTER, paddingVertical: 16 },
+  footer: { paddingHorizontal: GUTTER },
+}));

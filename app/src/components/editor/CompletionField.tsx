@@ -1,0 +1,69 @@
+import { explain } from '@tikir/core/contract/fieldErrors';
+import { completionSchema, type Completion } from '@tikir/core/contract/tasks';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { z } from 'zod';
+import type { Binding } from '../../hooks/useSchemaForm';
+import { useT } from '../../hooks/useStore';
+import { Caption } from '../common/Caption';
+import { Icon } from '../common/Icon';
+import { Column } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
+import { Field, useBoxStyles } from '../fields/Field';
+
+/** The wrong answer would show a coach's clients to each other, so a form never assumes one. */
+export function askingWhoMustDoIt<
+  Input extends { assigneeIds?: string[]; completion?: Completion },
+>(schema: z.ZodType<Input>): z.ZodType<Input> {
+  return schema.refine(
+    ({ assigneeIds = [], completion }) => assigneeIds.length < 2 || completion,
+    explain('fields.completion', 'completion'),
+  );
+}
+
+export function CompletionField({
+  value,
+  onChange,
+  error,
+}: Binding<Completion | undefined>): ReactNode {
+  const t = useT();
+  const box = useBoxStyles();
+  const label = t('editor.completion');
+  return (
+    <Field label={label} error={error}>
+      <Column gap={8} role="radiogroup" aria-label={label}>
+        {completionSchema.options.map((option) => {
+          const isChosen = option === value;
+          const mark = (
+            <Icon
+              of={isChosen ? CircleCheck : Circle}
+              tone={isChosen ? 'primary' : 'neutral'}
+              size={24}
+            />
+          );
+          return (
+            <Touchable
+              key={option}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option)}
+              style={[box.box, isChosen && box.focused, Boolean(error) && box.wrong]}
+            >
+              <Column fill style={styles.option}>
+                <Caption
+                  picture={mark}
+                  title={t(`editor.${option}`)}
+                  help={t(`editor.${option}Help`)}
+                />
+              </Column>
+            </Touchable>
+          );
+        })}
+      </Column>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ option: { paddingVertical: 12 } });

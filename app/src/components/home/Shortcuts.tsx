@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useT } from '../../hooks/useStore';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Layout';
+import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+import { WORK_PAGES } from './workPages';
+
+export function Shortcuts(): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('home.shortcuts')}>
+      <Row wrap style={styles.grid}>
+        {WORK_PAGES.map(({ route, icon, tone, title }) => (
+          <Card
+            key={route}
+            tone={tone}
+            onPress={() => navigation.navigate(route)}
+            style={styles.shortcut}
+          >
+            <Icon of={icon} tone={tone} size={24} />
+            <Text variant="label">{t(title)}</Text>
+          </Card>
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  shortcut: { flexGrow: 1, minWidth: '47%', paddingHorizontal: 12 },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useAppDispatch, useT } from '../../hooks/useStore';
+import { useWhen } from '../../hooks/useWhen';
+import { showFailure } from '../../services/notices';
+import { describeAction, isTaskAction, type QueuedAction } from '../../store/queue/actions';
+import { retryAction } from '../../store/queue/enqueue';
+import { dropAction } from '../../store/queue/storedQueue';
+import { Button } from '../common/Button';
+import { Caption } from '../common/Caption';
+import { Card } from '../common/Card';
+import { Row } from '../common/Layout';
+import { Text } from '../common/Text';
+
+export function RefusedCard({ action }: { action: QueuedAction }): ReactNode {
+  const t = useT();
+  const when = useWhen();
+  const dispatch = useAppDispatch();
+  return (
+    <Card tone="danger">
+      <Caption title={describeAction(t, action)} help={when(action.at)} />
+      {isTaskAction(action) && action.note ? <Text selectable>“{action.note}”</Text> : null}
+      <Text tone="danger">{action.refusal}</Text>
+      <Row wrap gap={8}>
+        <Button
+          label={t('queue.dismiss')}
+          look="soft"
+          tone="neutral"
+          fill
+          onPress={() => dispatch(dropAction(action)).catch(showFailure)}
+        />
+        <Button
+          label={t('common.tryAgain')}
+          look="soft"
+          fill
+          onPress={() => dispatch(retryAction(action)).catch(showFailure)}
+        />
+      </Row>
+    </Card>
+  );
+}

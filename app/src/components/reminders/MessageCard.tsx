@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Message, MessageKind } from '@tikir/core/contract/messages';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useT } from '../../hooks/useStore';
+import { useWhen } from '../../hooks/useWhen';
+import { openMessage } from '../../navigation/openMessage';
+import type { Tone } from '../../theme/themes';
+import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
+import { Caption } from '../common/Caption';
+import { Card } from '../common/Card';
+import { Column } from '../common/Layout';
+import { Text } from '../common/Text';
+import type { TaskLine } from '../tasks/lines';
+import { TaskRow } from '../tasks/TaskRow';
+
+const TONES: Record<MessageKind, Tone> = {
+  reminder: 'primary',
+  summary: 'success',
+  sentBack: 'warning',
+  leaveRequested: 'away',
+  leaveDecided: 'away',
+  announcement: 'warning',
+  test: 'neutral',
+};
+const FIRST_ROWS = 5;
+
+interface Props {
+  message: Message;
+  isNew: boolean;
+  /** Its tasks as they stand now. */
+  lines: TaskLine[];
+  onOpenTask: (line: TaskLine) => void;
+}
+
+export function MessageCard({ message, isNew, lines, onOpenTask }: Props): ReactNode {
+  const t = useT();
+  const when = useWhen();
+  const navigation = useNavigation();
+  const [rowCount, setRowCount] = useState(FIRST_ROWS);
+  const mark = isNew && <Badge tone="primary" label={t('reminders.unread')} />;
+
+  if (lines.length === 0) {
+    return (
+      <Card
+        tone={TONES[message.kind]}
+        onPress={() => openMessage(navigation, message)}
+        style={styles.message}
+      >
+        <Caption title={message.title} help={when(message.createdAt)}>
+          {mark}
+        </Caption>
+        <Text numberOfLines={8}>{message.body}</Text>
+      </Card>
+    );
+  }
+  // A reminder's own title counts what was open then, which the rows below may contradict by now.
+  const title = message.kind === 'reminder' ? t('reminders.reminder') : message.title;
+  return (
+    <Column gap={8} style={styles.message}>
+      <Caption title={title} help={when(message.createdAt)}>
+        {mark}
+      </Caption>
+      {lines.slice(0, rowCount).map((line) => (
+        <TaskRow key={line.key} line={line} onOpen={onOpenTask} />
+      ))}
+      {lines.length > rowCount && (
+        <Button
+          label={t('reminders.showAll', { count: lines.length })}
+          look="plain"
+          onPress={() => setRowCount(lines.length)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ message: { marginBottom: 8 } });

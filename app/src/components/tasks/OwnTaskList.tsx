@@ -1,0 +1,27 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useOwnLines } from '../../hooks/useOwnLines';
+import { useT } from '../../hooks/useStore';
+import { EmptyState } from '../common/EmptyState';
+import { Waiting } from '../common/Waiting';
+import { DayProgress } from './DayProgress';
+import { TaskList } from './TaskList';
+
+/** The signed-in person's day. Its children stand above the tasks. */
+export function OwnTaskList({ children }: PropsWithChildren): ReactNode {
+  const t = useT();
+  const query = useOwnLines();
+  const lines = query.currentData ?? [];
+  const header = (
+    <>
+      {children}
+      <DayProgress lines={lines} />
+    </>
+  );
+  const empty = query.currentData ? (
+    <EmptyState icon={Coffee} title={t('tasks.none')} help={t('tasks.noneHelp')} />
+  ) : (
+    <Waiting query={query} />
+  );
+  return <TaskList lines={lines} header={header} empty={empty} />;
+}

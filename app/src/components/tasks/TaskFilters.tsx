@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useT } from '../../hooks/useStore';
+import { Chip } from '../common/Chip';
+import { Chips } from '../common/Chips';
+import { Column } from '../common/Layout';
+import { SearchBox } from '../fields/SearchBox';
+import { PersonChip } from '../team/PersonChip';
+import type { Filters } from './filters';
+
+const STATES = ['open', 'done', 'unable'] as const;
+
+export function TaskFilters({
+  filters,
+  onChange,
+}: {
+  filters: Filters;
+  onChange: (filters: Filters) => void;
+}): ReactNode {
+  const t = useT();
+  const change = (changes: Partial<Filters>): void => onChange({ ...filters, ...changes });
+  return (
+    <Column gap={6}>
+      <SearchBox
+        label={t('tasks.search')}
+        value={filters.search}
+        onChange={(search) => change({ search })}
+      />
+      <Chips>
+        <PersonChip value={filters.memberId} onChange={(memberId) => change({ memberId })} />
+        {STATES.map((state) => (
+          <Chip
+            key={state}
+            role="checkbox"
+            label={t(`tasks.${state}`)}
+            chosen={filters.state === state}
+            onPress={() => change({ state: filters.state === state ? null : state })}
+          />
+        ))}
+        <Chip
+          role="checkbox"
+          label={t('tasks.hasNote')}
+          chosen={filters.hasNote}
+          onPress={() => change({ hasNote: !filters.hasNote })}
+        />
+      </Chips>
+    </Column>
+  );
+}

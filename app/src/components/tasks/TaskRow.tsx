@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '../../contexts/workspace';
+import { useT } from '../../hooks/useStore';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { Column } from '../common/Layout';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { PendingMark } from '../queue/PendingMark';
+import { describeLine } from './describeLine';
+import type { TaskLine } from './lines';
+import { StateCircle, toneOf } from './StateCircle';
+
+interface Props {
+  line: TaskLine;
+  /** Opens the note sheet. It must be the same function on every render. */
+  onOpen: (line: TaskLine) => void;
+  /** In place of the task's title, where every row is the same task. */
+  heading?: string;
+  hideDetails?: boolean;
+}
+
+function Row({ line, onOpen, heading, hideDetails }: Props): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const open = useWorkspace();
+  const { id, title, state, note, sentBackReason, periodEnd, pending } = line.instance;
+  const tone = toneOf(line.instance, open.today);
+  const status = describeLine(t, line, open);
+  const othersUnable =
+    line.people?.filter(({ instance }) => instance.state === 'unable' && instance.id !== id) ?? [];
+  const cautions = [
+    ...(sentBackReason ? [t('tasks.sentBack', { reason: sentBackReason })] : []),
+    ...othersUnable.map(({ name, instance }) =>
+      t('tasks.unableBy', { name, reason: instance.note ?? '' }),
+    ),
+  ];
+
+  const showDetails = (): void => navigation.navigate('Task', { id });
+  return (
+    <Card tone={tone} style={styles.card}>
+      <Touchable
+        role="checkbox"
+        aria-checked={state === 'done'}
+        aria-label={[heading ?? title, status, note, ...cautions].filter(Boolean).join(', ')}
+        onPress={periodEnd < open.today ? showDetails : () => onOpen(line)}
+        style={styles.tick}
+      >
+        <StateCircle state={state} tone={tone} />
+        <Column gap={2} fill>
+          <Text variant="row">{heading ?? title}</Text>
+          {status ? <Text variant="quiet">{status}</Text> : null}
+          {note ? (
+            <Text numberOfLines={hideDetails ? undefined : 4} style={styles.note}>
+              “{note}”
+            </Text>
+          ) : null}
+          {cautions.map((caution) => (
+            <Text key={caution} variant="quiet" tone="warning">
+              {caution}
+            </Text>
+          ))}
+        </Column>
+      </Touchable>
+      {hideDetails ? (
+        <View style={styles.margin} />
+      ) : (
+        <IconButton
+          icon={ChevronRight}
+          label={t('tasks.details', { title: heading ?? title })}
+          onPress={showDetails}
+        />
+      )}
+      {/* Laid over the corner, so that the row doesn't change size as it comes and goes. */}
+      <View style={styles.corner}>{pending && <PendingMark />}</View>
+    </Card>
+  );
+}
+
+/** Lines are rebuilt after each tick, so they are compared by value: only the ticked row renders. */
+export const TaskRow = memo(Row, isEqual);
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, padding: 0 },
+  tick: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 68,
+    paddingLeft: 14,
+    paddingVertical: 12,
+  },
+  note: { fontSize: 14, lineHeight: 20 },
+  margin: { width: 32 },
+  corner: { position: 'absolute', top: 4, right: 8, pointerEvents: 'none' },
+});

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import type { TaskLine } from './lines';
+import { TaskRow } from './TaskRow';
+import { useNoteSheet } from './useNoteSheet';
+
+/** A few rows inside another screen, which can be ticked in place. */
+export function TaskRows({ lines }: { lines: TaskLine[] }): ReactNode {
+  const { openSheet, sheet } = useNoteSheet();
+  return (
+    <>
+      {lines.map((line) => (
+        <TaskRow key={line.key} line={line} onOpen={openSheet} />
+      ))}
+      {sheet}
+    </>
+  );
+}

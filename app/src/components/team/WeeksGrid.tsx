@@ -1,0 +1,136 @@
+import { weekdayOf, type Day } from '@tikir/core/calendar/days';
+import type { Instance } from '@tikir/core/contract/instances';
+import { formatDayWithWeekday, shortWeekdayName } from '@tikir/core/text/format';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWorkspace } from '../../contexts/workspace';
+import { useT } from '../../hooks/useStore';
+import type { Tone } from '../../theme/themes';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Card } from '../common/Card';
+import { Row } from '../common/Layout';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+interface Tally {
+  done: number;
+  total: number;
+  tone: Tone;
+}
+
+/** Excused tasks count neither for nor against. */
+function tally(instances: Instance[]): Tally {
+  const counted = instances.filter(({ state }) => state !== 'excused');
+  const counts = {
+    done: counted.filter(({ state }) => state === 'done').length,
+    total: counted.length,
+  };
+  if (counts.total === 0) return { ...counts, tone: instances.length > 0 ? 'away' : 'neutral' };
+  if (counts.done === counts.total) return { ...counts, tone: 'success' };
+  if (counted.some(({ state }) => state === 'open')) return { ...counts, tone: 'primary' };
+  return { ...counts, tone: counts.done > 0 ? 'warning' : 'danger' };
+}
+
+interface Props {
+  days: Day[];
+  byDay: Map<Day, Instance[]>;
+  chosen: Day;
+  onChoose: (day: Day) => void;
+}
+
+// Seven columns leave no room for larger text. Each cell's label says the same in full.
+const LARGEST_TEXT = 1.2;
+
+export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const { today } = useWorkspace();
+  const soFar = tally(days.filter((day) => day <= today).flatMap((day) => byDay.get(day) ?? []));
+
+  const cell = (day: Day): ReactNode => {
+    const { done, total, tone } = tally(byDay.get(day) ?? []);
+    const inWords =
+      total > 0
+        ? t('tasks.progress', { done, total })
+        : t(tone === 'away' ? 'tasks.excused' : 'tasks.nothingThatDay');
+    return (
+      <Touchable
+        key={day}
+        role="radio"
+        aria-checked={day === chosen}
+        aria-label={`${formatDayWithWeekday(t, day)}, ${inWords}`}
+        onPress={() => onChoose(day)}
+        style={styles.column}
+      >
+        <View
+          style={[
+            styles.cell,
+            byDay.has(day) && { backgroundColor: tones[tone].wash },
+            day === chosen && styles.chosen,
+          ]}
+        >
+          <Text
+            variant="label"
+            tone={byDay.has(day) ? undefined : 'neutral'}
+            maxFontSizeMultiplier={LARGEST_TEXT}
+          >
+            {Number(day.slice(8))}
+          </Text>
+          {total > 0 && (
+            <Text
+              variant="badge"
+              tone={tone}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={LARGEST_TEXT}
+              style={styles.count}
+            >
+              {done}/{total}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    );
+  };
+
+  return (
+    <Card style={styles.card}>
+      <Row wrap gap={0} role="radiogroup" aria-label={t('tasks.lastFourWeeks')}>
+        {days.slice(0, 7).map((day) => (
+          <Text
+            key={`name ${day}`}
+            variant="badge"
+            tone="neutral"
+            centred
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            style={styles.column}
+          >
+            {shortWeekdayName(t, weekdayOf(day))}
+          </Text>
+        ))}
+        {days.map(cell)}
+      </Row>
+      {soFar.total > 0 && (
+        <Text variant="quiet" centred>
+          {t('tasks.progress', { done: soFar.done, total: soFar.total })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  card: { paddingHorizontal: 6, paddingVertical: 12 },
+  column: { width: '14.28%', padding: 1.5 },
+  cell: {
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: theme.text },
+  count: { fontSize: 11 },
+}));

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useAppSelector, useT } from '../../hooks/useStore';
+import { selectMemberships } from '../../store/selectors';
+import { Button } from '../common/Button';
+import { Sheet } from '../common/Sheet';
+import { WorkspaceCards } from './WorkspaceCards';
+
+export function SwitcherSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const managesAny = useAppSelector(selectMemberships).some(
+    ({ member }) => member.role === 'manager',
+  );
+  const create = (): void => {
+    onClose();
+    navigation.navigate('NewWorkspace');
+  };
+  const footer = managesAny && (
+    <Button label={t('accounts.newWorkspace')} icon={Plus} look="soft" onPress={create} />
+  );
+  return (
+    <Sheet title={t('accounts.workspaces')} onClose={onClose} footer={footer}>
+      <WorkspaceCards onChosen={onClose} />
+    </Sheet>
+  );
+}

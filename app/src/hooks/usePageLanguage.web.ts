@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { selectLanguage } from '../store/selectors';
+import { useAppSelector } from './useStore';
+
+export function usePageLanguage(): void {
+  const language = useAppSelector(selectLanguage);
+  useEffect(() => {
+    document.documentElement.lang = language;
+  }, [language]);
+}

@@ -1,0 +1,89 @@
+import { fieldErrors } from '@tikir/core/contract/fieldErrors';
+import type { ErrorReply } from '@tikir/core/contract/refusal';
+import {
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { useT } from './useStore';
+
+/** What every input takes. */
+export interface Binding<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+}
+
+export interface FormStatus {
+  submit: () => void;
+  saving: boolean;
+  /** What stands by the save button: a refusal that is no one field's, or a pointer to the fields. */
+  error?: string;
+  hasUnsavedChanges: boolean;
+}
+
+export interface SchemaForm<Values> extends FormStatus {
+  values: Values;
+  field<Name extends keyof Values & string>(name: Name): Binding<Values[Name]>;
+}
+
+interface Options<Values, Input> {
+  /** The same schema as the route's. */
+  schema: z.ZodType<Input>;
+  initial: Values;
+  /** If it rejects, the refusal is shown by its field and everything typed stays. */
+  save: (input: Input) => Promise<unknown>;
+}
+
+export function useSchemaForm<Values extends FieldValues, Input>({
+  schema,
+  initial,
+  save,
+}: Options<Values, Input>): SchemaForm<Values> {
+  const t = useT();
+  const { control, formState, handleSubmit, setError, setValue } = useForm<Values, unknown, Input>({
+    defaultValues: initial as DefaultValues<Values>,
+    resolver: (typed) => {
+      const { data, error } = schema.safeParse(typed);
+      if (!error) return { values: data, errors: {} };
+      const errors = Object.entries(fieldErrors(error, t)).map(([name, message]) => [
+        name,
+        { type: 'schema', message },
+      ]);
+      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
+    },
+  });
+  const values = useWatch({ control }) as Values;
+  const { errors, isDirty, isSubmitted, isSubmitting, isSubmitSuccessful } = formState;
+
+  const showRefusal = ({ message, fields = {} }: Pick<ErrorReply, 'message' | 'fields'>): void => {
+    const ours = Object.entries(fields).filter(([name]) => name in initial);
+    for (const [name, text] of ours) setError(name as Path<Values>, { message: text });
+    if (ours.length === 0) setError('root', { message });
+  };
+  const submit = handleSubmit((input) => save(input).catch(showRefusal));
+  const hasErrors = Object.keys(errors).length > 0;
+
+  return {
+    values,
+    field: (name) => ({
+      value: values[name],
+      onChange: (value) =>
+        setValue(name as string as Path<Values>, value, {
+          shouldDirty: true,
+          shouldValidate: isSubmitted,
+        }),
+      error: errors[name]?.message as string | undefined,
+    }),
+    submit: () => {
+      if (!isSubmitting) void submit();
+    },
+    saving: isSubmitting,
+    error: errors.root?.message ?? (hasErrors ? t('refusals.bad_input') : undefined),
+    hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
+  };
+}

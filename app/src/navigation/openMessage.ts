@@ -1,0 +1,30 @@
+import type { NavigationProp } from '@react-navigation/native';
+import type { AlertSubject } from '@tikir/core/contract/messages';
+
+type Navigator = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
+
+/** Goes to what a notification or an inbox message is about. */
+export function openMessage(
+  navigation: Navigator,
+  { kind, instanceIds }: Omit<AlertSubject, 'workspaceId'>,
+  forNote = false,
+): void {
+  switch (kind) {
+    case 'reminder':
+    case 'sentBack':
+      return navigation.navigate('Reminder', {
+        ids: instanceIds.join(','),
+        open: forNote ? 'note' : undefined,
+      });
+    case 'summary':
+      return navigation.navigate('Summary');
+    case 'leaveRequested':
+      return navigation.navigate('LeaveRequests');
+    case 'leaveDecided':
+      return navigation.navigate('MyLeave');
+    case 'announcement':
+      return navigation.navigate('Announcements');
+    case 'test':
+      return navigation.navigate('ReminderSettings');
+  }
+}

@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { announcementScreens, type AnnouncementRoutes } from '../screens/announcements/routes';
+import { branchScreens, type BranchRoutes } from '../screens/branches/routes';
+import { leaveScreens, type LeaveRoutes } from '../screens/leave/routes';
+import { libraryScreens, type LibraryRoutes } from '../screens/library/routes';
+import { reminderScreens, type ReminderRoutes } from '../screens/reminders/routes';
+import { reportScreens, type ReportRoutes } from '../screens/reports/routes';
+import { scheduleScreens, type ScheduleRoutes } from '../screens/schedule/routes';
+import { shiftScreens, type ShiftRoutes } from '../screens/shifts/routes';
+import { taskScreens, type TaskRoutes } from '../screens/tasks/routes';
+import { teamScreens, type TeamRoutes } from '../screens/team/routes';
+import { workspaceScreens, type WorkspaceRoutes } from '../screens/workspaces/routes';
+import type { ScreenEntry } from './screenTable';
+
+export type TabRoutes = Record<'Home' | 'Tasks' | 'Time' | 'Team' | 'Leave' | 'More', undefined>;
+
+type EntranceRoutes = Record<'Welcome' | 'StaffSignIn' | 'Workspaces', undefined>;
+
+export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & EntranceRoutes &
+  AnnouncementRoutes &
+  BranchRoutes &
+  LeaveRoutes &
+  LibraryRoutes &
+  ReminderRoutes &
+  ReportRoutes &
+  ScheduleRoutes &
+  ShiftRoutes &
+  TaskRoutes &
+  TeamRoutes &
+  WorkspaceRoutes;
+
+declare global {
+  // React Navigation reads the types of its routes here.
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
+
+/** The screens that open over the tabs. */
+export const STACKED_SCREENS = {
+  ...announcementScreens,
+  ...branchScreens,
+  ...leaveScreens,
+  ...libraryScreens,
+  ...reminderScreens,
+  ...reportScreens,
+  ...scheduleScreens,
+  ...shiftScreens,
+  ...taskScreens,
+  ...teamScreens,
+  ...workspaceScreens,
+} as Record<string, ScreenEntry<never>> as Record<string, ScreenEntry<object>>;

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Send from 'lucide-react-native/icons/send';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { LanguageRow } from '../../components/accounts/LanguageRow';
+import { SignOutRow } from '../../components/accounts/SignOutRow';
+import { Card } from '../../components/common/Card';
+import { MenuGroup } from '../../components/common/MenuGroup';
+import { MenuRow } from '../../components/common/MenuRow';
+import { Section } from '../../components/common/Section';
+import { Screen } from '../../components/frames/Screen';
+import { AlertsOffBanner } from '../../components/reminders/AlertsOffBanner';
+import { WORK_PAGES } from '../../components/home/workPages';
+import { MemberCaption } from '../../components/team/MemberCaption';
+import { useWorkspace } from '../../contexts/workspace';
+import { useLive } from '../../hooks/useLive';
+import { useT } from '../../hooks/useStore';
+import { useTelegramStatusQuery } from '../../services/api/telegram';
+
+export function MoreScreen(): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const { member, isManager } = useWorkspace();
+  const telegram = useTelegramStatusQuery(undefined, useLive()).currentData;
+  return (
+    <Screen>
+      <Card>
+        <MemberCaption member={member} />
+      </Card>
+      <AlertsOffBanner />
+      <Section title={t('home.work')}>
+        <MenuGroup>
+          {WORK_PAGES.filter((page) => isManager || !page.managersOnly).map(
+            ({ route, icon, tone, title, help }) => (
+              <MenuRow
+                key={route}
+                icon={icon}
+                tone={tone}
+                title={t(title)}
+                help={t(help)}
+                onPress={() => navigation.navigate(route)}
+              />
+            ),
+          )}
+        </MenuGroup>
+      </Section>
+      <Section title={t('home.settings')}>
+        <MenuGroup>
+          <MenuRow
+            icon={Bell}
+            title={t('reminders.reminders')}
+            help={t('reminders.settingsHelp')}
+            onPress={() => navigation.navigate('ReminderSettings')}
+          />
+          <MenuRow
+            icon={Send}
+            title={t('telegram.telegram')}
+            help={telegram && t(`telegram.${telegram.state}`)}
+            onPress={() => navigation.navigate('Telegram')}
+          />
+          <LanguageRow />
+          {isManager && (
+            <MenuRow
+              icon={Settings}
+              title={t('accounts.workspaceSettings')}
+              help={t('accounts.workspaceSettingsHelp')}
+              onPress={() => navigation.navigate('WorkspaceSettings')}
+            />
+          )}
+        </MenuGroup>
+      </Section>
+      <Section title={t('home.account')}>
+        <MenuGroup>
+          <SignOutRow />
+        </MenuGroup>
+      </Section>
+    </Screen>
+  );
+}

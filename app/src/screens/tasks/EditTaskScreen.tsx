@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Button } from '../../components/common/Button';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { Gone } from '../../components/common/Gone';
+import { Row } from '../../components/common/Layout';
+import { Waiting } from '../../components/common/Waiting';
+import { TaskForm } from '../../components/editor/TaskForm';
+import { useT } from '../../hooks/useStore';
+import {
+  useChangeTaskMutation,
+  useDeleteTaskMutation,
+  useTasksQuery,
+} from '../../services/api/tasks';
+
+export function EditTaskScreen({ id }: { id: string }): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const query = useTasksQuery();
+  const [changeTask] = useChangeTaskMutation();
+  const [deleteTask, { isSuccess: isDeleted }] = useDeleteTaskMutation();
+  const [isAsking, setIsAsking] = useState(false);
+
+  // After the form has gone, so that it doesn't ask about unsaved changes to a deleted task.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  const task = query.currentData?.items.find((one) => one.id === id);
+  if (isDeleted) return null;
+  if (!task) return query.currentData ? <Gone /> : <Waiting query={query} />;
+  return (
+    <TaskForm task={task} save={(changes) => changeTask({ id, ...changes }).unwrap()}>
+      <Row wrap gap={8}>
+        <Button
+          label={t('editor.duplicate')}
+          icon={Copy}
+          look="soft"
+          fill
+          onPress={() => navigation.navigate('NewTask', { copyOf: id })}
+        />
+        <Button
+          label={t('common.delete')}
+          icon={Trash}
+          look="soft"
+          tone="danger"
+          fill
+          onPress={() => setIsAsking(true)}
+        />
+      </Row>
+      {isAsking && (
+        <ConfirmDialog
+          title={t('editor.deleteTitle', { title: task.title })}
+          help={t('editor.deleteHelp')}
+          confirmLabel={t('editor.deleteTask')}
+          onConfirm={() => deleteTask(id).unwrap()}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </TaskForm>
+  );
+}

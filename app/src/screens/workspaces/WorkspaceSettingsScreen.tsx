@@ -1,0 +1,42 @@
+import { newWorkspaceSchema, type NewWorkspace } from '@tikir/core/contract/workspaces';
+import type { ReactNode } from 'react';
+import { DateTimeField } from '../../components/fields/DateTimeField';
+import { FormScreen } from '../../components/frames/FormScreen';
+import { WorkspaceFields, type WorkspaceValues } from '../../components/workspaces/WorkspaceFields';
+import { useWorkspace } from '../../contexts/workspace';
+import { useCloseSaved } from '../../hooks/useCloseSaved';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useT } from '../../hooks/useStore';
+import { useChangeWorkspaceMutation } from '../../services/api/workspaces';
+
+export function WorkspaceSettingsScreen(): ReactNode {
+  const t = useT();
+  const closeSaved = useCloseSaved();
+  const { workspace } = useWorkspace();
+  const [changeWorkspace] = useChangeWorkspaceMutation();
+  const form = useSchemaForm<WorkspaceValues, NewWorkspace>({
+    schema: newWorkspaceSchema,
+    initial: workspace,
+    save: (changes) =>
+      changeWorkspace({ id: workspace.id, ...changes })
+        .unwrap()
+        .then(closeSaved),
+  });
+  return (
+    <FormScreen form={form}>
+      <WorkspaceFields form={form} />
+      <DateTimeField
+        mode="time"
+        label={t('accounts.summaryTime')}
+        help={t('accounts.summaryTimeHelp')}
+        {...form.field('summaryTime')}
+      />
+      <DateTimeField
+        mode="time"
+        label={t('accounts.dayStartsAt')}
+        help={t('accounts.dayStartsAtHelp')}
+        {...form.field('dayStartsAt')}
+      />
+    </FormScreen>
+  );
+}
