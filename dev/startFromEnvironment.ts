@@ -5,7 +5,7 @@ import { startDevServer, type DevServer } from './startDevServer';
 
 /** Makes the database if it is missing, migrates it, starts the server and seeds the demo café. */
 export async function startFromEnvironment(defaultHost: string): Promise<DevServer> {
-  const { HOST, PORT, SEED, PUSH, LOG_LEVEL, WEB_APP_FOLDER } = process.env;
+  const { HOST, PORT, SEED, PUSH, JOBS, LOG_LEVEL, WEB_APP_FOLDER } = process.env;
   await createDatabaseIfMissing(DATABASE_URL);
   await migrate(DATABASE_URL);
 
@@ -15,6 +15,7 @@ export async function startFromEnvironment(defaultHost: string): Promise<DevServ
     port: Number(PORT || 3000),
     logLevel: LOG_LEVEL || 'warn',
     withPush: PUSH !== 'false',
+    withJobs: JOBS !== 'false',
     webAppFolder: WEB_APP_FOLDER,
   });
   const someone = await server.services.db

@@ -4,6 +4,7 @@ import type { NewWorkspace } from '@tikir/core/contract/workspaces';
 import { Client } from '../client/client';
 import { at, setClock } from '../client/controls';
 import { Person } from '../client/person';
+import { createFakeClock } from '../fakeClock';
 
 export { Client } from '../client/client';
 export { at, pushesTo } from '../client/controls';
@@ -14,6 +15,9 @@ export { STAFF_PASSWORD } from '../logins';
 /** A Monday morning in Istanbul. */
 const MONDAY_MORNING = '2027-03-08 08:00';
 
+/** What a phone with a correct clock reads. It moves with the server's clock. */
+export const trueTime = createFakeClock();
+
 /** The address of the server that this test file has to itself. */
 export const serverUrl = () => process.env.TEST_SERVER_URL as string;
 
@@ -21,7 +25,10 @@ export const serverUrl = () => process.env.TEST_SERVER_URL as string;
 export async function emptyServer({ now = MONDAY_MORNING, timeZone = 'Europe/Istanbul' } = {}) {
   const anyone = new Client(serverUrl());
   const clock = {
-    moveTo: (time: string) => setClock(serverUrl(), at(time, timeZone)),
+    moveTo: (time: string) => {
+      trueTime.set(at(time, timeZone));
+      return setClock(serverUrl(), at(time, timeZone));
+    },
     /** Runs what is due, and sends what is waiting, without moving the clock. */
     runDueWork: () => setClock(serverUrl()),
   };

@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { createServer, request as forward } from 'node:http';
+
+export const TROUBLES = ['down', 'losesReply', 'serverError', 'wifiLogin'] as const;
+export type Condition = 'fine' | 'holdsReply' | (typeof TROUBLES)[number];
+
+/** What lies between one phone and the test's server, and can be made to misbehave. */
+export async function startNetwork(serverUrl: string) {
+  let conditionFor: (path: string) => Condition = () => 'fine';
+  const heldReplies: (() => void)[] = [];
+
+  const proxy = createServer((request, reply) => {
+    const condition = conditionFor(request.url);
+    if (condition === 'down') return reply.destroy();
+    if (condition === 'serverError') return reply.writeHead(502).end('Bad gateway');
+    if (condition === 'wifiLogin')
+      return reply
+        .writeHead(200, { 'content-type': 'text/html' })
+        .end('<h1>Welcome to our Wi-Fi</h1>');
+
+    const onward = forward(
+      serverUrl + request.url,
+      { method: request.method, headers: request.headers },
+      (answer) => {
+        const pass = () => answer.pipe(reply.writeHead(answer.statusCode, answer.headers));
+        if (condition === 'fine') return pass();
+        if (condition === 'holdsReply') return heldReplies.push(pass);
+        answer.resume();
+        reply.destroy();
+      },
+    );
+    request.pipe(onward.on('error', () => reply.destroy()));
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${proxy.address().port}`,
+    heldReplies,
+    /** One condition for every call, or a function that chooses one for each. */
+    set(condition: Condition | typeof conditionFor) {
+      conditionFor = typeof condition === 'string' ? () => condition : condition;
+    },
+    close() {
+      proxy.close();
+      proxy.closeAllConnections();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+export * from './hands';
+export { notifications } from './notifications';
+export { openApp } from './openApp';

@@ -1,0 +1,45 @@
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { putPhonesAway } from '../device';
+import { notifications } from './notifications';
+
+// Only the libraries' native halves are replaced. All of the app's own code runs.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock(
+  '@react-native-community/datetimepicker',
+  () => jest.requireActual('./datePicker').nativeModule,
+);
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'exact alarms' },
+  startActivityAsync: jest.fn(),
+}));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications').nativeModule);
+
+process.env.TEST_SERVER_URL =
+  process.env.TEST_SERVER_URLS.split(' ')[Number(process.env.JEST_WORKER_ID) - 1];
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => {
+  // Replies come from a real server at any moment, so React must not expect them inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.clearAllMocks();
+  notifications.reset();
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  putPhonesAway();
+});

@@ -1,0 +1,63 @@
+import { resolve } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { serverUrl, type Person } from '@tikir/dev/testing/cafe';
+import { spawnScratchServer } from '@tikir/dev/testing/serverProcess';
+
+export { expect };
+
+// The browser itself reports each refused or dropped call, which tests cause on purpose.
+const NETWORK_NOISE = /Failed to load resource/;
+
+/** Each worker has a dev server that serves the web export. A test fails on a dirty console. */
+export const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await spawnScratchServer({ WEB_APP_FOLDER: resolve('dev/dist') });
+      process.env.TEST_SERVER_URL = server.url;
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', auto: true },
+  ],
+  baseURL: ({ server }, provide) => provide(server.url),
+  context: async ({ context }, provide) => {
+    const complaints = [];
+    context.on('weberror', (error) => complaints.push(error.error().stack));
+    context.on('console', (message) => {
+      const isComplaint = ['warning', 'error'].includes(message.type());
+      if (isComplaint && !NETWORK_NOISE.test(message.text())) complaints.push(message.text());
+    });
+    await provide(context);
+    expect(complaints).toEqual([]);
+  },
+});
+
+/** Opens a screen, such as `tasks`, as someone who has signed in before. */
+export async function openAs(page: Page, person: Person, path = 'home') {
+  const signIn = JSON.stringify({ token: person.token, userId: (await person.get('/me')).userId });
+  await page.goto(`${serverUrl()}/health`);
+  await page.evaluate((value) => localStorage.setItem('tikir.signIn', value), signIn);
+  await page.goto(`${serverUrl()}/app`);
+  await page.getByRole('tablist').waitFor();
+  if (path !== 'home') await page.goto(`${serverUrl()}/app/${path}`);
+}
+
+export const button = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).last();
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+/** Text on the screen in view. Tabs that were visited before stay in the page, hidden. */
+export const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+
+/** Saves a picture under `test-results/screens`, and has axe check the page. */
+export async function lookAt(page: Page, name: string) {
+  await expect(page.getByRole('progressbar', { name: /^(Loading|Yükleniyor)$/ })).toHaveCount(0);
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  await page.screenshot({ path: `test-results/screens/${name}.png` });
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  const found = serious.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+  expect.soft(found, name).toEqual([]);
+}
