@@ -20,6 +20,8 @@ export const absences = /* sql */ `
   );
   create index on leave_requests (workspace_id, "to");
   create index on leave_requests (member_id, "to");
+  create index on leave_requests (workspace_id, "from", id);
+  create index on leave_requests (workspace_id, "from", id) where state = 'pending';
 
   create table schedule_slots (
     id uuid primary key default gen_random_uuid(),

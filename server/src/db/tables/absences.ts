@@ -1,6 +1,7 @@
 import type { Day } from '@tikir/core/calendar/days';
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { Time } from '@tikir/core/calendar/workingDay';
+import type { LeaveState, LeaveType } from '@tikir/core/contract/leave';
 import type { Generated } from 'kysely';
 
 export interface AbsenceTables {
@@ -8,11 +9,11 @@ export interface AbsenceTables {
     id: Generated<string>;
     workspaceId: string;
     memberId: string;
-    type: 'annual' | 'sick' | 'personal';
+    type: LeaveType;
     from: Day;
     to: Day;
     note: string | null;
-    state: Generated<'pending' | 'approved' | 'declined' | 'cancelled'>;
+    state: Generated<LeaveState>;
     declineReason: string | null;
     decidedBy: string | null;
     createdAt: Instant;

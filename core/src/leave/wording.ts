@@ -1,0 +1,30 @@
+import { daysBetween, type Day } from '../calendar/days';
+import type { DayRange } from '../contract/common';
+import type { Leave } from '../contract/leave';
+import type { MessageText } from '../reminders/wording';
+import { formatDays } from '../schedule/formatDays';
+import type { Translate } from '../text/translate';
+
+/** "3 days", counting the first and the last. */
+export function describeLength(t: Translate, { from, to }: DayRange): string {
+  return t('leave.days', { count: daysBetween(from, to) + 1 });
+}
+
+/** What the other side is told of a request that was just made, approved or declined. */
+export function leaveText(t: Translate, workspace: string, leave: Leave, today: Day): MessageText {
+  const what = `${t(`leave.${leave.type}`)}: ${formatDays(t, leave, today)}`;
+  if (leave.state === 'pending') {
+    // The note may be about someone's health, so it stays off lock screens and out of Telegram.
+    return {
+      title: t('leave.requestedTitle', { workspace, name: leave.displayName }),
+      body: `${what} (${describeLength(t, leave)})`,
+    };
+  }
+  if (leave.declineReason) {
+    return {
+      title: t('leave.declinedTitle', { workspace }),
+      body: `${what}\n${t('leave.because', { reason: leave.declineReason })}`,
+    };
+  }
+  return { title: t('leave.approvedTitle', { workspace }), body: what };
+}

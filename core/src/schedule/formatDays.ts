@@ -1,0 +1,15 @@
+import { startOfMonth, type Day } from '../calendar/days';
+import type { DayRange } from '../contract/common';
+import { formatDay, formatDayWithYear } from '../text/format';
+import type { Translate } from '../text/translate';
+
+/** "8–10 March 2027" or "29 March – 4 April 2027". Given `today`, its year is left out. */
+export function formatDays(t: Translate, { from, to }: DayRange, today?: Day): string {
+  const year = to.slice(0, 4);
+  if (!from.startsWith(year)) return `${formatDayWithYear(t, from)} – ${formatDayWithYear(t, to)}`;
+
+  const last = today?.startsWith(year) ? formatDay(t, to) : formatDayWithYear(t, to);
+  if (from === to) return last;
+  if (from >= startOfMonth(to)) return `${Number(from.slice(8))}–${last}`;
+  return `${formatDay(t, from)} – ${last}`;
+}

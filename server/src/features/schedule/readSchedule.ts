@@ -1,0 +1,60 @@
+import { eachDay, type Day } from '@tikir/core/calendar/days';
+import { groupBy } from '@tikir/core/collections';
+import type { DayRange } from '@tikir/core/contract/common';
+import type { Cell, Schedule, Slot } from '@tikir/core/contract/schedule';
+import { isAwayOn } from '@tikir/core/reminders/ringing';
+import { weekAround } from '@tikir/core/schedule/weeks';
+import type { Database } from '../../db/database';
+import type { Caller } from '../accounts/identify';
+import { listMembers } from '../members/queries';
+
+type Planned = Pick<Slot, 'date' | 'start' | 'end'>;
+
+function cellOn(date: Day, slots: Planned[] = [], leave: DayRange[] = []): Cell {
+  if (isAwayOn(leave, date)) return { date, kind: 'onLeave' };
+  const slot = slots.find((planned) => planned.date === date);
+  if (!slot) return { date, kind: 'empty' };
+  const { start, end } = slot;
+  return start && end ? { date, kind: 'hours', start, end } : { date, kind: 'dayOff' };
+}
+
+/** A week of every active person for a manager, and only their own for an employee. */
+export async function readSchedule(
+  db: Database,
+  { member, workspace }: Caller,
+  week: Day,
+): Promise<Schedule> {
+  const { from, to } = weekAround(week);
+  const isManager = member.role === 'manager';
+  const visible = isManager ? { workspaceId: workspace.id } : { memberId: member.id };
+
+  const [members, slots, leave] = await Promise.all([
+    isManager ? listMembers(db, workspace.id) : [member],
+    db
+      .selectFrom('scheduleSlots')
+      .select(['memberId', 'date', 'start', 'end'])
+      .where((eb) => eb.and(visible))
+      .where((eb) => eb.between('date', from, to))
+      .execute(),
+    db
+      .selectFrom('leaveRequests')
+      .select(['memberId', 'from', 'to'])
+      .where((eb) => eb.and(visible))
+      .where('state', '=', 'approved')
+      .where('to', '>=', from)
+      .where('from', '<=', to)
+      .execute(),
+  ]);
+
+  const slotsOf = groupBy(slots, ({ memberId }) => memberId);
+  const leaveOf = groupBy(leave, ({ memberId }) => memberId);
+  const days = eachDay(from, to);
+  const people = members
+    .filter(({ active }) => active)
+    .map(({ id, displayName }) => ({
+      memberId: id,
+      displayName,
+      cells: days.map((date) => cellOn(date, slotsOf.get(id), leaveOf.get(id))),
+    }));
+  return { from, to, people };
+}
