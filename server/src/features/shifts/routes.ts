@@ -1,1 +1,91 @@
-export function shiftRoutes(): void {}
+import { boardEntrySchema } from '@tikir/core/contract/board';
+import { deviceTimesSchema, idParamsSchema, listOf } from '@tikir/core/contract/common';
+import {
+  CLOCK_TAPS,
+  clockOutSchema,
+  latestShiftSchema,
+  namedShiftSchema,
+  newShiftSchema,
+  shiftChangesSchema,
+  shiftDetailSchema,
+  shiftSchema,
+  timesheetSchema,
+} from '@tikir/core/contract/shifts';
+import { timeReportQuerySchema, timeReportSchema } from '@tikir/core/contract/timeReport';
+import { wholeList } from '../../db/pages';
+import { actionKeyOf } from '../../http/actionKey';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { addShift, confirmShift, correctShift } from './correctShift';
+import { readBoard } from './readBoard';
+import { listShiftsToReview, readLatestShift, readShift } from './readShifts';
+import { tapClock } from './tapClock';
+import { readTimeReport, readTimesheet } from './timeReport';
+
+export function shiftRoutes(api: Api, { db }: Services): void {
+  for (const kind of CLOCK_TAPS) {
+    api.post(`/shifts/${kind}`, {
+      config: { access: 'member' },
+      schema: {
+        body: kind === 'clock-out' ? clockOutSchema : deviceTimesSchema,
+        response: { 200: shiftSchema },
+      },
+      handler: (request) =>
+        tapClock(db, request.caller, { ...request.body, kind }, actionKeyOf(request)),
+    });
+  }
+
+  api.get('/shifts/latest', {
+    config: { access: 'member' },
+    schema: { response: { 200: latestShiftSchema } },
+    handler: ({ caller }) => readLatestShift(db, caller),
+  });
+
+  api.get('/shifts/to-review', {
+    config: { access: 'manager' },
+    schema: { response: { 200: listOf(namedShiftSchema) } },
+    handler: async ({ caller }) => wholeList(await listShiftsToReview(db, caller)),
+  });
+
+  api.get('/shifts/:id', {
+    config: { access: 'member' },
+    schema: { params: idParamsSchema, response: { 200: shiftDetailSchema } },
+    handler: ({ caller, params }) => readShift(db, caller, params.id),
+  });
+
+  api.post('/shifts', {
+    config: { access: 'manager' },
+    schema: { body: newShiftSchema, response: { 200: shiftSchema } },
+    handler: ({ caller, body }) => addShift(db, caller, body),
+  });
+
+  api.patch('/shifts/:id', {
+    config: { access: 'manager' },
+    schema: { params: idParamsSchema, body: shiftChangesSchema, response: { 200: shiftSchema } },
+    handler: ({ caller, params, body }) => correctShift(db, caller, params.id, body),
+  });
+
+  api.post('/shifts/:id/confirm', {
+    config: { access: 'manager' },
+    schema: { params: idParamsSchema, response: { 200: shiftSchema } },
+    handler: ({ caller, params }) => confirmShift(db, caller, params.id),
+  });
+
+  api.get('/timesheet', {
+    config: { access: 'member' },
+    schema: { querystring: timeReportQuerySchema, response: { 200: timesheetSchema } },
+    handler: ({ caller, query }) => readTimesheet(db, caller, query),
+  });
+
+  api.get('/reports/time', {
+    config: { access: 'manager' },
+    schema: { querystring: timeReportQuerySchema, response: { 200: timeReportSchema } },
+    handler: ({ caller, query }) => readTimeReport(db, caller, query),
+  });
+
+  api.get('/board', {
+    config: { access: 'manager' },
+    schema: { response: { 200: listOf(boardEntrySchema) } },
+    handler: async ({ caller }) => wholeList(await readBoard(db, caller)),
+  });
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const BOARD_STATUSES = ['working', 'onBreak', 'finished', 'onLeave', 'notStarted'] as const;
+export type BoardStatus = (typeof BOARD_STATUSES)[number];
+
+/** Where one person stands today. */
+export const boardEntrySchema = z.object({
+  memberId: z.string(),
+  displayName: z.string(),
+  status: z.enum(BOARD_STATUSES),
+  /** When the running shift or break began. */
+  since: z.string().nullable(),
+  /** Today's shifts and the running one so far, without any that needs review. */
+  workedMin: z.number(),
+  lateMin: z.number(),
+  earlyMin: z.number(),
+  /** Due or overdue. 0 for someone who is away, as in the summary. */
+  openTasks: z.number(),
+  /** Whether any shift of theirs needs review, from whichever day. */
+  needsReview: z.boolean(),
+  /** When the schedule has them start today, `HH:mm`. */
+  slotStart: z.string().nullable(),
+  dayOff: z.boolean(),
+});
+export type BoardEntry = z.infer<typeof boardEntrySchema>;
