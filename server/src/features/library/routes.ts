@@ -1,1 +1,32 @@
-export function libraryRoutes(): void {}
+import { listOf } from '@tikir/core/contract/common';
+import {
+  addTemplateSchema,
+  templateParamsSchema,
+  templateSchema,
+  templatesQuerySchema,
+} from '@tikir/core/contract/library';
+import { taskSchema } from '@tikir/core/contract/tasks';
+import { wholeList } from '../../db/pages';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { addTemplate } from './addTemplate';
+import { listTemplates } from './listTemplates';
+
+export function libraryRoutes(api: Api, { db }: Services): void {
+  api.get('/templates', {
+    config: { access: 'manager' },
+    schema: { querystring: templatesQuerySchema, response: { 200: listOf(templateSchema) } },
+    handler: async ({ caller, query }) => wholeList(await listTemplates(db, caller, query.locale)),
+  });
+
+  api.post('/templates/:id/add', {
+    config: { access: 'manager' },
+    schema: {
+      params: templateParamsSchema,
+      body: addTemplateSchema,
+      response: { 200: listOf(taskSchema) },
+    },
+    handler: async ({ caller, params, body }) =>
+      wholeList(await addTemplate(db, caller, params.id, body)),
+  });
+}

@@ -1,0 +1,50 @@
+import { addOneOffTemplateSchema, needsDate, type AddTemplate } from '@tikir/core/contract/library';
+import { Refusal } from '@tikir/core/contract/refusal';
+import type { Task } from '@tikir/core/contract/tasks';
+import { businessTypes } from '@tikir/core/library/catalogue';
+import type { LibraryList } from '@tikir/core/library/types';
+import type { Database } from '../../db/database';
+import type { Caller } from '../accounts/identify';
+import { insertTask } from '../tasks/createTask';
+import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { libraryKeyOf, readAddedTasks, tasksFrom } from './addedTasks';
+
+function findList(id: string): LibraryList {
+  const list = businessTypes.flatMap(({ lists }) => lists).find((one) => one.id === id);
+  if (!list) throw new Refusal('not_found');
+  return list;
+}
+
+/** Makes an unassigned task of each item that the workspace lacks, and returns those. */
+export async function addTemplate(
+  db: Database,
+  caller: Caller,
+  id: string,
+  input: AddTemplate,
+): Promise<Task[]> {
+  const list = findList(id);
+  if (needsDate(list)) addOneOffTemplateSchema.parse(input);
+  const { locale = caller.workspace.language, dueDate } = input;
+
+  return reviseWorkspace(db, caller, async (trx, current) => {
+    const added = await readAddedTasks(trx, current);
+    const missing = list.items.filter((item) => !added.has(libraryKeyOf(list, item)));
+    // They join the rest of their list, which may be under its name in the other language.
+    const listName = tasksFrom(list, added)[0]?.list ?? list.name[locale];
+
+    const tasks: Task[] = [];
+    for (const item of missing) {
+      const task = await insertTask(trx, current, {
+        ...item,
+        title: item.title[locale],
+        dueDate,
+        assigneeIds: [],
+        completion: list.completion,
+        list: listName,
+        libraryKey: libraryKeyOf(list, item),
+      });
+      tasks.push(task);
+    }
+    return tasks;
+  });
+}
