@@ -1,3 +1,21 @@
+import type { Instant } from '@tikir/core/calendar/instants';
+import type { Generated } from 'kysely';
+
 export interface AnnouncementTables {
-  announcements: { id: string; workspaceId: string; body: string };
+  announcements: {
+    id: Generated<string>;
+    sequence: Generated<number>;
+    workspaceId: string;
+    body: string;
+    createdBy: string | null;
+    createdAt: Instant;
+  };
+  /** Everyone whom it was sent to, and anyone who joined later and opened it. Never its author. */
+  announcementRecipients: {
+    announcementId: string;
+    memberId: string;
+    /** The inbox message that told them of it. */
+    messageId: string | null;
+    readAt: Instant | null;
+  };
 }
