@@ -1,0 +1,18 @@
+import { Refusal } from '../contract/refusal';
+import type { TaskReport } from '../contract/taskReport';
+import type { TimeReport } from '../contract/timeReport';
+import { LIMITS } from '../limits';
+import { sumOf } from './overview';
+import { countAll } from './taskOverview';
+
+function checkLines(count: number): void {
+  if (count > LIMITS.pdfLines) throw new Refusal('too_many_lines');
+}
+
+export function checkTaskLines({ people }: TaskReport): void {
+  checkLines(sumOf(people, countAll));
+}
+
+export function checkTimeLines({ people }: TimeReport): void {
+  checkLines(sumOf(people, ({ days }) => days.length));
+}
