@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { foldCase } from '../text/letters';
 import { idSchema, languageSchema, optionalText, requiredText, storableText } from './common';
-import { memberSchema, PASSWORD_MAX_LENGTH } from './members';
+import { explain } from './fieldErrors';
+import { memberSchema, PASSWORD_MAX_LENGTH, passwordSchema } from './members';
 import { workspaceSchema } from './workspaces';
 
 export const PROVIDERS = ['google', 'apple'] as const;
@@ -48,5 +49,17 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
+export function mayCreateWorkspace({ provider, memberships }: Account): boolean {
+  return provider !== null || memberships.some(({ member }) => member.role === 'manager');
+}
+
 export const accountChangesSchema = z.object({ language: languageSchema });
 export type AccountChanges = z.infer<typeof accountChangesSchema>;
+
+export const passwordChangeSchema = z
+  .object({ currentPassword: staffSignInSchema.shape.password, newPassword: passwordSchema })
+  .refine(
+    ({ currentPassword, newPassword }) => newPassword !== currentPassword,
+    explain('accounts.samePassword', 'newPassword'),
+  );
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;

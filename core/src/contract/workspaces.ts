@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { findTimeZone } from '../calendar/workingDay';
 import { LIMITS } from '../limits';
+import { foldCase } from '../text/letters';
 import { languageSchema, requiredText, timeSchema } from './common';
 import { explain } from './fieldErrors';
 
@@ -26,6 +27,22 @@ export type NewWorkspace = z.infer<typeof newWorkspaceSchema>;
 
 export const workspaceChangesSchema = newWorkspaceSchema.partial();
 export type WorkspaceChanges = z.infer<typeof workspaceChangesSchema>;
+
+export const typedNameSchema = z.object({ name: z.string() });
+export type WorkspaceDeletion = z.infer<typeof typedNameSchema>;
+
+// A phone's keyboard changes capitals, spaces and apostrophes by itself.
+function asAnyoneTypesIt(name: string): string {
+  return foldCase(name).replace(/\s/g, '').replace(/[‘’]/g, "'");
+}
+
+/** Deleting a workspace is confirmed by typing its name. */
+export function workspaceDeletionSchema(workspaceName: string): typeof typedNameSchema {
+  return typedNameSchema.refine(
+    ({ name }) => asAnyoneTypesIt(name) === asAnyoneTypesIt(workspaceName),
+    explain('branches.otherName', 'name'),
+  );
+}
 
 export const workspaceSchema = z.object({
   id: z.string(),

@@ -40,6 +40,27 @@ export const accounts = {
     },
     tr: '%{count} işleminiz henüz gönderilmedi. Bu telefonda saklanır ve yeniden giriş yaptığınızda gönderilir.',
   },
+  changePassword: { en: 'Change password', tr: 'Şifreyi değiştir' },
+  changePasswordHelp: {
+    en: 'You stay signed in here, and are signed out everywhere else.',
+    tr: 'Burada oturumunuz açık kalır, diğer cihazlarda kapanır.',
+  },
+  currentPassword: { en: 'Current password', tr: 'Şimdiki şifre' },
+  currentPasswordHelp: {
+    en: 'If you have forgotten it, ask your manager to reset it.',
+    tr: 'Unuttuysanız yöneticinizden sıfırlamasını isteyin.',
+  },
+  newPassword: { en: 'New password', tr: 'Yeni şifre' },
+  samePassword: {
+    en: 'Choose one that differs from the current password.',
+    tr: 'Şimdikinden farklı bir şifre seçin.',
+  },
+  passwordChanged: { en: 'Password changed', tr: 'Şifre değiştirildi' },
+  ownPassword: { en: 'Choose your own password', tr: 'Kendi şifrenizi belirleyin' },
+  ownPasswordHelp: {
+    en: 'Your manager knows the one you have now.',
+    tr: 'Şimdiki şifrenizi yöneticiniz de biliyor.',
+  },
   workspaces: { en: 'Your workspaces', tr: 'İşyerleriniz' },
   switchWorkspace: { en: 'Switch workspace', tr: 'İşyeri değiştir' },
   noWorkspace: { en: 'Welcome to Tıkır', tr: "Tıkır'a hoş geldiniz" },
@@ -129,6 +150,16 @@ export const accountRefusals = {
     status: 429,
     en: 'Too many failed sign-ins: the limit is 10 in 15 minutes. Try again later.',
     tr: 'Çok fazla hatalı giriş: 15 dakikada en fazla 10 deneme yapılabilir. Biraz sonra tekrar deneyin.',
+  },
+  wrong_password: {
+    status: 400,
+    en: "This isn't your current password.",
+    tr: 'Şimdiki şifreniz bu değil.',
+  },
+  too_many_guesses: {
+    status: 429,
+    en: 'Too many wrong passwords: the limit is 10 in 15 minutes. Try again later.',
+    tr: 'Çok fazla hatalı şifre: 15 dakikada en fazla 10 deneme yapılabilir. Biraz sonra tekrar deneyin.',
   },
   action_id_too_long: {
     status: 400,

@@ -36,6 +36,30 @@ export const team = {
   },
   deactivateYes: { en: 'Yes, deactivate', tr: 'Evet, devre dışı bırak' },
   reactivate: { en: 'Reactivate', tr: 'Yeniden etkinleştir' },
+  added: { en: '%{name} is on the team.', tr: '%{name} ekibe eklendi.' },
+  signInDetails: { en: 'Sign-in details', tr: 'Giriş bilgileri' },
+  shareDetails: { en: 'Share sign-in details', tr: 'Giriş bilgilerini paylaş' },
+  detailsHelp: { en: 'Username and workspace code', tr: 'Kullanıcı adı ve işyeri kodu' },
+  detailsGreeting: {
+    en: 'Hello %{name}. Here are your Tıkır sign-in details for %{workspace}. Open the app and tap “Staff sign-in”.',
+    tr: 'Merhaba %{name}. %{workspace} için Tıkır giriş bilgileriniz aşağıda. Uygulamayı açıp “Personel girişi” düğmesine dokunun.',
+  },
+  webAddress: { en: 'In a browser', tr: 'Tarayıcıdan giriş' },
+  passwordShownOnce: {
+    en: "Share these now: the password won't be shown again.",
+    tr: 'Bilgileri şimdi paylaşın; şifre bir daha gösterilmez.',
+  },
+  passwordNotShown: {
+    en: "A password can't be shown. If they have forgotten theirs, reset it.",
+    tr: 'Şifre gösterilemez. Unuttuysa şifresini sıfırlayın.',
+  },
+  resetPassword: { en: 'Reset password', tr: 'Şifreyi sıfırla' },
+  resetPasswordHelp: { en: 'If they have forgotten it', tr: 'Şifresini unuttuysa' },
+  resetWarning: {
+    en: 'Their old password stops working, and they are signed out on every device.',
+    tr: 'Eski şifresi geçersiz olur ve bütün cihazlarda oturumu kapanır.',
+  },
+  passwordReset: { en: 'The password has been reset.', tr: 'Şifre sıfırlandı.' },
 } satisfies Phrases;
 
 export const teamRefusals = {
@@ -68,5 +92,15 @@ export const teamRefusals = {
     status: 403,
     en: "Only someone who manages all of this person's workspaces can reset their password.",
     tr: 'Bu kişinin şifresini yalnızca onun bütün işyerlerini yöneten biri sıfırlayabilir.',
+  },
+  reset_own_password: {
+    status: 403,
+    en: 'Change your own password under More, with your current one.',
+    tr: 'Kendi şifrenizi Diğer bölümünden, şimdiki şifrenizi girerek değiştirin.',
+  },
+  account_deleted: {
+    status: 409,
+    en: 'This person has deleted their account. Add them as a new person.',
+    tr: 'Bu kişi hesabını sildi. Onu yeni bir kişi olarak ekleyin.',
   },
 } satisfies Refusals;

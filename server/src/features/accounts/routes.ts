@@ -1,6 +1,7 @@
 import {
   accountChangesSchema,
   accountSchema,
+  passwordChangeSchema,
   PROVIDERS,
   providerSignInSchema,
   signInOptionsSchema,
@@ -10,12 +11,15 @@ import {
 import { emptyReplySchema } from '@tikir/core/contract/common';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
+import { appleReturnRoutes } from './appleReturn';
+import { changePassword } from './changePassword';
+import { deleteAccount } from './deleteAccount';
 import { readAccount } from './readAccount';
 import { endSessions } from './sessions';
 import { signInOwner } from './signInOwner';
 import { signInStaff } from './signInStaff';
 
-export function accountRoutes(api: Api, services: Services): void {
+export async function accountRoutes(api: Api, services: Services): Promise<void> {
   const { db, clock, identity } = services;
 
   api.get('/auth/options', {
@@ -31,6 +35,9 @@ export function accountRoutes(api: Api, services: Services): void {
       handler: ({ body }) => signInOwner(services, provider, body),
     });
   }
+
+  // In a scope of their own, so that no other route takes a form.
+  await api.register(appleReturnRoutes);
 
   api.post('/auth/staff', {
     config: { access: 'public' },
@@ -59,6 +66,24 @@ export function accountRoutes(api: Api, services: Services): void {
     handler: async ({ session, body }) => {
       await db.updateTable('users').set(body).where('id', '=', session.userId).execute();
       return readAccount(services, session);
+    },
+  });
+
+  api.post('/me/password', {
+    config: { access: 'user' },
+    schema: { body: passwordChangeSchema, response: { 200: emptyReplySchema } },
+    handler: async ({ session, body }) => {
+      await changePassword(services, session, body);
+      return {};
+    },
+  });
+
+  api.delete('/me', {
+    config: { access: 'user' },
+    schema: { response: { 200: emptyReplySchema } },
+    handler: async ({ session }) => {
+      await deleteAccount(services, session.userId);
+      return {};
     },
   });
 }

@@ -15,12 +15,15 @@ interface Candidate {
   active: boolean;
 }
 
+// In any workspace: a phone may remember the code of a branch that its person has since left.
+const IS_ACTIVE = sql<boolean>`exists (select from members where user_id = users.id and active)`;
+
 function findCandidates(db: Database, input: StaffSignIn): Promise<Candidate[]> {
   let query = db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.userId')
     .innerJoin('workspaces', 'workspaces.id', 'members.workspaceId')
-    .select(['users.id', 'users.passwordHash', sql<boolean>`bool_or(members.active)`.as('active')])
+    .select(['users.id', 'users.passwordHash', IS_ACTIVE.as('active')])
     .where('members.username', '=', input.username)
     .where('users.passwordHash', 'is not', null)
     .$narrowType<{ passwordHash: NotNull }>()
@@ -38,6 +41,20 @@ async function withPassword(candidates: Candidate[], password: string): Promise<
     candidates.map((candidate) => passwordMatches(candidate.passwordHash, password)),
   );
   return candidates.filter((_, index) => matches[index]);
+}
+
+/** A reset that came while the password was being checked must end this sign-in too. */
+function startUnlessReset(db: Database, account: Candidate, now: Instant): Promise<SignInReply> {
+  return db.transaction().execute(async (trx) => {
+    await trx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', account.id)
+      .where('passwordHash', '=', account.passwordHash)
+      .forShare()
+      .executeTakeFirstOrThrow(() => new Refusal('wrong_credentials'));
+    return startSession(trx, account.id, now);
+  });
 }
 
 export async function signInStaff(
@@ -60,5 +77,5 @@ export async function signInStaff(
   const triedThemTooOften = candidates.length > 1 && !(await takeAttempt(db, amongNamesakes, now));
   if (another || triedThemTooOften) throw new Refusal('workspace_required');
   if (!account.active) throw new Refusal('account_disabled');
-  return startSession(db, account.id, now);
+  return startUnlessReset(db, account, now);
 }

@@ -1,1 +1,22 @@
-export function branchRoutes(): void {}
+import { branchAdditionSchema, branchPersonSchema } from '@tikir/core/contract/branches';
+import { listOf } from '@tikir/core/contract/common';
+import { memberSchema } from '@tikir/core/contract/members';
+import { wholeList } from '../../db/pages';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { addFromBranch } from './addFromBranch';
+import { listBranchPeople } from './listBranchPeople';
+
+export function branchRoutes(api: Api, { db }: Services): void {
+  api.get('/branches/people', {
+    config: { access: 'manager' },
+    schema: { response: { 200: listOf(branchPersonSchema) } },
+    handler: async ({ caller }) => wholeList(await listBranchPeople(db, caller)),
+  });
+
+  api.post('/branches/people', {
+    config: { access: 'manager' },
+    schema: { body: branchAdditionSchema, response: { 200: memberSchema } },
+    handler: ({ caller, body }) => addFromBranch(db, caller, body),
+  });
+}

@@ -1,7 +1,7 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { LIMITS } from '@tikir/core/limits';
 import { compareNames } from '@tikir/core/text/letters';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import { refuseOn } from '../../db/errors';
 import type { Tables } from '../../db/tables';
@@ -11,6 +11,11 @@ export const refuseTakenUsername = refuseOn(
   'one_username',
   new Refusal('username_taken', { field: 'username' }),
 );
+
+/** For a query on `users`: false for the trace that an owner's deleted account leaves in history. */
+export const CAN_SIGN_IN = sql<boolean>`(users.subject is not null or users.password_hash is not null)`;
+
+type MemberQuery<Row> = SelectQueryBuilder<Tables, 'members', Row>;
 
 /** Everyone in the workspace, deactivated people too, by name. */
 export async function listMembers(db: Database, workspaceId: string): Promise<MemberRow[]> {
@@ -22,13 +27,22 @@ export async function listMembers(db: Database, workspaceId: string): Promise<Me
   return members.sort((a, b) => compareNames(a.displayName, b.displayName));
 }
 
+export function activeManagers(db: Database): MemberQuery<object> {
+  return db.selectFrom('members').where('role', '=', 'manager').where('active', '=', true);
+}
+
+/** A subquery, for `.where('workspaceId', 'in', …)`. */
+export function workspacesManagedBy(
+  db: Database,
+  userId: string,
+): MemberQuery<{ workspaceId: string }> {
+  return activeManagers(db).select('workspaceId').where('userId', '=', userId);
+}
+
 export async function activeManagerIds(db: Database, workspaceId: string): Promise<string[]> {
-  const managers = await db
-    .selectFrom('members')
+  const managers = await activeManagers(db)
     .select('id')
     .where('workspaceId', '=', workspaceId)
-    .where('role', '=', 'manager')
-    .where('active', '=', true)
     .execute();
   return managers.map(({ id }) => id);
 }

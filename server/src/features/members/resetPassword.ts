@@ -3,23 +3,18 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
 import type { Services } from '../../services';
 import { endSessions } from '../accounts/sessions';
+import { workspacesManagedBy } from './queries';
 
 async function managesEveryWorkspaceOf(
   db: Database,
   manager: Member,
   person: Member,
 ): Promise<boolean> {
-  const managed = db
-    .selectFrom('members')
-    .select('workspaceId')
-    .where('userId', '=', manager.userId)
-    .where('role', '=', 'manager')
-    .where('active', '=', true);
   const beyondReach = await db
     .selectFrom('members')
     .select('id')
     .where('userId', '=', person.userId)
-    .where('workspaceId', 'not in', managed)
+    .where('workspaceId', 'not in', workspacesManagedBy(db, manager.userId))
     .execute();
   return beyondReach.length === 0;
 }
@@ -31,6 +26,8 @@ export async function resetPassword(
   person: Member,
   passwordHash: string,
 ): Promise<void> {
+  // Or whoever picks up a manager's phone could take the login without knowing its password.
+  if (person.userId === manager.userId) throw new Refusal('reset_own_password');
   if (!(await managesEveryWorkspaceOf(services.db, manager, person))) {
     throw new Refusal('reset_needs_all_workspaces', { field: 'password' });
   }

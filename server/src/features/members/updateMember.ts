@@ -7,7 +7,7 @@ import type { Caller } from '../accounts/identify';
 import { hashPassword } from '../accounts/passwords';
 import { followMemberActivity } from '../tasks/followMemberActivity';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
-import { activeManagerIds, findMember, refuseTakenUsername } from './queries';
+import { activeManagerIds, CAN_SIGN_IN, findMember, refuseTakenUsername } from './queries';
 import { resetPassword } from './resetPassword';
 
 function isActiveManager({ role, active }: Member): boolean {
@@ -22,6 +22,15 @@ async function checkMayStepDown(
   if (manager.userId === workspace.createdBy) throw new Refusal('creator_stays');
   const managerIds = await activeManagerIds(trx, workspace.id);
   if (managerIds.length === 1) throw new Refusal('last_manager');
+}
+
+async function checkMayComeBack(trx: Database, { userId }: Member): Promise<void> {
+  await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where(CAN_SIGN_IN)
+    .executeTakeFirstOrThrow(() => new Refusal('account_deleted'));
 }
 
 export async function updateMember(
@@ -39,6 +48,7 @@ export async function updateMember(
       throw new Refusal('owner_has_no_password');
     if (isActiveManager(before) && !isActiveManager(member))
       await checkMayStepDown(trx, current.workspace, before);
+    if (member.active && !before.active) await checkMayComeBack(trx, before);
 
     const { displayName, username, role, active } = member;
     await trx

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { todayAt } from '@tikir/core/calendar/workingDay';
-import type { Account } from '@tikir/core/contract/accounts';
+import { mayCreateWorkspace, type Account } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
 import {
   WORKSPACE_DEFAULTS,
@@ -24,11 +24,10 @@ function newCode(): string {
   ).join('');
 }
 
-function checkMayCreate({ provider, memberships, passwordIsTemporary }: Account): void {
-  const isManager = memberships.some(({ member }) => member.role === 'manager');
-  if (!provider && !isManager) throw new Refusal('managers_only');
+function checkMayCreate(account: Account): void {
+  if (!mayCreateWorkspace(account)) throw new Refusal('managers_only');
   // Whoever gave them that password could otherwise sign in to the new workspace.
-  if (passwordIsTemporary) throw new Refusal('own_password_first');
+  if (account.passwordIsTemporary) throw new Refusal('own_password_first');
 }
 
 export async function createWorkspace(

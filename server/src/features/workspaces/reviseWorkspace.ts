@@ -1,6 +1,19 @@
+import type { Instant } from '@tikir/core/calendar/instants';
 import type { Database } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { lockChecklists } from './locks';
+
+/** The first step of `reviseWorkspace`, for a transaction that changes several workspaces. */
+export async function startRevision(
+  trx: Database,
+  workspaceId: string,
+  now: Instant,
+): Promise<WorkspaceNow> {
+  const locked = await lockChecklists(trx, workspaceId);
+  const revised = { revision: locked.revision + 1, dueAt: now };
+  await trx.updateTable('workspaces').set(revised).where('id', '=', workspaceId).execute();
+  return { workspace: { ...locked, ...revised }, now, today: locked.openedDay };
+}
 
 /**
  * Runs a change to what phones keep or reminders follow: tasks, members, settings or absences.
@@ -9,13 +22,10 @@ import { lockChecklists } from './locks';
  */
 export function reviseWorkspace<Result>(
   db: Database,
-  { workspace: { id }, now }: WorkspaceNow,
+  { workspace, now }: WorkspaceNow,
   change: (trx: Database, current: WorkspaceNow) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
-    const locked = await lockChecklists(trx, id);
-    const revised = { revision: locked.revision + 1, dueAt: now };
-    await trx.updateTable('workspaces').set(revised).where('id', '=', id).execute();
-    return change(trx, { workspace: { ...locked, ...revised }, now, today: locked.openedDay });
-  });
+  return db
+    .transaction()
+    .execute(async (trx) => change(trx, await startRevision(trx, workspace.id, now)));
 }

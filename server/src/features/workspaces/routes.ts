@@ -1,8 +1,9 @@
-import { idParamsSchema, listOf } from '@tikir/core/contract/common';
+import { emptyReplySchema, idParamsSchema, listOf } from '@tikir/core/contract/common';
 import { roleSchema } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
 import {
   newWorkspaceSchema,
+  typedNameSchema,
   workspaceChangesSchema,
   workspaceSchema,
 } from '@tikir/core/contract/workspaces';
@@ -11,6 +12,8 @@ import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { listMemberships } from '../accounts/readAccount';
 import { createWorkspace } from './createWorkspace';
+import { deleteWorkspace } from './deleteWorkspace';
+import { listManagedAlone } from './listManagedAlone';
 import { updateWorkspace } from './updateWorkspace';
 
 export function workspaceRoutes(api: Api, services: Services): void {
@@ -25,6 +28,12 @@ export function workspaceRoutes(api: Api, services: Services): void {
         memberships.map(({ workspace, member }) => ({ ...workspace, role: member.role })),
       );
     },
+  });
+
+  api.get('/workspaces/managed-alone', {
+    config: { access: 'user' },
+    schema: { response: { 200: listOf(workspaceSchema) } },
+    handler: async ({ session }) => wholeList(await listManagedAlone(db, session.userId)),
   });
 
   api.post('/workspaces', {
@@ -43,6 +52,16 @@ export function workspaceRoutes(api: Api, services: Services): void {
     handler: ({ caller, params, body }) => {
       if (params.id !== caller.workspace.id) throw new Refusal('workspace_not_found');
       return updateWorkspace(db, caller, body);
+    },
+  });
+
+  api.delete('/workspaces/:id', {
+    config: { access: 'manager' },
+    schema: { params: idParamsSchema, body: typedNameSchema, response: { 200: emptyReplySchema } },
+    handler: async ({ caller, params, body }) => {
+      if (params.id !== caller.workspace.id) throw new Refusal('workspace_not_found');
+      await deleteWorkspace(services, caller.workspace.id, body);
+      return {};
     },
   });
 }

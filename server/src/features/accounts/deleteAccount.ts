@@ -1,0 +1,55 @@
+import type { Instant } from '@tikir/core/calendar/instants';
+import { Refusal } from '@tikir/core/contract/refusal';
+import type { Database } from '../../db/database';
+import type { MemberRow } from '../../db/tables/accounts';
+import type { Services } from '../../services';
+import { followMemberActivity } from '../tasks/followMemberActivity';
+import { listManagedAlone } from '../workspaces/listManagedAlone';
+import { lockChecklists } from '../workspaces/locks';
+import { startRevision } from '../workspaces/reviseWorkspace';
+import { dropUnusedLogins } from './dropUnusedLogins';
+import { endSessions } from './sessions';
+
+/** Their row stays, deactivated, because the workspace's history names them. */
+async function leaveWorkspace(trx: Database, member: MemberRow, now: Instant): Promise<void> {
+  const current = await startRevision(trx, member.workspaceId, now);
+  const left = { active: false, telegramChatId: null };
+  await trx.updateTable('members').set(left).where('id', '=', member.id).execute();
+  for (const table of ['telegramLinkTokens', 'telegramThreads'] as const) {
+    await trx.deleteFrom(table).where('memberId', '=', member.id).execute();
+  }
+  await followMemberActivity(trx, current, { ...member, ...left });
+}
+
+/** Deletes an owner's account. It takes no workspace with it, and leaves none without a manager. */
+export function deleteAccount(services: Services, userId: string): Promise<void> {
+  return services.db.transaction().execute(async (trx) => {
+    const { provider } = await trx
+      .selectFrom('users')
+      .select('provider')
+      .where('id', '=', userId)
+      .forUpdate()
+      .executeTakeFirstOrThrow(() => new Refusal('not_signed_in'));
+    if (!provider) throw new Refusal('staff_account_stays');
+
+    const members = await trx
+      .selectFrom('members')
+      .selectAll()
+      .where('userId', '=', userId)
+      .orderBy('workspaceId')
+      .execute();
+    // Locked before the check, so that the other manager can't step down meanwhile.
+    for (const { workspaceId } of members) await lockChecklists(trx, workspaceId);
+    const [managedAlone] = await listManagedAlone(trx, userId);
+    if (managedAlone) throw new Refusal('only_manager', { values: { name: managedAlone.name } });
+
+    for (const member of members) await leaveWorkspace(trx, member, services.clock.now());
+    await endSessions({ ...services, db: trx }, (eb) => eb('userId', '=', userId));
+    await trx
+      .updateTable('users')
+      .set({ subject: null, name: null, language: null })
+      .where('id', '=', userId)
+      .execute();
+    await dropUnusedLogins(trx, [userId]);
+  });
+}

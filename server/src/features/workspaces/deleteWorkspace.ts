@@ -1,0 +1,45 @@
+import { workspaceDeletionSchema, type WorkspaceDeletion } from '@tikir/core/contract/workspaces';
+import pTimeout from 'p-timeout';
+import type { Services } from '../../services';
+import { dropUnusedLogins } from '../accounts/dropUnusedLogins';
+import { PUSH_TIMEOUT } from '../messages/pushDevices';
+import { lockChecklists } from './locks';
+
+interface MemberPhone {
+  memberId: string;
+  deviceToken: string | null;
+}
+
+/** The workspace is gone by now, so a gateway's failure is only logged. */
+async function unregisterPhones({ push, log }: Services, phones: MemberPhone[]): Promise<void> {
+  const calls = phones.map(
+    ({ memberId, deviceToken }) => deviceToken && push?.unregister(memberId, deviceToken),
+  );
+  await pTimeout(Promise.all(calls), PUSH_TIMEOUT).catch((error: unknown) => {
+    log.warn({ err: error }, "could not unregister a deleted workspace's phones");
+  });
+}
+
+/** Deletes a workspace, all that it holds, and the staff logins that belonged to it alone. */
+export async function deleteWorkspace(
+  services: Services,
+  workspaceId: string,
+  confirmation: WorkspaceDeletion,
+): Promise<void> {
+  const phones = await services.db.transaction().execute(async (trx) => {
+    const { name } = await lockChecklists(trx, workspaceId);
+    workspaceDeletionSchema(name).parse(confirmation);
+
+    const people = await trx
+      .selectFrom('members')
+      .leftJoin('sessions', 'sessions.userId', 'members.userId')
+      .select(['members.id as memberId', 'members.userId', 'deviceToken'])
+      .where('workspaceId', '=', workspaceId)
+      .execute();
+    await trx.deleteFrom('workspaces').where('id', '=', workspaceId).execute();
+    const userIds = people.map(({ userId }) => userId);
+    await dropUnusedLogins(trx, userIds);
+    return people;
+  });
+  await unregisterPhones(services, phones);
+}
