@@ -1,6 +1,8 @@
+import { createHash } from 'node:crypto';
 import type { Instant } from '@tikir/core/calendar/instants';
 import { PROVIDERS, type Provider, type ProviderSignIn } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
+import { HASHED_NONCE_PREFIX } from '@tikir/core/contract/webSignIn';
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 
 interface Identity {
@@ -33,6 +35,15 @@ function refuse(error: unknown): never {
   throw new Refusal(isBadToken ? 'identity_rejected' : 'provider_unreachable');
 }
 
+function nonceHolds(claim: unknown, nonce: ProviderSignIn['nonce']): boolean {
+  if (String(claim).startsWith(HASHED_NONCE_PREFIX)) {
+    const hash = createHash('sha256').update(nonce ?? '');
+    return claim === HASHED_NONCE_PREFIX + hash.digest('hex');
+  }
+  // Google's phone library takes no nonce from the app, though it may put in one of its own.
+  return !nonce || claim === nonce;
+}
+
 /** A provider with no audience is switched off. */
 export function createIdentityGateway(
   audiences: Record<Provider, string[]>,
@@ -54,8 +65,7 @@ export function createIdentityGateway(
         requiredClaims: ['exp'],
         currentDate: new Date(now),
       }).catch(refuse);
-      if (!payload.sub || (nonce && payload.nonce !== nonce))
-        throw new Refusal('identity_rejected');
+      if (!payload.sub || !nonceHolds(payload.nonce, nonce)) throw new Refusal('identity_rejected');
       return { subject: payload.sub, name: typeof payload.name === 'string' ? payload.name : null };
     },
   };
