@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+import { expect, test } from 'vitest';
+import { readSettings } from './settings';
+
+const EXAMPLE = parseEnv(readFileSync('.env.example', 'utf8'));
+
+test('the example settings are accepted, with both providers switched off', () => {
+  expect(readSettings(EXAMPLE)).toMatchObject({ GOOGLE_CLIENT_IDS: [], APPLE_CLIENT_IDS: [] });
+});
+
+test('client ids may have spaces and a stray comma between them', () => {
+  const settings = readSettings({ ...EXAMPLE, APPLE_CLIENT_IDS: ' app.tikir , app.tikir.web, ' });
+
+  expect(settings.APPLE_CLIENT_IDS).toEqual(['app.tikir', 'app.tikir.web']);
+});
+
+test('a missing database address is named', () => {
+  expect(() => readSettings({})).toThrow('DATABASE_URL: Set it to the address');
+});
+
+test('a Telegram token names the settings that it needs beside it', () => {
+  expect(() => readSettings({ ...EXAMPLE, TELEGRAM_BOT_TOKEN: '1:abc' })).toThrow(
+    /TELEGRAM_BOT_USERNAME.*TELEGRAM_WEBHOOK_SECRET.*PUBLIC_URL/s,
+  );
+});
