@@ -10,9 +10,14 @@ export function describeLength(t: Translate, { from, to }: DayRange): string {
   return t('leave.days', { count: daysBetween(from, to) + 1 });
 }
 
+/** "Annual leave: 15–17 March" */
+export function describeLeave(t: Translate, leave: Leave, today: Day): string {
+  return `${t(`leave.${leave.type}`)}: ${formatDays(t, leave, today)}`;
+}
+
 /** What the other side is told of a request that was just made, approved or declined. */
 export function leaveText(t: Translate, workspace: string, leave: Leave, today: Day): MessageText {
-  const what = `${t(`leave.${leave.type}`)}: ${formatDays(t, leave, today)}`;
+  const what = describeLeave(t, leave, today);
   if (leave.state === 'pending') {
     // The note may be about someone's health, so it stays off lock screens and out of Telegram.
     return {

@@ -1,0 +1,21 @@
+import type { Leave, LeaveQuery } from '@tikir/core/contract/leave';
+import type { Loadable } from '../../hooks/loadable';
+import { useLive } from '../../hooks/useLive';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { useLeaveInfiniteQuery } from '../../services/api/leave';
+
+interface LeaveList extends Loadable<Leave[]> {
+  /** Missing once the last page has come. */
+  loadMore?: () => void;
+}
+
+export function useLeaveList(filter: LeaveQuery): LeaveList {
+  const query = useLeaveInfiniteQuery(filter, useLive());
+  useRefetchOnReturn(query.refetch);
+  return {
+    currentData: query.currentData?.pages.flatMap(({ items }) => items),
+    error: query.error,
+    refetch: query.refetch,
+    loadMore: query.hasNextPage ? () => void query.fetchNextPage() : undefined,
+  };
+}

@@ -1,0 +1,42 @@
+import type { List } from '@tikir/core/contract/common';
+import type {
+  Decline,
+  Leave,
+  LeaveQuery,
+  NewLeave,
+  PendingCount,
+} from '@tikir/core/contract/leave';
+import { api, EVERY_READ, reading, writing } from './api';
+
+export const {
+  useLeaveInfiniteQuery,
+  usePendingLeaveQuery,
+  useRequestLeaveMutation,
+  useApproveLeaveMutation,
+  useDeclineLeaveMutation,
+  useCancelLeaveMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    leave: build.infiniteQuery<List<Leave>, LeaveQuery, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
+      query: ({ queryArg, pageParam }) => ({
+        url: '/leave',
+        params: { ...queryArg, cursor: pageParam },
+      }),
+      providesTags: EVERY_READ,
+    }),
+    pendingLeave: build.query<PendingCount, void>(reading(() => ({ url: '/leave/pending' }))),
+    requestLeave: build.mutation<Leave, NewLeave>(
+      writing((body) => ({ method: 'POST', url: '/leave', body })),
+    ),
+    approveLeave: build.mutation<Leave, string>(
+      writing((id) => ({ method: 'POST', url: `/leave/${id}/approve` })),
+    ),
+    declineLeave: build.mutation<Leave, Decline & { id: string }>(
+      writing(({ id, ...body }) => ({ method: 'POST', url: `/leave/${id}/decline`, body })),
+    ),
+    cancelLeave: build.mutation<Leave, string>(
+      writing((id) => ({ method: 'POST', url: `/leave/${id}/cancel` })),
+    ),
+  }),
+});
