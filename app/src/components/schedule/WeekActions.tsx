@@ -1,0 +1,46 @@
+import type { Schedule } from '@tikir/core/contract/schedule';
+import { shiftPlanCard } from '@tikir/core/schedule/shiftPlanCard';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useWorkspace } from '../../contexts/workspace';
+import { useT } from '../../hooks/useStore';
+import { useCopyLastWeekMutation } from '../../services/api/schedule';
+import { sharePdf } from '../../services/device/sharePdf';
+import { showFailure, showNotice } from '../../services/notices';
+import { Button } from '../common/Button';
+import { Row } from '../common/Layout';
+
+export function WeekActions({ schedule }: { schedule: Schedule }): ReactNode {
+  const t = useT();
+  const { workspace } = useWorkspace();
+  const [copyLastWeek, copying] = useCopyLastWeekMutation();
+  const [isSharing, setIsSharing] = useState(false);
+
+  const copy = async (): Promise<void> => {
+    const { filled } = await copyLastWeek({ week: schedule.from }).unwrap();
+    if (filled === 0) showNotice({ text: t('schedule.nothingToCopy'), tone: 'warning' });
+    else showNotice({ text: t('schedule.copied', { count: filled }) });
+  };
+
+  const share = (): void => {
+    setIsSharing(true);
+    sharePdf(shiftPlanCard(t, workspace.name, schedule))
+      .catch(() => showFailure({ message: t('schedule.couldNotShare') }))
+      .finally(() => setIsSharing(false));
+  };
+
+  return (
+    <Row gap={8} style={styles.buttons}>
+      <Button
+        fill
+        look="soft"
+        label={t('schedule.copyLastWeek')}
+        busy={copying.isLoading}
+        onPress={() => copy().catch(showFailure)}
+      />
+      <Button fill label={t('schedule.share')} busy={isSharing} onPress={share} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' } });

@@ -1,0 +1,33 @@
+import type {
+  CellParams,
+  Copied,
+  NewSlot,
+  Schedule,
+  Slot,
+  Week,
+} from '@tikir/core/contract/schedule';
+import { api, reading, writing } from './api';
+
+export const {
+  useScheduleQuery,
+  useFillCellMutation,
+  useClearCellMutation,
+  useCopyLastWeekMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    schedule: build.query<Schedule, Week>(reading((params) => ({ url: '/schedule', params }))),
+    fillCell: build.mutation<Slot, CellParams & NewSlot>(
+      writing(({ memberId, date, ...body }) => ({
+        method: 'PUT',
+        url: `/schedule/${memberId}/${date}`,
+        body,
+      })),
+    ),
+    clearCell: build.mutation<object, CellParams>(
+      writing(({ memberId, date }) => ({ method: 'DELETE', url: `/schedule/${memberId}/${date}` })),
+    ),
+    copyLastWeek: build.mutation<Copied, Week>(
+      writing((body) => ({ method: 'POST', url: '/schedule/copy-last-week', body })),
+    ),
+  }),
+});
