@@ -23,16 +23,23 @@ export interface AlertAnswer {
   subject: AlertSubject;
 }
 
+export interface Scheduling {
+  /** By the phone's own clock. */
+  now: Instant;
+  /** Sets even unchanged alerts again, because Android drops or loosens alarms without saying so. */
+  afresh: boolean;
+}
+
 export interface SystemAlerts {
   permission(): Promise<AlertPermission>;
   ask(): Promise<AlertPermission>;
   /** Names the channel and the buttons in the reader's language. */
   prepare(t: Translate): Promise<void>;
-  /** Makes these the waiting alerts. Unchanged ones are left alone, unless `afresh`. */
-  schedule(alerts: LocalAlert[], afresh: boolean): Promise<void>;
+  /** Makes these the coming alerts. */
+  schedule(alerts: LocalAlert[], how: Scheduling): Promise<void>;
   ringTest(text: MessageText): Promise<void>;
-  /** Takes down the shown reminders whose tasks are all among these. */
-  dismissAbout(instanceIds: Set<string>): Promise<void>;
+  /** Takes back the shown and waiting reminders whose tasks are all among these. */
+  withdrawAbout(instanceIds: Set<string>): Promise<void>;
   /** Removes every waiting and shown notification. */
   clear(): Promise<void>;
   /**

@@ -3,7 +3,7 @@ import type { Translate } from '@tikir/core/text/translate';
 import * as Notifications from 'expo-notifications';
 import isEqual from 'fast-deep-equal';
 import { onAnswer } from './alertAnswers';
-import type { AlertPermission, LocalAlert, SystemAlerts } from './alertTypes';
+import type { AlertPermission, LocalAlert, Scheduling, SystemAlerts } from './alertTypes';
 
 const CHANNEL = 'reminders';
 /** The category that gives a notification its three buttons. A push adapter names it too. */
@@ -66,12 +66,15 @@ function isSetAlready(alert: LocalAlert, waiting: Notifications.NotificationRequ
   );
 }
 
-async function schedule(alerts: LocalAlert[], afresh: boolean): Promise<void> {
+async function schedule(alerts: LocalAlert[], { now, afresh }: Scheduling): Promise<void> {
   const waiting = await Notifications.getAllScheduledNotificationsAsync();
   const wanted = new Set([TEST_ID, ...alerts.map(({ id }) => id)]);
   // Cancelled first, to stay within iOS's limit at every moment.
-  for (const { identifier } of waiting) {
-    if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  for (const { identifier, content } of waiting) {
+    // The plan has moved past it, but Android may ring late, and it is still owed.
+    const isOwed = String(content.data?.at) <= now;
+    if (!wanted.has(identifier) && !isOwed)
+      await Notifications.cancelScheduledNotificationAsync(identifier);
   }
   for (const alert of alerts.filter((one) => afresh || !isSetAlready(one, waiting))) {
     await Notifications.scheduleNotificationAsync({
@@ -82,12 +85,17 @@ async function schedule(alerts: LocalAlert[], afresh: boolean): Promise<void> {
   }
 }
 
-async function dismissAbout(instanceIds: Set<string>): Promise<void> {
+async function withdrawAbout(instanceIds: Set<string>): Promise<void> {
+  const isSettled = ({ content }: Notifications.NotificationRequest): boolean => {
+    const subject = alertSubjectSchema.safeParse(content.data).data;
+    return subject?.kind === 'reminder' && subject.instanceIds.every((id) => instanceIds.has(id));
+  };
+  for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (isSettled(request))
+      await Notifications.cancelScheduledNotificationAsync(request.identifier);
+  }
   for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-    const subject = alertSubjectSchema.safeParse(request.content.data).data;
-    const isSettled =
-      subject?.kind === 'reminder' && subject.instanceIds.every((id) => instanceIds.has(id));
-    if (isSettled) await Notifications.dismissNotificationAsync(request.identifier);
+    if (isSettled(request)) await Notifications.dismissNotificationAsync(request.identifier);
   }
 }
 
@@ -96,7 +104,7 @@ export const systemAlerts: SystemAlerts = {
   ask: () => Notifications.requestPermissionsAsync().then(toPermission),
   prepare,
   schedule,
-  dismissAbout,
+  withdrawAbout,
   onAnswer,
   ringTest: async (text) => {
     await Notifications.scheduleNotificationAsync({

@@ -1,4 +1,4 @@
-import type { Instant } from '@tikir/core/calendar/instants';
+import { addMinutes, type Instant } from '@tikir/core/calendar/instants';
 import type { Membership } from '@tikir/core/contract/accounts';
 import type { Agenda } from '@tikir/core/contract/agenda';
 import { planAlerts } from '@tikir/core/reminders/phonePlan';
@@ -35,10 +35,7 @@ function reportPlan({ workspace, revision }: Agenda, coversUntil: Instant | null
   };
 }
 
-/**
- * Brings the system's waiting notifications into line with the agendas and the queue. `afresh` sets
- * even unchanged ones again, because Android drops or loosens alarms without saying so.
- */
+/** Brings the system's notifications into line with the agendas and the queue. */
 export function replan({ afresh = false } = {}): Thunk {
   return async (dispatch, getState, { locks }) => {
     const reports = await locks.alerts.runExclusive(async () => {
@@ -57,11 +54,10 @@ export function replan({ afresh = false } = {}): Thunk {
       const answered = agendas.flatMap(({ instances }) => instances.filter(isAnswered));
 
       await systemAlerts.prepare(t);
-      await systemAlerts.schedule(
-        plan.alerts.map((alert) => toLocalAlert(t, alert, selectClockErrorMin(state))),
-        afresh,
-      );
-      await systemAlerts.dismissAbout(new Set(answered.map(({ id }) => id)));
+      const clockErrorMin = selectClockErrorMin(state);
+      const alerts = plan.alerts.map((alert) => toLocalAlert(t, alert, clockErrorMin));
+      await systemAlerts.schedule(alerts, { now: addMinutes(now, -clockErrorMin), afresh });
+      await systemAlerts.withdrawAbout(new Set(answered.map(({ id }) => id)));
       return agendas.map((agenda) =>
         reportPlan(agenda, ringsItself(state, agenda) ? plan.coversUntil : null),
       );
