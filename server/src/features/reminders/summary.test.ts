@@ -1,0 +1,67 @@
+import { cafeWithTask, openCafe, pushesTo } from '@tikir/dev/testing/cafe';
+import { expect, test } from 'vitest';
+
+const summaries = async (person) => (await person.inbox('summary')).map(({ body }) => body);
+
+test('at the summary time the manager gets each person’s open count, most first', async () => {
+  const { owner, ece, clock } = await cafeWithTask({ completion: 'everyone' });
+  await owner.addTask([ece], { title: 'Mop the floor' });
+
+  await clock.moveTo('2027-03-08 18:00');
+
+  expect(await pushesTo(owner)).toMatchObject([
+    {
+      title: "Kadıköy Branch: today's summary",
+      body: '3 tasks are open for 2 people.\n• Ece: 2\n• Deniz: 1',
+    },
+  ]);
+});
+
+test('every manager gets the summary, and no employee does', async () => {
+  const { owner, deniz, clock } = await cafeWithTask();
+  const deputy = await owner.addStaff({ displayName: 'Mert', username: 'mert.i', role: 'manager' });
+
+  await clock.moveTo('2027-03-08 18:00');
+
+  expect(await summaries(deputy)).toHaveLength(1);
+  expect(await summaries(deniz)).toEqual([]);
+});
+
+test('moving the summary time later does not send a second one that day', async () => {
+  const { owner, workspace, clock } = await cafeWithTask();
+  await clock.moveTo('2027-03-08 18:00');
+  await owner.patch(`/workspaces/${workspace.id}`, { summaryTime: '20:00' });
+
+  await clock.moveTo('2027-03-08 20:00');
+
+  expect(await summaries(owner)).toHaveLength(1);
+});
+
+test('when all is done the summary says so', async () => {
+  const { owner, deniz, clock } = await cafeWithTask();
+  await deniz.tick();
+
+  await clock.moveTo('2027-03-08 18:00');
+
+  expect(await summaries(owner)).toEqual(['All tasks are done.']);
+});
+
+test('when nothing was due there is no summary', async () => {
+  const { owner, clock } = await cafeWithTask({ frequency: 'weekly', weekday: 5 });
+
+  await clock.moveTo('2027-03-08 18:00');
+
+  expect(await summaries(owner)).toEqual([]);
+});
+
+test('the summary names what could not be done', async () => {
+  const { owner, deniz, clock } = await openCafe();
+  await owner.addTask([deniz]);
+  await deniz.post(`/instances/${(await deniz.instance()).id}/unable`, { note: 'No key' });
+
+  await clock.moveTo('2027-03-08 18:00');
+
+  expect(await summaries(owner)).toEqual([
+    expect.stringContaining("Couldn't do it:\n• Close the till (Deniz)"),
+  ]);
+});
