@@ -32,7 +32,8 @@ export async function emptyServer({ now = MONDAY_MORNING, timeZone = 'Europe/Ist
     /** Runs what is due, and sends what is waiting, without moving the clock. */
     runDueWork: () => setClock(serverUrl()),
   };
-  await anyone.post('/dev/reset');
+  // The last test's app may still have a write under way, with which a first try can deadlock.
+  await anyone.post('/dev/reset').catch(() => anyone.post('/dev/reset'));
   await clock.moveTo(now);
   return { anyone, clock };
 }
