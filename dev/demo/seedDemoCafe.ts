@@ -52,10 +52,9 @@ function readingOn({ owner, staff }: DemoCafe, day: Day): DemoEvent[] {
   }));
 }
 
-/** Lives through a café's last two weeks by the API, moving the clock, and ends at the real time. */
-export async function seedDemoCafe(url: string): Promise<void> {
-  const realNow = new Date().toISOString();
-  const today = workingDayAt({ timeZone: 'Europe/Istanbul', dayStartsAt: '00:00' }, realNow);
+/** Lives through a café's last two weeks by the API, moving the clock, and ends at `now`. */
+export async function seedDemoCafe(url: string, now = new Date().toISOString()): Promise<void> {
+  const today = workingDayAt({ timeZone: 'Europe/Istanbul', dayStartsAt: '00:00' }, now);
   const days = eachDay(addDays(today, -DAYS_OF_HISTORY), today);
 
   await setClock(url, at(`${days[0]} 07:00`));
@@ -66,10 +65,10 @@ export async function seedDemoCafe(url: string): Promise<void> {
   ]);
 
   for (const event of events
-    .filter((one) => one.at < realNow)
+    .filter((one) => one.at < now)
     .sort((a, b) => a.at.localeCompare(b.at))) {
     await setClock(url, event.at);
     await event.happen();
   }
-  await setClock(url, new Date().toISOString());
+  await setClock(url, now);
 }

@@ -26,11 +26,14 @@ export function EmptyState({ icon, title, help, tone, children }: Props): ReactN
           {help}
         </Text>
       ) : null}
-      <Column gap={8}>{children}</Column>
+      <Column gap={8} style={styles.buttons}>
+        {children}
+      </Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  buttons: { marginTop: 4 },
   empty: { alignItems: 'center', paddingVertical: 32, paddingHorizontal: 12 },
 });

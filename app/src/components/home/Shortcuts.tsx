@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useT } from '../../hooks/useStore';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -9,9 +9,12 @@ import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { WORK_PAGES } from './workPages';
 
+const NARROWEST = 124;
+
 export function Shortcuts(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   return (
     <Section title={t('home.shortcuts')}>
       <Row wrap style={styles.grid}>
@@ -20,7 +23,7 @@ export function Shortcuts(): ReactNode {
             key={route}
             tone={tone}
             onPress={() => navigation.navigate(route)}
-            style={styles.shortcut}
+            style={[styles.shortcut, { minWidth: NARROWEST * fontScale }]}
           >
             <Icon of={icon} tone={tone} size={24} />
             <Text variant="label">{t(title)}</Text>
@@ -33,5 +36,5 @@ export function Shortcuts(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  shortcut: { flexGrow: 1, minWidth: '47%', paddingHorizontal: 12 },
+  shortcut: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: 12 },
 });
