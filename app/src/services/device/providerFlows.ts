@@ -4,12 +4,14 @@ import * as Apple from 'expo-apple-authentication';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { ProviderFlows } from './device';
+import { applePageFlow } from './providerPages';
 
 const webClientId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
 const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+const appleServicesId = process.env.EXPO_PUBLIC_APPLE_SERVICES_ID;
 
 async function signInWithGoogle(): Promise<ProviderSignIn | null> {
-  GoogleSignin.configure({ webClientId, iosClientId });
+  GoogleSignin.configure({ webClientId: webClientId || undefined, iosClientId });
   await GoogleSignin.hasPlayServices();
   // Or the next person on a shared phone would be let in as the last one, unasked.
   await GoogleSignin.signOut();
@@ -30,9 +32,15 @@ async function signInWithApple(): Promise<ProviderSignIn | null> {
   }
 }
 
-const isIos = Platform.OS === 'ios';
+function iosFlows(): ProviderFlows {
+  return { google: iosClientId ? signInWithGoogle : undefined, apple: signInWithApple };
+}
 
-export const providerFlows: ProviderFlows = {
-  google: (isIos ? iosClientId : webClientId) ? signInWithGoogle : undefined,
-  apple: isIos ? signInWithApple : undefined,
-};
+function androidFlows(): ProviderFlows {
+  return {
+    google: webClientId ? signInWithGoogle : undefined,
+    apple: appleServicesId ? applePageFlow(appleServicesId, 'android') : undefined,
+  };
+}
+
+export const providerFlows: ProviderFlows = Platform.OS === 'ios' ? iosFlows() : androidFlows();
