@@ -55,7 +55,6 @@ export const accounts = {
     en: 'Choose one that differs from the current password.',
     tr: 'Şimdikinden farklı bir şifre seçin.',
   },
-  passwordChanged: { en: 'Password changed', tr: 'Şifre değiştirildi' },
   ownPassword: { en: 'Choose your own password', tr: 'Kendi şifrenizi belirleyin' },
   ownPasswordHelp: {
     en: 'Your manager knows the one you have now.',
@@ -145,6 +144,11 @@ export const accountRefusals = {
     status: 409,
     en: 'Enter your workspace code too.',
     tr: 'İşyeri kodunuzu da girin.',
+  },
+  unknown_code: {
+    status: 401,
+    en: 'No workspace has this code. Check it, or leave it empty.',
+    tr: 'Bu koda ait bir işyeri yok. Kodu kontrol edin ya da boş bırakın.',
   },
   too_many_sign_ins: {
     status: 429,

@@ -34,6 +34,15 @@ function findCandidates(db: Database, input: StaffSignIn): Promise<Candidate[]> 
   return query.execute();
 }
 
+/** A code may be mistyped, or remembered by a phone after its workspace was deleted. */
+async function checkCodeExists(db: Database, code: string): Promise<void> {
+  await db
+    .selectFrom('workspaces')
+    .select('id')
+    .where('code', '=', code)
+    .executeTakeFirstOrThrow(() => new Refusal('unknown_code', { field: 'workspaceCode' }));
+}
+
 async function withPassword(candidates: Candidate[], password: string): Promise<Candidate[]> {
   // An unknown username takes as long to refuse as a wrong password does.
   if (candidates.length === 0) await hashPassword(password);
@@ -68,6 +77,7 @@ export async function signInStaff(
 
   const attempt = { username: input.username, address };
   if (!(await takeAttempt(db, attempt, now))) throw new Refusal('too_many_sign_ins');
+  if (input.workspaceCode) await checkCodeExists(db, input.workspaceCode);
   const [account, another] = await withPassword(candidates, input.password);
   if (!account) throw new Refusal('wrong_credentials');
   await forgiveAttempt(db, attempt);

@@ -29,7 +29,6 @@ test.each([
   ['the password with a space after it', { password: `${STAFF_PASSWORD} ` }],
   ['the password in capitals', { password: STAFF_PASSWORD.toUpperCase() }],
   ['an unknown username', { username: 'nobody' }],
-  ['an unknown workspace code', { workspaceCode: 'NOSUCH00' }],
 ])('%s gets the one answer that gives nothing away', async (_case, details) => {
   await openCafe();
 
@@ -85,6 +84,15 @@ test('the workspace code tells them apart, in any case and with spaces or dashes
   const signingIn = signInStaff({ workspaceCode: ` ${code.slice(0, 4)}-${code.slice(4)} ` });
 
   expect(await memberIdOf(signingIn)).toBe(namesake.id);
+});
+
+test('a code that no workspace has is named as the cause', async () => {
+  await openCafe();
+
+  await expect(signInStaff({ workspaceCode: 'NOSUCH00' })).rejects.toMatchObject({
+    status: 401,
+    fields: { workspaceCode: 'No workspace has this code. Check it, or leave it empty.' },
+  });
 });
 
 test('after 10 failures even the right password is refused, and the limit is named', async () => {
