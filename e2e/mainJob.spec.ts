@@ -8,6 +8,7 @@ async function addPerson(page, name, username) {
   await page.getByRole('textbox', { name: 'Username' }).fill(username);
   await page.getByRole('textbox', { name: 'Temporary password' }).fill('first-day-1');
   await button(page, 'Save').click();
+  await button(page, 'Close').click();
 }
 
 test('from an empty server to a tick with a note, the reminder, the summary and the next day', async ({

@@ -1,5 +1,5 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Account } from '@tikir/core/contract/accounts';
+import { mayCreateWorkspace, type Account } from '@tikir/core/contract/accounts';
 import { signedOut } from './session';
 import { withSameParts } from './withSameParts';
 
@@ -8,9 +8,16 @@ interface AccountState {
   workspaceId: string | null;
   /** Whether they answered "Not now" when asked to turn reminders on. */
   alertsPutOff: boolean;
+  /** The same, when asked to replace a temporary password. */
+  passwordPutOff: boolean;
 }
 
-const initialState: AccountState = { details: null, workspaceId: null, alertsPutOff: false };
+const initialState: AccountState = {
+  details: null,
+  workspaceId: null,
+  alertsPutOff: false,
+  passwordPutOff: false,
+};
 
 /** The server refused something that the stored account says is allowed. */
 export const accessDoubted = createAction('account/accessDoubted');
@@ -27,11 +34,23 @@ export const accountSlice = createSlice({
     workspaceChosen(account, { payload }: PayloadAction<string>) {
       account.workspaceId = payload;
     },
+    workspaceDeleted({ details }, { payload }: PayloadAction<string>) {
+      if (!details) return;
+      details.memberships = details.memberships.filter(({ workspace }) => workspace.id !== payload);
+    },
     alertsPutOff(account) {
       account.alertsPutOff = true;
     },
+    passwordPutOff(account) {
+      account.passwordPutOff = true;
+    },
+  },
+  selectors: {
+    selectMayCreateWorkspace: ({ details }) => details !== null && mayCreateWorkspace(details),
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
-export const { accountRead, workspaceChosen, alertsPutOff } = accountSlice.actions;
+export const { accountRead, workspaceChosen, workspaceDeleted, alertsPutOff, passwordPutOff } =
+  accountSlice.actions;
+export const { selectMayCreateWorkspace } = accountSlice.selectors;

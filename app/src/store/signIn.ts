@@ -9,7 +9,9 @@ import { callServer, type Call } from '../services/api/callServer';
 import type { KeyValueStore } from '../services/device/device';
 import { accountRead } from './account';
 import { workspaceCodeUsed } from './phone';
-import { selectLanguage } from './selectors';
+import { selectRefused, selectWaiting } from './queue/slice';
+import { dropAction } from './queue/storedQueue';
+import { selectLanguage, selectTranslate } from './selectors';
 import { signedIn, signedOut, type SignIn } from './session';
 import type { Thunk } from './types';
 
@@ -66,5 +68,20 @@ export function signOut(): Thunk {
     const told = dispatch(callServer({ method: 'POST', url: '/auth/sign-out' }));
     dispatch(signedOut({ because: null }));
     await told;
+  };
+}
+
+/** Rejects with the server's refusal. */
+export function deleteAccount(): Thunk {
+  return async (dispatch, getState) => {
+    const { error } = await dispatch(callServer({ method: 'DELETE', url: '/me' }));
+    if (error) throw error;
+
+    const state = getState();
+    dispatch(signedOut({ because: selectTranslate(state)('branches.accountDeleted') }));
+    // Nobody can sign in to send these now.
+    for (const action of [...selectWaiting(state), ...selectRefused(state)]) {
+      await dispatch(dropAction(action));
+    }
   };
 }

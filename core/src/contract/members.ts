@@ -25,6 +25,8 @@ export const newMemberSchema = z.object({
 });
 export type NewMember = z.infer<typeof newMemberSchema>;
 
+export const passwordResetSchema = newMemberSchema.pick({ password: true });
+
 export const memberChangesSchema = newMemberSchema.extend({ active: z.boolean() }).partial();
 export type MemberChanges = z.infer<typeof memberChangesSchema>;
 

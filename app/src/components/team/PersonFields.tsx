@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { ChoiceField } from '../fields/ChoiceField';
+import { PasswordField } from '../fields/PasswordField';
 import { TextField } from '../fields/TextField';
 
 export function NameField(binding: Binding<string>): ReactNode {
@@ -14,6 +15,18 @@ export function NameField(binding: Binding<string>): ReactNode {
       icon={UserRound}
       autoCapitalize="words"
       autoComplete="off"
+      {...binding}
+    />
+  );
+}
+
+export function TemporaryPasswordField(binding: Binding<string>): ReactNode {
+  const t = useT();
+  return (
+    <PasswordField
+      label={t('team.temporaryPassword')}
+      help={t('team.passwordHelp')}
+      autoComplete="new-password"
       {...binding}
     />
   );

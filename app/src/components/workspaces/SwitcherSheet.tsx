@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { selectMemberships } from '../../store/selectors';
+import { selectMayCreateWorkspace } from '../../store/account';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { WorkspaceCards } from './WorkspaceCards';
@@ -10,14 +10,12 @@ import { WorkspaceCards } from './WorkspaceCards';
 export function SwitcherSheet({ onClose }: { onClose: () => void }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
-  const managesAny = useAppSelector(selectMemberships).some(
-    ({ member }) => member.role === 'manager',
-  );
+  const mayCreate = useAppSelector(selectMayCreateWorkspace);
   const create = (): void => {
     onClose();
     navigation.navigate('NewWorkspace');
   };
-  const footer = managesAny && (
+  const footer = mayCreate && (
     <Button label={t('accounts.newWorkspace')} icon={Plus} look="soft" onPress={create} />
   );
   return (

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import Toast from 'react-native-toast-message';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
 import { workspaceChosen } from '../../store/account';
 import { selectMemberships, selectWorkspaceId } from '../../store/selectors';
@@ -16,6 +17,8 @@ export function WorkspaceCards({ onChosen }: { onChosen?: () => void }): ReactNo
   const openId = useAppSelector(selectWorkspaceId);
   const choose = (id: string): void => {
     onChosen?.();
+    // A notice may name a task of the workspace that is being left.
+    Toast.hide();
     dispatch(workspaceChosen(id));
   };
   return useAppSelector(selectMemberships).map(({ workspace: { id, name }, member }) => (

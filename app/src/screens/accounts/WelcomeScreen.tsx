@@ -36,7 +36,7 @@ export function WelcomeScreen(): ReactNode {
             {t('accounts.tagline')}
           </Text>
         </Column>
-        <Banner text={endedBecause} />
+        <Banner tone="warning" text={endedBecause} />
         <Button
           label={t('accounts.staffSignIn')}
           icon={UserRound}

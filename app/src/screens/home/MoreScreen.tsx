@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
+import { AccountSection } from '../../components/accounts/AccountSection';
 import { LanguageRow } from '../../components/accounts/LanguageRow';
-import { SignOutRow } from '../../components/accounts/SignOutRow';
 import { Card } from '../../components/common/Card';
 import { MenuGroup } from '../../components/common/MenuGroup';
 import { MenuRow } from '../../components/common/MenuRow';
@@ -70,11 +71,15 @@ export function MoreScreen(): ReactNode {
           )}
         </MenuGroup>
       </Section>
-      <Section title={t('home.account')}>
-        <MenuGroup>
-          <SignOutRow />
-        </MenuGroup>
-      </Section>
+      <AccountSection>
+        {member.username !== null && (
+          <MenuRow
+            icon={KeyRound}
+            title={t('accounts.changePassword')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        )}
+      </AccountSection>
     </Screen>
   );
 }

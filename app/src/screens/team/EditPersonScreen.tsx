@@ -1,5 +1,6 @@
 import { memberChangesSchema, type Member } from '@tikir/core/contract/members';
 import type { ReactNode } from 'react';
+import { SignInRows } from '../../components/accounts/SignInRows';
 import { UsernameField } from '../../components/accounts/UsernameField';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { ActivityButton } from '../../components/team/ActivityButton';
@@ -13,7 +14,7 @@ import { useChangeMemberMutation } from '../../services/api/members';
 function PersonForm({ member }: { member: Member }): ReactNode {
   const closeSaved = useCloseSaved();
   const [changeMember] = useChangeMemberMutation();
-  const { id, displayName, username, role } = member;
+  const { id, displayName, username, role, active } = member;
   const isSelf = useWorkspace().member.id === id;
   const form = useSchemaForm({
     schema: memberChangesSchema,
@@ -31,6 +32,7 @@ function PersonForm({ member }: { member: Member }): ReactNode {
         <UsernameField {...form.field('username')} value={form.values.username ?? ''} />
       )}
       <RoleField {...form.field('role')} />
+      {!isSelf && active && username !== null && <SignInRows memberId={id} />}
       {!isSelf && <ActivityButton member={member} />}
     </FormScreen>
   );

@@ -1,33 +1,39 @@
-import { newMemberSchema, type Role } from '@tikir/core/contract/members';
-import type { ReactNode } from 'react';
+import { newMemberSchema, type Member, type Role } from '@tikir/core/contract/members';
+import { useState, type ReactNode } from 'react';
+import { SignInDetails } from '../../components/accounts/SignInDetails';
 import { UsernameField } from '../../components/accounts/UsernameField';
-import { PasswordField } from '../../components/fields/PasswordField';
+import { AddFromBranchRow } from '../../components/branches/AddFromBranchRow';
 import { FormScreen } from '../../components/frames/FormScreen';
-import { NameField, RoleField } from '../../components/team/PersonFields';
-import { useCloseSaved } from '../../hooks/useCloseSaved';
+import { NameField, RoleField, TemporaryPasswordField } from '../../components/team/PersonFields';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { useAddMemberMutation } from '../../services/api/members';
 
 export function NewPersonScreen(): ReactNode {
   const t = useT();
-  const closeSaved = useCloseSaved();
   const [addMember] = useAddMemberMutation();
+  // Shown in the form's place, since a route of its own would put the password in an address.
+  const [added, setAdded] = useState<{ member: Member; password: string }>();
   const form = useSchemaForm({
     schema: newMemberSchema,
     initial: { displayName: '', username: '', password: '', role: 'employee' as Role },
-    save: (member) => addMember(member).unwrap().then(closeSaved),
+    save: async (input) => {
+      const member = await addMember(input).unwrap();
+      setAdded({ member, password: input.password });
+    },
   });
+
+  if (added) {
+    return (
+      <SignInDetails {...added} outcome={t('team.added', { name: added.member.displayName })} />
+    );
+  }
   return (
     <FormScreen form={form}>
+      <AddFromBranchRow />
       <NameField {...form.field('displayName')} />
       <UsernameField help={t('team.usernameHelp')} {...form.field('username')} />
-      <PasswordField
-        label={t('team.temporaryPassword')}
-        help={t('team.passwordHelp')}
-        autoComplete="new-password"
-        {...form.field('password')}
-      />
+      <TemporaryPasswordField {...form.field('password')} />
       <RoleField {...form.field('role')} />
     </FormScreen>
   );

@@ -2,6 +2,7 @@ import { newWorkspaceSchema, type NewWorkspace } from '@tikir/core/contract/work
 import type { ReactNode } from 'react';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { FormScreen } from '../../components/frames/FormScreen';
+import { DeleteWorkspaceButton } from '../../components/workspaces/DeleteWorkspaceButton';
 import { WorkspaceFields, type WorkspaceValues } from '../../components/workspaces/WorkspaceFields';
 import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
@@ -37,6 +38,7 @@ export function WorkspaceSettingsScreen(): ReactNode {
         help={t('accounts.dayStartsAtHelp')}
         {...form.field('dayStartsAt')}
       />
+      <DeleteWorkspaceButton workspace={workspace} />
     </FormScreen>
   );
 }

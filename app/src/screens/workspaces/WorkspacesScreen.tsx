@@ -2,23 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
-import { SignOutRow } from '../../components/accounts/SignOutRow';
+import { AccountSection } from '../../components/accounts/AccountSection';
+import { LanguageRow } from '../../components/accounts/LanguageRow';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { MenuGroup } from '../../components/common/MenuGroup';
-import { Section } from '../../components/common/Section';
 import { Waiting } from '../../components/common/Waiting';
 import { Screen } from '../../components/frames/Screen';
 import { WorkspaceCards } from '../../components/workspaces/WorkspaceCards';
 import { useAppSelector, useT } from '../../hooks/useStore';
 import { useStored } from '../../hooks/useStored';
+import { selectMayCreateWorkspace } from '../../store/account';
 
 export function WorkspacesScreen(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const query = useStored(useAppSelector(({ account }) => account.details?.memberships));
   const hasNone = query.currentData?.length === 0;
-  const create = (
+  const mayCreate = useAppSelector(selectMayCreateWorkspace);
+  const create = mayCreate && (
     <Button
       label={t('accounts.newWorkspace')}
       icon={Plus}
@@ -36,11 +37,9 @@ export function WorkspacesScreen(): ReactNode {
           help={t('accounts.noWorkspaceHelp')}
         />
       )}
-      <Section title={t('home.account')}>
-        <MenuGroup>
-          <SignOutRow />
-        </MenuGroup>
-      </Section>
+      <AccountSection>
+        <LanguageRow />
+      </AccountSection>
     </Screen>
   );
 }

@@ -1,11 +1,20 @@
-import type { Account, AccountChanges, SignInOptions } from '@tikir/core/contract/accounts';
+import type {
+  Account,
+  AccountChanges,
+  PasswordChange,
+  SignInOptions,
+} from '@tikir/core/contract/accounts';
 import { api, reading, writing } from './api';
 
-export const { useSignInOptionsQuery, useChangeAccountMutation } = api.injectEndpoints({
-  endpoints: (build) => ({
-    signInOptions: build.query<SignInOptions, void>(reading(() => ({ url: '/auth/options' }))),
-    changeAccount: build.mutation<Account, AccountChanges>(
-      writing((body) => ({ method: 'PATCH', url: '/me', body })),
-    ),
-  }),
-});
+export const { useSignInOptionsQuery, useChangeAccountMutation, useChangePasswordMutation } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      signInOptions: build.query<SignInOptions, void>(reading(() => ({ url: '/auth/options' }))),
+      changeAccount: build.mutation<Account, AccountChanges>(
+        writing((body) => ({ method: 'PATCH', url: '/me', body })),
+      ),
+      changePassword: build.mutation<object, PasswordChange>(
+        writing((body) => ({ method: 'POST', url: '/me/password', body })),
+      ),
+    }),
+  });

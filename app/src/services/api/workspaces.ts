@@ -1,13 +1,35 @@
-import type { NewWorkspace, Workspace, WorkspaceChanges } from '@tikir/core/contract/workspaces';
-import { api, writing } from './api';
+import type { List } from '@tikir/core/contract/common';
+import type {
+  NewWorkspace,
+  Workspace,
+  WorkspaceChanges,
+  WorkspaceDeletion,
+} from '@tikir/core/contract/workspaces';
+import { api, reading, writing } from './api';
 
-export const { useCreateWorkspaceMutation, useChangeWorkspaceMutation } = api.injectEndpoints({
+export const {
+  useManagedAloneQuery,
+  useCreateWorkspaceMutation,
+  useChangeWorkspaceMutation,
+  useDeleteWorkspaceMutation,
+} = api.injectEndpoints({
   endpoints: (build) => ({
+    managedAlone: build.query<List<Workspace>, void>(
+      reading(() => ({ url: '/workspaces/managed-alone' })),
+    ),
     createWorkspace: build.mutation<Workspace, NewWorkspace>(
       writing((body) => ({ method: 'POST', url: '/workspaces', body })),
     ),
     changeWorkspace: build.mutation<Workspace, WorkspaceChanges & { id: string }>(
       writing(({ id, ...body }) => ({ method: 'PATCH', url: `/workspaces/${id}`, body })),
+    ),
+    deleteWorkspace: build.mutation<object, WorkspaceDeletion & { id: string }>(
+      writing(({ id, ...body }) => ({
+        method: 'DELETE',
+        url: `/workspaces/${id}`,
+        workspaceId: id,
+        body,
+      })),
     ),
   }),
 });

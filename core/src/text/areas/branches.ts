@@ -3,8 +3,8 @@ import type { Phrases, Refusals } from '../phrases';
 export const branches = {
   addFrom: { en: 'Add from another branch', tr: 'Başka şubeden ekle' },
   addFromHelp: {
-    en: 'They keep their password, and switch branches with one tap.',
-    tr: 'Şifresi aynı kalır; şubeler arasında tek dokunuşla geçer.',
+    en: 'They keep one login, and switch branches with one tap.',
+    tr: 'Aynı hesabı kullanır; şubeler arasında tek dokunuşla geçer.',
   },
   search: { en: 'Search by name or branch', tr: 'Ad ya da şube ara' },
   addHere: { en: 'Add to this workspace', tr: 'Bu işyerine ekle' },
@@ -15,15 +15,14 @@ export const branches = {
   },
 
   deleteWorkspace: { en: 'Delete workspace', tr: 'İşyerini sil' },
-  deleteNamed: { en: 'Delete %{name}', tr: 'Sil: %{name}' },
   deleteWorkspaceTitle: { en: 'Delete %{name}?', tr: '%{name} silinsin mi?' },
   deleteWorkspaceHelp: {
     en: "Its tasks, hours, leave and reports are deleted for everyone, and so are the logins of staff who work only here. This can't be undone.",
     tr: 'Görevler, mesai kayıtları, izinler ve raporlar herkes için silinir. Yalnızca burada çalışan personelin hesapları da silinir. Bu işlem geri alınamaz.',
   },
   ownLoginGoes: {
-    en: 'Your own login is one of those.',
-    tr: 'Sizin hesabınız da bunlardan biri.',
+    en: 'Your own login is deleted too.',
+    tr: 'Sizin hesabınız da silinir.',
   },
   typeName: { en: "Type the workspace's name", tr: 'İşyerinin adını yazın' },
   otherName: {

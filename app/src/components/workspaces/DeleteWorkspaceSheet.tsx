@@ -1,0 +1,59 @@
+import { workspaceDeletionSchema, type Workspace } from '@tikir/core/contract/workspaces';
+import type { ReactNode } from 'react';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
+import { useDeleteWorkspaceMutation } from '../../services/api/workspaces';
+import { showNotice } from '../../services/notices';
+import { workspaceDeleted } from '../../store/account';
+import { signedOut } from '../../store/session';
+import { Text } from '../common/Text';
+import { TextField } from '../fields/TextField';
+import { FormSheet } from '../frames/FormSheet';
+
+interface Props {
+  workspace: Workspace;
+  onClose: () => void;
+}
+
+export function DeleteWorkspaceSheet({ workspace: { id, name }, onClose }: Props): ReactNode {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const [deleteWorkspace] = useDeleteWorkspaceMutation();
+  const takesOwnLogin = useAppSelector(
+    ({ account: { details } }) => details?.provider === null && details.memberships.length === 1,
+  );
+  const form = useSchemaForm({
+    schema: workspaceDeletionSchema(name),
+    initial: { name: '' },
+    save: async (typed) => {
+      await deleteWorkspace({ id, ...typed }).unwrap();
+      const text = t('branches.workspaceDeleted');
+      onClose();
+      if (takesOwnLogin) {
+        dispatch(signedOut({ because: text }));
+      } else {
+        dispatch(workspaceDeleted(id));
+        showNotice({ text });
+      }
+    },
+  });
+  return (
+    <FormSheet
+      form={{ ...form, hasUnsavedChanges: false }}
+      title={t('branches.deleteWorkspaceTitle', { name })}
+      submitLabel={t('branches.deleteForGood')}
+      tone="danger"
+      onClose={onClose}
+    >
+      <Text>{t('branches.deleteWorkspaceHelp')}</Text>
+      {takesOwnLogin && <Text tone="danger">{t('branches.ownLoginGoes')}</Text>}
+      <TextField
+        label={t('branches.typeName')}
+        help={name}
+        autoCorrect={false}
+        autoComplete="off"
+        {...form.field('name')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Workspace } from '@tikir/core/contract/workspaces';
+import type { ReactNode } from 'react';
+import { useT } from '../../hooks/useStore';
+import { Avatar } from '../common/Avatar';
+import { Caption } from '../common/Caption';
+import { Column } from '../common/Layout';
+import { Text } from '../common/Text';
+import { DeleteWorkspaceButton } from './DeleteWorkspaceButton';
+
+/** The workspaces that deleting an account would leave with no manager. */
+export function ManagedAlone({ workspaces }: { workspaces: Workspace[] }): ReactNode {
+  const t = useT();
+  if (workspaces.length === 0) return null;
+  return (
+    <Column gap={20}>
+      <Text>{t('branches.handOverFirst', { count: workspaces.length })}</Text>
+      {workspaces.map((workspace) => (
+        <Column key={workspace.id} gap={8}>
+          <Caption
+            picture={<Avatar of="workspace" name={workspace.name} />}
+            title={workspace.name}
+          />
+          <DeleteWorkspaceButton workspace={workspace} />
+        </Column>
+      ))}
+    </Column>
+  );
+}

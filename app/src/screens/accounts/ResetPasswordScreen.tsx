@@ -1,0 +1,43 @@
+import { passwordResetSchema, type Member } from '@tikir/core/contract/members';
+import { useState, type ReactNode } from 'react';
+import { SignInDetails } from '../../components/accounts/SignInDetails';
+import { Banner } from '../../components/common/Banner';
+import { Card } from '../../components/common/Card';
+import { FormScreen } from '../../components/frames/FormScreen';
+import { MemberCaption } from '../../components/team/MemberCaption';
+import { TemporaryPasswordField } from '../../components/team/PersonFields';
+import { WithMember } from '../../components/team/WithMember';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useT } from '../../hooks/useStore';
+import { useChangeMemberMutation } from '../../services/api/members';
+
+function ResetForm({ member }: { member: Member }): ReactNode {
+  const t = useT();
+  const [changeMember] = useChangeMemberMutation();
+  const [given, setGiven] = useState<string>();
+  const form = useSchemaForm({
+    schema: passwordResetSchema,
+    initial: { password: '' },
+    save: async ({ password }) => {
+      await changeMember({ id: member.id, password }).unwrap();
+      setGiven(password);
+    },
+  });
+
+  if (given) {
+    return <SignInDetails member={member} password={given} outcome={t('team.passwordReset')} />;
+  }
+  return (
+    <FormScreen form={form} submitLabel={t('team.resetPassword')}>
+      <Card>
+        <MemberCaption member={member} />
+      </Card>
+      <TemporaryPasswordField {...form.field('password')} />
+      <Banner tone="warning" text={t('team.resetWarning')} />
+    </FormScreen>
+  );
+}
+
+export function ResetPasswordScreen({ id }: { id: string }): ReactNode {
+  return <WithMember id={id}>{(member) => <ResetForm member={member} />}</WithMember>;
+}
