@@ -2,6 +2,8 @@ import type { Person, openCafe } from './cafe';
 
 type Cafe = Awaited<ReturnType<typeof openCafe>>;
 
+const WHOLE_YEAR = 'from=2027-01-01&to=2027-12-31';
+
 /** A time alone is on Monday 8 March. */
 const inFull = (time: string) => (time.length === 5 ? `2027-03-08 ${time}` : time);
 
@@ -24,17 +26,18 @@ export async function forgetToEnd(cafe: Cafe) {
   return shift;
 }
 
-export const schedule = ({ owner, deniz }: Cafe, start: string, end: string, day = '2027-03-08') =>
-  owner.put(`/schedule/${deniz.id}/${day}`, { start, end });
+export const schedule = ({ owner, deniz }: Cafe, start: string, end: string) =>
+  owner.put(`/schedule/${deniz.id}/2027-03-08`, { start, end });
 
 /** Deniz's part of the year's time report. */
 export async function reportOf({ owner, deniz }: Cafe) {
-  const report = await owner.get(
-    `/reports/time?from=2027-01-01&to=2027-12-31&memberId=${deniz.id}`,
-  );
+  const report = await owner.get(`/reports/time?${WHOLE_YEAR}&memberId=${deniz.id}`);
   return report.people[0];
 }
 
-export async function onBoard({ owner }: Cafe, person: Person) {
-  return (await owner.list('/board')).find((entry) => entry.memberId === person.id);
+export const latestShift = async (person: Person) => (await person.get('/shifts/latest')).shift;
+
+export async function shiftsOf(person: Person) {
+  const { days } = await person.get(`/timesheet?${WHOLE_YEAR}`);
+  return days.flatMap((day) => day.shifts);
 }

@@ -1,4 +1,5 @@
-import { addSeconds, type Instant } from '../calendar/instants';
+import { CLOCK_TOLERANCE_MIN } from '../calendar/actionTime';
+import { addMinutes, addSeconds, type Instant } from '../calendar/instants';
 import type { RefusalCode } from '../contract/refusal';
 import { MOST_BREAKS, type ClockTapKind, type ShiftTimes } from '../contract/shifts';
 import { minuteOf, statusOf, withBreaksEnded } from './times';
@@ -31,7 +32,7 @@ function wrongState(latest: ShiftTimes, kind: ClockTapKind): RefusalCode | null 
 function wrongTime(latest: ShiftTimes, { at, finishedAt }: ClockTap): RefusalCode | null {
   if (addSeconds(at, LONGEST_CALL_SEC) < lastTapAt(latest)) return 'tap_out_of_order';
   if (!finishedAt) return null;
-  if (finishedAt > at) return 'shift_in_future';
+  if (finishedAt > addMinutes(at, CLOCK_TOLERANCE_MIN)) return 'shift_in_future';
   return minuteOf(finishedAt) < minuteOf(lastTapAt(latest)) ? 'finish_too_early' : null;
 }
 
@@ -46,7 +47,7 @@ export function afterTap(latest: ShiftTimes | null, tap: ClockTap): ShiftTimes {
   if (!latest) return { clockIn: tap.at, clockOut: null, breaks: [] };
 
   const { clockIn, breaks } = latest;
-  const claimed = tap.finishedAt ?? tap.at;
+  const claimed = tap.finishedAt && tap.finishedAt < tap.at ? tap.finishedAt : tap.at;
   const at = claimed > lastTapAt(latest) ? claimed : lastTapAt(latest);
   switch (tap.kind) {
     case 'clock-in':

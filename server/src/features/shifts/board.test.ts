@@ -1,0 +1,152 @@
+import { at, cafeWithTask, openCafe, openRival } from '@tikir/dev/testing/cafe';
+import { forgetToEnd, schedule, tapAt, work } from '@tikir/dev/testing/shifts';
+import { expect, test } from 'vitest';
+
+const onBoard = async ({ owner, deniz }, person = deniz) =>
+  (await owner.list('/board')).find((entry) => entry.memberId === person.id);
+const askForLeave = (person) =>
+  person.post('/leave', { type: 'annual', from: '2027-03-08', to: '2027-03-08' });
+const goOnLeave = async ({ owner, deniz }) =>
+  owner.post(`/leave/${(await askForLeave(deniz)).id}/approve`);
+
+test('a new owner’s board is empty, whoever else uses the server', async () => {
+  const { deniz } = await openCafe();
+  await deniz.post('/shifts/clock-in');
+
+  expect(await (await openRival()).list('/board')).toEqual([]);
+});
+
+test('the board lists active employees, in Turkish order', async () => {
+  const { owner, ece } = await openCafe();
+  await owner.addStaff({ displayName: 'Çağla', username: 'cagla' });
+  await owner.patch(`/members/${ece.id}`, { active: false });
+
+  expect(await owner.list('/board')).toMatchObject([
+    { displayName: 'Çağla', status: 'notStarted', workedMin: 0 },
+    { displayName: 'Deniz', status: 'notStarted', workedMin: 0 },
+  ]);
+});
+
+test.each([
+  ['clocked in', (owner) => owner.post('/shifts/clock-in'), 'working'],
+  [
+    'scheduled',
+    (owner) => owner.put(`/schedule/${owner.id}/2027-03-08`, { start: '09:00', end: '17:00' }),
+    'notStarted',
+  ],
+])('a manager is listed when %s', async (_when, act, status) => {
+  const cafe = await openCafe();
+
+  await act(cafe.owner);
+
+  expect(await onBoard(cafe, cafe.owner)).toMatchObject({ status });
+});
+
+test('someone on a break shows with its start and the time worked so far', async () => {
+  const cafe = await openCafe();
+  await tapAt(cafe, '09:00', 'clock-in');
+  const { breaks } = await tapAt(cafe, '12:00', 'break/start');
+
+  await cafe.clock.moveTo('2027-03-08 12:20');
+
+  expect(await onBoard(cafe)).toMatchObject({
+    status: 'onBreak',
+    since: breaks[0].start,
+    workedMin: 180,
+  });
+});
+
+test('someone who has ended shows as finished, with hours and flags', async () => {
+  const cafe = await openCafe();
+  await schedule(cafe, '09:00', '17:00');
+
+  await work(cafe, '09:12', '16:00');
+
+  expect(await onBoard(cafe)).toMatchObject({
+    status: 'finished',
+    workedMin: 408,
+    lateMin: 12,
+    earlyMin: 60,
+  });
+});
+
+test('on a new day they are not started again', async () => {
+  const cafe = await openCafe();
+  await work(cafe, '09:00', '17:00');
+
+  await cafe.clock.moveTo('2027-03-09 00:00');
+
+  expect(await onBoard(cafe)).toMatchObject({ status: 'notStarted', workedMin: 0 });
+});
+
+test('a night shift still shows as working after midnight', async () => {
+  const cafe = await openCafe();
+  await tapAt(cafe, '22:00', 'clock-in');
+
+  await cafe.clock.moveTo('2027-03-09 02:00');
+
+  expect(await onBoard(cafe)).toMatchObject({ status: 'working', workedMin: 240 });
+});
+
+test('a forgotten shift is flagged and adds no hours', async () => {
+  const cafe = await openCafe();
+
+  await forgetToEnd(cafe);
+
+  expect(await onBoard(cafe)).toMatchObject({ status: 'working', needsReview: true, workedMin: 0 });
+});
+
+test('the flag stays after its person gives a finish time', async () => {
+  const cafe = await openCafe();
+  await forgetToEnd(cafe);
+
+  await cafe.deniz.post('/shifts/clock-out', { finishedAt: at('2027-03-08 17:00') });
+
+  expect(await onBoard(cafe)).toMatchObject({ status: 'notStarted', needsReview: true });
+});
+
+test('approved leave comes before an open shift', async () => {
+  const cafe = await openCafe();
+  await cafe.deniz.post('/shifts/clock-in');
+
+  await goOnLeave(cafe);
+
+  expect(await onBoard(cafe)).toMatchObject({ status: 'onLeave' });
+});
+
+test('leave that is only asked for changes nothing', async () => {
+  const cafe = await openCafe();
+
+  await askForLeave(cafe.deniz);
+
+  expect(await onBoard(cafe)).toMatchObject({ status: 'notStarted' });
+});
+
+test('a day off is not leave, and no task is counted against it', async () => {
+  const cafe = await cafeWithTask();
+
+  await cafe.owner.put(`/schedule/${cafe.deniz.id}/2027-03-08`, { dayOff: true });
+
+  expect(await onBoard(cafe)).toMatchObject({ status: 'notStarted', dayOff: true, openTasks: 0 });
+});
+
+test('open tasks are those due or overdue, and not those done or due later', async () => {
+  const cafe = await cafeWithTask();
+  for (const weekday of [1, 2, 3])
+    await cafe.owner.addTask([cafe.deniz], {
+      title: `Day ${weekday}`,
+      frequency: 'weekly',
+      weekday,
+    });
+  await cafe.clock.moveTo('2027-03-09 08:00');
+
+  await cafe.deniz.tick('Close the till');
+
+  expect(await onBoard(cafe)).toMatchObject({ openTasks: 2 });
+});
+
+test.each(['/board', '/shifts/to-review'])('%s is for managers only', async (path) => {
+  const { deniz } = await openCafe();
+
+  await expect(deniz.get(path)).rejects.toMatchObject({ status: 403 });
+});
