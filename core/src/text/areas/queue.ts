@@ -33,4 +33,9 @@ export const queue = {
   undo: { en: 'Undo: %{title}', tr: 'Geri alma: %{title}' },
   'send-back': { en: 'Send back: %{title}', tr: 'Geri gönderme: %{title}' },
   snooze: { en: 'Remind me in 30 minutes', tr: '30 dakika sonra hatırlat' },
+  'clock-in': { en: 'Start of shift', tr: 'Mesai başlangıcı' },
+  'break/start': { en: 'Start of break', tr: 'Mola başlangıcı' },
+  'break/end': { en: 'End of break', tr: 'Mola bitişi' },
+  'clock-out': { en: 'End of shift', tr: 'Mesai bitişi' },
+  finishTime: { en: 'Finish time: %{time}', tr: 'Bitiş saati: %{time}' },
 } satisfies Phrases;

@@ -1,6 +1,92 @@
 import type { Phrases, Refusals } from '../phrases';
 
-export const shifts = {} satisfies Phrases;
+export const shifts = {
+  working: { en: 'Working', tr: 'Çalışıyor' },
+  onBreak: { en: 'On break', tr: 'Molada' },
+  finished: { en: 'Finished', tr: 'Mesai bitti' },
+  onLeave: { en: 'On leave', tr: 'İzinli' },
+  notStarted: { en: 'Not started', tr: 'Başlamadı' },
+  needsReview: { en: 'Needs review', tr: 'Kontrol bekliyor' },
+  corrected: { en: 'Corrected', tr: 'Düzeltildi' },
+  late: { en: '%{duration} late', tr: '%{duration} geç başladı' },
+  early: { en: 'Left %{duration} early', tr: '%{duration} erken çıktı' },
+  since: { en: 'Since %{time}', tr: 'Başlangıç: %{time}' },
+  worked: { en: 'Worked', tr: 'Çalışma' },
+  breaks: { en: 'Breaks', tr: 'Molalar' },
+  breakLength: { en: '%{duration} break', tr: '%{duration} mola' },
+
+  start: { en: 'Start', tr: 'Mesaiye başla' },
+  startOwn: { en: 'Start my shift', tr: 'Mesaimi başlat' },
+  break: { en: 'Break', tr: 'Mola' },
+  endBreak: { en: 'End break', tr: 'Molayı bitir' },
+  end: { en: 'End', tr: 'Mesaiyi bitir' },
+  whenFinished: { en: 'When did you finish?', tr: 'Mesainiz kaçta bitti?' },
+  forgotten: {
+    en: 'You started on %{day} at %{time} and never tapped End.',
+    tr: 'Mesainiz %{day} günü başladı (%{time}), ama bitirilmedi.',
+  },
+  enterFinish: { en: 'Enter the finish time', tr: 'Bitiş saatini gir' },
+  finishTime: { en: 'Finish time', tr: 'Bitiş saati' },
+  finishHelp: { en: 'Your manager will check it.', tr: 'Yöneticiniz bu saati kontrol edecek.' },
+
+  board: { en: 'Who is at work', tr: 'Kimler işte' },
+  boardEmpty: { en: 'Nobody is here yet', tr: 'Henüz kimse yok' },
+  boardEmptyHelp: {
+    en: 'People you add show here as working, on break or on leave.',
+    tr: 'Eklediğiniz kişilerden kim çalışıyor, kim molada, kim izinli, burada görünür.',
+  },
+  seeAll: { en: 'See all %{count}', tr: 'Tümünü gör (%{count})' },
+  dueAt: { en: 'Due at %{time}', tr: 'Vardiya: %{time}' },
+  workedFor: { en: '%{duration} worked', tr: '%{duration} çalıştı' },
+  openTasks: {
+    en: { one: '1 open task', other: '%{count} open tasks' },
+    tr: '%{count} açık görev',
+  },
+
+  hours: { en: 'Hours', tr: 'Çalışma saatleri' },
+  dayCount: { en: { one: '1 day', other: '%{count} days' }, tr: '%{count} gün' },
+  leftOut: {
+    en: 'A shift that needs review is left out of the hours until a manager has checked it.',
+    tr: 'Kontrol bekleyen mesai, bir yönetici bakana kadar toplamlara katılmaz.',
+  },
+  allReviewed: { en: 'Nothing needs review', tr: 'Kontrol bekleyen mesai yok' },
+  allReviewedHelp: {
+    en: 'A shift that is left open for 16 hours would show here.',
+    tr: '16 saat açık kalan bir mesai olursa burada görünür.',
+  },
+  noShifts: { en: 'No shifts on these days', tr: 'Bu günlerde mesai yok' },
+  noShiftsHelp: {
+    en: 'Hours show here after a tap on Start, on the Home screen.',
+    tr: 'Ana sayfadan mesaiye başlanınca saatler burada görünür.',
+  },
+
+  shift: { en: 'Shift', tr: 'Mesai' },
+  confirm: { en: 'Confirm these times', tr: 'Saatleri onayla' },
+  correct: { en: 'Correct the shift', tr: 'Mesaiyi düzelt' },
+  add: { en: 'Add a shift', tr: 'Mesai ekle' },
+  started: { en: 'Started', tr: 'Başlangıç' },
+  ended: { en: 'Ended', tr: 'Bitiş' },
+  notEnded: { en: 'Not ended', tr: 'Bitirilmedi' },
+  changes: { en: 'Changes', tr: 'Değişiklikler' },
+  correctedBy: { en: 'Corrected by %{name}', tr: 'Düzelten: %{name}' },
+  addedBy: { en: 'Added by %{name}', tr: 'Ekleyen: %{name}' },
+  formerManager: { en: 'a former manager', tr: 'eski bir yönetici' },
+  before: { en: 'Before: %{times}', tr: 'Önceki hali: %{times}' },
+  startDay: { en: 'Start day', tr: 'Başlangıç günü' },
+  startTime: { en: 'Start time', tr: 'Başlangıç saati' },
+  endDay: { en: 'End day', tr: 'Bitiş günü' },
+  endTime: { en: 'End time', tr: 'Bitiş saati' },
+  breakStart: { en: 'Break %{number} start', tr: '%{number}. mola başı' },
+  breakEnd: { en: 'Break %{number} end', tr: '%{number}. mola sonu' },
+  addBreak: { en: 'Add a break', tr: 'Mola ekle' },
+  removeBreak: { en: 'Remove break %{number}', tr: '%{number}. molayı kaldır' },
+  reason: { en: 'Reason', tr: 'Neden' },
+  reasonHelp: {
+    en: 'The person whose shift it is can read this.',
+    tr: 'Mesainin sahibi de okuyabilir.',
+  },
+  choosePerson: { en: 'Choose a person.', tr: 'Bir kişi seçin.' },
+} satisfies Phrases;
 
 export const shiftRefusals = {
   already_clocked_in: {
