@@ -4,6 +4,7 @@ export type Wording = { en: string; tr: string };
 type IsoWeekday = 1 | 2 | 3 | 4 | 5 | 6 | 7;
 
 export type LibraryItem = {
+  /** Added tasks are traced back by the English title, so rewording it makes a new item. */
   title: Wording;
   /** Set on tasks that record something, such as a temperature or a count. */
   noteRequired?: boolean;
