@@ -4,7 +4,6 @@ export const announcements = {
   title: { en: 'Announcements', tr: 'Duyurular' },
   announcement: { en: 'Announcement', tr: 'Duyuru' },
   new: { en: 'New announcement', tr: 'Yeni duyuru' },
-  write: { en: 'Write an announcement', tr: 'Duyuru yaz' },
   body: { en: 'What should everyone know?', tr: 'Ne duyurmak istiyorsunuz?' },
   bodyExample: {
     en: 'Such as We open at 10:00 on Sunday',

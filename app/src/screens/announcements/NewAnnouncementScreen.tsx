@@ -1,0 +1,59 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useNavigation } from '@react-navigation/native';
+import { ANNOUNCEMENT_MAX_LENGTH, newAnnouncementSchema } from '@tikir/core/contract/announcements';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '../../components/common/Banner';
+import { TextField } from '../../components/fields/TextField';
+import { FormScreen } from '../../components/frames/FormScreen';
+import { useWorkspace } from '../../contexts/workspace';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useT } from '../../hooks/useStore';
+import { usePostAnnouncementMutation } from '../../services/api/announcements';
+import { showNotice } from '../../services/notices';
+
+export function NewAnnouncementScreen(): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const { workspace } = useWorkspace();
+  const [post] = usePostAnnouncementMutation();
+  // One id for each wording, so that sending it again after a lost reply announces it once.
+  const [actionId, setActionId] = useState(nanoid);
+  const form = useSchemaForm({
+    schema: newAnnouncementSchema,
+    initial: { body: '' },
+    save: async (announcement) => {
+      await post({ ...announcement, actionId }).unwrap();
+      showNotice({ text: t('announcements.sent') });
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  const body = form.field('body');
+
+  const reword = (text: string): void => {
+    body.onChange(text);
+    setActionId(nanoid());
+  };
+  return (
+    <FormScreen form={form} submitLabel={t('announcements.send')}>
+      <TextField
+        label={t('announcements.body')}
+        placeholder={t('announcements.bodyExample')}
+        help={t('announcements.length', {
+          length: body.value.length,
+          limit: ANNOUNCEMENT_MAX_LENGTH,
+        })}
+        multiline
+        numberOfLines={7}
+        autoFocus
+        {...body}
+        onChange={reword}
+      />
+      <Banner
+        tone="neutral"
+        icon={Megaphone}
+        text={t('announcements.sendHelp', { workspace: workspace.name })}
+      />
+    </FormScreen>
+  );
+}

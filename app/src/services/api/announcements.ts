@@ -1,0 +1,43 @@
+import type {
+  Announcement,
+  AnnouncementDetails,
+  NewAnnouncement,
+  UnreadAnnouncements,
+} from '@tikir/core/contract/announcements';
+import type { List } from '@tikir/core/contract/common';
+import { api, EVERY_READ, reading, writing } from './api';
+
+export const {
+  useAnnouncementsInfiniteQuery,
+  useUnreadAnnouncementsQuery,
+  useAnnouncementQuery,
+  usePostAnnouncementMutation,
+  useMarkAnnouncementReadMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    announcements: build.infiniteQuery<List<Announcement>, void, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
+      query: ({ pageParam }) => ({ url: '/announcements', params: { cursor: pageParam } }),
+      providesTags: EVERY_READ,
+    }),
+    unreadAnnouncements: build.query<UnreadAnnouncements, void>(
+      reading(() => ({ url: '/announcements/unread' })),
+    ),
+    announcement: build.query<AnnouncementDetails, string>(
+      reading((id) => ({ url: `/announcements/${id}` })),
+    ),
+    postAnnouncement: build.mutation<AnnouncementDetails, NewAnnouncement & { actionId: string }>(
+      writing(({ actionId, ...body }) => ({
+        method: 'POST',
+        url: '/announcements',
+        body,
+        actionId,
+      })),
+    ),
+    markAnnouncementRead: build.mutation<AnnouncementDetails, string>({
+      query: (id) => ({ method: 'POST', url: `/announcements/${id}/read` }),
+      // Each refresh tries a failed mark again, so a failure must not cause a refresh.
+      invalidatesTags: (marked) => (marked ? EVERY_READ : []),
+    }),
+  }),
+});
