@@ -66,6 +66,12 @@ export function GridCell({ name, cell, onPress }: Props): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   column: { flex: 1, padding: 1.5 },
-  tile: { minHeight: 46, alignItems: 'center', justifyContent: 'center', borderRadius: 8 },
+  tile: {
+    minHeight: 46,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+  },
   empty: { borderWidth: 1, borderStyle: 'dashed', borderColor: theme.fieldBorder },
 }));
