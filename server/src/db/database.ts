@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { openPool } from './pool';
 import type { Tables } from './tables';
 
 /** The pool, or a transaction on it. */
@@ -12,19 +13,11 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function openDatabase(url: string, log: Logger): Database {
-  const pool = new pg.Pool({
-    connectionString: url,
-    types,
-    max: 16,
-    connectionTimeoutMillis: 3000,
-  });
-  // A connection that breaks with no listener would end the process.
-  const noteLoss = (error: Error): void => log.warn({ err: error }, 'database connection lost');
-  pool.on('error', noteLoss);
-  pool.on('connect', (client) => client.on('error', noteLoss));
+export function openDatabase(url: string, log: Logger, connections = 16): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool: async () => openPool(url, log, { max: connections, types }),
+    }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -28,7 +28,12 @@ const MIGRATIONS: Record<string, Migration> = {
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */
 export async function migrate(url: string): Promise<void> {
-  const pool = new pg.Pool({ connectionString: url, max: 1, idleTimeoutMillis: 0 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 1,
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: 10_000,
+  });
   const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
   try {
     // Held by the pool's one connection until it closes.
