@@ -1,5 +1,5 @@
 import { toInstant, type Instant } from '@tikir/core/calendar/instants';
-import type { Clock } from '@tikir/server/clock';
+import { systemClock, type Clock } from '@tikir/server/clock';
 
 export interface FakeClock extends Clock {
   set(now: Instant): void;
@@ -10,6 +10,7 @@ export function createFakeClock(): FakeClock {
   let offsetMs = 0;
   return {
     now: () => toInstant(Date.now() + offsetMs),
+    sleep: systemClock.sleep,
     set: (now) => {
       offsetMs = Date.parse(now) - Date.now();
     },

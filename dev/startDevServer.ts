@@ -13,9 +13,11 @@ import { fakeIdentity } from './fakeIdentity';
 import { createFakePush } from './fakePush';
 import { startFakeTelegram } from './fakeTelegram';
 
-interface DevServerOptions {
+interface DevServerOptions extends Partial<Pick<StandIns, 'clock' | 'push'>> {
   /** A database that has been migrated. */
   databaseUrl: string;
+  /** The size of its pool. */
+  connections?: number;
   host?: string;
   port?: number;
   logLevel?: string;
@@ -23,6 +25,8 @@ interface DevServerOptions {
   /** Without the background jobs, due work runs only when the clock is set. */
   withJobs?: boolean;
   webAppFolder?: string;
+  /** A stand-in Bot API in another process, to be called instead of this server's own. */
+  telegramApiRoot?: string;
 }
 
 export interface DevServer extends StandIns {
@@ -43,13 +47,13 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     withJobs = true,
   } = options;
   const standIns = {
-    clock: createFakeClock(),
-    push: createFakePush(),
+    clock: options.clock ?? createFakeClock(),
+    push: options.push ?? createFakePush(),
     telegram: await startFakeTelegram(),
   };
   const log = createLog(logLevel);
   const services: Services = {
-    db: openDatabase(databaseUrl, log),
+    db: openDatabase(databaseUrl, log, options.connections),
     log,
     clock: standIns.clock,
     identity: fakeIdentity,
@@ -59,14 +63,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       botUsername: 'tikir_dev_bot',
       webhookSecret: 'dev-webhook-secret',
       publicUrl: `http://localhost:${port}`,
-      apiRoot: standIns.telegram.apiRoot,
+      apiRoot: options.telegramApiRoot ?? standIns.telegram.apiRoot,
     }),
   };
 
   const api = await createServer(services, { webAppFolder: options.webAppFolder });
   addControls(api, services, standIns);
   await api.listen({ host, port });
-  const stopJobs = withJobs ? await startJobs(services, databaseUrl) : undefined;
+  const stopJobs = withJobs ? startJobs(services, databaseUrl) : undefined;
 
   const stop = async (): Promise<void> => {
     await Promise.all([api.close(), stopJobs?.(), standIns.telegram.close()]);

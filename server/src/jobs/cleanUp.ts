@@ -1,6 +1,7 @@
 import { addMinutes, MINUTES_IN_DAY, type Instant } from '@tikir/core/calendar/instants';
 import { endSessions, oldestLiveUse } from '../features/accounts/sessions';
 import type { Services } from '../services';
+import { clearSpentJobs } from './queue';
 
 // Well past the 7 days in which a queued action may still arrive.
 const ACTION_DAYS = 30;
@@ -18,4 +19,5 @@ export async function cleanUp(services: Services): Promise<void> {
   for (const table of ['reminderLog', 'messages', 'telegramThreads'] as const) {
     await db.deleteFrom(table).where('createdAt', '<', daysAgo(MESSAGE_DAYS)).execute();
   }
+  await clearSpentJobs(db);
 }

@@ -27,3 +27,11 @@ export async function queueJob(
   const call = addJob(sql`${name}::text`, sql`${workspaceId ?? null}::uuid`, delayMs);
   await sql`select from ${call}`.execute(db);
 }
+
+/** Deletes the jobs that dead processes had begun, which the queue would keep for ever. */
+export async function clearSpentJobs(db: Database): Promise<void> {
+  await sql`
+    select from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null))
+  `.execute(db);
+}

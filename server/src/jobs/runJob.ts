@@ -28,6 +28,7 @@ const JOBS: Record<JobName, (services: Services, workspaceId: string) => Promise
 
 /** A failure is only logged: the work is still due, so the next sweep queues it again. */
 export async function runJob(services: Services, { name, workspaceId }: DueWork): Promise<void> {
+  services.log.debug({ job: name, workspaceId }, 'job started');
   try {
     await JOBS[name](services, workspaceId);
   } catch (error) {

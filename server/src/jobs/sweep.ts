@@ -20,8 +20,9 @@ export function dueWork(now: Instant): RawBuilder<DueWork> {
 }
 
 /** Queues a job for all due work. It is one query, however many workspaces there are. */
-export async function sweep({ db, clock }: Services): Promise<void> {
+export async function sweep({ db, clock, log }: Services): Promise<void> {
   await sql`
     select from (${dueWork(clock.now())} order by name, workspace_id) as due,
     ${addJob(sql`due.name`, sql`due.workspace_id`)}`.execute(db);
+  log.debug('swept');
 }
