@@ -13,6 +13,9 @@ import { checkWithSchemas } from './http/schemas';
 import { serveWebApp } from './http/webApp';
 import type { Services } from './services';
 
+// A phone that loses its signal in mid-request would otherwise keep its socket for ever.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
 interface ServerOptions {
   /** The exported web bundle. Without it the server is the API alone. */
   webAppFolder?: string;
@@ -26,10 +29,18 @@ export async function createServer(services: Services, options: ServerOptions = 
     bodyLimit: LIMITS.requestBytes,
     trustProxy: ['loopback', ...(options.trustedProxies ?? [])],
     frameworkErrors: answerError,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
+    // A call that reaches a stopping server is still answered, in our own format.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   api.addHook('onRequest', (_request, reply, done) => {
     reply.headers({ [SERVER_TIME_HEADER]: services.clock.now(), 'cache-control': 'no-store' });
+    done();
+  });
+  // Stopping waits for connections, and one that is busy now would then be kept alive for a minute.
+  api.addHook('preClose', (done) => {
+    api.server.keepAliveTimeout = 1;
     done();
   });
   checkWithSchemas(api);
