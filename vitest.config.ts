@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Each worker's server holds up to 16 of PostgreSQL's default 100 connections.
+    // Each worker's server holds up to 17 of PostgreSQL's default 100 connections.
     maxWorkers: 3,
     projects: [
       { test: { name: 'rules', include: ['core/src/**/*.test.ts'], testTimeout: 30_000 } },
@@ -14,6 +14,19 @@ export default defineConfig({
           setupFiles: 'dev/testing/testServer.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,
+          expect: { poll: { timeout: 30_000 } },
+        },
+      },
+      {
+        test: {
+          name: 'faults',
+          include: ['dev/faults/*.test.ts'],
+          // Each test starts server processes with their jobs, so these run alone.
+          fileParallelism: false,
+          sequence: { groupOrder: 1 },
+          testTimeout: 120_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 45_000, interval: 100 } },
         },
       },
     ],

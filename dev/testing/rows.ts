@@ -1,0 +1,37 @@
+import pg from 'pg';
+import { afterAll } from 'vitest';
+import { databaseUrl } from './testServer';
+
+const pool = new pg.Pool({ connectionString: databaseUrl, max: 1 });
+afterAll(() => pool.end());
+
+/** Runs SQL on the test file's database, and returns the rows. */
+export async function query(text: string, values?: unknown[]) {
+  return (await pool.query(text, values)).rows;
+}
+
+/** From PostgreSQL's catalogue, so that a new table is never left out. */
+export async function tableNames(): Promise<string[]> {
+  const rows = await query("select tablename from pg_tables where schemaname = 'public'");
+  return rows.map((row) => row.tablename);
+}
+
+/** Every row of every table, each as its table's name and its JSON. */
+export async function allRows(): Promise<string[]> {
+  const selects = (await tableNames()).map(
+    (table) => `select '${table} ' || to_json(${table}) as line from ${table}`,
+  );
+  const rows = await query(`${selects.join(' union all ')} order by line`);
+  return rows.map((row) => row.line);
+}
+
+/** Adds copies of a row. `changes` is SQL for pairs of column and value, where `n` counts from 1. */
+export function copyRow(table: string, id: string, copies: number, changes: string) {
+  return query(
+    `insert into ${table}
+     select copy.* from ${table} as original, generate_series(1, $2) as n,
+       jsonb_populate_record(original, jsonb_build_object('id', gen_random_uuid(), ${changes})) as copy
+     where original.id = $1`,
+    [id, copies],
+  );
+}
