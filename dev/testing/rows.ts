@@ -2,12 +2,13 @@ import pg from 'pg';
 import { afterAll } from 'vitest';
 import { databaseUrl } from './testServer';
 
-const pool = new pg.Pool({ connectionString: databaseUrl, max: 1 });
-afterAll(() => pool.end());
+const client = new pg.Client(databaseUrl);
+await client.connect();
+afterAll(() => client.end());
 
 /** Runs SQL on the test file's database, and returns the rows. */
 export async function query(text: string, values?: unknown[]) {
-  return (await pool.query(text, values)).rows;
+  return (await client.query(text, values)).rows;
 }
 
 /** From PostgreSQL's catalogue, so that a new table is never left out. */
@@ -34,4 +35,19 @@ export function copyRow(table: string, id: string, copies: number, changes: stri
      where original.id = $1`,
     [id, copies],
   );
+}
+
+/** Remembers every row. The function that it returns puts the database back as it is now. */
+export async function saveRows() {
+  const tables = await tableNames();
+  for (const table of tables) await query(`create temp table saved_${table} as table ${table}`);
+  // Foreign keys are checked when a statement ends, so within one the tables' order doesn't matter.
+  const onEveryTable = (change: (table: string) => string) =>
+    `with ${tables.map((table) => `changed_${table} as (${change(table)})`).join()} select;`;
+  const restore =
+    onEveryTable((table) => `delete from ${table}`) +
+    onEveryTable((table) => `insert into ${table} overriding system value table saved_${table}`);
+  return async () => {
+    await client.query(restore);
+  };
 }
