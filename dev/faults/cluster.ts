@@ -3,9 +3,8 @@ import pg from 'pg';
 import { at } from '../client/controls';
 import { createDatabaseIfMissing, dropDatabase, scratchDatabaseUrl } from '../databases';
 import { startFakeTelegram } from '../fakeTelegram';
-import { ServerProcess } from './serverProcess';
+import { LONGEST_WAIT_MS, ServerProcess } from './serverProcess';
 
-const LONGEST_WAIT_MS = 60_000;
 // Setting a clock takes a moment, which must not leave it in the minute before.
 const INTO_THE_MINUTE_MS = 500;
 

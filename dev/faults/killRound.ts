@@ -80,10 +80,11 @@ export async function killRound(
   const phones = staff.filter(({ usesPhone }) => usesPhone);
   for (const server of servers) server.forgetSent();
 
-  const killed = killOne(servers, round);
-  await cluster.sweepAt(startsAt);
-  const resent = await Promise.all(phones.map((phone) => workShift(servers, phone, round)));
-  await killed;
+  const work = async (): Promise<number[]> => {
+    await cluster.sweepAt(startsAt);
+    return Promise.all(phones.map((phone) => workShift(servers, phone, round)));
+  };
+  const [, resent] = await Promise.all([killOne(servers, round), work()]);
   await cluster.finishJobs();
   await cluster.workAt(addMinutes(startsAt, 1));
   await cluster.workAt(addMinutes(startsAt, 2));

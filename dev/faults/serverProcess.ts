@@ -2,12 +2,14 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { JobName } from '@tikir/server/jobs/queue';
 import type { SentPush } from '../fakePush';
 import type { FakeTelegram } from '../fakeTelegram';
 
 // What a supervisor commonly allows a process for stopping.
 const GRACE_MS = 30_000;
+export const LONGEST_WAIT_MS = 90_000;
 const ERROR_LEVEL = 50;
 
 /** A line of the child's log, or a message to its parent. */
@@ -62,10 +64,11 @@ export class ServerProcess {
 
   /** Waits for the next such report. */
   async reported(msg: string, job?: JobName): Promise<Report> {
-    const ended = this.closed.then(() => {
-      throw new Error(`The server ended before it reported "${msg}"`);
+    const patience = sleep(LONGEST_WAIT_MS, undefined, { ref: false });
+    const never = Promise.race([this.closed, patience]).then(() => {
+      throw new Error(`The server ended or stalled before it reported "${msg}"`);
     });
-    const [report] = await Promise.race([once(this.events, `${msg} ${job}`), ended]);
+    const [report] = await Promise.race([once(this.events, `${msg} ${job}`), never]);
     return report as Report;
   }
 
