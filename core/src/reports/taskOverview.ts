@@ -52,3 +52,10 @@ export function describeOutcome(t: Translate, calendar: Calendar, line: TaskRepo
   ];
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "85%", or "%85" in Turkish. Rounding never hides the one task that was missed. */
+export function formatShare(t: Translate, counts: TaskCounts, state: InstanceState): string {
+  const exact = (100 * counts[state]) / countAll(counts);
+  const percent = exact % 100 === 0 ? exact : Math.min(Math.max(Math.round(exact), 1), 99);
+  return t('reports.percent', { percent });
+}

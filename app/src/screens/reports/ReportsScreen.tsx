@@ -1,5 +1,19 @@
-import type { ReactNode } from 'react';
+import { dayRangeSchema } from '@tikir/core/contract/common';
+import { quickRanges } from '@tikir/core/reports/quickRanges';
+import { useState, type ReactNode } from 'react';
+import type { ReportChoice } from '../../components/reports/ReportFilters';
+import { TaskReportPage } from '../../components/reports/TaskReportPage';
+import { TimeReportPage } from '../../components/reports/TimeReportPage';
+import { useWorkspace } from '../../contexts/workspace';
 
-export function ReportsScreen(): ReactNode {
-  return null;
+/** Its params may come from an address that someone typed. */
+export function ReportsScreen(params: Partial<ReportChoice>): ReactNode {
+  const { today } = useWorkspace();
+  const [choice, setChoice] = useState<ReportChoice>({
+    kind: params.kind === 'time' ? 'time' : 'tasks',
+    memberId: params.memberId,
+    ...(dayRangeSchema.safeParse(params).data ?? quickRanges(today).thisWeek),
+  });
+  const Page = choice.kind === 'time' ? TimeReportPage : TaskReportPage;
+  return <Page value={choice} onChange={setChoice} />;
 }

@@ -1,7 +1,8 @@
+import type { ReportChoice } from '../../components/reports/ReportFilters';
 import type { ScreenTable } from '../../navigation/screenTable';
 import { ReportsScreen } from './ReportsScreen';
 
-export type ReportRoutes = { Reports: undefined };
+export type ReportRoutes = { Reports: Partial<ReportChoice> | undefined };
 
 export const reportScreens: ScreenTable<ReportRoutes> = {
   Reports: {

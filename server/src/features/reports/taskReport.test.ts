@@ -1,6 +1,6 @@
 import { cafeWithTask, openCafe, openRival } from '@tikir/dev/testing/cafe';
-import { databaseUrl } from '@tikir/dev/testing/testServer';
-import pg from 'pg';
+import { testServer } from '@tikir/dev/testing/testServer';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 const THIS_WEEK = 'from=2027-03-08&to=2027-03-14';
@@ -11,15 +11,11 @@ const PATHS = ['/reports/tasks', '/reports/tasks/itemised'];
 async function cafeWithLines(count) {
   const cafe = await openCafe();
   await cafe.owner.addTask([cafe.deniz], { completion: 'everyone' });
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await client.query(
-    `insert into instances
-     select copy.* from instances, generate_series(2, $1) number,
-       json_populate_record(instances, json_build_object('id', md5(number::text))) copy`,
-    [count],
-  );
-  await client.end();
+  await sql`
+    insert into instances
+    select copy.* from instances, generate_series(2, ${count}) number,
+      json_populate_record(instances, json_build_object('id', md5(number::text))) copy
+  `.execute(testServer.services.db);
   return cafe;
 }
 

@@ -1,0 +1,39 @@
+import type { DayRange } from '@tikir/core/contract/common';
+import type { ReactNode } from 'react';
+import type { Binding } from '../../hooks/useSchemaForm';
+import { useT } from '../../hooks/useStore';
+import { Chips } from '../common/Chips';
+import { Column } from '../common/Layout';
+import { ChoiceChips } from '../fields/ChoiceField';
+import { PersonChip } from '../team/PersonChip';
+import { RangeChip } from './RangeChip';
+
+const KINDS = ['tasks', 'time'] as const;
+
+export interface ReportChoice extends DayRange {
+  kind: (typeof KINDS)[number];
+  /** Everyone, unless given. */
+  memberId?: string;
+}
+
+export function ReportFilters({ value, onChange }: Binding<ReportChoice>): ReactNode {
+  const t = useT();
+  const change = (changes: Partial<ReportChoice>): void => onChange({ ...value, ...changes });
+  return (
+    <Column gap={0}>
+      <ChoiceChips
+        label={t('reports.title')}
+        options={KINDS.map((kind) => ({ value: kind, label: t(`reports.${kind}`) }))}
+        value={value.kind}
+        onChange={(kind) => change({ kind })}
+      />
+      <Chips>
+        <RangeChip value={{ from: value.from, to: value.to }} onChange={change} />
+        <PersonChip
+          value={value.memberId ?? null}
+          onChange={(memberId) => change({ memberId: memberId ?? undefined })}
+        />
+      </Chips>
+    </Column>
+  );
+}

@@ -1,0 +1,86 @@
+import type { DayRange } from '../contract/common';
+import type { Workspace } from '../contract/workspaces';
+import { a4Document, type PdfDocument } from '../documents/a4Document';
+import { html, type Html } from '../documents/html';
+import { table, TABLE_STYLE } from '../documents/table';
+import { formatDays } from '../schedule/formatDays';
+import type { Translate } from '../text/translate';
+import type { Figure, Overview } from './overview';
+
+/** What a report was asked about. */
+export interface Subject extends DayRange {
+  workspace: Pick<Workspace, 'name' | 'timeZone' | 'dayStartsAt'>;
+  memberId?: string;
+}
+
+const NAME_WIDTH = 25;
+
+const STYLE = html`<style>
+  @page {
+    @bottom-right {
+      content: counter(page) ' / ' counter(pages);
+      color: #4b5563;
+      font: 8pt sans-serif;
+    }
+  }
+  header p {
+    font-size: 11pt;
+  }
+  .totals {
+    display: flex;
+    gap: 8pt;
+    margin: 12pt 0 6pt;
+  }
+  .totals div {
+    flex: auto;
+    padding: 6pt 10pt;
+    border-left: 3pt solid;
+    border-radius: 4pt;
+    background: #f3f4f6;
+  }
+  .totals b {
+    font-size: 14pt;
+  }
+</style>`;
+
+function total({ label, text, tone }: Figure): Html {
+  return html`<div class="${tone ?? 'quiet'}">
+    <p class="quiet">${label}</p>
+    <b>${text}</b>
+  </div>`;
+}
+
+function peopleTable(t: Translate, { totals, people }: Overview): Html[] {
+  const width = (100 - NAME_WIDTH) / totals.length;
+  return table({
+    title: t('reports.people'),
+    columns: [
+      { label: t('common.person'), width: NAME_WIDTH },
+      ...totals.map(({ label }) => ({ label, width, isFigure: true })),
+    ],
+    rows: people.map(({ displayName, figures }) => [{ text: displayName }, ...figures]),
+  });
+}
+
+/** Either report: its heading, the totals, everyone's figures, and then each person's lines. */
+export function reportDocument(
+  t: Translate,
+  subject: Subject,
+  overview: Overview,
+  lines: Html[],
+): PdfDocument {
+  const { workspace, from, to, memberId } = subject;
+  const person = overview.people.find((one) => one.memberId === memberId)?.displayName;
+  return a4Document({
+    name: [overview.title, workspace.name, person ?? '', from, to],
+    style: html`${STYLE}${TABLE_STYLE}`,
+    body: html`<header>
+        <h1>${overview.title}</h1>
+        <p>${workspace.name}</p>
+        <p class="quiet">${formatDays(t, subject)} · ${person ?? t('common.everyone')}</p>
+      </header>
+      <div class="totals">${overview.totals.map(total)}</div>
+      <p class="quiet">${overview.remark}</p>
+      ${person ? null : peopleTable(t, overview)} ${lines}`,
+  });
+}
