@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { a4Document } from './a4Document';
 import { html } from './html';
+import { table } from './table';
 
 const body = html`<p>Hello</p>`;
 
@@ -36,4 +37,19 @@ test('a landscape page is A4 on its side, for the phone and for the browser', ()
 
   expect(document.page).toMatchObject({ width: 842, height: 595 });
   expect(document.html).toContain('size: A4 landscape');
+});
+
+const rowCountsOf = (text, count) =>
+  table({
+    title: 'Deniz',
+    columns: [{ label: 'Note', width: 30 }],
+    rows: Array(count).fill([{ text }]),
+  }).map(({ markup }) => markup.split('</thead>')[1].match(/<tr>/g).length);
+
+test('a long table is cut into pages that each have the header', () => {
+  expect(rowCountsOf('All correct', 70)).toEqual([31, 31, 8]);
+});
+
+test('long notes leave room for fewer rows on a page', () => {
+  expect(rowCountsOf('word '.repeat(100), 5)).toEqual([2, 2, 1]);
 });
