@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
-import { extractText } from 'unpdf';
+import { fileURLToPath } from 'node:url';
+import type { BrowserContext, Page } from '@playwright/test';
 import { button, expect } from './fixtures';
 
 /** Presses the button, and gives the HTML that the browser was asked to print. */
@@ -17,13 +17,35 @@ async function printedBy(page: Page, buttonName: string) {
   return readHtml();
 }
 
-/** Saves what a button prints as a PDF under `test-results/pdfs`, and reads each page's text back. */
-export async function printPdf(page: Page, buttonName: string, name: string) {
-  const html = await printedBy(page, buttonName);
-  const sheet = await page.context().newPage();
+/** Each page's text. unpdf runs inside Chromium, because it needs a newer Node than 20. */
+async function readPages(sheet: Page, pdf: Buffer): Promise<string[]> {
+  for (const name of ['unpdf', 'unpdf/pdfjs']) {
+    const path = fileURLToPath(import.meta.resolve(name));
+    await sheet.route(`/${name}`, (route) => route.fulfill({ path }));
+  }
+  await sheet.goto('/health');
+  return sheet.evaluate(
+    async (bytes) => {
+      const { definePDFJSModule, extractText } = await import(`${origin}/unpdf`);
+      await definePDFJSModule(() => import(`${origin}/unpdf/pdfjs`));
+      const { text } = await extractText(new Uint8Array(bytes));
+      return text.map((words) => words.replace(/\s+/g, ' '));
+    },
+    [...pdf],
+  );
+}
+
+/** Saves the HTML as a PDF under `test-results/pdfs`, and reads each page's text back. */
+export async function pdfOf(context: BrowserContext, html: string, name: string) {
+  const sheet = await context.newPage();
   await sheet.setContent(html);
   const pdf = await sheet.pdf({ path: `test-results/pdfs/${name}.pdf`, preferCSSPageSize: true });
+  const pages = await readPages(sheet, pdf);
   await sheet.close();
-  const { text } = await extractText(new Uint8Array(pdf));
-  return text.map((words) => words.replace(/\s+/g, ' '));
+  return pages;
+}
+
+/** The same for what a button prints. */
+export async function printPdf(page: Page, buttonName: string, name: string) {
+  return pdfOf(page.context(), await printedBy(page, buttonName), name);
 }

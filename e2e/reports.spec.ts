@@ -61,7 +61,7 @@ test('a week’s task report reads the same on the screen and in its PDF', async
   await test.step('it lists every task, under a name and a header row on each page', () => {
     expect(pages.length).toBeGreaterThan(2);
     for (const later of pages.slice(1))
-      expect(later).toMatch(/^(Deniz|Ece|Kadıköy.*₺) Day Task State Note/);
+      expect(later).toMatch(/^\d \/ \d (Deniz|Ece|Kadıköy.*₺) Day Task State Note/);
     expect(whole.match(/(till|süt\*|floor|bins) Done/g)).toHaveLength(9);
     expect(whole.match(/(till|süt\*|floor|bins) Missed/g)).toHaveLength(74);
   });
@@ -98,7 +98,7 @@ test('a time report flags a late start on the screen and in its PDF', async ({ p
     expect(pages.join(' ')).toContain('Mon 8 March 09:12–17:00 7 h 48 min 0 min 12 min late');
     expect(pages.length).toBeGreaterThan(2);
     for (const later of pages.slice(1))
-      expect(later).toMatch(/^(Deniz|Ece) Day In and out Worked Breaks/);
+      expect(later).toMatch(/^\d \/ \d (Deniz|Ece) Day In and out Worked Breaks/);
   });
 
   await test.step('a person’s row opens their days', async () => {
@@ -108,6 +108,21 @@ test('a time report flags a late start on the screen and in its PDF', async ({ p
     await expect(text(page, /^12 min late/)).toBeVisible();
     await lookAt(page, 'time-report-person');
   });
+});
+
+test('past 10,000 lines the figures show, and the PDF is refused by name', async ({ page }) => {
+  const { owner, deniz, ece, clock } = await openCafe();
+  for (let n = 0; n < 250; n++)
+    await owner.addTask([owner, deniz, ece], { title: `Task ${n}`, completion: 'everyone' });
+  await clock.moveTo('2027-03-14 08:00');
+  await clock.moveTo('2027-03-21 08:00');
+  await openAs(page, owner, 'reports?from=2027-03-08&to=2027-03-21');
+
+  await button(page, 'Share PDF').click();
+
+  await expect(text(page, /at most 10,000 lines/)).toBeVisible();
+  await expect(page.getByLabel('Missed: 9750')).toBeVisible();
+  await lookAt(page, 'report-too-long');
 });
 
 test.describe('for a Turkish reader', () => {

@@ -72,7 +72,7 @@ function sharedStyle(orientation: Orientation): Html {
     }
     th,
     td {
-      padding: 3pt 5pt;
+      padding: 2.5pt 5pt;
       border-bottom: 0.5pt solid #e5e7eb;
       text-align: left;
       vertical-align: top;

@@ -40,6 +40,9 @@ export const TABLE_STYLE = html`<style>
   .figure {
     text-align: right;
   }
+  .figure + :not(.figure) {
+    padding-left: 14pt;
+  }
 </style>`;
 
 function heightOf(row: Cell[], columns: Column[]): number {

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   chart: { width: '100%', alignSelf: 'center' },
   bars: { height: BARS_HEIGHT, overflow: 'hidden' },
   labels: { alignItems: 'flex-start' },
-  label: { fontSize: 12, lineHeight: 16 },
+  label: { fontSize: 12, lineHeight: 16, paddingHorizontal: 3 },
 });

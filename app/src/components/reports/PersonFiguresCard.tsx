@@ -39,6 +39,6 @@ export function PersonFiguresCard({ person: { displayName, figures }, onPress }:
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1 },
-  half: { minWidth: '48%' },
+  half: { flexBasis: '45%' },
   label: { fontSize: 12 },
 });

@@ -2,17 +2,16 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { PdfDocument } from '@tikir/core/documents/a4Document';
 import type { Overview, PersonFigures } from '@tikir/core/reports/overview';
 import { formatDays } from '@tikir/core/schedule/formatDays';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement, ReactNode } from 'react';
 import type { Loadable } from '../../hooks/loadable';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { EmptyState } from '../common/EmptyState';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { Waiting } from '../common/Waiting';
 import { ListScreen } from '../frames/ListScreen';
+import { EmptyReport } from './EmptyReport';
 import { PersonFiguresCard } from './PersonFiguresCard';
 import { ReportFilters, type ReportChoice } from './ReportFilters';
 import { SharePdfButton } from './SharePdfButton';
@@ -76,11 +75,7 @@ export function ReportPage<Report>({ choice, query, contentOf }: Props<Report>):
       render={(card) => card}
       header={header}
       empty={
-        whyEmpty ? (
-          <EmptyState icon={ChartColumn} title={whyEmpty} help={t('reports.emptyHelp')} />
-        ) : (
-          <Waiting query={query} />
-        )
+        whyEmpty ? <EmptyReport title={whyEmpty} choice={choice} /> : <Waiting query={query} />
       }
       footer={
         content && <SharePdfButton key={JSON.stringify(choice.value)} makePdf={content.makePdf} />

@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingHorizontal: 10,
   },
-  half: { minWidth: '48%' },
-  figure: { fontSize: 20, fontWeight: '700' },
+  half: { flexBasis: '45%' },
+  figure: { fontSize: 18, fontWeight: '700' },
 });

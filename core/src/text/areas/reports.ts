@@ -15,6 +15,7 @@ export const reports = {
   from: { en: 'First day', tr: 'İlk gün' },
   to: { en: 'Last day', tr: 'Son gün' },
   show: { en: 'Show report', tr: 'Raporu göster' },
+  changeDates: { en: 'Change the dates', tr: 'Tarihleri değiştir' },
   sharePdf: { en: 'Share PDF', tr: 'PDF paylaş' },
   preparingPdf: { en: 'Preparing the PDF…', tr: 'PDF hazırlanıyor…' },
   pdfFailed: {
