@@ -71,6 +71,16 @@ describe('the task report', () => {
     expect(screen.getByText('Dolap_2 <4°C & süt*')).toBeVisible();
   });
 
+  test('leads from a past day’s line to that task’s history', async () => {
+    await openReports((await cafeAfterAWeek()).owner);
+    await screen.findByText('People');
+    await tap(/Deniz/);
+
+    await tap(/Mon 8 March/);
+
+    expect(await screen.findByText('Deniz ticked it')).toBeVisible();
+  });
+
   test('of a week is shared as a PDF of each person’s done and missed tasks', async () => {
     await openReports((await cafeAfterAWeek()).owner);
 
