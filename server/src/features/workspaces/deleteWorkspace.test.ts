@@ -27,6 +27,10 @@ test('after a day’s work, deleting the workspace leaves only its owner’s acc
   await TelegramChat.linkedTo(ece);
   await deniz.post('/telegram/link');
   await deniz.tick('Close the till', 'All correct');
+  await deniz.post('/shifts/clock-in');
+  await deniz.post('/leave', { type: 'annual', from: '2027-04-01', to: '2027-04-02' });
+  await owner.put(`/schedule/${deniz.id}/2027-03-09`, { start: '09:00', end: '17:00' });
+  await owner.post('/announcements', { body: 'We open late tomorrow.' });
   await clock.moveTo('2027-03-08 18:00');
   await ece.post('/reminders/snooze', { instanceIds: [(await ece.instance()).id] });
 
