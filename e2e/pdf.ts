@@ -19,10 +19,10 @@ async function printedBy(page: Page, buttonName: string) {
 
 /** Each page's text. unpdf runs inside Chromium, because it needs a newer Node than 20. */
 async function readPages(sheet: Page, pdf: Buffer): Promise<string[]> {
-  for (const name of ['unpdf', 'unpdf/pdfjs']) {
-    const path = fileURLToPath(import.meta.resolve(name));
-    await sheet.route(`/${name}`, (route) => route.fulfill({ path }));
-  }
+  const serve = (address: string, file: string) =>
+    sheet.route(address, (route) => route.fulfill({ path: fileURLToPath(file) }));
+  await serve('/unpdf', import.meta.resolve('unpdf'));
+  await serve('/unpdf/pdfjs', import.meta.resolve('unpdf/pdfjs'));
   await sheet.goto('/health');
   return sheet.evaluate(
     async (bytes) => {
