@@ -16,6 +16,8 @@ export const remindNowSchema = z.object({ memberId: idSchema });
 
 export const summarySchema = z.object({
   dueCount: z.number(),
+  /** A task that one person is enough for counts once, however many have it open. */
+  openCount: z.number(),
   /** Who is here and has due or overdue tasks open, most first. */
   people: z.array(
     z.object({

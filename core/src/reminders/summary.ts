@@ -6,7 +6,7 @@ import { compareNames } from '../text/letters';
 /** An instance that is due today, is overdue, or was overdue and got its answer today. */
 export type DueInstance = Pick<
   Instance,
-  'id' | 'taskDefId' | 'memberId' | 'title' | 'state' | 'note'
+  'id' | 'taskDefId' | 'memberId' | 'title' | 'completion' | 'state' | 'note'
 > & {
   displayName: string;
   away: boolean;
@@ -31,5 +31,8 @@ export function summarise(due: DueInstance[]): Summary {
     .filter((instance) => instance.state === 'unable')
     .map(({ id, title, displayName, note }) => ({ id, title, displayName, note }));
 
-  return { dueCount: due.length, people, uncovered, unable };
+  const jobs = new Set(
+    openHere.map(({ id, completion, taskDefId }) => (completion === 'anyone' ? taskDefId : id)),
+  );
+  return { dueCount: due.length, openCount: jobs.size, people, uncovered, unable };
 }

@@ -13,7 +13,7 @@ test('a summary that would run to 6,000 characters keeps its totals and fits one
     open: [{}, {}],
   }));
   const unable = many(50, () => ({ title: 'T'.repeat(120), displayName: 'N'.repeat(80) }));
-  const summary = { dueCount: 500, people, uncovered: many(50, () => 'T'.repeat(120)), unable };
+  const summary = { openCount: 400, people, uncovered: many(50, () => 'T'.repeat(120)), unable };
 
   const { title, body } = summaryText(t, 'W'.repeat(80), summary);
 

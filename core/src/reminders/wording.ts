@@ -48,8 +48,10 @@ function sideList(t: Translate, heading: string, items: string[]): string[] {
   return items.length === 0 ? [] : [heading, ...fitLines(t, bulleted(items), SIDE_LIST_CHARACTERS)];
 }
 
-export function summaryHeadline(t: Translate, { people, uncovered, unable }: Summary): string {
-  const count = people.reduce((total, person) => total + person.open.length, 0);
+export function summaryHeadline(
+  t: Translate,
+  { openCount: count, people, uncovered, unable }: Summary,
+): string {
   if (count === 0)
     return t(uncovered.length + unable.length === 0 ? 'messages.allDone' : 'messages.noneOpen');
   return t('messages.openTotals', {

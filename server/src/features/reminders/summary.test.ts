@@ -17,6 +17,14 @@ test('at the summary time the manager gets each person’s open count, most firs
   ]);
 });
 
+test('a task that one person is enough for counts once in the total', async () => {
+  const { owner, clock } = await cafeWithTask({ completion: 'anyone' });
+
+  await clock.moveTo('2027-03-08 18:00');
+
+  expect(await summaries(owner)).toEqual(['1 task is open for 2 people.\n• Deniz: 1\n• Ece: 1']);
+});
+
 test('every manager gets the summary, and no employee does', async () => {
   const { owner, deniz, clock } = await cafeWithTask();
   const deputy = await owner.addStaff({ displayName: 'Mert', username: 'mert.i', role: 'manager' });

@@ -29,6 +29,7 @@ export async function readSummary(
       'taskDefId',
       'memberId',
       'title',
+      'completion',
       'state',
       'note',
       'displayName',
