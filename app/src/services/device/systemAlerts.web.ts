@@ -9,7 +9,7 @@ export const systemAlerts: SystemAlerts = {
   prepare: nothing,
   schedule: nothing,
   ringTest: nothing,
-  dismissAbout: nothing,
+  withdrawAbout: nothing,
   clear: nothing,
   onAnswer: () => () => {},
 };
