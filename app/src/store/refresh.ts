@@ -8,6 +8,7 @@ import { agendaRead, latestSnoozes, workspaceLeft } from './agendas';
 import { newestOf } from './confirmed';
 import { selectAgenda, selectMemberships, selectWorkspaceId } from './selectors';
 import { signedOut } from './session';
+import { refreshShift } from './shifts/refreshShift';
 import type { Thunk } from './types';
 
 export function refreshAccount(): Thunk {
@@ -37,10 +38,13 @@ function keepAgenda(agenda: Agenda): Thunk<void> {
   };
 }
 
+/** Reads all that the phone keeps of a workspace: the agenda, and with it the latest shift. */
 export function refreshAgenda(workspaceId: string): Thunk {
   return async (dispatch) => {
+    const readingShift = dispatch(refreshShift(workspaceId));
     const { data } = await dispatch(callServer<Agenda>({ url: '/agenda', workspaceId }));
     if (data) dispatch(keepAgenda(data));
+    await readingShift;
   };
 }
 

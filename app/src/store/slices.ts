@@ -8,6 +8,7 @@ import { draftsSlice } from './drafts';
 import { phoneSlice } from './phone';
 import { queueSlice } from './queue/slice';
 import { sessionSlice } from './session';
+import { shiftsSlice } from './shifts/slice';
 import { warningsSlice } from './warnings';
 
 export const slices = combineSlices(
@@ -20,8 +21,9 @@ export const slices = combineSlices(
   phoneSlice,
   queueSlice,
   sessionSlice,
+  shiftsSlice,
   warningsSlice,
 );
 
 /** The slices that are copied to storage, so that the app opens with no network. */
-export const COPIED_SLICES = ['phone', 'account', 'agendas', 'drafts'] as const;
+export const COPIED_SLICES = ['phone', 'account', 'agendas', 'drafts', 'shifts'] as const;

@@ -1,5 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { BOARD_STATUSES, type BoardEntry, type BoardStatus } from '@tikir/core/contract/board';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useLive } from '../../hooks/useLive';
+import { useT } from '../../hooks/useStore';
+import { useBoardQuery } from '../../services/api/shifts';
+import { Button } from '../common/Button';
+import { Caption } from '../common/Caption';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { Row } from '../common/Layout';
+import { Loaded } from '../common/Loaded';
+import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+import { BoardRow } from './BoardRow';
+import { STATUS_LOOKS } from './statusLooks';
 
+const MOST_PEOPLE = 5;
+
+function Group({ status, board }: { status: BoardStatus; board: BoardEntry[] }): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const entries = board.filter((entry) => entry.status === status);
+  if (entries.length === 0) return null;
+
+  const { tone, icon } = STATUS_LOOKS[status];
+  const name = t(`shifts.${status}`);
+  const seeAll = t('shifts.seeAll', { count: entries.length });
+  return (
+    <Card tone={tone}>
+      <Row gap={8}>
+        <Icon of={icon} tone={tone} size={18} />
+        <Text variant="label" tone={tone} role="heading">
+          {`${name} (${entries.length})`}
+        </Text>
+      </Row>
+      {entries.slice(0, MOST_PEOPLE).map((entry) => (
+        <BoardRow key={entry.memberId} entry={entry} />
+      ))}
+      {entries.length > MOST_PEOPLE && (
+        <Button
+          label={seeAll}
+          spokenLabel={`${name}: ${seeAll}`}
+          look="soft"
+          onPress={() => navigation.navigate('BoardGroup', { status })}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** Who is working, on a break, finished, on leave or not started, for the manager's Home. */
 export function StatusBoard(): ReactNode {
-  return null;
+  const t = useT();
+  const query = useBoardQuery(undefined, useLive());
+  const empty = (
+    <Card>
+      <Caption
+        picture={<IconTile icon={Users} tone="neutral" />}
+        title={t('shifts.boardEmpty')}
+        help={t('shifts.boardEmptyHelp')}
+      />
+    </Card>
+  );
+  return (
+    <Section title={t('shifts.board')}>
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length === 0
+            ? empty
+            : BOARD_STATUSES.map((status) => <Group key={status} status={status} board={items} />)
+        }
+      </Loaded>
+    </Section>
+  );
 }

@@ -1,5 +1,7 @@
 import type { Instant } from '@tikir/core/calendar/instants';
+import type { Time } from '@tikir/core/calendar/workingDay';
 import { TASK_ACTIONS, type TaskActionKind } from '@tikir/core/contract/instances';
+import { CLOCK_TAPS, type ClockTapKind } from '@tikir/core/contract/shifts';
 import type { Translate } from '@tikir/core/text/translate';
 
 export interface TaskIntent {
@@ -16,8 +18,15 @@ interface SnoozeIntent {
   instanceIds: string[];
 }
 
+export interface ClockIntent {
+  kind: ClockTapKind;
+  /** With `clock-out`: when a forgotten shift really ended, and that time as it was entered. */
+  finishedAt?: Instant;
+  finishTime?: Time;
+}
+
 /** Something that a person does, which must reach the server however poor the signal is. */
-export type Intent = TaskIntent | SnoozeIntent;
+export type Intent = TaskIntent | SnoozeIntent | ClockIntent;
 
 interface Envelope {
   /** Of the stored format. Every later release must be able to read and send this one. */
@@ -41,14 +50,22 @@ export function isTaskAction(action: QueuedAction): action is QueuedAction<TaskI
   return TASK_ACTIONS.some((kind) => kind === action.kind);
 }
 
+export function isClockAction(action: QueuedAction): action is QueuedAction<ClockIntent> {
+  return CLOCK_TAPS.some((kind) => kind === action.kind);
+}
+
 export function requestOf(action: QueuedAction): { url: string; body: object } {
   if (isTaskAction(action)) {
     const { kind, instanceId, note, taskDefId, periodKey } = action;
     return { url: `/instances/${instanceId}/${kind}`, body: { note, taskDefId, periodKey } };
   }
+  if (isClockAction(action))
+    return { url: `/shifts/${action.kind}`, body: { finishedAt: action.finishedAt } };
   return { url: '/reminders/snooze', body: { instanceIds: action.instanceIds } };
 }
 
 export function describeAction(t: Translate, action: QueuedAction): string {
+  if (isClockAction(action) && action.finishTime)
+    return t('queue.finishTime', { time: action.finishTime });
   return t(`queue.${action.kind}`, { title: isTaskAction(action) ? action.title : '' });
 }

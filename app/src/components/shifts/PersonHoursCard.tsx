@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DayRange } from '@tikir/core/contract/common';
+import type { TimeReportPerson } from '@tikir/core/contract/timeReport';
+import { formatDuration } from '@tikir/core/text/format';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useT } from '../../hooks/useStore';
+import { Avatar } from '../common/Avatar';
+import { Caption } from '../common/Caption';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Flags } from './Flags';
+
+export function PersonHoursCard({
+  person,
+  range,
+}: {
+  person: TimeReportPerson;
+  range: DayRange;
+}): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const { memberId, displayName, workedMin, days } = person;
+  const hours = `${formatDuration(t, workedMin)} · ${t('shifts.dayCount', { count: days.length })}`;
+  return (
+    <Card onPress={() => navigation.navigate('Timesheet', { memberId, ...range })}>
+      <Caption
+        picture={<Avatar name={displayName} />}
+        title={displayName}
+        help={days.length > 0 ? hours : t('shifts.noShifts')}
+      >
+        <Icon of={ChevronRight} />
+      </Caption>
+      <Flags of={{ needsReview: days.some((day) => day.needsReview) }} />
+    </Card>
+  );
+}

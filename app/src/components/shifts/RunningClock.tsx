@@ -1,0 +1,56 @@
+import type { ClockTapKind, ShiftTimes } from '@tikir/core/contract/shifts';
+import { openBreakOf } from '@tikir/core/shifts/times';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
+import { useT } from '../../hooks/useStore';
+import { useWhen } from '../../hooks/useWhen';
+import { Card } from '../common/Card';
+import { Row } from '../common/Layout';
+import { ClockButton } from './ClockButton';
+import { ClockHead } from './ClockHead';
+import { LiveTimer } from './LiveTimer';
+import { STATUS_LOOKS } from './statusLooks';
+
+interface Props {
+  shift: ShiftTimes;
+  pending: boolean;
+  resting: boolean;
+  onTap: (kind: ClockTapKind) => void;
+}
+
+export function RunningClock({ shift, pending, resting, onTap }: Props): ReactNode {
+  const t = useT();
+  const when = useWhen();
+  const runningBreak = openBreakOf(shift);
+  const status = runningBreak ? 'onBreak' : 'working';
+  const { tone } = STATUS_LOOKS[status];
+  const since = t('shifts.since', { time: when(runningBreak?.start ?? shift.clockIn) });
+  return (
+    <Card tone={tone}>
+      <ClockHead status={t(`shifts.${status}`)} tone={tone} detail={since} pending={pending} />
+      <LiveTimer shift={shift} />
+      <Row wrap gap={8}>
+        <ClockButton
+          label={t(runningBreak ? 'shifts.endBreak' : 'shifts.break')}
+          icon={runningBreak ? Play : Coffee}
+          look={runningBreak ? 'filled' : 'soft'}
+          tone={runningBreak ? 'primary' : 'warning'}
+          fill
+          disabled={resting}
+          onPress={() => onTap(runningBreak ? 'break/end' : 'break/start')}
+        />
+        <ClockButton
+          label={t('shifts.end')}
+          icon={Square}
+          look={runningBreak ? 'soft' : 'filled'}
+          tone="danger"
+          fill
+          disabled={resting}
+          onPress={() => onTap('clock-out')}
+        />
+      </Row>
+    </Card>
+  );
+}

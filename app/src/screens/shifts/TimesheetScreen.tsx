@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DayRange } from '@tikir/core/contract/common';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../components/common/Avatar';
+import { Caption } from '../../components/common/Caption';
+import { Timesheet } from '../../components/shifts/Timesheet';
+import { WithMember } from '../../components/team/WithMember';
+import { useT } from '../../hooks/useStore';
+
+export function TimesheetScreen({
+  memberId,
+  from,
+  to,
+}: Partial<DayRange> & { memberId: string }): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const addShift = (): void => navigation.navigate('NewShift', { memberId });
+  return (
+    <WithMember id={memberId}>
+      {({ displayName }) => (
+        <Timesheet
+          memberId={memberId}
+          from={from}
+          to={to}
+          add={{ label: t('shifts.add'), onPress: addShift }}
+        >
+          <Caption picture={<Avatar name={displayName} />} title={displayName} />
+        </Timesheet>
+      )}
+    </WithMember>
+  );
+}

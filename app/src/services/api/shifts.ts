@@ -1,0 +1,44 @@
+import type { BoardEntry } from '@tikir/core/contract/board';
+import type { List } from '@tikir/core/contract/common';
+import type {
+  NamedShift,
+  NewShift,
+  Shift,
+  ShiftChanges,
+  ShiftDetail,
+  Timesheet,
+} from '@tikir/core/contract/shifts';
+import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
+import { api, readingActions, writing } from './api';
+
+export const {
+  useBoardQuery,
+  useTimesheetQuery,
+  useShiftsToReviewQuery,
+  useShiftQuery,
+  useAddShiftMutation,
+  useCorrectShiftMutation,
+  useConfirmShiftMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    board: build.query<List<BoardEntry>, void>(readingActions(() => ({ url: '/board' }))),
+    timesheet: build.query<Timesheet, TimeReportQuery>(
+      readingActions((params) => ({ url: '/timesheet', params })),
+    ),
+    shiftsToReview: build.query<List<NamedShift>, void>(
+      readingActions(() => ({ url: '/shifts/to-review' })),
+    ),
+    shift: build.query<ShiftDetail, string>(
+      readingActions((id) => ({ url: `/shifts/${encodeURIComponent(id)}` })),
+    ),
+    addShift: build.mutation<Shift, NewShift>(
+      writing((body) => ({ method: 'POST', url: '/shifts', body })),
+    ),
+    correctShift: build.mutation<Shift, ShiftChanges & { id: string }>(
+      writing(({ id, ...body }) => ({ method: 'PATCH', url: `/shifts/${id}`, body })),
+    ),
+    confirmShift: build.mutation<Shift, string>(
+      writing((id) => ({ method: 'POST', url: `/shifts/${id}/confirm` })),
+    ),
+  }),
+});
