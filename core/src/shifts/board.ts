@@ -2,7 +2,7 @@ import type { Day } from '../calendar/days';
 import type { Instant } from '../calendar/instants';
 import type { BoardEntry, BoardStatus } from '../contract/board';
 import type { ShiftTimes } from '../contract/shifts';
-import type { CountDay, CountedShift } from './countDay';
+import type { CountDay, CountedShift, SlotHours } from './countDay';
 import { minutesOf, openBreakOf } from './times';
 
 type Standing = Pick<
@@ -12,6 +12,7 @@ type Standing = Pick<
 
 interface PersonToday {
   onLeave: boolean;
+  hours: SlotHours;
   /** Today's, and any from another day that is open or needs review. Earliest first. */
   shifts: (CountedShift & ShiftTimes)[];
 }
@@ -27,12 +28,12 @@ function boardStatus(
 }
 
 export function standingOf(
-  { onLeave, shifts }: PersonToday,
+  { onLeave, hours, shifts }: PersonToday,
   { today, now }: { today: Day; now: Instant },
   countDay: CountDay,
 ): Standing {
   const [first, ...rest] = shifts.filter(({ date }) => date === today);
-  const day = first && countDay([first, ...rest]);
+  const day = first && countDay([first, ...rest], hours);
   const open = shifts.find(({ clockOut }) => clockOut === null);
   const runningMin = open && !open.needsReview ? minutesOf(open, now).workedMin : 0;
   return {

@@ -3,7 +3,7 @@ import { instantAt, type Calendar, type Time } from '../calendar/workingDay';
 import type { TimeReportDay } from '../contract/timeReport';
 import { minuteOf, type Minutes } from './times';
 
-/** A shift beside its day's slot, reduced to plain numbers so that thousands add up quickly. */
+/** A shift, reduced to plain numbers so that thousands add up quickly. */
 export interface CountedShift extends Calendar, Minutes {
   date: Day;
   /** By `minuteOf`. */
@@ -13,8 +13,12 @@ export interface CountedShift extends Calendar, Minutes {
   outTime: Time | null;
   needsReview: boolean;
   corrected: boolean;
-  slotStart: Time | null;
-  slotEnd: Time | null;
+}
+
+/** A day's hours in the schedule. Both are null on a day off. */
+export interface SlotHours {
+  start: Time | null;
+  end: Time | null;
 }
 
 interface Span {
@@ -22,13 +26,12 @@ interface Span {
   end: number;
 }
 
-function slotSpan(shift: CountedShift): Span | null {
-  const { date, slotStart, slotEnd } = shift;
-  if (!slotStart || !slotEnd) return null;
-  const start = instantAt(shift, date, slotStart);
-  const isOvernight = instantAt(shift, date, slotEnd) <= start;
-  const end = instantAt(shift, isOvernight ? addDays(date, 1) : date, slotEnd);
-  return { start: minuteOf(start), end: minuteOf(end) };
+function slotSpan(calendar: Calendar, day: Day, { start, end }: SlotHours): Span | null {
+  if (!start || !end) return null;
+  const startsAt = instantAt(calendar, day, start);
+  const isOvernight = instantAt(calendar, day, end) <= startsAt;
+  const endsAt = instantAt(calendar, isOvernight ? addDays(day, 1) : day, end);
+  return { start: minuteOf(startsAt), end: minuteOf(endsAt) };
 }
 
 export function totalOf(parts: Minutes[]): Minutes {
@@ -39,24 +42,26 @@ export function totalOf(parts: Minutes[]): Minutes {
 }
 
 /** Takes one person's shifts of one day, earliest first. */
-export type CountDay = (shifts: [CountedShift, ...CountedShift[]]) => TimeReportDay;
+export type CountDay = (
+  shifts: [CountedShift, ...CountedShift[]],
+  hours: SlotHours | undefined,
+) => TimeReportDay;
 
 /** The one rule for hours, late starts and early finishes. Make a counter for each request. */
 export function dayCounter(lateGraceMin: number): CountDay {
   // A team shares a few slots, and turning one into instants is the slow part.
   const spans = new Map<string, Span | null>();
-  const spanOf = (shift: CountedShift): Span | null => {
-    const { timeZone, dayStartsAt, date, slotStart, slotEnd } = shift;
-    const key = `${date}${slotStart}${slotEnd}${dayStartsAt}${timeZone}`;
-    if (!spans.has(key)) spans.set(key, slotSpan(shift));
+  const spanOf = (shift: CountedShift, hours: SlotHours): Span | null => {
+    const key = `${shift.date}${hours.start}${hours.end}${shift.dayStartsAt}${shift.timeZone}`;
+    if (!spans.has(key)) spans.set(key, slotSpan(shift, shift.date, hours));
     return spans.get(key) ?? null;
   };
   const pastGrace = (minutes: number): number => (minutes > lateGraceMin ? minutes : 0);
 
-  return (shifts) => {
+  return (shifts, hours) => {
     const [first] = shifts;
     const last = shifts.at(-1) ?? first;
-    const slot = spanOf(first);
+    const slot = hours && spanOf(first, hours);
     const finish = last.needsReview ? null : last.outMinute;
     const { workedMin, breakMin } = totalOf(shifts.filter((shift) => !shift.needsReview));
     return {

@@ -2,14 +2,14 @@ import { groupBy } from '@tikir/core/collections';
 import type { BoardEntry } from '@tikir/core/contract/board';
 import type { Role } from '@tikir/core/contract/members';
 import { standingOf } from '@tikir/core/shifts/board';
-import { dayCounter } from '@tikir/core/shifts/countDay';
+import { dayCounter, type SlotHours } from '@tikir/core/shifts/countDay';
 import { compareNames } from '@tikir/core/text/letters';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { selectCountedShifts } from './countedShifts';
 
-interface Person extends Pick<BoardEntry, 'memberId' | 'displayName' | 'slotStart' | 'dayOff'> {
+interface Person extends SlotHours, Pick<BoardEntry, 'memberId' | 'displayName' | 'dayOff'> {
   role: Role;
   onLeave: boolean;
 }
@@ -26,7 +26,7 @@ function readPeople(db: Database, { workspace, today }: WorkspaceNow): Promise<P
         .on('slots.workspaceId', '=', workspace.id)
         .on('slots.date', '=', today),
     )
-    .select(['members.id as memberId', 'displayName', 'role', 'slots.start as slotStart'])
+    .select(['members.id as memberId', 'displayName', 'role', 'start', 'end'])
     .select([sql<boolean>`day_off is true`.as('dayOff'), onLeave.as('onLeave')])
     .where('members.workspaceId', '=', workspace.id)
     .where('active', '=', true)
@@ -55,20 +55,28 @@ export async function readBoard(db: Database, current: WorkspaceNow): Promise<Bo
   const [people, openTasks, shifts] = await Promise.all([
     readPeople(db, current),
     countOpenTasks(db, current),
-    selectCountedShifts(db, current, { from: today, to: today })
+    selectCountedShifts(db, current)
       .select(['clockIn', 'clockOut', 'breaks'])
-      .where(sql<boolean>`(shifts.date = ${today} or unconfirmed or clock_out is null)`)
+      .where(sql<boolean>`(date = ${today} or unconfirmed or clock_out is null)`)
       .execute(),
   ]);
   const shiftsOf = groupBy(shifts, (shift) => shift.memberId);
   const countDay = dayCounter(workspace.lateGraceMin);
 
   return people
-    .map(({ onLeave, ...person }) => ({
-      ...person,
-      ...standingOf({ onLeave, shifts: shiftsOf.get(person.memberId) ?? [] }, current, countDay),
-      openTasks: onLeave || person.dayOff ? 0 : (openTasks.get(person.memberId) ?? 0),
-    }))
+    .map(({ onLeave, start, end, ...person }) => {
+      const theirDay = {
+        onLeave,
+        hours: { start, end },
+        shifts: shiftsOf.get(person.memberId) ?? [],
+      };
+      return {
+        ...person,
+        ...standingOf(theirDay, current, countDay),
+        slotStart: start,
+        openTasks: onLeave || person.dayOff ? 0 : (openTasks.get(person.memberId) ?? 0),
+      };
+    })
     .filter(
       ({ role, status, slotStart }) => role === 'employee' || status !== 'notStarted' || slotStart,
     )

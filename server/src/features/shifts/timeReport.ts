@@ -1,7 +1,8 @@
+import type { Day } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
 import type { Timesheet } from '@tikir/core/contract/shifts';
 import type { TimeReport, TimeReportQuery } from '@tikir/core/contract/timeReport';
-import { dayCounter, totalOf } from '@tikir/core/shifts/countDay';
+import { dayCounter, totalOf, type SlotHours } from '@tikir/core/shifts/countDay';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { listMembers } from '../members/queries';
@@ -10,13 +11,31 @@ import { selectCountedShifts, type CountedShiftsQuery } from './countedShifts';
 import { toShift } from './queries';
 
 function selectAsked(db: Database, caller: Caller, asked: TimeReportQuery): CountedShiftsQuery {
-  const inRange = selectCountedShifts(db, caller, asked).where((eb) =>
-    eb.between('shifts.date', asked.from, asked.to),
+  const inRange = selectCountedShifts(db, caller).where((eb) =>
+    eb.between('date', asked.from, asked.to),
   );
-  return asked.memberId ? inRange.where('shifts.memberId', '=', asked.memberId) : inRange;
+  return asked.memberId ? inRange.where('memberId', '=', asked.memberId) : inRange;
 }
 
-function byDay<Row extends { date: string }>(rows: Row[]): [Row, ...Row[]][] {
+type FindHours = (shift: { memberId: string; date: Day }) => SlotHours | undefined;
+
+// Not a join: on days newer than its statistics, PostgreSQL may compare every shift with every slot.
+async function readHours(
+  db: Database,
+  { workspace }: Caller,
+  asked: TimeReportQuery,
+): Promise<FindHours> {
+  let query = db
+    .selectFrom('scheduleSlots')
+    .select(['memberId', 'date', 'start', 'end'])
+    .where('workspaceId', '=', workspace.id)
+    .where((eb) => eb.between('date', asked.from, asked.to));
+  if (asked.memberId) query = query.where('memberId', '=', asked.memberId);
+  const slots = new Map((await query.execute()).map((slot) => [slot.memberId + slot.date, slot]));
+  return ({ memberId, date }) => slots.get(memberId + date);
+}
+
+function byDay<Row extends { date: Day }>(rows: Row[]): [Row, ...Row[]][] {
   return [...groupBy(rows, (row) => row.date).values()];
 }
 
@@ -25,9 +44,10 @@ export async function readTimeReport(
   caller: Caller,
   asked: TimeReportQuery,
 ): Promise<TimeReport> {
-  const [members, shifts] = await Promise.all([
+  const [members, shifts, hoursOf] = await Promise.all([
     listMembers(db, caller.workspace.id),
     selectAsked(db, caller, asked).execute(),
+    readHours(db, caller, asked),
   ]);
   const shiftsOf = groupBy(shifts, (shift) => shift.memberId);
   const countDay = dayCounter(caller.workspace.lateGraceMin);
@@ -35,7 +55,7 @@ export async function readTimeReport(
     asked.memberId ? id === asked.memberId : shiftsOf.has(id) || (active && role === 'employee'),
   );
   const people = listed.map(({ id, displayName }) => {
-    const days = byDay(shiftsOf.get(id) ?? []).map(countDay);
+    const days = byDay(shiftsOf.get(id) ?? []).map((day) => countDay(day, hoursOf(day[0])));
     return { memberId: id, displayName, ...totalOf(days), days };
   });
   return { people };
@@ -47,13 +67,14 @@ export async function readTimesheet(
   caller: Caller,
   asked: TimeReportQuery,
 ): Promise<Timesheet> {
-  const memberId = whoseRows(caller, asked.memberId) ?? caller.member.id;
-  const rows = await selectAsked(db, caller, { ...asked, memberId })
-    .selectAll('shifts')
-    .execute();
+  const theirs = { ...asked, memberId: whoseRows(caller, asked.memberId) ?? caller.member.id };
+  const [rows, hoursOf] = await Promise.all([
+    selectAsked(db, caller, theirs).selectAll().execute(),
+    readHours(db, caller, theirs),
+  ]);
   const countDay = dayCounter(caller.workspace.lateGraceMin);
   const days = byDay(rows).map((shifts) => ({
-    ...countDay(shifts),
+    ...countDay(shifts, hoursOf(shifts[0])),
     shifts: shifts.map((row) => toShift(row, caller.now)),
   }));
   return { ...totalOf(days), days };
