@@ -80,6 +80,8 @@ export function shiftRoutes(api: Api, { db }: Services): void {
   api.get('/reports/time', {
     config: { access: 'manager' },
     schema: { querystring: timeReportQuerySchema, response: { 200: timeReportSchema } },
+    // It is built field by field, so there is nothing to trim from its thousands of days.
+    serializerCompiler: () => JSON.stringify,
     handler: ({ caller, query }) => readTimeReport(db, caller, query),
   });
 
