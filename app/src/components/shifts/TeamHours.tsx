@@ -6,15 +6,14 @@ import { useDayRange } from '../../hooks/useDayRange';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
 import { useTimeReportQuery } from '../../services/api/reports';
-import { Chips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
 import { NoMatches } from '../common/NoMatches';
 import { Waiting } from '../common/Waiting';
 import { SearchBox } from '../fields/SearchBox';
 import { ListScreen } from '../frames/ListScreen';
-import { RangeChip } from '../reports/RangeChip';
 import { ClockCard } from './ClockCard';
 import { PersonHoursCard } from './PersonHoursCard';
+import { RangeRow } from './RangeRow';
 import { ReviewLink } from './ReviewLink';
 
 const SEARCH_FROM_PEOPLE = 8;
@@ -33,9 +32,7 @@ export function TeamHours(): ReactNode {
     <>
       <ClockCard />
       <ReviewLink />
-      <Chips>
-        <RangeChip value={range} onChange={setRange} />
-      </Chips>
+      <RangeRow value={range} onChange={setRange} />
       {(people.length >= SEARCH_FROM_PEOPLE || search !== '') && (
         <SearchBox label={t('team.search')} value={search} onChange={setSearch} />
       )}

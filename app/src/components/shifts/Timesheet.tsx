@@ -6,13 +6,12 @@ import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
 import { useTimesheetQuery } from '../../services/api/shifts';
 import { Banner } from '../common/Banner';
-import { Chips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
 import { Waiting } from '../common/Waiting';
 import type { FrameProps } from '../frames/Frame';
 import { ListScreen } from '../frames/ListScreen';
-import { RangeChip } from '../reports/RangeChip';
 import { DayCard } from './DayCard';
+import { RangeRow } from './RangeRow';
 import { Totals } from './Totals';
 
 type Props = PropsWithChildren<Partial<TimeReportQuery> & Pick<FrameProps, 'add'>>;
@@ -29,9 +28,7 @@ export function Timesheet({ memberId, from, to, add, children }: Props): ReactNo
   const header = (
     <>
       {children}
-      <Chips>
-        <RangeChip value={range} onChange={setRange} />
-      </Chips>
+      <RangeRow value={range} onChange={setRange} />
       {timesheet && days.length > 0 && <Totals of={timesheet} />}
       {days.some((day) => day.needsReview) && <Banner tone="warning" text={t('shifts.leftOut')} />}
     </>
