@@ -1,4 +1,6 @@
+import type { Page } from '@playwright/test';
 import which from 'which';
+import type { Person } from './client/person';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
@@ -10,4 +12,14 @@ export function chromiumOptions(): { executablePath: string } {
   if (!executablePath)
     throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
   return { executablePath };
+}
+
+/** Opens a screen, such as `tasks`, as someone who has signed in before. */
+export async function openAs(page: Page, person: Person, path = 'home'): Promise<void> {
+  const signIn = JSON.stringify({ token: person.token, userId: (await person.get('/me')).userId });
+  await page.goto(`${person.url}/health`);
+  await page.evaluate(`localStorage.setItem('tikir.signIn', ${JSON.stringify(signIn)})`);
+  await page.goto(`${person.url}/app`);
+  await page.getByRole('tablist').waitFor();
+  if (path !== 'home') await page.goto(`${person.url}/app/${path}`);
 }

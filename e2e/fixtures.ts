@@ -1,9 +1,9 @@
 import { resolve } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
-import { serverUrl, type Person } from '@tikir/dev/testing/cafe';
 import { spawnScratchServer } from '@tikir/dev/testing/serverProcess';
 
+export { openAs } from '@tikir/dev/chromium';
 export { expect };
 
 // The browser itself reports each refused or dropped call, which tests cause on purpose.
@@ -32,16 +32,6 @@ export const test = base.extend({
     expect(complaints).toEqual([]);
   },
 });
-
-/** Opens a screen, such as `tasks`, as someone who has signed in before. */
-export async function openAs(page: Page, person: Person, path = 'home') {
-  const signIn = JSON.stringify({ token: person.token, userId: (await person.get('/me')).userId });
-  await page.goto(`${serverUrl()}/health`);
-  await page.evaluate((value) => localStorage.setItem('tikir.signIn', value), signIn);
-  await page.goto(`${serverUrl()}/app`);
-  await page.getByRole('tablist').waitFor();
-  if (path !== 'home') await page.goto(`${serverUrl()}/app/${path}`);
-}
 
 export const button = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).last();

@@ -44,7 +44,7 @@ async function start(): Promise<Stop> {
     trustedProxies: settings.TRUSTED_PROXIES,
   });
   await server.listen({ host: settings.HOST, port: settings.PORT });
-  const stopJobs = await startJobs(services, settings.DATABASE_URL);
+  const stopJobs = startJobs(services, settings.DATABASE_URL);
 
   return async () => {
     await Promise.all([server.close(), stopJobs()]);
