@@ -1,6 +1,14 @@
-import { openCafe } from '@tikir/dev/testing/cafe';
+import { emptyServer, openCafe, Person, serverUrl } from '@tikir/dev/testing/cafe';
 import { forgetToEnd, reportOf, schedule } from '@tikir/dev/testing/shifts';
 import { button, expect, lookAt, openAs, tab, test, text } from './fixtures';
+
+test('a new workspace shows the empty board', async ({ page }) => {
+  await emptyServer();
+
+  await openAs(page, await Person.newOwner(serverUrl()));
+
+  await expect(text(page, 'Nobody is here yet')).toBeVisible();
+});
 
 test('a late start, a break and an end reach the board, and the manager corrects the start', async ({
   page: owner,
