@@ -69,6 +69,6 @@ export async function createTestDevice({ as, clockErrorMin = 0, ...given }: Devi
   return { network, storage, secrets, boot, kill };
 }
 
-export function putPhonesAway() {
-  for (const stop of inUse.splice(0)) stop();
+export async function putPhonesAway() {
+  for (const stop of inUse.splice(0)) await stop();
 }

@@ -9,6 +9,8 @@ export async function startNetwork(serverUrl: string) {
   let conditionFor: (path: string) => Condition = () => 'fine';
   const heldReplies: (() => void)[] = [];
 
+  const answers: Promise<unknown>[] = [];
+
   const proxy = createServer((request, reply) => {
     const condition = conditionFor(request.url);
     if (condition === 'down') return reply.destroy();
@@ -29,6 +31,8 @@ export async function startNetwork(serverUrl: string) {
         reply.destroy();
       },
     );
+    answers.push(once(onward, 'response').catch(() => {}));
+    request.on('error', () => onward.destroy());
     request.pipe(onward.on('error', () => reply.destroy()));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
@@ -40,9 +44,11 @@ export async function startNetwork(serverUrl: string) {
     set(condition: Condition | typeof conditionFor) {
       conditionFor = typeof condition === 'string' ? () => condition : condition;
     },
-    close() {
+    /** Waits for the calls that the server is still working on, so that none runs into the next test. */
+    async close() {
       proxy.close();
       proxy.closeAllConnections();
+      await Promise.all(answers);
     },
   };
 }

@@ -3,6 +3,7 @@ import { keepTime } from './clock';
 import { restore, saveCopies } from './copies';
 import { sendQueue } from './queue/sendQueue';
 import { refreshEverything } from './refresh';
+import { tellOfSignOuts } from './signOut';
 import type { Thunk } from './types';
 
 /** All that is owed after time away: on launch, on coming to the front, and in the background task. */
@@ -10,7 +11,11 @@ export function catchUp(): Thunk {
   return async (dispatch, getState) => {
     if (!getState().session.restored) await dispatch(restore());
     dispatch(keepTime());
-    await Promise.all([dispatch(sendQueue()), dispatch(refreshEverything())]);
+    await Promise.all([
+      dispatch(sendQueue()),
+      dispatch(refreshEverything()),
+      dispatch(tellOfSignOuts()),
+    ]);
     await Promise.all([dispatch(replan({ afresh: true })), dispatch(saveCopies())]);
   };
 }

@@ -2,6 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { addSeconds, startOfMinute } from '@tikir/core/calendar/instants';
 import type { Storage } from '../services/device/device';
 import { loadQueue } from './queue/storedQueue';
+import { readStored } from './readStored';
 import { selectTranslate } from './selectors';
 import { readSignIn } from './signIn';
 import { COPIED_SLICES } from './slices';
@@ -24,15 +25,6 @@ function keyOf(name: string): string {
   return `tikir.copy.${name}`;
 }
 
-async function readCopy(storage: Storage, name: string): Promise<Copy | null> {
-  try {
-    return JSON.parse((await storage.getItem(keyOf(name))) ?? 'null');
-  } catch {
-    // The server has the original, so an unreadable copy must not keep the app from opening.
-    return null;
-  }
-}
-
 async function writeCopy(storage: Storage, name: string, copy: Copy): Promise<void> {
   const text = JSON.stringify(copy);
   if (text.length > LONGEST_COPY) throw new Error(`The copy of ${name} is too large to store`);
@@ -45,12 +37,13 @@ export function restore(): Thunk {
     const signIn = await readSignIn(device.secrets);
     const copies: Partial<RootState> = {};
     for (const name of COPIED_SLICES) {
-      const copy = await readCopy(device.storage, name);
+      const copy = await readStored<Copy>(device.storage, keyOf(name));
       // Two browser tabs share one storage, and may have held two people.
       const isTheirs = name === 'phone' || copy?.userId === signIn?.userId;
       if (copy && isTheirs) Object.assign(copies, { [name]: copy.value });
     }
-    await dispatch(loadQueue());
+    // Sending reads the queue again, and reports a failure.
+    await dispatch(loadQueue()).catch(() => {});
 
     // The background task and the first screen may both get here.
     if (getState().session.restored) return;

@@ -7,9 +7,15 @@ interface Phone {
   language: Language | null;
   workspaceCode: string | null;
   clockOffsetMs: number;
+  exactAlarmsOffered: boolean;
 }
 
-const initialState: Phone = { language: null, workspaceCode: null, clockOffsetMs: 0 };
+const initialState: Phone = {
+  language: null,
+  workspaceCode: null,
+  clockOffsetMs: 0,
+  exactAlarmsOffered: false,
+};
 
 export const phoneSlice = createSlice({
   name: 'phone',
@@ -17,6 +23,9 @@ export const phoneSlice = createSlice({
   reducers: {
     languageChosen(phone, { payload }: PayloadAction<Language>) {
       phone.language = payload;
+    },
+    exactAlarmsOffered(phone) {
+      phone.exactAlarmsOffered = true;
     },
     workspaceCodeUsed(phone, { payload }: PayloadAction<string | null>) {
       phone.workspaceCode = payload;
@@ -31,4 +40,4 @@ export const phoneSlice = createSlice({
     }),
 });
 
-export const { languageChosen, workspaceCodeUsed } = phoneSlice.actions;
+export const { languageChosen, exactAlarmsOffered, workspaceCodeUsed } = phoneSlice.actions;

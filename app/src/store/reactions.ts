@@ -8,6 +8,7 @@ import { refreshAccount, refreshOpenAgenda } from './refresh';
 import { selectWorkspaceId } from './selectors';
 import { signedOut } from './session';
 import { forgetSignIn } from './signIn';
+import { tellOfSignOuts } from './signOut';
 import { COPIED_SLICES } from './slices';
 import type { AppDispatch, RootState } from './types';
 
@@ -33,7 +34,7 @@ export function createReactions(): Middleware {
     predicate: (_action, now, before) => now.session.online && !before.session.online,
     effect: async (_action, { dispatch }) => {
       dispatch(api.util.invalidateTags(EVERY_READ));
-      await dispatch(sendQueue());
+      await Promise.all([dispatch(sendQueue()), dispatch(tellOfSignOuts())]);
     },
   });
 

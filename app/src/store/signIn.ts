@@ -11,16 +11,15 @@ import { accountRead } from './account';
 import { workspaceCodeUsed } from './phone';
 import { selectRefused, selectWaiting } from './queue/slice';
 import { dropAction } from './queue/storedQueue';
+import { readStored } from './readStored';
 import { selectLanguage, selectTranslate } from './selectors';
 import { signedIn, signedOut, type SignIn } from './session';
 import type { Thunk } from './types';
 
 const SECRET_KEY = 'tikir.signIn';
 
-export async function readSignIn(secrets: KeyValueStore): Promise<SignIn | null> {
-  // Android can lose the key that unlocks it. Signing in again is then the way back.
-  const stored = await secrets.getItem(SECRET_KEY).catch(() => null);
-  return stored ? JSON.parse(stored) : null;
+export function readSignIn(secrets: KeyValueStore): Promise<SignIn | null> {
+  return readStored(secrets, SECRET_KEY);
 }
 
 export function forgetSignIn(): Thunk {
@@ -60,15 +59,6 @@ export function signInAsStaff(input: StaffSignIn): Thunk {
 
 export function signInAsOwner(provider: Provider, proof: ProviderSignIn): Thunk {
   return signIn(`/auth/${provider}`, proof);
-}
-
-/** Works with no network too: the server then drops the sign-in once it has gone unused. */
-export function signOut(): Thunk {
-  return async (dispatch) => {
-    const told = dispatch(callServer({ method: 'POST', url: '/auth/sign-out' }));
-    dispatch(signedOut({ because: null }));
-    await told;
-  };
 }
 
 /** Rejects with the server's refusal. */

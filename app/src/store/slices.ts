@@ -26,4 +26,11 @@ export const slices = combineSlices(
 );
 
 /** The slices that are copied to storage, so that the app opens with no network. */
-export const COPIED_SLICES = ['phone', 'account', 'agendas', 'drafts', 'shifts'] as const;
+export const COPIED_SLICES = [
+  'phone',
+  'account',
+  'agendas',
+  'drafts',
+  'shifts',
+  'warnings',
+] as const;

@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { unique } from '@tikir/core/collections';
 import { signedOut } from './session';
 
 /** What went wrong in the background, and has yet to be shown. */
@@ -9,7 +8,8 @@ export const warningsSlice = createSlice({
   name: 'warnings',
   initialState,
   reducers: {
-    warned: (warnings, { payload }: PayloadAction<string>) => unique([...warnings, payload]),
+    warned: (warnings, { payload }: PayloadAction<string>) =>
+      warnings.includes(payload) ? warnings : [...warnings, payload],
     warningRead: (warnings, { payload }: PayloadAction<string>) =>
       warnings.filter((warning) => warning !== payload),
   },

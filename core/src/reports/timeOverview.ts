@@ -1,5 +1,6 @@
 import type { TimeReport, TimeReportDay } from '../contract/timeReport';
 import { totalOf } from '../shifts/countDay';
+import { flagsOf } from '../shifts/flags';
 import { formatDuration } from '../text/format';
 import type { Translate } from '../text/translate';
 import type { Figure, Overview, ReportTone } from './overview';
@@ -44,14 +45,9 @@ export function formatInAndOut({ firstIn, lastOut }: TimeReportDay): string {
 
 /** What stands out about a day, such as "12 min late · Corrected". Empty if nothing does. */
 export function describeFlags(t: Translate, day: TimeReportDay): string {
-  const { needsReview, lateMin, earlyMin, corrected } = day;
-  const flags = [
-    needsReview && t('shifts.needsReview'),
-    lateMin > 0 && t('shifts.late', { duration: formatDuration(t, lateMin) }),
-    earlyMin > 0 && t('shifts.early', { duration: formatDuration(t, earlyMin) }),
-    corrected && t('shifts.corrected'),
-  ];
-  return flags.filter(Boolean).join(' · ');
+  return flagsOf(t, day)
+    .map(({ label }) => label)
+    .join(' · ');
 }
 
 export function toneOfFlags({

@@ -56,7 +56,7 @@ export function conflictWith(instance: Instance, { kind, actor }: TaskAction): R
       if (isOwnAnswer) return null;
       return isDone ? 'already_done' : 'not_finished';
     case 'undo':
-      return isDone && !isOwnAnswer && actor.role !== 'manager' ? 'not_your_tick' : null;
+      return isAnswered(instance) && !isOwnAnswer ? 'not_your_tick' : null;
     case 'send-back':
       return isAnswered(instance) ? null : 'not_finished';
   }

@@ -56,7 +56,7 @@ const permissionStatus = async () => ({
 });
 
 export const nativeModule = {
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date', TIME_INTERVAL: 'timeInterval' },
   getPermissionsAsync: permissionStatus,
   requestPermissionsAsync: async () => {
@@ -64,7 +64,10 @@ export const nativeModule = {
     return permissionStatus();
   },
   setNotificationHandler: () => {},
-  setNotificationChannelAsync: async (id, channel) => notifications.channels.set(id, channel),
+  getNotificationChannelAsync: async (id) => notifications.channels.get(id) ?? null,
+  // Once a channel exists, only the person can change its importance.
+  setNotificationChannelAsync: async (id, channel) =>
+    notifications.channels.set(id, { ...channel, ...notifications.channels.get(id) }),
   setNotificationCategoryAsync: async (id, buttons) => notifications.categories.set(id, buttons),
   getAllScheduledNotificationsAsync: async () => [...notifications.waiting.values()],
   scheduleNotificationAsync: async (request) =>

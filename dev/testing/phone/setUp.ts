@@ -41,5 +41,5 @@ beforeEach(() => {
 
 afterEach(async () => {
   await cleanupAsync();
-  putPhonesAway();
+  await putPhonesAway();
 });

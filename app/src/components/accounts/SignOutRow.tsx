@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
 import { selectWaiting } from '../../store/queue/slice';
-import { signOut } from '../../store/signIn';
+import { signOut } from '../../store/signOut';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { MenuRow } from '../common/MenuRow';
 

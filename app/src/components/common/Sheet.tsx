@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,12 +21,34 @@ interface Props extends PropsWithChildren {
   scrolls?: boolean;
 }
 
+/** A sheet's text field comes last, so its end is what must stay in view above the keyboard. */
+function Content({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const view = useRef<ScrollView>(null);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => view.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
+  return (
+    <ScrollView
+      ref={view}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** A bottom sheet. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, scrolls = true, children }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
+
+  // Or a sheet that was left open would cover the screen that a notification opens.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent
@@ -52,13 +75,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
             </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
-          {scrolls ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          {scrolls ? <Content>{children}</Content> : children}
           {footer && (
             <Column gap={4} style={styles.footer}>
               {footer}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAutoFocus } from '../../hooks/useAutoFocus';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../common/Icon';
@@ -23,6 +24,7 @@ export function TextBox({
 }: TextBoxProps): ReactNode {
   const box = useBoxStyles();
   const { quiet } = useTheme();
+  const focusing = useAutoFocus(input.autoFocus);
   const [focused, setFocused] = useState(false);
   return (
     <View style={[box.box, Boolean(error) && box.wrong, focused && box.focused]}>
@@ -35,6 +37,7 @@ export function TextBox({
         placeholderTextColor={quiet}
         style={[box.input, input.multiline && styles.tall]}
         {...input}
+        {...focusing}
       />
       {button && <View style={styles.button}>{button}</View>}
     </View>

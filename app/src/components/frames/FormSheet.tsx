@@ -5,7 +5,7 @@ import type { Tone } from '../../theme/themes';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { DiscardQuestion } from './DiscardGuard';
+import { Text } from '../common/Text';
 
 interface Props extends PropsWithChildren {
   form: FormStatus;
@@ -19,6 +19,23 @@ interface Props extends PropsWithChildren {
 export function FormSheet({ form, title, submitLabel, tone, onClose, children }: Props): ReactNode {
   const t = useT();
   const [isLeaving, setIsLeaving] = useState(false);
+
+  // Asked in the same sheet, because iOS freezes when two sheets close at once.
+  if (isLeaving) {
+    const stay = (): void => setIsLeaving(false);
+    const answers = (
+      <>
+        <Button label={t('common.discard')} tone="danger" onPress={onClose} />
+        <Button label={t('common.cancel')} look="plain" onPress={stay} />
+      </>
+    );
+    return (
+      <Sheet title={t('common.discardTitle')} footer={answers} onClose={stay}>
+        <Text>{t('common.discardHelp')}</Text>
+      </Sheet>
+    );
+  }
+
   const footer = (
     <>
       <Banner text={form.error} />
@@ -37,7 +54,6 @@ export function FormSheet({ form, title, submitLabel, tone, onClose, children }:
       onClose={form.hasUnsavedChanges ? () => setIsLeaving(true) : onClose}
     >
       {children}
-      {isLeaving && <DiscardQuestion onDiscard={onClose} onClose={() => setIsLeaving(false)} />}
     </Sheet>
   );
 }

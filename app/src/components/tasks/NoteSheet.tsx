@@ -69,7 +69,7 @@ function Buttons({ line, onClose, form }: Props & { form: NoteForm }): ReactNode
             onPress={() => form.switchTo('complete')}
           />
         )}
-        {(kind === 'note' || kind === 'send-back') && (
+        {kind === 'note' && (
           <Button
             label={t('tasks.undo')}
             look="plain"

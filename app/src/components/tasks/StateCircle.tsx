@@ -1,5 +1,6 @@
 import type { Day } from '@tikir/core/calendar/days';
 import type { Instance, InstanceState } from '@tikir/core/contract/instances';
+import { STATE_TONES } from '@tikir/core/reports/taskOverview';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
@@ -10,14 +11,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../common/Icon';
-
-export const STATE_TONES: Record<InstanceState, Tone> = {
-  open: 'primary',
-  done: 'success',
-  unable: 'warning',
-  missed: 'danger',
-  excused: 'away',
-};
 
 const STATE_ICONS: Partial<Record<InstanceState, LucideIcon>> = {
   done: Check,

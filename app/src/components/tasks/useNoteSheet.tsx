@@ -3,11 +3,11 @@ import type { TaskLine } from './lines';
 import { NoteSheet } from './NoteSheet';
 
 /** The note sheet for a list of rows, and the function that opens it. */
-export function useNoteSheet(openAtFirst?: TaskLine): {
+export function useNoteSheet(): {
   openSheet: (line: TaskLine) => void;
   sheet: ReactNode;
 } {
-  const [line, setLine] = useState(openAtFirst);
+  const [line, setLine] = useState<TaskLine>();
   return {
     openSheet: setLine,
     sheet: line && <NoteSheet key={line.key} line={line} onClose={() => setLine(undefined)} />,

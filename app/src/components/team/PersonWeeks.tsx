@@ -1,5 +1,6 @@
 import { addDays, eachDay, startOfWeek } from '@tikir/core/calendar/days';
 import { ascending, groupBy } from '@tikir/core/collections';
+import { STATE_TONES } from '@tikir/core/reports/taskOverview';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
@@ -12,7 +13,6 @@ import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { Waiting } from '../common/Waiting';
 import { ListScreen } from '../frames/ListScreen';
-import { STATE_TONES } from '../tasks/StateCircle';
 import { TaskRows } from '../tasks/TaskRows';
 import { WeeksGrid } from './WeeksGrid';
 

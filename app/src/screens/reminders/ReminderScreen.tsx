@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Coffee from 'lucide-react-native/icons/coffee';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Waiting } from '../../components/common/Waiting';
@@ -14,6 +14,9 @@ import { useAppDispatch, useT } from '../../hooks/useStore';
 import { showFailure } from '../../services/notices';
 import { snooze } from '../../store/alerts/snooze';
 
+/** iOS won't show a sheet while a screen is arriving or another sheet is leaving. */
+const ARRIVAL_MS = 600;
+
 /** Just the tasks that one reminder rang for. */
 export function ReminderScreen({ ids = '', open }: { ids?: string; open?: 'note' }): ReactNode {
   const t = useT();
@@ -25,7 +28,14 @@ export function ReminderScreen({ ids = '', open }: { ids?: string; open?: 'note'
   const openIds = lines
     .filter(({ instance }) => instance.state === 'open')
     .map(({ instance }) => instance.id);
-  const { openSheet, sheet } = useNoteSheet(open && lines[0]);
+  const { openSheet, sheet } = useNoteSheet();
+  const [needsNote] = useState(open && lines[0]);
+
+  useEffect(() => {
+    if (!needsNote) return;
+    const timer = setTimeout(() => openSheet(needsNote), ARRIVAL_MS);
+    return () => clearTimeout(timer);
+  }, [needsNote, openSheet]);
 
   const footer =
     openIds.length > 0 ? (

@@ -10,6 +10,7 @@ import {
   untilSent,
   waitFor,
 } from '@tikir/dev/testing/phone';
+import { Modal } from 'react-native';
 
 const AT_FIVE = { reminderTime: '17:00' };
 
@@ -116,6 +117,19 @@ test('a button on another workspace’s alert switches to it', async () => {
   await becomes(inModa, { state: 'done' });
   await tap('Back');
   expect(await screen.findByLabelText('Moda, Switch workspace')).toBeOnTheScreen();
+});
+
+test('a sheet that was left open does not cover the task that an alert opens', async () => {
+  const { owner, deniz } = await cafeWithTask(AT_FIVE);
+  await owner.addTask([deniz], { title: 'Mop the floor' });
+  await openApp({ as: deniz });
+  await tap('Mop the floor');
+  await waitFor(() => expect(notifications.scheduled()).toHaveLength(60));
+
+  await act(async () => notifications.ringNext().tap());
+
+  await screen.findByText('Remind me in 30 minutes');
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
 test('ticking in the app takes the shown alert down', async () => {

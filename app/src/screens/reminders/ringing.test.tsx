@@ -9,6 +9,7 @@ import {
   waitFor,
 } from '@tikir/dev/testing/phone';
 import { startActivityAsync } from 'expo-intent-launcher';
+import { AndroidImportance } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 const AT_FIVE = { reminderTime: '17:00' };
@@ -61,6 +62,18 @@ test('an alert that the system is late with is not cancelled', async () => {
   await phone.comeBack();
 
   await waitFor(() => expect(notifications.scheduled()).toHaveLength(61));
+});
+
+test('a phone that is a minute fast does not set again the alert that it has just rung', async () => {
+  const { phone, clock } = await denizWithReminder({ clockErrorMin: 1 });
+  await nextRingIs('2027-03-08 17:00');
+  phone.close();
+  await clock.moveTo('2027-03-08 16:59');
+
+  notifications.ringNext().press('In 30 minutes');
+  await phone.launch();
+
+  await nextRingIs('2027-03-08 17:29');
 });
 
 test('a phone whose clock is an hour fast rings at the true time', async () => {
@@ -158,14 +171,21 @@ test('a test reminder rings on the phone and reaches the inbox', async () => {
   expect(await deniz.inbox('test')).toHaveLength(1);
 });
 
-test('Android, and only Android, leads to the switch for exact alarms', async () => {
+test('a switched-off Android channel counts as denied', async () => {
+  notifications.channels.set('reminders', { importance: AndroidImportance.NONE });
+  await denizWithReminder();
+
+  await tap('More');
+
+  expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+});
+
+test('on Android, and only there, Home leads to the switch for exact alarms', async () => {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
   await denizWithReminder();
-  await tap('More');
-  await tap('Reminders');
+  await screen.findByText('Not now');
 
-  for (const row of screen.queryAllByRole('button', { name: 'Ring on the minute' }))
-    fireEvent.press(row);
+  for (const button of screen.queryAllByText('Open the switch')) fireEvent.press(button);
 
   expect(startActivityAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

@@ -64,7 +64,8 @@ export function callServer<Reply>(call: Call): Thunk<Promise<CallResult<Reply>>>
     if (reply.status < 300) return { data: reply.data };
 
     const error = { ...errorReplySchema.parse(reply.data), status: reply.status };
-    if (error.code === 'not_signed_in') dispatch(signedOut({ because: error.message }));
+    if (error.code === 'not_signed_in' && !call.token)
+      dispatch(signedOut({ because: error.message }));
     const isAboutAccess = error.status === 403 || error.code === 'workspace_not_found';
     if (isAboutAccess && url !== '/me') dispatch(accessDoubted());
     return { error };

@@ -24,8 +24,10 @@ export interface AlertAnswer {
 }
 
 export interface Scheduling {
-  /** By the phone's own clock. */
-  now: Instant;
+  /** The moment from which the plan runs, on the phone's clock. */
+  plannedFrom: Instant;
+  /** What the phone's clock reads, which may be a minute or two off that. */
+  phoneNow: Instant;
   /** Sets even unchanged alerts again, because Android drops or loosens alarms without saying so. */
   afresh: boolean;
 }

@@ -1,3 +1,4 @@
+import { addSeconds } from '@tikir/core/calendar/instants';
 import { alertSubjectSchema } from '@tikir/core/contract/messages';
 import type { Translate } from '@tikir/core/text/translate';
 import * as Notifications from 'expo-notifications';
@@ -13,10 +14,13 @@ const TEST_DELAY_SECONDS = 5;
 
 const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
 
-function toPermission({
+async function toPermission({
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): AlertPermission {
+}: Notifications.NotificationPermissionsStatus): Promise<AlertPermission> {
+  // On Android the channel can be switched off while the app is still allowed.
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
+  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
   if (granted) return 'granted';
   // Android 13 and later say "denied" even before they have asked.
   return canAskAgain ? 'undetermined' : 'denied';
@@ -66,17 +70,22 @@ function isSetAlready(alert: LocalAlert, waiting: Notifications.NotificationRequ
   );
 }
 
-async function schedule(alerts: LocalAlert[], { now, afresh }: Scheduling): Promise<void> {
+async function schedule(
+  alerts: LocalAlert[],
+  { plannedFrom, phoneNow, afresh }: Scheduling,
+): Promise<void> {
   const waiting = await Notifications.getAllScheduledNotificationsAsync();
   const wanted = new Set([TEST_ID, ...alerts.map(({ id }) => id)]);
   // Cancelled first, to stay within iOS's limit at every moment.
   for (const { identifier, content } of waiting) {
     // The plan has moved past it, but Android may ring late, and it is still owed.
-    const isOwed = String(content.data?.at) <= now;
+    const isOwed = String(content.data?.at) <= plannedFrom;
     if (!wanted.has(identifier) && !isOwed)
       await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  for (const alert of alerts.filter((one) => afresh || !isSetAlready(one, waiting))) {
+  // A slightly fast phone has already rung what the plan still holds, and iOS refuses a past time.
+  const coming = alerts.filter(({ at }) => at > addSeconds(phoneNow, 1));
+  for (const alert of coming.filter((one) => afresh || !isSetAlready(one, waiting))) {
     await Notifications.scheduleNotificationAsync({
       identifier: alert.id,
       content: contentOf(alert),

@@ -37,7 +37,7 @@ function reportPlan({ workspace, revision }: Agenda, coversUntil: Instant | null
 
 /** Brings the system's notifications into line with the agendas and the queue. */
 export function replan({ afresh = false } = {}): Thunk {
-  return async (dispatch, getState, { locks }) => {
+  return async (dispatch, getState, { device, locks }) => {
     const reports = await locks.alerts.runExclusive(async () => {
       dispatch(permissionRead(await systemAlerts.permission()));
       const state = getState();
@@ -56,7 +56,11 @@ export function replan({ afresh = false } = {}): Thunk {
       await systemAlerts.prepare(t);
       const clockErrorMin = selectClockErrorMin(state);
       const alerts = plan.alerts.map((alert) => toLocalAlert(t, alert, clockErrorMin));
-      await systemAlerts.schedule(alerts, { now: addMinutes(now, -clockErrorMin), afresh });
+      await systemAlerts.schedule(alerts, {
+        plannedFrom: addMinutes(now, -clockErrorMin),
+        phoneNow: device.now(),
+        afresh,
+      });
       await systemAlerts.withdrawAbout(new Set(answered.map(({ id }) => id)));
       return agendas.map((agenda) =>
         reportPlan(agenda, ringsItself(state, agenda) ? plan.coversUntil : null),

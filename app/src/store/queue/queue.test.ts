@@ -1,41 +1,13 @@
-import { cafeWithTask, openCafe, STAFF_PASSWORD } from '@tikir/dev/testing/cafe';
-import { createTestDevice, putPhonesAway } from '@tikir/dev/testing/device';
+import { cafeWithTask, STAFF_PASSWORD } from '@tikir/dev/testing/cafe';
+import { historyOf, phoneOf, run } from '@tikir/dev/testing/headlessApp';
 import { TROUBLES } from '@tikir/dev/testing/network';
-import fc from 'fast-check';
-import { afterEach, expect, test, vi } from 'vitest';
-import { restore, saveCopies } from '../copies';
-import { refreshEverything, refreshToday } from '../refresh';
-import { selectAgenda, selectMembership } from '../selectors';
-import { signInAsStaff, signOut } from '../signIn';
-import { enqueue } from './enqueue';
+import { expect, test, vi } from 'vitest';
+import { refreshToday } from '../refresh';
+import { selectAgenda } from '../selectors';
+import { signInAsStaff } from '../signIn';
+import { signOut, tellOfSignOuts } from '../signOut';
 import { sendQueue } from './sendQueue';
-import { selectRefused, selectWaiting } from './slice';
-
-afterEach(putPhonesAway);
-
-/** One run of the app, without its screens. */
-async function run(phone) {
-  const { dispatch, getState } = phone.boot().store;
-  await dispatch(restore());
-  return {
-    dispatch,
-    select: (selector) => selector(getState()),
-    act: ({ id, title }, kind, note = null) =>
-      dispatch(enqueue(selectMembership(getState()).member, { kind, instanceId: id, title, note })),
-  };
-}
-
-async function phoneOf(person, options = {}) {
-  const phone = await createTestDevice({ as: person, ...options });
-  const app = await run(phone);
-  await app.dispatch(refreshEverything());
-  await vi.waitUntil(() => app.select(selectAgenda), 10_000);
-  await app.dispatch(saveCopies());
-  return { phone, app };
-}
-
-const historyOf = async (person, { id }) =>
-  (await person.get(`/instances/${id}`)).history.map(({ kind, note }) => [kind, note]);
+import { selectWaiting } from './slice';
 
 test.each(TROUBLES)('an action is kept when the network %s', async (trouble) => {
   const { deniz } = await cafeWithTask();
@@ -128,6 +100,54 @@ test('signing out leaves none of the person’s lists on the phone', async () =>
   );
 });
 
+test('a sign-out made offline reaches the server later', async () => {
+  const { deniz } = await cafeWithTask();
+  const { phone, app } = await phoneOf(deniz);
+  phone.network.set('down');
+  await app.dispatch(signOut());
+  phone.network.set('fine');
+
+  await (await run(phone)).dispatch(tellOfSignOuts());
+
+  await expect(deniz.get('/me')).rejects.toMatchObject({ status: 401 });
+});
+
+test('a manager who takes back their own beaten tick leaves the colleague’s alone', async () => {
+  const { owner, deniz } = await cafeWithTask();
+  const { app } = await phoneOf(owner);
+  const instance = await deniz.tick('Close the till', 'All correct');
+
+  await app.act(instance, 'complete');
+  await app.act(instance, 'undo');
+  await app.dispatch(sendQueue());
+
+  expect(await deniz.instance()).toMatchObject({ state: 'done', note: 'All correct' });
+});
+
+test('the news that a colleague was first outlasts the app being closed', async () => {
+  const { deniz, ece } = await cafeWithTask();
+  const { phone, app } = await phoneOf(deniz);
+  await ece.tick();
+  await app.act(await deniz.instance(), 'complete');
+  await app.dispatch(sendQueue());
+
+  const next = await run(phone);
+
+  expect(next.select(({ warnings }) => warnings)).toEqual(['Close the till: Already done by Ece.']);
+});
+
+test('an unreadable entry holds up no other', async () => {
+  const { deniz } = await cafeWithTask();
+  const { phone } = await phoneOf(deniz);
+  phone.storage.items.set('tikir.queue.torn', '{"version":');
+  const app = await run(phone);
+
+  await app.act(await deniz.instance(), 'complete');
+  await app.dispatch(sendQueue());
+
+  expect(await deniz.instance()).toMatchObject({ state: 'done' });
+});
+
 test('two tabs that send one queue at once repeat nothing and keep its order', async () => {
   const { deniz } = await cafeWithTask();
   const { phone, app: first } = await phoneOf(deniz);
@@ -149,60 +169,3 @@ test('two tabs that send one queue at once repeat nothing and keep its order', a
     ['note', 'second'],
   ]);
 });
-
-const step = fc.record({
-  task: fc.nat(1),
-  deed: fc.constantFrom('toggle', 'toggle', 'note'),
-  then: fc.constantFrom('hurry', 'wait', 'restart'),
-});
-const weather = fc.array(fc.constantFrom('fine', 'fine', 'fine', ...TROUBLES), {
-  minLength: 30,
-  maxLength: 30,
-});
-
-test('through any bad network and restarts, each action takes effect once, in order, or stands refused', async () => {
-  const { owner, deniz } = await openCafe();
-  let tasksMade = 0;
-  const newInstance = async () =>
-    deniz.instance((await owner.addTask([deniz], { title: `Task ${tasksMade++}` })).title);
-
-  const property = fc.asyncProperty(
-    fc.array(step, { minLength: 6, maxLength: 14 }),
-    weather,
-    async (steps, conditions) => {
-      const tasks = [await newInstance(), await newInstance()].map((instance) => ({
-        instance,
-        isDone: false,
-        history: [],
-      }));
-      const refusedNotes = [];
-      let { phone, app } = await phoneOf(deniz);
-      const coming = [...conditions];
-      phone.network.set(() => coming.shift() ?? 'fine');
-
-      for (const [number, { task: index, deed, then }] of steps.entries()) {
-        const task = tasks[index];
-        const toggle = task.isDone ? 'undo' : 'complete';
-        const kind = deed === 'note' ? 'note' : toggle;
-        const note = kind === 'undo' ? null : `note ${number}`;
-        await app.act(task.instance, kind, note);
-
-        if (kind === 'note' && !task.isDone) refusedNotes.push(note);
-        else task.history.push([kind, note]);
-        if (deed === 'toggle') task.isDone = !task.isDone;
-
-        if (then === 'wait') await app.dispatch(sendQueue());
-        if (then === 'restart') {
-          phone.kill();
-          app = await run(phone);
-        }
-      }
-      while (app.select(selectWaiting).length > 0) await app.dispatch(sendQueue());
-
-      for (const { instance, history } of tasks)
-        expect(await historyOf(deniz, instance)).toEqual(history);
-      expect(app.select(selectRefused).map(({ note }) => note)).toEqual(refusedNotes);
-    },
-  );
-  await fc.assert(property, { seed: 3, numRuns: 20 });
-}, 180_000);

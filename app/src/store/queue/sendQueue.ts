@@ -20,6 +20,7 @@ function giveWay(action: QueuedAction<TaskIntent>, { message }: CallError): Thun
     dispatch(warned(action.note ? `${beaten} ${t('queue.noteKept')}` : beaten));
     // Read first, so that the row goes from this tick to the colleague's without showing as open.
     await dispatch(refreshAgenda(action.workspaceId));
+    await dispatch(saveCopies());
     await dispatch(dropAction(action));
   };
 }

@@ -1,3 +1,4 @@
+import { readStored } from '../readStored';
 import { selectTranslate } from '../selectors';
 import type { Thunk } from '../types';
 import type { QueuedAction } from './actions';
@@ -14,8 +15,10 @@ export function loadQueue(): Thunk {
       const keys = (await storage.getAllKeys()).filter(
         (key) => key.startsWith(KEY_PREFIX) && !held.has(key),
       );
-      const texts = await Promise.all(keys.map((key) => storage.getItem(key)));
-      const found: QueuedAction[] = texts.flatMap((text) => (text ? JSON.parse(text) : []));
+      // One that can't be read stays in storage for the next try, and holds up no other.
+      const found = (
+        await Promise.all(keys.map((key) => readStored<QueuedAction>(storage, key)))
+      ).filter((action) => action !== null);
       if (found.length > 0) dispatch(actionsStored(found));
     });
 }

@@ -67,6 +67,7 @@ export const reminders = {
     en: 'Allow “Alarms & reminders”, or Android may ring late.',
     tr: '“Alarmlar ve hatırlatıcılar” iznini verin; yoksa Android geç çalabilir.',
   },
+  openSwitch: { en: 'Open the switch', tr: 'Ayarı aç' },
   test: { en: 'Send me a test reminder', tr: 'Bana deneme hatırlatması gönder' },
   testOnPhone: { en: 'It rings in a few seconds.', tr: 'Birkaç saniye içinde çalacak.' },
   testInInbox: { en: 'It is in your inbox.', tr: 'Gelen kutunuza gönderildi.' },

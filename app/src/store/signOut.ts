@@ -1,0 +1,40 @@
+import { callServer } from '../services/api/callServer';
+import type { KeyValueStore } from '../services/device/device';
+import { readStored } from './readStored';
+import { signedOut } from './session';
+import type { Thunk } from './types';
+
+// Until the server hears of a sign-out, it believes that this phone still rings for that person.
+// So their token is kept, for this one use, until it has heard.
+const UNTOLD_KEY = 'tikir.untoldSignOuts';
+
+async function readUntold(secrets: KeyValueStore): Promise<string[]> {
+  return (await readStored<string[]>(secrets, UNTOLD_KEY)) ?? [];
+}
+
+export function tellOfSignOuts(): Thunk {
+  return async (dispatch, _getState, { device: { secrets } }) => {
+    for (const token of await readUntold(secrets)) {
+      const { error } = await dispatch(
+        callServer({ method: 'POST', url: '/auth/sign-out', token }),
+      );
+      if (error && error.status !== 401) return;
+      const others = (await readUntold(secrets)).filter((other) => other !== token);
+      await secrets.setItem(UNTOLD_KEY, JSON.stringify(others));
+    }
+  };
+}
+
+/** Takes effect at once, with or without a network. */
+export function signOut(): Thunk {
+  return async (dispatch, getState, { device: { secrets } }) => {
+    const { signIn } = getState().session;
+    if (!signIn) return;
+    dispatch(signedOut({ because: null }));
+    await secrets.setItem(
+      UNTOLD_KEY,
+      JSON.stringify([...(await readUntold(secrets)), signIn.token]),
+    );
+    await dispatch(tellOfSignOuts());
+  };
+}

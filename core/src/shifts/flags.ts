@@ -1,0 +1,33 @@
+import type { TimeReportDay } from '../contract/timeReport';
+import { formatDuration } from '../text/format';
+import type { Translate } from '../text/translate';
+
+export type Flagged = Partial<
+  Pick<TimeReportDay, 'needsReview' | 'lateMin' | 'earlyMin' | 'corrected'>
+>;
+
+interface Flag {
+  label: string;
+  tone: 'danger' | 'warning' | 'neutral';
+}
+
+/** What stands out about a day or a shift. */
+export function flagsOf(
+  t: Translate,
+  { needsReview, lateMin, earlyMin, corrected }: Flagged,
+): Flag[] {
+  const flags: Flag[] = [];
+  if (needsReview) flags.push({ tone: 'danger', label: t('shifts.needsReview') });
+  if (lateMin)
+    flags.push({
+      tone: 'warning',
+      label: t('shifts.late', { duration: formatDuration(t, lateMin) }),
+    });
+  if (earlyMin)
+    flags.push({
+      tone: 'warning',
+      label: t('shifts.early', { duration: formatDuration(t, earlyMin) }),
+    });
+  if (corrected) flags.push({ tone: 'neutral', label: t('shifts.corrected') });
+  return flags;
+}
