@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { openPool } from './pool';
+import { PreparingClient } from './prepared';
 import type { Tables } from './tables';
 
 /** The pool, or a transaction on it. */
@@ -16,7 +17,7 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 export function openDatabase(url: string, log: Logger, connections = 16): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: async () => openPool(url, log, { max: connections, types }),
+      pool: async () => openPool(url, log, { max: connections, types, Client: PreparingClient }),
     }),
     plugins: [new CamelCasePlugin()],
   });

@@ -39,7 +39,7 @@ async function watchForSilence(url: string, pool: pg.Pool, onSilence: () => void
 export function openPool(
   url: string,
   log: Logger,
-  options: Pick<pg.PoolConfig, 'max' | 'types'>,
+  options: Pick<pg.PoolConfig, 'max' | 'types' | 'Client'>,
 ): pg.Pool {
   const sockets = new Set<Socket>();
   const pool = new pg.Pool({

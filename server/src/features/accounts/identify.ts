@@ -2,6 +2,7 @@ import type { Day } from '@tikir/core/calendar/days';
 import { minutesBetween, MINUTES_IN_DAY, type Instant } from '@tikir/core/calendar/instants';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
+import { prepared, type Given } from '../../db/prepared';
 import type { MemberRow, WorkspaceRow } from '../../db/tables/accounts';
 import { oldestLiveUse } from './sessions';
 import { hashToken } from './tokens';
@@ -29,6 +30,25 @@ interface Identified {
   workspace: WorkspaceRow | null;
 }
 
+const findSession = prepared(
+  (db, given: Given<{ tokenHash: string; workspaceId: string | null }>) =>
+    db
+      .selectFrom('sessions')
+      .leftJoin('members', (join) =>
+        join
+          .onRef('members.userId', '=', 'sessions.userId')
+          .on('members.workspaceId', '=', given('workspaceId')),
+      )
+      .leftJoin('workspaces', 'workspaces.id', 'members.workspaceId')
+      .selectAll('workspaces')
+      .select((eb) => [
+        'sessions.userId',
+        'sessions.lastUsedAt',
+        eb.fn.toJson('members').$castTo<MemberRow | null>().as('member'),
+      ])
+      .where('tokenHash', '=', given('tokenHash')),
+);
+
 /** The token's session, with its person's place in the workspace if they have one. */
 export async function identify(
   db: Database,
@@ -37,22 +57,7 @@ export async function identify(
   now: Instant,
 ): Promise<Identified> {
   const tokenHash = hashToken(token);
-  const found = await db
-    .selectFrom('sessions')
-    .leftJoin('members', (join) =>
-      join
-        .onRef('members.userId', '=', 'sessions.userId')
-        .on('members.workspaceId', '=', workspaceId),
-    )
-    .leftJoin('workspaces', 'workspaces.id', 'members.workspaceId')
-    .selectAll('workspaces')
-    .select((eb) => [
-      'sessions.userId',
-      'sessions.lastUsedAt',
-      eb.fn.toJson('members').$castTo<MemberRow | null>().as('member'),
-    ])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [found] = await findSession(db, { tokenHash, workspaceId });
   if (!found || found.lastUsedAt < oldestLiveUse(now)) throw new Refusal('not_signed_in');
 
   const { userId, lastUsedAt, member, ...workspace } = found;

@@ -1,5 +1,6 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
+import { prepared, type Given } from '../../db/prepared';
 import { isConnectionError } from '../../db/errors';
 import type { Caller } from '../accounts/identify';
 
@@ -7,6 +8,17 @@ export interface ActionKey {
   id: string;
   path: string;
 }
+
+const insertAction = prepared(
+  (db, given: Given<ActionKey & Record<'memberId' | 'result' | 'now', string>>) =>
+    db.insertInto('actions').values({
+      id: given('id'),
+      path: given('path'),
+      memberId: given('memberId'),
+      result: given('result'),
+      createdAt: given('now'),
+    }),
+);
 
 /**
  * Runs a queued action in a transaction, at most once for its id. A repeat is rolled back, either
@@ -22,10 +34,7 @@ export async function runOnce<Result extends object>(
   try {
     return await db.transaction().execute(async (trx) => {
       const result = await act(trx);
-      await trx
-        .insertInto('actions')
-        .values({ ...key, memberId: member.id, result: JSON.stringify(result), createdAt: now })
-        .execute();
+      await insertAction(trx, { ...key, memberId: member.id, result: JSON.stringify(result), now });
       return result;
     });
   } catch (error) {

@@ -8,6 +8,7 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import { instanceId } from '@tikir/core/tasks/instanceId';
 import { conflictWith, isAnswered, missingNote, type TaskAction } from '@tikir/core/tasks/outcome';
 import type { Database } from '../../db/database';
+import { prepared, type Given } from '../../db/prepared';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
@@ -42,17 +43,25 @@ async function lockNamedInstance(
   return lockNamedInstance(trx, caller, { ...request, id });
 }
 
+const insertStep = prepared(
+  (db, given: Given<Omit<HistoryStep, 'memberName'> & { instanceId: string }>) =>
+    db.insertInto('instanceSteps').values({
+      instanceId: given('instanceId'),
+      memberId: given('memberId'),
+      kind: given('kind'),
+      note: given('note'),
+      at: given('at'),
+      arrivedAt: given('arrivedAt'),
+    }),
+);
+
 async function addToHistory(
   trx: Database,
   { member, now }: Caller,
   instance: Instance,
   step: Pick<HistoryStep, 'kind' | 'note' | 'at'>,
 ): Promise<void> {
-  const { kind, note, at } = step;
-  await trx
-    .insertInto('instanceSteps')
-    .values({ instanceId: instance.id, memberId: member.id, kind, note, at, arrivedAt: now })
-    .execute();
+  await insertStep(trx, { ...step, instanceId: instance.id, memberId: member.id, arrivedAt: now });
 }
 
 async function tellSentBack(
@@ -80,7 +89,7 @@ async function tellSentBack(
 
 async function act(services: Services, caller: Caller, request: Request): Promise<Result> {
   const trx = services.db;
-  await shareChecklists(trx, caller.workspace.id);
+  await shareChecklists(trx, { workspaceId: caller.workspace.id });
   const { instance, group } = await lockNamedInstance(trx, caller, request);
   const { kind, note = null } = request;
   const { at, untimely } = judgeTime(caller, instance, request);

@@ -3,7 +3,8 @@ import type { List } from '@tikir/core/contract/common';
 import type { Instance, InstanceQuery, Today, TodayQuery } from '@tikir/core/contract/instances';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
 import type { Database } from '../../db/database';
-import { pageOf } from '../../db/pages';
+import { prepared, type Given } from '../../db/prepared';
+import { pageOf, wholeList } from '../../db/pages';
 import type { Caller } from '../accounts/identify';
 import { whoseRows } from '../members/scope';
 import { selectInstances, type InstanceQueryBuilder } from './queries';
@@ -22,10 +23,30 @@ async function readPage(
   return pageOf(await query.execute(), PAGE_SIZE);
 }
 
+const selectPersonToday = prepared(
+  (db, given: Given<Record<'workspaceId' | 'memberId' | 'today', string>>) =>
+    selectInstances(db, given('workspaceId'))
+      .where('memberId', '=', given('memberId'))
+      .where('periodEnd', '>=', given('today'))
+      .orderBy('id'),
+);
+
+/** One person's instances of the current periods. They always fit one page. */
+export function listPersonToday(
+  db: Database,
+  { workspace, today }: Caller,
+  memberId: string,
+): Promise<Instance[]> {
+  return selectPersonToday(db, { workspaceId: workspace.id, memberId, today });
+}
+
 /** The instances of the current periods. */
 export async function listToday(db: Database, caller: Caller, asked: TodayQuery): Promise<Today> {
-  const current = selectInstances(db, caller.workspace.id).where('periodEnd', '>=', caller.today);
-  return { ...(await readPage(current, caller, asked)), revision: caller.workspace.revision };
+  const { id, revision } = caller.workspace;
+  const memberId = whoseRows(caller, asked.memberId);
+  if (memberId) return { ...wholeList(await listPersonToday(db, caller, memberId)), revision };
+  const current = selectInstances(db, id).where('periodEnd', '>=', caller.today);
+  return { ...(await readPage(current, caller, asked)), revision };
 }
 
 /** The instances that are due in a range of days. */

@@ -1,5 +1,5 @@
 import type { Instance } from '@tikir/core/contract/instances';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 
@@ -29,7 +29,10 @@ export const INSTANCE_COLUMNS = [
 
 export type InstanceQueryBuilder = SelectQueryBuilder<Tables, 'visibleInstances', Instance>;
 
-export function selectInstances(db: Database, workspaceId: string): InstanceQueryBuilder {
+export function selectInstances(
+  db: Database,
+  workspaceId: string | Expression<string>,
+): InstanceQueryBuilder {
   return db
     .selectFrom('visibleInstances')
     .select(INSTANCE_COLUMNS)

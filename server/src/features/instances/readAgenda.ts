@@ -7,6 +7,7 @@ import type { NotNull } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { liveTasks } from '../tasks/queries';
+import { listPersonToday } from './listInstances';
 import { selectInstances } from './queries';
 
 const RECENT_NOTES = 3;
@@ -65,10 +66,7 @@ export async function readAgenda(db: Database, caller: Caller): Promise<Agenda> 
   const { workspace, member, today } = caller;
   const [tasks, instances, away, snoozes, summaryDays] = await Promise.all([
     readAssignedTasks(db, caller),
-    selectInstances(db, workspace.id)
-      .where('memberId', '=', member.id)
-      .where('periodEnd', '>=', today)
-      .execute(),
+    listPersonToday(db, caller, member.id),
     db
       .selectFrom('absences')
       .select(['from', 'to'])

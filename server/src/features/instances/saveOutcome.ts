@@ -1,10 +1,17 @@
 import { wasSentLater } from '@tikir/core/calendar/actionTime';
+import type { Day } from '@tikir/core/calendar/days';
 import { todayAt } from '@tikir/core/calendar/workingDay';
 import type { Instance } from '@tikir/core/contract/instances';
-import { isAnswered, outcomeAfter, outcomeOf, type TaskAction } from '@tikir/core/tasks/outcome';
+import {
+  isAnswered,
+  outcomeAfter,
+  outcomeOf,
+  type Outcome,
+  type TaskAction,
+} from '@tikir/core/tasks/outcome';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { anyOf } from '../../db/sql';
+import { prepared, type Given } from '../../db/prepared';
 import type { WorkspaceNow } from '../accounts/identify';
 import { closePeriods } from '../tasks/closePeriods';
 import { liveTasks } from '../tasks/queries';
@@ -47,6 +54,30 @@ async function catchUp(
     .executeTakeFirstOrThrow();
 }
 
+interface OutcomeUpdate extends Outcome {
+  ids: string[];
+  sentLater: boolean;
+  answeredOn: Day | null;
+  isNoteEdit: boolean;
+}
+
+const updateOutcome = prepared((db, given: Given<OutcomeUpdate>) =>
+  db
+    .updateTable('instances')
+    .set({
+      state: given('state'),
+      note: given('note'),
+      doneAt: given('doneAt'),
+      doneBy: given('doneBy'),
+      doneFor: given('doneFor'),
+      sentBackReason: given('sentBackReason'),
+      sentLater: given('sentLater'),
+      answeredOn: sql`case when ${given('isNoteEdit')} then answered_on else ${given('answeredOn')} end`,
+      version: sql`version + 1`,
+    })
+    .where('id', '=', sql<string>`any(${given('ids')})`),
+);
+
 /** Stores what an allowed action makes of the instance and of those that share it. */
 export async function saveOutcome(
   trx: Database,
@@ -66,21 +97,7 @@ export async function saveOutcome(
     : isAnswered(outcome) && wasSentLater(action.at, current.now);
   const answeredOn = isAnswered(outcome) ? todayAt(current.workspace, action.at) : null;
   const ids = affectedBy(action, instance, group).map(({ id }) => id);
-  await trx
-    .updateTable('instances')
-    .set({
-      state: outcome.state,
-      note: outcome.note,
-      doneAt: outcome.doneAt,
-      doneBy: outcome.doneBy,
-      doneFor: outcome.doneFor,
-      sentBackReason: outcome.sentBackReason,
-      sentLater,
-      answeredOn: isNoteEdit ? undefined : answeredOn,
-      version: sql`version + 1`,
-    })
-    .where('id', '=', anyOf(ids))
-    .execute();
+  await updateOutcome(trx, { ...outcome, ids, sentLater, answeredOn, isNoteEdit });
 
   if (!isAnswered(outcome)) return catchUp(trx, current, instance, ids);
   if (instance.withdrawnAt) await withdrawRepeatedOneOffs(trx, current, [instance.taskDefId]);

@@ -28,7 +28,7 @@ export function needsReviewAt(now: Instant): RawBuilder<boolean> {
 /** The member's open shift, whose null end sorts first, or else the last that they ended. */
 export function selectLatestShift(
   db: Database,
-  memberId: string,
+  memberId: string | RawBuilder<string>,
 ): SelectQueryBuilder<Tables, 'shifts', ShiftRow> {
   return db
     .selectFrom('shifts')

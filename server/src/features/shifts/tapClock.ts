@@ -7,11 +7,16 @@ import { LIMITS } from '@tikir/core/limits';
 import { afterTap, tapConflict, type ClockTap } from '@tikir/core/shifts/taps';
 import { isForgotten } from '@tikir/core/shifts/times';
 import type { Database } from '../../db/database';
+import { prepared, type Given } from '../../db/prepared';
 import { refuseOn } from '../../db/errors';
 import type { ShiftRow } from '../../db/tables/shifts';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
 import { insertShift, selectLatestShift, timeColumns, toShift, updateShift } from './queries';
+
+const lockLatestShift = prepared((db, given: Given<{ memberId: string }>) =>
+  selectLatestShift(db, given('memberId')).forNoKeyUpdate(),
+);
 
 function openShift(trx: Database, caller: Caller, times: ShiftTimes): Promise<ShiftRow> {
   const { workspace, member, now, today } = caller;
@@ -29,7 +34,7 @@ async function saveTap(trx: Database, caller: Caller, tap: ClockTap): Promise<Sh
   if (minutesBetween(tap.at, now) > LIMITS.lateActionDays * MINUTES_IN_DAY)
     throw new Refusal('tap_too_old');
 
-  const [latest = null] = await selectLatestShift(trx, member.id).forNoKeyUpdate().execute();
+  const [latest = null] = await lockLatestShift(trx, { memberId: member.id });
   const conflict = tapConflict(latest, tap);
   if (conflict) throw new Refusal(conflict);
 

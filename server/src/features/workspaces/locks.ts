@@ -1,14 +1,17 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import { prepared, type Given } from '../../db/prepared';
 import type { WorkspaceRow } from '../../db/tables/accounts';
 
 // Ticks share a workspace's checklist lock, and whatever changes many instances takes it alone.
 // So an edit or a new day never interleaves with a tick, and the two never deadlock on rows.
 
-export async function shareChecklists(trx: Database, workspaceId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock_shared(hashtextextended(${workspaceId}, 0))`.execute(trx);
-}
+export const shareChecklists = prepared((db, given: Given<{ workspaceId: string }>) =>
+  db.selectNoFrom(
+    sql`pg_advisory_xact_lock_shared(hashtextextended(${given('workspaceId')}, 0))`.as('lock'),
+  ),
+);
 
 export async function lockChecklists(trx: Database, workspaceId: string): Promise<WorkspaceRow> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${workspaceId}, 0))`.execute(trx);
