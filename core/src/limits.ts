@@ -7,6 +7,7 @@ export const LIMITS = {
   tasks: 2000,
   rangeDays: 366,
   pdfLines: 10_000,
+  reportShifts: 100_000,
   failedSignIns: 10,
   failedSignInWindowMin: 15,
   /** How long after it was made a queued task action is still judged by that time. */

@@ -49,6 +49,11 @@ export const reports = {
 } satisfies Phrases;
 
 export const reportRefusals = {
+  too_many_shifts: {
+    status: 413,
+    en: 'A time report can hold at most 100,000 shifts. Choose fewer days or one person.',
+    tr: 'Bir mesai raporunda en fazla 100.000 vardiya olabilir. Daha az gün ya da tek bir kişi seçin.',
+  },
   too_many_lines: {
     status: 413,
     en: 'A report or its PDF can list at most 10,000 lines. Choose fewer days, or one person.',

@@ -23,7 +23,8 @@ export function copyLastWeek(db: Database, caller: Caller, week: Day): Promise<C
       .where('date', '>=', addDays(monday, -DAYS_IN_WEEK))
       .where('date', '<', monday)
       .where('active', '=', true)
-      .where((eb) => eb.not(isAway('slots.memberId', aWeekLater)));
+      // As `not exists`, it may be planned as a scan of all absences for each cell.
+      .where(isAway('slots.memberId', aWeekLater), 'is', false);
     const filled = await trx
       .insertInto('scheduleSlots')
       .columns(['workspaceId', 'memberId', 'date', 'start', 'end', 'dayOff'])

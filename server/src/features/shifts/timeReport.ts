@@ -1,7 +1,10 @@
 import type { Day } from '@tikir/core/calendar/days';
+import { daysBetween } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
+import { Refusal } from '@tikir/core/contract/refusal';
 import type { Timesheet } from '@tikir/core/contract/shifts';
 import type { TimeReport, TimeReportQuery } from '@tikir/core/contract/timeReport';
+import { LIMITS } from '@tikir/core/limits';
 import { dayCounter, totalOf, type SlotHours } from '@tikir/core/shifts/countDay';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
@@ -37,6 +40,25 @@ async function readHours(
 
 function byDay<Row extends { date: Day }>(rows: Row[]): [Row, ...Row[]][] {
   return [...groupBy(rows, (row) => row.date).values()];
+}
+
+/** A year of a thousand people's days would be tens of megabytes, which no phone could take. */
+async function checkSize(
+  db: Database,
+  { workspace }: Caller,
+  { from, to, memberId }: TimeReportQuery,
+): Promise<void> {
+  const couldBeTooMany = LIMITS.members * (daysBetween(from, to) + 1) > LIMITS.reportShifts;
+  if (memberId || !couldBeTooMany) return;
+  const oneTooMany = await db
+    .selectFrom('shifts')
+    .select('date')
+    .where('workspaceId', '=', workspace.id)
+    .where((eb) => eb.between('date', from, to))
+    .offset(LIMITS.reportShifts)
+    .limit(1)
+    .executeTakeFirst();
+  if (oneTooMany) throw new Refusal('too_many_shifts');
 }
 
 export async function readTimeReport(
