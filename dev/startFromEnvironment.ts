@@ -23,7 +23,11 @@ export async function startFromEnvironment(defaultHost: string): Promise<DevServ
     .select('id')
     .limit(1)
     .executeTakeFirst();
-  if (SEED !== 'false' && !someone) await seedDemoCafe(server.url);
+  if (SEED !== 'false' && !someone) {
+    console.log('Making the demo café…');
+    await seedDemoCafe(server.url, new Date().toISOString());
+    server.clock.set(new Date().toISOString());
+  }
 
   console.log(
     `Tıkır's dev server is at ${server.url} (test logins and controls: ${server.url}/dev)`,

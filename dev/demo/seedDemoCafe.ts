@@ -1,9 +1,14 @@
 import { addDays, eachDay, type Day } from '@tikir/core/calendar/days';
+import type { Instant } from '@tikir/core/calendar/instants';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
+import { ascending, groupBy, unique } from '@tikir/core/collections';
 import { at, setClock } from '../client/controls';
 import { Person } from '../client/person';
 import { STAFF } from '../logins';
+import { absenceEvents } from './absences';
+import { announcementEvents } from './announcements';
 import type { DemoCafe, DemoEvent } from './events';
+import { isAway, shiftEvents } from './shifts';
 import { DEMO_TASKS } from './tasks';
 
 const DAYS_OF_HISTORY = 14;
@@ -28,7 +33,8 @@ async function openCafe(url: string): Promise<DemoCafe> {
 function ticksOn({ staff }: DemoCafe, day: Day, dayNumber: number): DemoEvent[] {
   return DEMO_TASKS.flatMap(({ task, people, doneAt, notes = [] }, taskNumber) => {
     const name = people[(dayNumber + taskNumber) % people.length];
-    if (!name || (dayNumber * 3 + taskNumber) % FORGETS_ONE_IN === 0) return [];
+    if (!name || isAway(name, dayNumber) || (dayNumber * 3 + taskNumber) % FORGETS_ONE_IN === 0)
+      return [];
     const happen = async (): Promise<void> => {
       const due = (await staff[name].today()).find(
         ({ title, dueDate }) => title === task.title && dueDate === day,
@@ -52,23 +58,38 @@ function readingOn({ owner, staff }: DemoCafe, day: Day): DemoEvent[] {
   }));
 }
 
+/** Stops the clock at each reminder and summary time, or they would all be logged as late. */
+function ringsOn({ owner }: DemoCafe, day: Day): DemoEvent[] {
+  const times = unique(DEMO_TASKS.flatMap(({ task }) => task.reminderTime ?? []));
+  return [...times, owner.workspace.summaryTime].map((time) => ({
+    at: at(`${day} ${time}`),
+    happen: () => Promise.resolve(),
+  }));
+}
+
 /** Lives through a café's last two weeks by the API, moving the clock, and ends at `now`. */
-export async function seedDemoCafe(url: string, now = new Date().toISOString()): Promise<void> {
+export async function seedDemoCafe(url: string, now: Instant): Promise<DemoCafe> {
   const today = workingDayAt({ timeZone: 'Europe/Istanbul', dayStartsAt: '00:00' }, now);
   const days = eachDay(addDays(today, -DAYS_OF_HISTORY), today);
 
   await setClock(url, at(`${days[0]} 07:00`));
   const cafe = await openCafe(url);
-  const events = days.flatMap((day, dayNumber) => [
-    ...readingOn(cafe, day),
-    ...ticksOn(cafe, day, dayNumber),
-  ]);
+  const events = [
+    ...absenceEvents(cafe, days),
+    ...shiftEvents(cafe, days),
+    ...announcementEvents(cafe, days),
+    ...days.flatMap((day, dayNumber) => [
+      ...readingOn(cafe, day),
+      ...ticksOn(cafe, day, dayNumber),
+      ...ringsOn(cafe, day),
+    ]),
+  ];
 
-  for (const event of events
-    .filter((one) => one.at < now)
-    .sort((a, b) => a.at.localeCompare(b.at))) {
-    await setClock(url, event.at);
-    await event.happen();
+  const past = events.filter((event) => event.at < now).sort((a, b) => ascending(a.at, b.at));
+  for (const [instant, together] of groupBy(past, (event) => event.at)) {
+    await setClock(url, instant);
+    for (const event of together) await event.happen();
   }
   await setClock(url, now);
+  return cafe;
 }

@@ -24,7 +24,7 @@ function inTurn(minutes: number[], turn: number): number {
   return minutes[turn % minutes.length] ?? 0;
 }
 
-function isAway(name: StaffName, dayNumber: number): boolean {
+export function isAway(name: StaffName, dayNumber: number): boolean {
   return name === 'zeynep' && (dayNumber === 3 || dayNumber === 4);
 }
 
