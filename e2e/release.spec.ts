@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
@@ -15,7 +15,8 @@ test.describe.configure({ mode: 'default' });
 
 test.beforeAll(async () => {
   await createDatabaseIfMissing(DATABASE_URL);
-  server = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  execSync('npm run prestart');
+  server = spawn(process.execPath, ['server/dist/main.js'], {
     env: { DATABASE_URL, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { SERVER_TIME_HEADER } from '@tikir/core/contract/common';
 import { LIMITS } from '@tikir/core/limits';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { guardRoutes } from './http/access';
 import type { Api } from './http/api';
@@ -26,6 +26,10 @@ interface ServerOptions {
 export async function createServer(services: Services, options: ServerOptions = {}): Promise<Api> {
   const api = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
+    // Every open app calls every few seconds, so only a debug log lists each call.
+    logController: new LogController({
+      disableRequestLogging: !services.log.isLevelEnabled('debug'),
+    }),
     bodyLimit: LIMITS.requestBytes,
     trustProxy: ['loopback', ...(options.trustedProxies ?? [])],
     frameworkErrors: answerError,

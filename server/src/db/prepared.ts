@@ -5,6 +5,16 @@ import type { Database } from './database';
 /** Stands, in a statement, for one of the values that each call will give. */
 export type Given<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
 
+/** For `.values` or `.set`: each of these columns, from the value of the same name. */
+export function columns<Values, Name extends keyof Values>(
+  given: Given<Values>,
+  names: readonly Name[],
+): { [Column in Name]: RawBuilder<Values[Column]> } {
+  return Object.fromEntries(names.map((name) => [name, given(name)])) as ReturnType<
+    typeof columns<Values, Name>
+  >;
+}
+
 class Placeholder<Values> {
   constructor(readonly name: keyof Values) {}
 }

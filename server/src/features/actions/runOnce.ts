@@ -1,6 +1,6 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
-import { prepared, type Given } from '../../db/prepared';
+import { columns, prepared, type Given } from '../../db/prepared';
 import { isConnectionError } from '../../db/errors';
 import type { Caller } from '../accounts/identify';
 
@@ -10,14 +10,10 @@ export interface ActionKey {
 }
 
 const insertAction = prepared(
-  (db, given: Given<ActionKey & Record<'memberId' | 'result' | 'now', string>>) =>
-    db.insertInto('actions').values({
-      id: given('id'),
-      path: given('path'),
-      memberId: given('memberId'),
-      result: given('result'),
-      createdAt: given('now'),
-    }),
+  (db, given: Given<ActionKey & Record<'memberId' | 'result' | 'createdAt', string>>) =>
+    db
+      .insertInto('actions')
+      .values(columns(given, ['id', 'path', 'memberId', 'result', 'createdAt'])),
 );
 
 /**
@@ -34,7 +30,12 @@ export async function runOnce<Result extends object>(
   try {
     return await db.transaction().execute(async (trx) => {
       const result = await act(trx);
-      await insertAction(trx, { ...key, memberId: member.id, result: JSON.stringify(result), now });
+      await insertAction(trx, {
+        ...key,
+        memberId: member.id,
+        result: JSON.stringify(result),
+        createdAt: now,
+      });
       return result;
     });
   } catch (error) {

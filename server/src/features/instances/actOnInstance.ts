@@ -8,7 +8,7 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import { instanceId } from '@tikir/core/tasks/instanceId';
 import { conflictWith, isAnswered, missingNote, type TaskAction } from '@tikir/core/tasks/outcome';
 import type { Database } from '../../db/database';
-import { prepared, type Given } from '../../db/prepared';
+import { columns, prepared, type Given } from '../../db/prepared';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
@@ -45,14 +45,9 @@ async function lockNamedInstance(
 
 const insertStep = prepared(
   (db, given: Given<Omit<HistoryStep, 'memberName'> & { instanceId: string }>) =>
-    db.insertInto('instanceSteps').values({
-      instanceId: given('instanceId'),
-      memberId: given('memberId'),
-      kind: given('kind'),
-      note: given('note'),
-      at: given('at'),
-      arrivedAt: given('arrivedAt'),
-    }),
+    db
+      .insertInto('instanceSteps')
+      .values(columns(given, ['instanceId', 'memberId', 'kind', 'note', 'at', 'arrivedAt'])),
 );
 
 async function addToHistory(

@@ -11,7 +11,7 @@ import {
 } from '@tikir/core/tasks/outcome';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { prepared, type Given } from '../../db/prepared';
+import { columns, prepared, type Given } from '../../db/prepared';
 import type { WorkspaceNow } from '../accounts/identify';
 import { closePeriods } from '../tasks/closePeriods';
 import { liveTasks } from '../tasks/queries';
@@ -65,13 +65,15 @@ const updateOutcome = prepared((db, given: Given<OutcomeUpdate>) =>
   db
     .updateTable('instances')
     .set({
-      state: given('state'),
-      note: given('note'),
-      doneAt: given('doneAt'),
-      doneBy: given('doneBy'),
-      doneFor: given('doneFor'),
-      sentBackReason: given('sentBackReason'),
-      sentLater: given('sentLater'),
+      ...columns(given, [
+        'state',
+        'note',
+        'doneAt',
+        'doneBy',
+        'doneFor',
+        'sentBackReason',
+        'sentLater',
+      ]),
       answeredOn: sql`case when ${given('isNoteEdit')} then answered_on else ${given('answeredOn')} end`,
       version: sql`version + 1`,
     })

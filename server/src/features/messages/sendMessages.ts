@@ -6,6 +6,7 @@ import type { MessageKind } from '@tikir/core/contract/messages';
 import { CHANNELS } from '@tikir/core/contract/reminders';
 import type { MessageText } from '@tikir/core/reminders/wording';
 import { translator, type Translate } from '@tikir/core/text/translate';
+import { insertMany } from '../../db/insertMany';
 import { anyOf } from '../../db/sql';
 import { queueJob } from '../../jobs/queue';
 import type { Services } from '../../services';
@@ -78,8 +79,8 @@ export async function sendMessages(
       };
     }),
   );
-  await db.insertInto('messages').values(messages).execute();
-  await db.insertInto('deliveries').values(deliveries).execute();
+  await insertMany(db, 'messages', messages);
+  await insertMany(db, 'deliveries', deliveries);
 
   const waiting = new Set(deliveries.filter(({ dueAt }) => dueAt).map(({ channel }) => channel));
   if (waiting.has('push')) await queueJob(db, 'push', { workspaceId: workspace.id });

@@ -2,6 +2,7 @@ import type { Instant } from '@tikir/core/calendar/instants';
 import { ascending, byId, groupBy } from '@tikir/core/collections';
 import type { Silence } from '@tikir/core/reminders/ringing';
 import { reminderText } from '@tikir/core/reminders/wording';
+import { insertMany } from '../../db/insertMany';
 import type { Services } from '../../services';
 import type { WorkspaceNow } from '../accounts/identify';
 import { sendMessages, type Draft } from '../messages/sendMessages';
@@ -59,5 +60,5 @@ export async function sendReminders(
     createdAt: now,
     messageId: entry.silence ? null : (messageIds.get(entry.memberId) ?? null),
   }));
-  await services.db.insertInto('reminderLog').values(log).execute();
+  await insertMany(services.db, 'reminderLog', log);
 }

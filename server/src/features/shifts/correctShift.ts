@@ -8,7 +8,8 @@ import type { ShiftRow } from '../../db/tables/shifts';
 import type { Caller } from '../accounts/identify';
 import { findMember } from '../members/queries';
 import { lockWorkspaceRow } from '../workspaces/locks';
-import { insertShift, timeColumns, toShift, updateShift } from './queries';
+import { toShift } from './queries';
+import { insertShift, timeColumns, updateShift } from './saveShift';
 
 const refuseOverlap = refuseOn('no_overlapping_shifts', new Refusal('shifts_overlap'));
 

@@ -12,7 +12,8 @@ import { refuseOn } from '../../db/errors';
 import type { ShiftRow } from '../../db/tables/shifts';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
-import { insertShift, selectLatestShift, timeColumns, toShift, updateShift } from './queries';
+import { selectLatestShift, toShift } from './queries';
+import { insertShift, timeColumns, updateShift } from './saveShift';
 
 const lockLatestShift = prepared((db, given: Given<{ memberId: string }>) =>
   selectLatestShift(db, given('memberId')).forNoKeyUpdate(),
