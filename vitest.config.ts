@@ -9,7 +9,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['{server,app}/src/**/*.test.ts', 'dev/demo/*.test.ts'],
+          include: ['{server,app}/src/**/*.test.ts', 'dev/fixtures/*.test.ts'],
           globalSetup: 'dev/testing/templateDatabase.ts',
           setupFiles: 'dev/testing/testServer.ts',
           testTimeout: 60_000,
