@@ -66,6 +66,7 @@ export async function readTimeReport(
   caller: Caller,
   asked: TimeReportQuery,
 ): Promise<TimeReport> {
+  await checkSize(db, caller, asked);
   const [members, shifts, hoursOf] = await Promise.all([
     listMembers(db, caller.workspace.id),
     selectAsked(db, caller, asked).execute(),
