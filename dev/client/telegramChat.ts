@@ -30,7 +30,9 @@ export class TelegramChat {
   }
 
   async say(text: string, replyTo?: BotMessage): Promise<void> {
-    const reply_to_message = replyTo && this.envelope(replyTo.message_id);
+    // Telegram repeats a message's buttons, and no other markup.
+    const reply_markup = replyTo?.reply_markup?.inline_keyboard && replyTo.reply_markup;
+    const reply_to_message = replyTo && { ...this.envelope(replyTo.message_id), reply_markup };
     await this.send({
       message: { ...this.envelope(10_000 + this.updates), text, reply_to_message },
     });

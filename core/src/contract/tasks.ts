@@ -14,7 +14,7 @@ export type Completion = z.infer<typeof completionSchema>;
 
 const weekdaySchema = z.int().min(1).max(7);
 
-export const assigneeIdsSchema = z
+const assigneeIdsSchema = z
   .array(idSchema)
   .max(LIMITS.members)
   .refine((ids) => ids.length > 0, explain('fields.assignees'))

@@ -13,12 +13,17 @@ import { Column } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { Field, useBoxStyles } from '../fields/Field';
 
+/** Whoever is being taken off a task counts too, since they shared its current period. */
+export function involvesSeveral(assigneeIds: string[] = [], earlierIds: string[] = []): boolean {
+  return new Set([...assigneeIds, ...earlierIds]).size > 1;
+}
+
 /** The wrong answer would show a coach's clients to each other, so a form never assumes one. */
 export function askingWhoMustDoIt<
   Input extends { assigneeIds?: string[]; completion?: Completion },
->(schema: z.ZodType<Input>): z.ZodType<Input> {
+>(schema: z.ZodType<Input>, earlierIds?: string[]): z.ZodType<Input> {
   return schema.refine(
-    ({ assigneeIds = [], completion }) => assigneeIds.length < 2 || completion,
+    ({ assigneeIds, completion }) => completion || !involvesSeveral(assigneeIds, earlierIds),
     explain('fields.completion', 'completion'),
   );
 }

@@ -6,15 +6,13 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { TextField } from '../fields/TextField';
 import { FormScreen } from '../frames/FormScreen';
-import { askingWhoMustDoIt, CompletionField } from './CompletionField';
+import { askingWhoMustDoIt, CompletionField, involvesSeveral } from './CompletionField';
 import { MoreOptions } from './MoreOptions';
 import { PeopleField } from './PeopleField';
 import { RecurrenceFields } from './RecurrenceFields';
 import { ReminderTimeField } from './ReminderTimeField';
 import { TaskSentence } from './TaskSentence';
 import { valuesOf } from './taskValues';
-
-const schema = askingWhoMustDoIt(newTaskSchema);
 
 interface Props extends PropsWithChildren {
   /** What the form starts from. It has an id when a saved task is being edited. */
@@ -27,8 +25,9 @@ export function TaskForm({ task, save, children }: Props): ReactNode {
   const t = useT();
   const closeSaved = useCloseSaved();
   const { today } = useWorkspace();
+  const earlierIds = task.id ? task.assigneeIds : [];
   const form = useSchemaForm({
-    schema,
+    schema: askingWhoMustDoIt(newTaskSchema, earlierIds),
     initial: valuesOf(task, today),
     save: (input) => save(input).then(closeSaved),
   });
@@ -43,7 +42,9 @@ export function TaskForm({ task, save, children }: Props): ReactNode {
       />
       <RecurrenceFields form={form} />
       <PeopleField {...form.field('assigneeIds')} />
-      {form.values.assigneeIds.length > 1 && <CompletionField {...form.field('completion')} />}
+      {involvesSeveral(form.values.assigneeIds, earlierIds) && (
+        <CompletionField {...form.field('completion')} />
+      )}
       <ReminderTimeField {...form.field('reminderTime')} />
       <MoreOptions form={form} />
       <TaskSentence values={form.values} saved={task} />

@@ -41,6 +41,18 @@ test('with a second person the editor insists on knowing who must do it', async 
   expect(await screen.findByText('Choose who must do it.')).toBeOnTheScreen();
 });
 
+test('handing a task from one person to another asks that too', async () => {
+  const cafe = await openCafe();
+  await cafe.owner.addTask([cafe.deniz]);
+  await editTask(cafe);
+  await tap('Deniz', 'checkbox');
+  await tap('Ece', 'checkbox');
+
+  await tap('Save');
+
+  expect(await screen.findByText('Choose who must do it.')).toBeOnTheScreen();
+});
+
 test('a missing title and missing people are each named by their field', async () => {
   await startTask(await openCafe());
   await type('What needs doing?', '  ');

@@ -4,7 +4,7 @@ export const tasks = {
   open: { en: 'Open', tr: 'Açık' },
   done: { en: 'Done', tr: 'Yapıldı' },
   unable: { en: "Couldn't do it", tr: 'Yapılamadı' },
-  missed: { en: 'Missed', tr: 'Yapılmadı' },
+  missed: { en: 'Missed', tr: 'Kaçırıldı' },
   excused: { en: 'Excused', tr: 'İzinli' },
   overdue: { en: 'Overdue', tr: 'Gecikenler' },
   later: { en: 'Later (%{count})', tr: 'Daha sonra (%{count})' },

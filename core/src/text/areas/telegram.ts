@@ -78,6 +78,10 @@ export const telegram = {
     en: 'None of these tasks is open now.',
     tr: 'Bu görevlerin hiçbiri artık açık değil.',
   },
+  isItDone: {
+    en: "If it is done, press it to tick it with this note. If it couldn't be done, say so in Tıkır.",
+    tr: "Yapıldıysa bu notla işaretlemek için göreve basın. Yapılamadıysa bunu Tıkır'da belirtin.",
+  },
   whichTask: {
     en: 'Which task is this note for? It will be ticked too.',
     tr: 'Bu not hangi görev için? Görev de işaretlenecek.',

@@ -4,6 +4,7 @@ import type { Database } from '../../db/database';
 import type { MemberRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
 import { followMemberActivity } from '../tasks/followMemberActivity';
+import { forgetChats } from '../telegram/linking';
 import { listManagedAlone } from '../workspaces/listManagedAlone';
 import { lockChecklists } from '../workspaces/locks';
 import { startRevision } from '../workspaces/reviseWorkspace';
@@ -13,12 +14,9 @@ import { endSessions } from './sessions';
 /** Their row stays, deactivated, because the workspace's history names them. */
 async function leaveWorkspace(trx: Database, member: MemberRow, now: Instant): Promise<void> {
   const current = await startRevision(trx, member.workspaceId, now);
-  const left = { active: false, telegramChatId: null };
-  await trx.updateTable('members').set(left).where('id', '=', member.id).execute();
-  for (const table of ['telegramLinkTokens', 'telegramThreads'] as const) {
-    await trx.deleteFrom(table).where('memberId', '=', member.id).execute();
-  }
-  await followMemberActivity(trx, current, { ...member, ...left });
+  await trx.updateTable('members').set({ active: false }).where('id', '=', member.id).execute();
+  await forgetChats(trx, 'id', member.id);
+  await followMemberActivity(trx, current, { ...member, active: false });
 }
 
 /** Deletes an owner's account. It takes no workspace with it, and leaves none without a manager. */

@@ -15,7 +15,7 @@ import { columns, prepared, type Given } from '../../db/prepared';
 import type { WorkspaceNow } from '../accounts/identify';
 import { closePeriods } from '../tasks/closePeriods';
 import { liveTasks } from '../tasks/queries';
-import { applyEdits, withdrawRepeatedOneOffs } from '../tasks/syncInstances';
+import { applyEdits, syncInstances, withdrawRepeatedOneOffs } from '../tasks/syncInstances';
 import type { LockedInstance } from './lockInstance';
 import { INSTANCE_COLUMNS } from './queries';
 
@@ -45,7 +45,9 @@ async function catchUp(
     .selectAll()
     .where('id', '=', instance.taskDefId)
     .execute();
-  await applyEdits(trx, current, tasks);
+  // A one-off may have moved to a date on which this tick kept it from being asked again.
+  if (instance.frequency === 'once') await syncInstances(trx, current, tasks);
+  else await applyEdits(trx, current, tasks);
   await closePeriods(trx, workspace.id, instance.periodEnd, sql`id = any(${ids})`);
   return trx
     .selectFrom('instances')

@@ -1,4 +1,4 @@
-import { addOneOffTemplateSchema, needsDate, type AddTemplate } from '@tikir/core/contract/library';
+import type { AddTemplate } from '@tikir/core/contract/library';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Task } from '@tikir/core/contract/tasks';
 import { businessTypes } from '@tikir/core/library/catalogue';
@@ -23,8 +23,9 @@ export async function addTemplate(
   input: AddTemplate,
 ): Promise<Task[]> {
   const list = findList(id);
-  if (needsDate(list)) addOneOffTemplateSchema.parse(input);
-  const { locale = caller.workspace.language, dueDate } = input;
+  const { locale = caller.workspace.language } = input;
+  // Only one-off tasks take it, and the library's are all for the turn of the year.
+  const dueDate = input.dueDate ?? `${caller.today.slice(0, 4)}-12-31`;
 
   return reviseWorkspace(db, caller, async (trx, current) => {
     const added = await readAddedTasks(trx, current);

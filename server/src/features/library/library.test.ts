@@ -124,7 +124,6 @@ test('one workspace’s lists do not count for another', async () => {
 });
 
 test.each([
-  ['no date', undefined, 'Choose a date.'],
   ['a date that does not exist', '2027-02-30', expect.stringContaining('Enter a real date')],
   ['a past date', '2027-03-07', expect.stringContaining('today')],
 ])('a one-off list with %s is refused by its field', async (_name, dueDate, message) => {
@@ -142,6 +141,14 @@ test('a one-off list makes no doubles up to and on its day', async () => {
   await add(owner, 'year-end-closing', { dueDate: '2027-12-31' });
 
   expect(await add(owner, 'year-end-closing', { dueDate: '2028-01-02' })).toEqual([]);
+});
+
+test('a one-off list with no date is due on the last day of the year', async () => {
+  const { owner } = await openCafe();
+
+  const tasks = await add(owner, 'year-end-closing', { locale: 'en' });
+
+  expect(valuesOf(tasks, 'dueDate')).toEqual(['2027-12-31']);
 });
 
 test('last year’s one-off list can be added again for a new date', async () => {

@@ -3,6 +3,7 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
 import type { Services } from '../../services';
 import { endSessions } from '../accounts/sessions';
+import { forgetChats } from '../telegram/linking';
 import { workspacesManagedBy } from './queries';
 
 async function managesEveryWorkspaceOf(
@@ -19,7 +20,7 @@ async function managesEveryWorkspaceOf(
   return beyondReach.length === 0;
 }
 
-/** Gives a person a new temporary password, and signs them out everywhere. */
+/** Gives a person a new temporary password, and signs them out everywhere, Telegram too. */
 export async function resetPassword(
   services: Services,
   manager: Member,
@@ -28,6 +29,13 @@ export async function resetPassword(
 ): Promise<void> {
   // Or whoever picks up a manager's phone could take the login without knowing its password.
   if (person.userId === manager.userId) throw new Refusal('reset_own_password');
+  // Locked first, so that they can't be added to another branch between the check and the reset.
+  await services.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', person.userId)
+    .forNoKeyUpdate()
+    .execute();
   if (!(await managesEveryWorkspaceOf(services.db, manager, person))) {
     throw new Refusal('reset_needs_all_workspaces', { field: 'password' });
   }
@@ -36,5 +44,6 @@ export async function resetPassword(
     .set({ passwordHash, passwordIsTemporary: true })
     .where('id', '=', person.userId)
     .execute();
+  await forgetChats(services.db, 'userId', person.userId);
   await endSessions(services, (eb) => eb('userId', '=', person.userId));
 }

@@ -45,6 +45,16 @@ test('moving the summary time later does not send a second one that day', async 
   expect(await summaries(owner)).toHaveLength(1);
 });
 
+test('a summary time that was mistyped into the past and then mended still sends today’s', async () => {
+  const { owner, workspace, clock } = await cafeWithTask({}, { now: '2027-03-08 12:00' });
+  await owner.patch(`/workspaces/${workspace.id}`, { summaryTime: '08:00' });
+  await owner.patch(`/workspaces/${workspace.id}`, { summaryTime: '20:00' });
+
+  await clock.moveTo('2027-03-08 20:00');
+
+  expect(await summaries(owner)).toHaveLength(1);
+});
+
 test('when all is done the summary says so', async () => {
   const { owner, deniz, clock } = await cafeWithTask();
   await deniz.tick();

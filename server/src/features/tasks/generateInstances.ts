@@ -51,5 +51,10 @@ export async function generateInstances(
     from ${periodsTable(workspace, tasks, day)}
     join live_assignments using (task_def_id)
     where due_date >= first_due
-    on conflict (id) do nothing`.execute(trx);
+    -- A one-off that has become daily left a withdrawn instance with this day's key.
+    on conflict (id) do update
+    set withdrawn_at = null, title = excluded.title, frequency = excluded.frequency,
+        completion = excluded.completion, version = instances.version + 1
+    where instances.frequency <> excluded.frequency and instances.state = 'open'
+      and instances.withdrawn_at is not null`.execute(trx);
 }

@@ -58,7 +58,10 @@ async function shareTicks(
       and instances.withdrawn_at is null`.execute(trx);
 }
 
-/** A one-off task's date is its key. Moving it must not ask again of someone who has done it. */
+/**
+ * A one-off task's date is its key, so moving it must not ask again for what has been done. Once its
+ * day is over, a new date does ask again.
+ */
 export async function withdrawRepeatedOneOffs(
   trx: Database,
   { workspace, now, today }: WorkspaceNow,
@@ -70,8 +73,10 @@ export async function withdrawRepeatedOneOffs(
       and frequency = 'once' and state = 'open' and withdrawn_at is null
       and exists (
         select from instances done
-        where done.member_id = instances.member_id and done.task_def_id = instances.task_def_id
-          and done.frequency = 'once' and done.state = 'done')`.execute(trx);
+        where done.workspace_id = ${workspace.id} and done.task_def_id = instances.task_def_id
+          and done.frequency = 'once' and done.state = 'done' and done.withdrawn_at is not null
+          and (done.member_id = instances.member_id
+               or (done.completion = 'anyone' and instances.completion = 'anyone')))`.execute(trx);
 }
 
 /** Brings the current periods' instances in line with their definitions and assignees. */

@@ -34,12 +34,39 @@ test('pressing Done again the next day says that it is done, and leaves the new 
   expect(await deniz.instance()).toMatchObject({ periodKey: '2027-03-09', state: 'open' });
 });
 
-test('a reply ticks the task, with the reply as its note', async () => {
+test('a reply to a reminder ticks nothing by itself', async () => {
   const { deniz, chat, reminder } = await reminded();
 
+  await chat.say("Can't, I have no key", reminder);
+
+  expect(await deniz.instance()).toMatchObject({ state: 'open' });
+});
+
+test('a reply becomes the tick’s note once the person says that it is done', async () => {
+  const { deniz, chat, reminder } = await reminded();
   await chat.say('20 ₺ short', reminder);
 
+  await chat.press(await chat.lastMessage(), 'Close the till');
+
   expect(await deniz.instance()).toMatchObject({ state: 'done', note: '20 ₺ short' });
+});
+
+test('the note that the bot asked for finishes the task', async () => {
+  const { deniz, chat, reminder } = await reminded({ noteRequired: true });
+  await chat.press(reminder, 'Done');
+
+  await chat.say('4 °C', await chat.lastMessage());
+
+  expect(await deniz.instance()).toMatchObject({ state: 'done', note: '4 °C' });
+});
+
+test('after a password reset, the old chat can tick nothing', async () => {
+  const { owner, deniz, ece, chat, reminder } = await reminded();
+  await owner.patch(`/members/${deniz.id}`, { password: 'a new password' });
+
+  await chat.press(reminder, 'Done');
+
+  expect(await ece.instance()).toMatchObject({ state: 'open' });
 });
 
 test('a reply after Done adds the note', async () => {

@@ -2,7 +2,7 @@ import type { Instance } from '@tikir/core/contract/instances';
 import { taskActionSchema } from '@tikir/core/contract/instances';
 import { Refusal } from '@tikir/core/contract/refusal';
 import { isAnsweredBy } from '@tikir/core/tasks/outcome';
-import type { ForceReply, InlineKeyboardMarkup } from 'grammy/types';
+import type { ForceReply, InlineKeyboardMarkup, Message } from 'grammy/types';
 import { anyOf } from '../../db/sql';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
@@ -115,17 +115,18 @@ export async function pressNote(chat: Chat, id: string): Promise<string> {
 export async function takeReply(
   chat: Chat,
   text: string,
-  repliedTo: number | undefined,
+  repliedTo: Message | undefined,
 ): Promise<void> {
   const { db } = chat.services;
-  const thread = await findThread(db, chat.chatId, repliedTo);
+  const thread = await findThread(db, chat.chatId, repliedTo?.message_id);
   if (!thread) {
     await chat.context.reply(chat.t('telegram.help'));
     return;
   }
   const { instanceIds } = thread;
   const [first, second] = instanceIds;
-  if (first && !second) {
+  // A reply to the reminder itself may say why the task can't be done, so the bot asks before ticking.
+  if (first && !second && !repliedTo?.reply_markup) {
     await saveNote(chat, first, text);
     return;
   }
@@ -136,7 +137,7 @@ export async function takeReply(
     .orderBy('title')
     .execute();
   await say(chat, caller, {
-    text: chat.t('telegram.whichTask'),
+    text: chat.t(second ? 'telegram.whichTask' : 'telegram.isItDone'),
     instanceIds,
     markup: whichTaskButtons(tasks),
     note: note ?? undefined,

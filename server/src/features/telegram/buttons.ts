@@ -39,6 +39,6 @@ export function reminderButtons(t: Translate, messageId: string, tasks: Task[]):
 
 export function whichTaskButtons(tasks: Task[]): InlineKeyboard {
   return keyboard(
-    tasks.slice(0, MOST_TASK_BUTTONS).map(({ id, title }) => [shorten(title), 'note', id]),
+    tasks.slice(0, MOST_TASK_BUTTONS).map(({ id, title }) => [`✓ ${shorten(title)}`, 'note', id]),
   );
 }

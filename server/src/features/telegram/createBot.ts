@@ -49,7 +49,7 @@ export function createBot(services: Services, telegram: TelegramGateway): Bot {
   privateChats.on('message:text', async (context) => {
     const chat = await chatWith(context, context.chat.id);
     const { text, reply_to_message: repliedTo } = context.message;
-    await takeReply(chat, text, repliedTo?.message_id).catch((error: unknown) =>
+    await takeReply(chat, text, repliedTo).catch((error: unknown) =>
       context.reply(inWords(chat, error)),
     );
   });

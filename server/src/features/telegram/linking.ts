@@ -5,12 +5,14 @@ import {
   type TelegramLink,
   type TelegramStatus,
 } from '@tikir/core/contract/telegram';
+import type { Database } from '../../db/database';
 import type { MemberRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { hashToken, newToken } from '../accounts/tokens';
 
 const LINK_LASTS_MIN = 60;
+const UNLINKED = { telegramChatId: null, telegramBlocked: false };
 
 export function telegramStatus({ telegram }: Services, member: MemberRow): TelegramStatus {
   if (!telegram) return { state: 'unavailable', botUsername: null };
@@ -58,9 +60,16 @@ export function redeemLink(
   });
 }
 
+/** Ends the links, and the unused invitations to link, of one membership or of all of a user's. */
+export async function forgetChats(db: Database, by: 'id' | 'userId', id: string): Promise<void> {
+  const memberIds = db.selectFrom('members').select('id').where(by, '=', id);
+  for (const table of ['telegramLinkTokens', 'telegramThreads'] as const) {
+    await db.deleteFrom(table).where('memberId', 'in', memberIds).execute();
+  }
+  await db.updateTable('members').set(UNLINKED).where(by, '=', id).execute();
+}
+
 export async function unlink(services: Services, { member }: Caller): Promise<TelegramStatus> {
-  const unlinked = { telegramChatId: null, telegramBlocked: false };
-  await services.db.deleteFrom('telegramLinkTokens').where('memberId', '=', member.id).execute();
-  await services.db.updateTable('members').set(unlinked).where('id', '=', member.id).execute();
-  return telegramStatus(services, { ...member, ...unlinked });
+  await forgetChats(services.db, 'id', member.id);
+  return telegramStatus(services, { ...member, ...UNLINKED });
 }

@@ -1,3 +1,4 @@
+import type { Day } from '@tikir/core/calendar/days';
 import { dayEnd } from '@tikir/core/calendar/workingDay';
 import type { Workspace, WorkspaceChanges } from '@tikir/core/contract/workspaces';
 import { ringsAt } from '@tikir/core/reminders/ringing';
@@ -40,6 +41,21 @@ async function outdatePhonePlans(trx: Database, { workspace }: WorkspaceNow): Pr
     .execute();
 }
 
+/** Today, if its summary has been sent or the new time has passed. Otherwise one is still to come. */
+async function daySpentByNewTime(
+  trx: Database,
+  { workspace, now, today }: WorkspaceNow,
+): Promise<Day | null> {
+  const sent = await trx
+    .selectFrom('reminderLog')
+    .select('id')
+    .where('workspaceId', '=', workspace.id)
+    .where('day', '=', today)
+    .where('kind', '=', 'summary')
+    .executeTakeFirst();
+  return sent || ringsAt(workspace, today, workspace.summaryTime) <= now ? today : null;
+}
+
 export function updateWorkspace(
   db: Database,
   caller: Caller,
@@ -49,15 +65,17 @@ export function updateWorkspace(
     const after = { ...before, ...changes };
     const calendarChanged =
       after.timeZone !== before.timeZone || after.dayStartsAt !== before.dayStartsAt;
-    const summaryMovedIntoThePast =
-      after.summaryTime !== before.summaryTime && ringsAt(after, today, after.summaryTime) <= now;
+    const summaryMoved = after.summaryTime !== before.summaryTime;
+    const summaryDay = summaryMoved
+      ? await daySpentByNewTime(trx, { workspace: after, now, today })
+      : before.summaryDay;
 
     const workspace = await trx
       .updateTable('workspaces')
       .set({
         ...changes,
         calendarChangedOn: calendarChanged ? today : before.calendarChangedOn,
-        summaryDay: summaryMovedIntoThePast ? today : before.summaryDay,
+        summaryDay,
       })
       .where('id', '=', before.id)
       .returningAll()
