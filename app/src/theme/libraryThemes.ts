@@ -1,11 +1,11 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as paperBase } from 'react-native-paper';
 import type { Theme } from './themes';
 
-export function paperTheme(theme: Theme): MD3Theme {
-  const base = theme.dark ? MD3DarkTheme : MD3LightTheme;
+// Paper's Babel plugin doesn't know its light and dark themes, and would bundle all of it for them.
+export function paperTheme(theme: Theme): typeof paperBase {
   const colors = {
-    ...base.colors,
+    ...paperBase.colors,
     primary: theme.tones.primary.ink,
     onPrimary: theme.onInk,
     error: theme.tones.danger.ink,
@@ -16,9 +16,8 @@ export function paperTheme(theme: Theme): MD3Theme {
     onSurface: theme.text,
     onSurfaceVariant: theme.quiet,
     backdrop: theme.backdrop,
-    elevation: { ...base.colors.elevation, level3: theme.card },
   };
-  return { ...base, colors };
+  return { ...paperBase, dark: theme.dark, colors };
 }
 
 export function navigationTheme({
