@@ -22,6 +22,7 @@ export function useActOnTask(): ActOnTask {
     await queue(instance, kind, note);
     if (kind !== 'complete' && kind !== 'unable') return;
     showNotice({
+      tone: kind === 'complete' ? 'success' : 'warning',
       text: t(kind === 'complete' ? 'tasks.doneNotice' : 'tasks.unableNotice', {
         title: instance.title,
       }),

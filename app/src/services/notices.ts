@@ -18,3 +18,7 @@ export function showNotice({ tone = 'success', ...notice }: Notice): void {
 export function showFailure(error: { message: string }): void {
   showNotice({ text: error.message, tone: 'danger' });
 }
+
+export function hideNotice(): void {
+  Toast.hide();
+}

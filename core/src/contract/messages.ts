@@ -46,6 +46,9 @@ export const pushSettingSchema = z.object({ pushEnabled: z.boolean() });
 export type PushSetting = z.infer<typeof pushSettingSchema>;
 
 /** A message in the inbox, with its tasks as they stand now. */
-const inboxMessageSchema = messageSchema.extend({ instances: z.array(instanceSchema) });
+const inboxMessageSchema = messageSchema.extend({
+  instances: z.array(instanceSchema),
+  announcementId: z.string().nullable(),
+});
 export type InboxMessage = z.infer<typeof inboxMessageSchema>;
 export const inboxSchema = listOf(inboxMessageSchema);

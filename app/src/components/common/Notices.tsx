@@ -4,7 +4,8 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import type { Notice } from '../../services/notices';
+import { useAppSelector } from '../../hooks/useStore';
+import { hideNotice, type Notice } from '../../services/notices';
 import { COLUMN_WIDTH, darkTheme, GUTTER, lightTheme, RADIUS } from '../../theme/themes';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
@@ -17,15 +18,23 @@ const ABOVE_TABS = 72;
 function NoticeCard({ text, tone, action }: Notice): ReactNode {
   // The opposite theme, so that it stands out from the cards behind it.
   const theme = useTheme().dark ? lightTheme : darkTheme;
+  const online = useAppSelector(({ session }) => session.online);
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
 
   const act = (): void => {
-    Toast.hide();
+    hideNotice();
     action?.onPress();
   };
   return (
     <ThemeContext value={theme}>
-      <Row role="status" style={[styles.notice, { backgroundColor: theme.card }]}>
+      <Row
+        role="status"
+        style={[
+          styles.notice,
+          { backgroundColor: theme.card },
+          !online && styles.aboveOfflineStrip,
+        ]}
+      >
         <Icon of={tone === 'success' ? CircleCheck : CircleAlert} tone={tone} />
         <Column fill style={styles.text}>
           <Text variant="label" numberOfLines={action ? 2 : undefined}>
@@ -59,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: '0 4px 12px rgba(0, 0, 0, 0.3)',
   },
+  aboveOfflineStrip: { marginBottom: 52 },
   text: { paddingVertical: 10 },
   action: { marginRight: -12 },
 });

@@ -57,7 +57,7 @@ export function PeopleField({ value, onChange, error }: Binding<string[]>): Reac
             onPress={() => onChange(unique([...value, ...staffIds]))}
           />
         )}
-        {staffIds.length <= 2 && (
+        {isSmallTeam && (
           <Chip
             icon={UserPlus}
             label={t('team.add')}

@@ -10,6 +10,7 @@ import { DateTimeBox } from '../fields/DateTimeBox';
 import { Field } from '../fields/Field';
 
 const MOST_CHOICES = 5;
+const FIRST_CHOICES = ['10:00', '17:00', '22:00'];
 
 function mostUsedTimes(tasks: Task[]): Time[] {
   const uses = [
@@ -27,7 +28,8 @@ function mostUsedTimes(tasks: Task[]): Time[] {
 
 export function ReminderTimeField({ value, onChange, error }: Binding<Time | null>): ReactNode {
   const t = useT();
-  const times = mostUsedTimes(useTasksQuery().currentData?.items ?? []);
+  const inUse = mostUsedTimes(useTasksQuery().currentData?.items ?? []);
+  const times = inUse.length > 0 ? inUse : FIRST_CHOICES;
   const options = [
     { value: null, label: t('editor.noReminder') },
     ...times.map((time) => ({ value: time, label: time })),

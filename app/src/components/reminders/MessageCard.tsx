@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Message, MessageKind } from '@tikir/core/contract/messages';
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
+import type { InboxMessage, MessageKind } from '@tikir/core/contract/messages';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
 import { openMessage } from '../../navigation/openMessage';
@@ -27,7 +29,7 @@ const TONES: Record<MessageKind, Tone> = {
 const FIRST_ROWS = 5;
 
 interface Props {
-  message: Message;
+  message: InboxMessage;
   isNew: boolean;
   /** Its tasks as they stand now. */
   lines: TaskLine[];
@@ -38,16 +40,21 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
   const t = useT();
   const when = useWhen();
   const navigation = useNavigation();
+  const { workspace, today } = useWorkspace();
   const [rowCount, setRowCount] = useState(FIRST_ROWS);
   const mark = isNew && <Badge tone="primary" label={t('reminders.unread')} />;
 
+  const open = (): void => {
+    const day = workingDayAt(workspace, message.createdAt);
+    if (message.announcementId) navigation.navigate('Announcement', { id: message.announcementId });
+    else if (message.kind === 'summary' && day < today)
+      navigation.navigate('Reports', { from: day, to: day });
+    else openMessage(navigation, message);
+  };
+
   if (lines.length === 0) {
     return (
-      <Card
-        tone={TONES[message.kind]}
-        onPress={() => openMessage(navigation, message)}
-        style={styles.message}
-      >
+      <Card tone={TONES[message.kind]} onPress={open} style={styles.message}>
         <Caption title={message.title} help={when(message.createdAt)}>
           {mark}
         </Caption>

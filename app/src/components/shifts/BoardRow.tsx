@@ -20,13 +20,18 @@ export function BoardRow({ entry }: { entry: BoardEntry }): ReactNode {
   const isAwaited = status === 'notStarted';
   const hasWorked = workedMin > 0 || status === 'finished';
   const facts = [
-    since && t('shifts.since', { time: when(since) }),
+    since && t(status === 'onBreak' ? 'shifts.breakSince' : 'shifts.since', { time: when(since) }),
     hasWorked && t('shifts.workedFor', { duration: formatDuration(t, workedMin) }),
     isAwaited && slotStart && t('shifts.dueAt', { time: slotStart }),
     isAwaited && dayOff && t('schedule.dayOff'),
   ];
+  // Someone who isn't on the clock, such as a coach's client, has tasks to look at rather than hours.
+  const open = (): void =>
+    isAwaited && !entry.needsReview
+      ? navigation.navigate('Person', { id: memberId })
+      : navigation.navigate('Timesheet', { memberId });
   return (
-    <Touchable onPress={() => navigation.navigate('Timesheet', { memberId })}>
+    <Touchable onPress={open}>
       <Row style={styles.row}>
         <Avatar name={displayName} />
         <Column gap={4} fill>

@@ -26,7 +26,9 @@ export function RunningClock({ shift, pending, resting, onTap }: Props): ReactNo
   const runningBreak = openBreakOf(shift);
   const status = runningBreak ? 'onBreak' : 'working';
   const { tone } = STATUS_LOOKS[status];
-  const since = t('shifts.since', { time: when(runningBreak?.start ?? shift.clockIn) });
+  const since = t(runningBreak ? 'shifts.breakSince' : 'shifts.since', {
+    time: when(runningBreak?.start ?? shift.clockIn),
+  });
   return (
     <Card tone={tone}>
       <ClockHead status={t(`shifts.${status}`)} tone={tone} detail={since} pending={pending} />

@@ -7,6 +7,7 @@ import { useT } from '../../hooks/useStore';
 import { useTimesheetQuery } from '../../services/api/shifts';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
+import { Text } from '../common/Text';
 import { Waiting } from '../common/Waiting';
 import type { FrameProps } from '../frames/Frame';
 import { ListScreen } from '../frames/ListScreen';
@@ -30,6 +31,9 @@ export function Timesheet({ memberId, from, to, add, children }: Props): ReactNo
       {children}
       <RangeRow value={range} onChange={setRange} />
       {timesheet && days.length > 0 && <Totals of={timesheet} />}
+      {days.some((day) => !day.lastOut && !day.needsReview) && (
+        <Text variant="quiet">{t('shifts.addedAtEnd')}</Text>
+      )}
       {days.some((day) => day.needsReview) && <Banner tone="warning" text={t('shifts.leftOut')} />}
     </>
   );

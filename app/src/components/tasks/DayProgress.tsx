@@ -22,7 +22,8 @@ export function DayProgress({ lines }: { lines: TaskLine[] }): ReactNode {
 
   const counts = { done: due.filter(({ state }) => state === 'done').length, total: due.length };
   const isOver = due.every(isAnswered);
-  const picture = isOver ? (
+  const isAllDone = counts.done === counts.total;
+  const picture = isAllDone ? (
     <Animated.View entering={ZoomIn}>
       <IconTile icon={PartyPopper} tone="success" />
     </Animated.View>
@@ -36,7 +37,7 @@ export function DayProgress({ lines }: { lines: TaskLine[] }): ReactNode {
         title={t('tasks.progress', counts)}
         help={isOver ? t('tasks.allDone') : formatDayWithWeekday(t, open.today)}
       />
-      <ProgressBar label={t('common.today')} tone={isOver ? 'success' : 'primary'} {...counts} />
+      <ProgressBar label={t('common.today')} tone={isAllDone ? 'success' : 'primary'} {...counts} />
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useT } from '../../hooks/useStore';
 import { selectAgenda } from '../../store/selectors';
 import { Chip } from '../common/Chip';
+import { ChipLine } from '../common/Chips';
 
-/** The person's own last notes on a task, each one tap away. One line, to leave room for the keyboard. */
+/** The person's own last notes on a task, each one tap away. */
 export function RecentNotes({
   taskDefId,
   onPick,
@@ -16,20 +17,14 @@ export function RecentNotes({
   const notes = useAppSelector(selectAgenda)?.tasks.find(({ id }) => id === taskDefId)?.recentNotes;
   if (!notes?.length) return null;
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('tasks.recentNotes')}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.line}
-    >
+    <ChipLine role="group" aria-label={t('tasks.recentNotes')}>
       {notes.map((note) => (
         <View key={note} style={styles.note}>
           <Chip label={note} onPress={() => onPick(note)} />
         </View>
       ))}
-    </ScrollView>
+    </ChipLine>
   );
 }
 
-const styles = StyleSheet.create({ line: { gap: 8 }, note: { maxWidth: 220 } });
+const styles = StyleSheet.create({ note: { maxWidth: 220 } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
 import { Chip } from '../common/Chip';
-import { Chips } from '../common/Chips';
+import { ChipLine } from '../common/Chips';
 import { Column } from '../common/Layout';
 import { SearchBox } from '../fields/SearchBox';
 import { PersonChip } from '../team/PersonChip';
@@ -25,7 +25,7 @@ export function TaskFilters({
         value={filters.search}
         onChange={(search) => change({ search })}
       />
-      <Chips>
+      <ChipLine>
         <PersonChip value={filters.memberId} onChange={(memberId) => change({ memberId })} />
         {STATES.map((state) => (
           <Chip
@@ -42,7 +42,7 @@ export function TaskFilters({
           chosen={filters.hasNote}
           onPress={() => change({ hasNote: !filters.hasNote })}
         />
-      </Chips>
+      </ChipLine>
     </Column>
   );
 }

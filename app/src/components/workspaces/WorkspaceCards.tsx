@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import Toast from 'react-native-toast-message';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
+import { hideNotice } from '../../services/notices';
 import { workspaceChosen } from '../../store/account';
 import { selectMemberships, selectWorkspaceId } from '../../store/selectors';
 import { Avatar } from '../common/Avatar';
@@ -18,7 +18,7 @@ export function WorkspaceCards({ onChosen }: { onChosen?: () => void }): ReactNo
   const choose = (id: string): void => {
     onChosen?.();
     // A notice may name a task of the workspace that is being left.
-    Toast.hide();
+    hideNotice();
     dispatch(workspaceChosen(id));
   };
   return useAppSelector(selectMemberships).map(({ workspace: { id, name }, member }) => (

@@ -37,11 +37,16 @@ export function WelcomeScreen(): ReactNode {
           </Text>
         </Column>
         <Banner tone="warning" text={endedBecause} />
-        <Button
-          label={t('accounts.staffSignIn')}
-          icon={UserRound}
-          onPress={() => navigation.navigate('StaffSignIn')}
-        />
+        <Column>
+          <Text variant="quiet" centred>
+            {t('accounts.forStaff')}
+          </Text>
+          <Button
+            label={t('accounts.staffSignIn')}
+            icon={UserRound}
+            onPress={() => navigation.navigate('StaffSignIn')}
+          />
+        </Column>
         <OwnerSignIn />
       </ScrollView>
     </SafeAreaView>

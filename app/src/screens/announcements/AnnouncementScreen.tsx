@@ -1,3 +1,4 @@
+import type { AnnouncementDetails } from '@tikir/core/contract/announcements';
 import { useEffect, type ReactNode } from 'react';
 import { Byline } from '../../components/announcements/Byline';
 import { ReadProgress } from '../../components/announcements/ReadProgress';
@@ -15,6 +16,7 @@ import { useT } from '../../hooks/useStore';
 import {
   useAnnouncementQuery,
   useMarkAnnouncementReadMutation,
+  useUnreadAnnouncementsQuery,
 } from '../../services/api/announcements';
 
 export function AnnouncementScreen({ id }: { id: string }): ReactNode {
@@ -22,7 +24,10 @@ export function AnnouncementScreen({ id }: { id: string }): ReactNode {
   const { member } = useWorkspace();
   const query = useAnnouncementQuery(id, useLive());
   const [markRead] = useMarkAnnouncementReadMutation();
-  const { currentData: announcement, fulfilledTimeStamp: refreshedAt } = query;
+  const { currentData, fulfilledTimeStamp: refreshedAt } = query;
+  // One that Home shows can be read with no signal.
+  const onHome = useUnreadAnnouncementsQuery().currentData?.newest.find((one) => one.id === id);
+  const announcement: AnnouncementDetails | undefined = currentData ?? onHome;
 
   const needsMark = announcement?.readAt === null && announcement.createdBy !== member.id;
   useEffect(() => {

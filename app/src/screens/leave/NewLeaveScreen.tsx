@@ -16,7 +16,7 @@ import { useRequestLeaveMutation } from '../../services/api/leave';
 export function NewLeaveScreen(): ReactNode {
   const t = useT();
   const { today } = useWorkspace();
-  const closeSaved = useCloseSaved();
+  const closeSaved = useCloseSaved('leave.sent');
   const [requestLeave] = useRequestLeaveMutation();
   const form = useSchemaForm({
     schema: newLeaveSchema,

@@ -42,7 +42,7 @@ test('a staff list for two people asks who must do it', async () => {
 
   await tap('Save');
 
-  expect(await screen.findByText('Choose who must do it.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose one of these two.')).toBeOnTheScreen();
 });
 
 test('a coaching list stays each client’s own, with no question asked', async () => {

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -32,14 +30,12 @@ export function TeamTasksScreen(): ReactNode {
       <Row wrap gap={8}>
         <Button
           label={t('tasks.all')}
-          icon={ListChecks}
           look="soft"
           fill
           onPress={() => navigation.navigate('AllTasks')}
         />
         <Button
           label={t('library.title')}
-          icon={Lightbulb}
           look="soft"
           fill
           onPress={() => navigation.navigate('Library')}

@@ -38,7 +38,7 @@ test('with a second person the editor insists on knowing who must do it', async 
 
   await tap('Save');
 
-  expect(await screen.findByText('Choose who must do it.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose one of these two.')).toBeOnTheScreen();
 });
 
 test('handing a task from one person to another asks that too', async () => {
@@ -50,7 +50,7 @@ test('handing a task from one person to another asks that too', async () => {
 
   await tap('Save');
 
-  expect(await screen.findByText('Choose who must do it.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose one of these two.')).toBeOnTheScreen();
 });
 
 test('a missing title and missing people are each named by their field', async () => {

@@ -2,6 +2,7 @@ import type { Phrases, Refusals } from '../phrases';
 
 export const accounts = {
   tagline: { en: 'The day’s work, like clockwork.', tr: 'Günün işleri tıkır tıkır.' },
+  forStaff: { en: 'Were you given a username?', tr: 'Size kullanıcı adı mı verildi?' },
   forOwners: {
     en: 'Own a business, or coach people? Start free.',
     tr: 'İşletme sahibi ya da koç musunuz? Ücretsiz başlayın.',

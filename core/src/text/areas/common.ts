@@ -19,7 +19,6 @@ export const common = {
     en: "This browser didn't allow copying.",
     tr: 'Tarayıcı kopyalamaya izin vermedi.',
   },
-  showOlder: { en: 'Show older', tr: 'Daha eskileri göster' },
   choose: { en: 'Choose', tr: 'Seçin' },
   everyone: { en: 'Everyone', tr: 'Herkes' },
   person: { en: 'Person', tr: 'Kişi' },

@@ -4,7 +4,7 @@ export const deliveryLog = {
   title: { en: 'Reminder log', tr: 'Hatırlatma kaydı' },
   help: {
     en: 'Who was reminded, and if not, why',
-    tr: 'Kime hatırlatıldı, hatırlatılmadıysa neden',
+    tr: 'Kime gitti, kime neden gitmedi',
   },
   ownHelp: { en: 'What was sent to you, and when', tr: 'Size ne zaman, ne gönderildi' },
   empty: { en: 'No reminders fell due', tr: 'Zamanı gelen hatırlatma yok' },

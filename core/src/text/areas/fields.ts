@@ -42,5 +42,5 @@ export const fields = {
   weekday: { en: 'Choose a day of the week.', tr: 'Haftanın bir gününü seçin.' },
   monthDay: { en: 'Choose a day of the month.', tr: 'Ayın bir gününü seçin.' },
   dueDate: { en: 'Choose a date.', tr: 'Bir tarih seçin.' },
-  completion: { en: 'Choose who must do it.', tr: 'Kimin yapması gerektiğini seçin.' },
+  completion: { en: 'Choose one of these two.', tr: 'Bu ikisinden birini seçin.' },
 } satisfies Phrases;

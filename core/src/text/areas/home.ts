@@ -7,7 +7,6 @@ export const home = {
   team: { en: 'Team', tr: 'Ekip' },
   leave: { en: 'Leave', tr: 'İzin' },
   more: { en: 'More', tr: 'Diğer' },
-  gettingStarted: { en: 'Getting started', tr: 'Başlarken' },
   firstPerson: { en: 'Add your first person.', tr: 'İlk kişiyi ekleyin.' },
   firstPersonHelp: {
     en: 'You choose their username and password.',

@@ -1,6 +1,7 @@
 import type { Phrases, Refusals } from '../phrases';
 
 export const leave = {
+  sent: { en: 'Request sent', tr: 'Talebiniz gönderildi' },
   mine: { en: 'My leave', tr: 'İzinlerim' },
   annual: { en: 'Annual leave', tr: 'Yıllık izin' },
   sick: { en: 'Sick leave', tr: 'Hastalık izni' },

@@ -4,7 +4,7 @@ export const queue = {
   pending: { en: 'Waiting to send', tr: 'Gönderilmeyi bekliyor' },
   offline: {
     en: 'No connection. Ticks and clock taps are kept and sent later.',
-    tr: 'Bağlantı yok. İşaretler ve mesai kayıtları saklanır, sonra gönderilir.',
+    tr: 'Bağlantı yok. Görev ve mesai kayıtlarınız internet gelince gönderilir.',
   },
   notSent: { en: 'Not sent', tr: 'Gönderilemeyenler' },
   notSentCount: {

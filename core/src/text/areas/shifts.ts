@@ -10,6 +10,7 @@ export const shifts = {
   corrected: { en: 'Corrected', tr: 'Düzeltildi' },
   late: { en: '%{duration} late', tr: '%{duration} geç başladı' },
   early: { en: 'Left %{duration} early', tr: '%{duration} erken çıktı' },
+  breakSince: { en: 'Since %{time}', tr: 'Molaya çıkış: %{time}' },
   since: { en: 'Since %{time}', tr: 'Başlangıç: %{time}' },
   worked: { en: 'Worked', tr: 'Çalışma' },
   breaks: { en: 'Breaks', tr: 'Molalar' },
@@ -45,6 +46,10 @@ export const shifts = {
 
   hours: { en: 'Hours', tr: 'Çalışma saatleri' },
   dayCount: { en: { one: '1 day', other: '%{count} days' }, tr: '%{count} gün' },
+  addedAtEnd: {
+    en: 'The running shift is added when it ends.',
+    tr: 'Süren mesai, bitince toplama eklenir.',
+  },
   leftOut: {
     en: 'A shift that needs review is left out of the hours until a manager has checked it.',
     tr: 'Kontrol bekleyen mesai, bir yönetici bakana kadar toplamlara katılmaz.',

@@ -12,7 +12,6 @@ export const tasks = {
   doneFor: { en: '%{name} for %{other}', tr: '%{other} adına %{name}' },
   unableBy: { en: "%{name} couldn't do it: %{reason}", tr: '%{name} yapamadı: %{reason}' },
   state: { en: 'State', tr: 'Durum' },
-  anyState: { en: 'All', tr: 'Tümü' },
   noneForTeamHelp: {
     en: 'Tasks that are due on other days are under All tasks.',
     tr: 'Başka günlerin görevleri Tüm görevler bölümünde.',
@@ -22,7 +21,6 @@ export const tasks = {
   noList: { en: 'Other tasks', tr: 'Diğer görevler' },
   progress: { en: '%{done} of %{total} done', tr: '%{done}/%{total} yapıldı' },
   allDone: { en: "That's everything for today", tr: 'Bugünlük hepsi bu' },
-  allDoneHelp: { en: 'Like clockwork. Thank you!', tr: 'Tıkır tıkır! Elinize sağlık.' },
   none: { en: 'No tasks today', tr: 'Bugün görev yok' },
   noneHelp: {
     en: 'Tasks that you are given will show here.',
@@ -49,10 +47,6 @@ export const tasks = {
   task: { en: 'Task', tr: 'Görev' },
   history: { en: 'History', tr: 'Geçmiş' },
   noHistory: { en: 'Nothing has happened yet.', tr: 'Henüz bir işlem yok.' },
-  historyOffline: {
-    en: "The history shows when you're back online.",
-    tr: 'Geçmiş, bağlantı gelince görünür.',
-  },
   earlier: { en: 'Earlier', tr: 'Öncekiler' },
   stepComplete: { en: '%{name} ticked it', tr: '%{name} işaretledi' },
   stepUnable: { en: "%{name} couldn't do it", tr: '%{name} yapamadı' },
@@ -61,7 +55,7 @@ export const tasks = {
   stepSendBack: { en: '%{name} sent it back', tr: '%{name} geri gönderdi' },
   stepBeaten: {
     en: '%{name} answered after it was done',
-    tr: '%{name} görev yapıldıktan sonra yanıtladı',
+    tr: '%{name} yanıtladığında görev zaten yapılmıştı',
   },
   all: { en: 'All tasks', tr: 'Tüm görevler' },
   add: { en: 'Add a task', tr: 'Görev ekle' },
@@ -91,7 +85,7 @@ export const taskRefusals = {
   already_done: {
     status: 409,
     en: 'Already done by %{name}.',
-    tr: 'Zaten yapıldı: %{name} işaretledi.',
+    tr: '%{name} zaten yapmış.',
   },
   period_ended: {
     status: 409,

@@ -18,6 +18,14 @@ export async function listInbox(
   const own = db.selectFrom('messages').where('memberId', '=', member.id);
   let query = own
     .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('announcementRecipients')
+        .select('announcementId')
+        .where('announcementRecipients.memberId', '=', member.id)
+        .whereRef('messageId', '=', 'messages.id')
+        .as('announcementId'),
+    )
     .orderBy('sequence', 'desc')
     .limit(PAGE_SIZE + 1);
   if (cursor) query = query.where('sequence', '<', own.select('sequence').where('id', '=', cursor));
