@@ -140,6 +140,7 @@ test('leaving a changed time unsaved asks first', async () => {
 test('a manager adds a shift that was never clocked', async () => {
   const cafe = await openCafe({ now: '2027-03-10 08:00' });
   await openApp({ as: cafe.owner });
+  await tap('Time');
   await tap(/^Deniz/);
 
   await tap('Add a shift');
