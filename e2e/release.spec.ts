@@ -36,6 +36,12 @@ test('given only a database, the server serves the web app', async ({ page }) =>
   await expect(page.getByRole('button', { name: 'Staff sign-in' })).toBeVisible();
 });
 
+test('the page may run no script but its own', async ({ request }) => {
+  const reply = await request.get(`${url}/app`);
+
+  expect(reply.headers()['content-security-policy']).toContain("script-src 'self';");
+});
+
 test('the server has no dev route', async ({ request }) => {
   const replies = await Promise.all([
     request.get(`${url}/dev`),

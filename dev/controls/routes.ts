@@ -23,7 +23,7 @@ export function addControls(
   services: Services,
   { clock, push, telegram }: StandIns,
 ): void {
-  api.get('/dev', { config, helmet: false }, (_request, reply) =>
+  api.get('/dev', { config }, (_request, reply) =>
     reply.type('text/html; charset=utf-8').send(CONTROLS_PAGE),
   );
 

@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { SERVER_TIME_HEADER } from '@tikir/core/contract/common';
 import { LIMITS } from '@tikir/core/limits';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
@@ -39,7 +38,11 @@ export async function createServer(services: Services, options: ServerOptions = 
   }).withTypeProvider<ZodTypeProvider>();
 
   api.addHook('onRequest', (_request, reply, done) => {
-    reply.headers({ [SERVER_TIME_HEADER]: services.clock.now(), 'cache-control': 'no-store' });
+    reply.headers({
+      [SERVER_TIME_HEADER]: services.clock.now(),
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
     done();
   });
   // Stopping waits for connections, and one that is busy now would then be kept alive for a minute.
@@ -50,18 +53,13 @@ export async function createServer(services: Services, options: ServerOptions = 
   checkWithSchemas(api);
   answerErrors(api);
 
-  await api.register(helmet, {
-    // The providers' sign-in windows must be able to answer the page that opened them.
-    crossOriginOpenerPolicy: false,
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   // Any origin may call, because a call proves itself with a token and never with a cookie.
   await api.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
   });
-  if (options.webAppFolder) await serveWebApp(api, options.webAppFolder);
+  if (options.webAppFolder) await api.register(serveWebApp, { folder: options.webAppFolder });
 
   guardRoutes(api, services);
   await publishOpenApi(api);

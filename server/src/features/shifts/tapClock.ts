@@ -19,6 +19,9 @@ const lockLatestShift = prepared((db, given: Given<{ memberId: string }>) =>
   selectLatestShift(db, given('memberId')).forNoKeyUpdate(),
 );
 
+const refuseSecondShift = refuseOn('one_open_shift', new Refusal('already_clocked_in'));
+const refuseOverlap = refuseOn('no_overlapping_shifts', new Refusal('tap_out_of_order'));
+
 function openShift(trx: Database, caller: Caller, times: ShiftTimes): Promise<ShiftRow> {
   const { workspace, member, now, today } = caller;
   const day = workingDayAt(workspace, times.clockIn);
@@ -26,8 +29,8 @@ function openShift(trx: Database, caller: Caller, times: ShiftTimes): Promise<Sh
   const date = day === workingDayAt(workspace, now) ? today : day;
   const sentLater = wasSentLater(times.clockIn, now);
   return insertShift(trx, workspace, times, { memberId: member.id, date, sentLater })
-    .catch(refuseOn('one_open_shift', new Refusal('already_clocked_in')))
-    .catch(refuseOn('no_overlapping_shifts', new Refusal('tap_out_of_order')));
+    .catch(refuseSecondShift)
+    .catch(refuseOverlap);
 }
 
 async function saveTap(trx: Database, caller: Caller, tap: ClockTap): Promise<ShiftRow> {
