@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -20,6 +20,14 @@ function NoticeCard({ text, tone, action }: Notice): ReactNode {
   const theme = useTheme().dark ? lightTheme : darkTheme;
   const online = useAppSelector(({ session }) => session.online);
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+
+  // "Done", with its Undo, must not cover the news that a colleague was first.
+  const warningCount = useAppSelector(({ warnings }) => warnings.length);
+  const lastCount = useRef(warningCount);
+  useEffect(() => {
+    if (action && warningCount > lastCount.current) hideNotice();
+    lastCount.current = warningCount;
+  }, [action, warningCount]);
 
   const act = (): void => {
     hideNotice();

@@ -4,10 +4,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
-import { hideNotice } from '../../services/notices';
 import { selectRefused } from '../../store/queue/slice';
 import { selectWorkspaceId } from '../../store/selectors';
 import { warningRead } from '../../store/warnings';
@@ -49,11 +48,6 @@ export function QueueStatus(): ReactNode {
   const count = useAppSelector((state) => selectRefused(state).length);
   const online = useAppSelector(({ session }) => session.online);
   const workspaceId = useAppSelector(selectWorkspaceId);
-
-  // Or "Done", with its Undo, would cover the news that a colleague was first.
-  useEffect(() => {
-    if (warning) hideNotice();
-  }, [warning]);
 
   if (!useIsFocused() || !workspaceId) return null;
   return (

@@ -78,6 +78,19 @@ test('a tick that a colleague beat is dropped, with a notice that names them', a
   expect(await screen.findByText('Done · Ece · 08:00')).toBeOnTheScreen();
 });
 
+test('a beaten tick’s offer to undo goes as soon as the news comes', async () => {
+  const { deniz, ece } = await cafeWithTask();
+  await openApp({ as: deniz });
+  await tap('Close the till');
+  await ece.tick();
+
+  await tap('Done', 'button');
+
+  await screen.findByText('Close the till: Already done by Ece.');
+  await untilSent();
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 async function refusedTick() {
   const cafe = await denizWithNoSignal();
   await tick('Close the till');
