@@ -15,7 +15,11 @@ export async function listAnnouncements(
 ): Promise<List<Announcement>> {
   let query = selectAnnouncements(db, caller).limit(PAGE_SIZE + 1);
   if (cursor) {
-    const last = db.selectFrom('announcements').select('sequence').where('id', '=', cursor);
+    const last = db
+      .selectFrom('announcements')
+      .select('sequence')
+      .where('id', '=', cursor)
+      .where('workspaceId', '=', caller.workspace.id);
     query = query.where('announcements.sequence', '<', last);
   }
   return pageOf(await query.execute(), PAGE_SIZE);
