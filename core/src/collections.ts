@@ -13,6 +13,10 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
+
 export function unique<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
 }

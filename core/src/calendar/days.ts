@@ -27,6 +27,15 @@ export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay() || 7;
 }
 
+export function monthDayOf(day: Day): number {
+  return Number(day.slice(8));
+}
+
+/** 1 is January. */
+export function monthOf(day: Day): number {
+  return Number(day.slice(5, 7));
+}
+
 export function startOfWeek(day: Day): Day {
   return addDays(day, 1 - weekdayOf(day));
 }

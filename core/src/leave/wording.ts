@@ -2,7 +2,7 @@ import { daysBetween, type Day } from '../calendar/days';
 import type { DayRange } from '../contract/common';
 import type { Leave } from '../contract/leave';
 import type { MessageText } from '../reminders/wording';
-import { formatDays } from '../schedule/formatDays';
+import { formatDays } from '../text/formatDays';
 import type { Translate } from '../text/translate';
 
 /** "3 days", counting the first and the last. */

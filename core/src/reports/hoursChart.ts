@@ -1,9 +1,17 @@
-import { eachDay, startOfMonth, startOfWeek, weekdayOf, type Day } from '../calendar/days';
+import {
+  eachDay,
+  monthDayOf,
+  monthOf,
+  startOfMonth,
+  startOfWeek,
+  weekdayOf,
+  type Day,
+} from '../calendar/days';
 import { groupBy, unique } from '../collections';
 import type { DayRange } from '../contract/common';
 import type { TimeReport } from '../contract/timeReport';
 import { totalOf } from '../shifts/countDay';
-import { shortWeekdayName } from '../text/format';
+import { monthName, shortWeekdayName } from '../text/format';
 import type { TextKey, Translate } from '../text/translate';
 
 /** More would leave no room for their labels on a small phone. */
@@ -16,10 +24,8 @@ interface Step {
   labelOf: (t: Translate, first: Day, last: Day) => string;
 }
 
-const monthIndexOf = (day: Day): number => Number(day.slice(5, 7)) - 1;
-
 function shortMonthName(t: Translate, day: Day): string {
-  return t('common.months').split(',')[monthIndexOf(day)]?.slice(0, 3) ?? '';
+  return monthName(t, day).slice(0, 3);
 }
 
 const DAY: Step = {
@@ -30,12 +36,12 @@ const DAY: Step = {
 const WEEK: Step = {
   title: 'reports.hoursByWeek',
   keyOf: startOfWeek,
-  labelOf: (t, first) => `${Number(first.slice(8))} ${shortMonthName(t, first)}`,
+  labelOf: (t, first) => `${monthDayOf(first)} ${shortMonthName(t, first)}`,
 };
 const MONTH: Step = { title: 'reports.hoursByMonth', keyOf: startOfMonth, labelOf: shortMonthName };
 const QUARTER: Step = {
   title: 'reports.hoursByQuarter',
-  keyOf: (day) => `${day.slice(0, 4)}-${Math.floor(monthIndexOf(day) / 3)}`,
+  keyOf: (day) => `${day.slice(0, 4)}-${Math.ceil(monthOf(day) / 3)}`,
   labelOf: (t, first, last) =>
     unique([shortMonthName(t, first), shortMonthName(t, last)]).join('–'),
 };

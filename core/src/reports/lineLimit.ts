@@ -1,8 +1,8 @@
+import { sumOf } from '../collections';
 import { Refusal } from '../contract/refusal';
 import type { TaskReport } from '../contract/taskReport';
 import type { TimeReport } from '../contract/timeReport';
 import { LIMITS } from '../limits';
-import { sumOf } from './overview';
 import { countAll } from './taskOverview';
 
 function checkLines(count: number): void {

@@ -24,7 +24,3 @@ export interface Overview {
   /** What to say instead, when the report holds nothing. */
   whyEmpty: string | null;
 }
-
-export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + valueOf(item), 0);
-}

@@ -1,4 +1,5 @@
-import { addDays, endOfMonth, startOfMonth, startOfWeek, type Day } from '../calendar/days';
+import { addDays, endOfMonth, startOfMonth, type Day } from '../calendar/days';
+import { DAYS_IN_WEEK, weekAround } from '../calendar/weeks';
 import type { DayRange } from '../contract/common';
 
 export const QUICK_RANGES = [
@@ -11,21 +12,18 @@ export const QUICK_RANGES = [
 ] as const;
 export type QuickRange = (typeof QUICK_RANGES)[number];
 
-const dayOf = (day: Day): DayRange => ({ from: day, to: day });
-const weekOf = (day: Day): DayRange => ({
-  from: startOfWeek(day),
-  to: addDays(startOfWeek(day), 6),
-});
-const monthOf = (day: Day): DayRange => ({ from: startOfMonth(day), to: endOfMonth(day) });
+const oneDay = (day: Day): DayRange => ({ from: day, to: day });
+
+const monthAround = (day: Day): DayRange => ({ from: startOfMonth(day), to: endOfMonth(day) });
 
 export function quickRanges(today: Day): Record<QuickRange, DayRange> {
   return {
-    today: dayOf(today),
-    yesterday: dayOf(addDays(today, -1)),
-    thisWeek: weekOf(today),
-    lastWeek: weekOf(addDays(today, -7)),
-    thisMonth: monthOf(today),
-    lastMonth: monthOf(addDays(startOfMonth(today), -1)),
+    today: oneDay(today),
+    yesterday: oneDay(addDays(today, -1)),
+    thisWeek: weekAround(today),
+    lastWeek: weekAround(addDays(today, -DAYS_IN_WEEK)),
+    thisMonth: monthAround(today),
+    lastMonth: monthAround(addDays(startOfMonth(today), -1)),
   };
 }
 

@@ -3,7 +3,7 @@ import type { Workspace } from '../contract/workspaces';
 import { a4Document, type PdfDocument } from '../documents/a4Document';
 import { html, type Html } from '../documents/html';
 import { table, TABLE_STYLE } from '../documents/table';
-import { formatDays } from '../schedule/formatDays';
+import { formatDays } from '../text/formatDays';
 import type { Translate } from '../text/translate';
 import type { Figure, Overview } from './overview';
 

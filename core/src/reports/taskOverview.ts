@@ -1,9 +1,10 @@
 import type { Calendar } from '../calendar/workingDay';
+import { sumOf } from '../collections';
 import type { InstanceState } from '../contract/instances';
 import type { TaskCounts, TaskReport, TaskReportLine } from '../contract/taskReport';
 import { formatWhen } from '../text/formatWhen';
 import type { Translate } from '../text/translate';
-import { sumOf, type Figure, type Overview, type ReportTone } from './overview';
+import { type Figure, type Overview, type ReportTone } from './overview';
 
 export const REPORTED_STATES = ['done', 'unable', 'missed', 'excused', 'open'] as const;
 

@@ -1,4 +1,4 @@
-import { DAYS_IN_WEEK } from './weeks';
+import { DAYS_IN_WEEK } from '../calendar/weeks';
 
 // Lengths are in the drawing's own units. The whole drawing is scaled to the page's width.
 const LOWEST_ROW = 20;

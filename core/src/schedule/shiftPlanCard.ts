@@ -1,12 +1,12 @@
-import { eachDay, weekdayOf } from '../calendar/days';
+import { eachDay, monthDayOf, weekdayOf } from '../calendar/days';
 import type { Cell, PersonWeek, Schedule } from '../contract/schedule';
 import { a4Document, type PdfDocument } from '../documents/a4Document';
 import { html, type Html } from '../documents/html';
 import { shortWeekdayName } from '../text/format';
+import { formatDays } from '../text/formatDays';
 import type { Translate } from '../text/translate';
 import { layOutCard, type CardLayout } from './cardLayout';
 import { describeCell } from './describeCell';
-import { formatDays } from './formatDays';
 
 const FONT_SIZE = 13;
 /** A generous guess at a letter's width, as a share of the font size. */
@@ -25,7 +25,7 @@ function inColumn(layout: CardLayout, column: number, words: string): Html {
 
 function headings(t: Translate, layout: CardLayout, { from, to }: Schedule): Html {
   const days = eachDay(from, to).map((day, column) =>
-    inColumn(layout, column, `${shortWeekdayName(t, weekdayOf(day))} ${Number(day.slice(8))}`),
+    inColumn(layout, column, `${shortWeekdayName(t, weekdayOf(day))} ${monthDayOf(day)}`),
   );
   return html`<g font-weight="bold">${days}</g>`;
 }

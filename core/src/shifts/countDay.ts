@@ -1,5 +1,6 @@
 import { addDays, type Day } from '../calendar/days';
 import { instantAt, type Calendar, type Time } from '../calendar/workingDay';
+import { sumOf } from '../collections';
 import type { TimeReportDay } from '../contract/timeReport';
 import { minuteOf, type Minutes } from './times';
 
@@ -36,8 +37,8 @@ function slotSpan(calendar: Calendar, day: Day, { start, end }: SlotHours): Span
 
 export function totalOf(parts: Minutes[]): Minutes {
   return {
-    workedMin: parts.reduce((sum, part) => sum + part.workedMin, 0),
-    breakMin: parts.reduce((sum, part) => sum + part.breakMin, 0),
+    workedMin: sumOf(parts, (part) => part.workedMin),
+    breakMin: sumOf(parts, (part) => part.breakMin),
   };
 }
 

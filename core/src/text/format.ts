@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type Day } from '../calendar/days';
+import { addDays, monthDayOf, monthOf, weekdayOf, type Day } from '../calendar/days';
 import type { Translate } from './translate';
 
 function nth(commaSeparated: string, position: number): string {
@@ -13,9 +13,13 @@ export function shortWeekdayName(t: Translate, weekday: number): string {
   return nth(t('common.shortWeekdays'), weekday);
 }
 
+export function monthName(t: Translate, day: Day): string {
+  return nth(t('common.months'), monthOf(day));
+}
+
 /** "8 March" */
 export function formatDay(t: Translate, day: Day): string {
-  return `${Number(day.slice(8))} ${nth(t('common.months'), Number(day.slice(5, 7)))}`;
+  return `${monthDayOf(day)} ${monthName(t, day)}`;
 }
 
 /** "8 March 2027" */

@@ -1,4 +1,4 @@
-import { weekdayOf, type Day } from '@tikir/core/calendar/days';
+import { monthDayOf, weekdayOf, type Day } from '@tikir/core/calendar/days';
 import type { Time } from '@tikir/core/calendar/workingDay';
 import type { Completion, Frequency, Task } from '@tikir/core/contract/tasks';
 
@@ -29,7 +29,7 @@ export function valuesOf(task: Partial<Task>, today: Day): TaskValues {
     note: task.note ?? '',
     frequency: task.frequency ?? 'daily',
     weekday: task.weekday ?? weekdayOf(today),
-    monthDay: task.monthDay ?? Number(today.slice(8)),
+    monthDay: task.monthDay ?? monthDayOf(today),
     dueDate: task.dueDate ?? today,
     weekdays: task.weekdays ?? WEEKDAYS,
     assigneeIds,

@@ -1,5 +1,5 @@
 import type { Leave } from '@tikir/core/contract/leave';
-import { formatDays } from '@tikir/core/schedule/formatDays';
+import { formatDays } from '@tikir/core/text/formatDays';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';

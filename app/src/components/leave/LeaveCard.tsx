@@ -1,6 +1,6 @@
 import type { Leave, LeaveState, LeaveType } from '@tikir/core/contract/leave';
 import { describeLength } from '@tikir/core/leave/wording';
-import { formatDays } from '@tikir/core/schedule/formatDays';
+import { formatDays } from '@tikir/core/text/formatDays';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';

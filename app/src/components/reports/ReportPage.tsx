@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { PdfDocument } from '@tikir/core/documents/a4Document';
 import type { Overview, PersonFigures } from '@tikir/core/reports/overview';
-import { formatDays } from '@tikir/core/schedule/formatDays';
+import { formatDays } from '@tikir/core/text/formatDays';
 import type { ReactElement, ReactNode } from 'react';
 import type { Loadable } from '../../hooks/loadable';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';

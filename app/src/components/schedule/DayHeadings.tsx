@@ -1,5 +1,5 @@
-import { eachDay, weekdayOf, type Day } from '@tikir/core/calendar/days';
-import { weekAround } from '@tikir/core/schedule/weeks';
+import { eachDay, monthDayOf, weekdayOf, type Day } from '@tikir/core/calendar/days';
+import { weekAround } from '@tikir/core/calendar/weeks';
 import { shortWeekdayName } from '@tikir/core/text/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -28,7 +28,7 @@ export function DayHeadings({ week }: { week: Day }): ReactNode {
               maxFontSizeMultiplier={LARGEST_TEXT}
               style={day === today && styles.todayNumber}
             >
-              {Number(day.slice(8))}
+              {monthDayOf(day)}
             </Text>
           </View>
         </View>

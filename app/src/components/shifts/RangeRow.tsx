@@ -1,5 +1,5 @@
 import type { DayRange } from '@tikir/core/contract/common';
-import { formatDays } from '@tikir/core/schedule/formatDays';
+import { formatDays } from '@tikir/core/text/formatDays';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';

@@ -1,4 +1,5 @@
-import { addDays, eachDay, startOfWeek } from '@tikir/core/calendar/days';
+import { addDays, eachDay } from '@tikir/core/calendar/days';
+import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
 import { ascending, groupBy } from '@tikir/core/collections';
 import { STATE_TONES } from '@tikir/core/reports/taskOverview';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
@@ -27,8 +28,8 @@ export function PersonWeeks({
   const linesOf = useLinesOf();
   const { today } = useWorkspace();
   const [day, setDay] = useState(today);
-  const to = addDays(startOfWeek(today), 6);
-  const from = addDays(to, 1 - WEEKS * 7);
+  const { to } = weekAround(today);
+  const from = addDays(to, 1 - WEEKS * DAYS_IN_WEEK);
   const query = useInstancesQuery({ from, to, memberId });
   useRefetchOnReturn(query.refetch);
 

@@ -1,4 +1,5 @@
-import { weekdayOf, type Day } from '@tikir/core/calendar/days';
+import { monthDayOf, weekdayOf, type Day } from '@tikir/core/calendar/days';
+import { DAYS_IN_WEEK } from '@tikir/core/calendar/weeks';
 import type { Instance } from '@tikir/core/contract/instances';
 import { formatDayWithWeekday, shortWeekdayName } from '@tikir/core/text/format';
 import type { ReactNode } from 'react';
@@ -75,7 +76,7 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
             tone={byDay.has(day) ? undefined : 'neutral'}
             maxFontSizeMultiplier={LARGEST_TEXT}
           >
-            {Number(day.slice(8))}
+            {monthDayOf(day)}
           </Text>
           {total > 0 && (
             <Text
@@ -97,7 +98,7 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
   return (
     <Card style={styles.card}>
       <Row wrap gap={0} role="radiogroup" aria-label={t('tasks.lastFourWeeks')}>
-        {days.slice(0, 7).map((day) => (
+        {days.slice(0, DAYS_IN_WEEK).map((day) => (
           <Text
             key={`name ${day}`}
             variant="badge"

@@ -1,6 +1,6 @@
 import { addDays, startOfWeek } from '@tikir/core/calendar/days';
-import { formatDays } from '@tikir/core/schedule/formatDays';
-import { DAYS_IN_WEEK, weekAround } from '@tikir/core/schedule/weeks';
+import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
+import { formatDays } from '@tikir/core/text/formatDays';
 import { useState, type ReactNode } from 'react';
 import { Loaded } from '../../components/common/Loaded';
 import { Stepper } from '../../components/common/Stepper';

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '@tikir/core/calendar/days';
+import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
 import { unique } from '@tikir/core/collections';
 import type { Copied } from '@tikir/core/contract/schedule';
-import { DAYS_IN_WEEK, weekAround } from '@tikir/core/schedule/weeks';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { isAway } from '../absences/isAway';

@@ -1,7 +1,7 @@
-import { startOfMonth, type Day } from '../calendar/days';
+import { monthDayOf, startOfMonth, type Day } from '../calendar/days';
 import type { DayRange } from '../contract/common';
-import { formatDay, formatDayWithYear } from '../text/format';
-import type { Translate } from '../text/translate';
+import { formatDay, formatDayWithYear } from './format';
+import type { Translate } from './translate';
 
 /** "8–10 March 2027" or "29 March – 4 April 2027". Given `today`, its year is left out. */
 export function formatDays(t: Translate, { from, to }: DayRange, today?: Day): string {
@@ -10,6 +10,6 @@ export function formatDays(t: Translate, { from, to }: DayRange, today?: Day): s
 
   const last = today?.startsWith(year) ? formatDay(t, to) : formatDayWithYear(t, to);
   if (from === to) return last;
-  if (from >= startOfMonth(to)) return `${Number(from.slice(8))}–${last}`;
+  if (from >= startOfMonth(to)) return `${monthDayOf(from)}–${last}`;
   return `${formatDay(t, from)} – ${last}`;
 }

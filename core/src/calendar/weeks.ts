@@ -1,4 +1,4 @@
-import { addDays, startOfWeek, type Day } from '../calendar/days';
+import { addDays, startOfWeek, type Day } from './days';
 import type { DayRange } from '../contract/common';
 
 export const DAYS_IN_WEEK = 7;

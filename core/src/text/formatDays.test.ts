@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { translator } from '../text/translate';
 import { formatDays } from './formatDays';
+import { translator } from './translate';
 
 test.each([
   ['2027-03-08', '2027-03-08', '8 March'],
