@@ -3,6 +3,7 @@ import type { Instance } from '@tikir/core/contract/instances';
 import { personLines, type TaskLine } from '../components/tasks/lines';
 import { useWorkspace } from '../contexts/workspace';
 import { useTasksQuery } from '../services/api/tasks';
+import { newerOf } from '../store/confirmed';
 import { selectOverlay } from '../store/queue/overlay';
 import { selectAgenda } from '../store/selectors';
 import { useAppSelector } from './useStore';
@@ -15,10 +16,7 @@ export function useLinesOf(): (instances: Instance[]) => TaskLine[] {
   const allTasks = useTasksQuery(undefined, { skip: !isManager }).currentData?.items;
   const stored = byId(agenda?.instances ?? []);
 
-  const newest = (instance: Instance): Instance => {
-    const own = stored.get(instance.id);
-    return own && own.version > instance.version ? own : instance;
-  };
+  const newest = (instance: Instance): Instance => newerOf(instance, stored.get(instance.id));
   return (instances) =>
     personLines(instances.map(newest).map(overlay), allTasks ?? agenda?.tasks ?? []);
 }

@@ -3,6 +3,7 @@ import { ascending } from '@tikir/core/collections';
 import type { Agenda, Snooze } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
 import type { Snoozed } from '@tikir/core/contract/reminders';
+import { newerOf } from './confirmed';
 import { isTaskAction } from './queue/actions';
 import { actionConfirmed } from './queue/slice';
 import { signedOut } from './session';
@@ -19,8 +20,8 @@ export function latestSnoozes(snoozes: Snooze[]): Snooze[] {
 
 function keepInstance({ instances }: Agenda, reply: Instance): void {
   const stored = instances.find(({ id }) => id === reply.id);
-  if (!stored) instances.push(reply);
-  else if (reply.version > stored.version) Object.assign(stored, reply);
+  if (stored) Object.assign(stored, newerOf(stored, reply));
+  else instances.push(reply);
 }
 
 function keepSnooze(agenda: Agenda, { instanceIds, dueAt }: Snoozed): void {

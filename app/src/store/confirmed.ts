@@ -5,14 +5,11 @@ import { actionConfirmed } from './queue/slice';
 import { signedOut } from './session';
 
 /** The server's replies to this phone's task actions, by instance id. */
-export type Confirmed = Record<string, Instance>;
-
-const initialState: Confirmed = {};
+const initialState: Record<string, Instance> = {};
 
 /** A list that was read before a tick may arrive after it. The newer copy is the true one. */
-export function newestOf(instance: Instance, confirmed: Confirmed): Instance {
-  const reply = confirmed[instance.id];
-  return reply && reply.version > instance.version ? reply : instance;
+export function newerOf(instance: Instance, otherCopy: Instance | undefined): Instance {
+  return otherCopy && otherCopy.version > instance.version ? otherCopy : instance;
 }
 
 export const confirmedSlice = createSlice({
@@ -25,6 +22,6 @@ export const confirmedSlice = createSlice({
       .addCase(actionConfirmed, (confirmed, { payload }) => {
         if (!isTaskAction(payload.action)) return;
         const reply = payload.reply as Instance;
-        confirmed[reply.id] = newestOf(reply, confirmed);
+        confirmed[reply.id] = newerOf(reply, confirmed[reply.id]);
       }),
 });

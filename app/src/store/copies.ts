@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
-import { addSeconds, startOfMinute } from '@tikir/core/calendar/instants';
+import { startOfMinute } from '@tikir/core/calendar/instants';
 import type { Storage } from '../services/device/device';
+import { correctedNow } from './clock';
 import { loadQueue } from './queue/storedQueue';
 import { readStored } from './readStored';
 import { selectTranslate } from './selectors';
@@ -49,7 +50,7 @@ export function restore(): Thunk {
     if (getState().session.restored) return;
     const state = { ...getState(), ...copies };
     for (const name of COPIED_SLICES) savedCopies.set(name, state[name]);
-    const minute = startOfMinute(addSeconds(device.now(), state.phone.clockOffsetMs / 1000));
+    const minute = startOfMinute(correctedNow(device, state));
     const session = {
       ...state.session,
       restored: true,

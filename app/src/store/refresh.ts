@@ -5,7 +5,7 @@ import type { Today } from '@tikir/core/contract/instances';
 import { callServer } from '../services/api/callServer';
 import { accountRead } from './account';
 import { agendaRead, latestSnoozes, workspaceLeft } from './agendas';
-import { newestOf } from './confirmed';
+import { newerOf } from './confirmed';
 import { selectAgenda, selectMemberships, selectWorkspaceId } from './selectors';
 import { signedOut } from './session';
 import { refreshShift } from './shifts/refreshShift';
@@ -29,7 +29,7 @@ export function refreshAccount(): Thunk {
 function keepAgenda(agenda: Agenda): Thunk<void> {
   return (dispatch, getState) => {
     const { agendas, confirmed, session } = getState();
-    const instances = agenda.instances.map((instance) => newestOf(instance, confirmed));
+    const instances = agenda.instances.map((instance) => newerOf(instance, confirmed[instance.id]));
     const stored = agendas[agenda.workspace.id]?.snoozes ?? [];
     const snoozes = latestSnoozes([...stored, ...agenda.snoozes]).filter(
       ({ dueAt }) => dueAt > session.minute,

@@ -71,3 +71,5 @@ export const RADIUS = { card: 12, group: 16, sheet: 20 };
 export const TOUCH_SIZE = 48;
 /** The app's width in a wide window. */
 export const COLUMN_WIDTH = 720;
+/** Seven columns leave no room for a larger font. Each cell's label says the same in full. */
+export const LARGEST_GRID_TEXT = 1.2;

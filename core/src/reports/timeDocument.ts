@@ -1,12 +1,13 @@
 import type { TimeReport, TimeReportDay } from '../contract/timeReport';
 import type { PdfDocument } from '../documents/a4Document';
 import { table, type Cell } from '../documents/table';
+import { describeFlags, toneOfFlags } from '../shifts/flags';
 import { formatDuration } from '../text/format';
 import type { Translate } from '../text/translate';
 import { formatLineDay } from './formatLineDay';
 import { checkTimeLines } from './lineLimit';
 import { reportDocument, type Subject } from './reportDocument';
-import { describeFlags, formatInAndOut, timeOverview, toneOfFlags } from './timeOverview';
+import { formatInAndOut, timeOverview } from './timeOverview';
 
 export function timeDocument(t: Translate, subject: Subject, report: TimeReport): PdfDocument {
   checkTimeLines(report);

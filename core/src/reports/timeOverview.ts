@@ -1,9 +1,8 @@
 import type { TimeReport, TimeReportDay } from '../contract/timeReport';
 import { totalOf } from '../shifts/countDay';
-import { flagsOf } from '../shifts/flags';
 import { formatDuration } from '../text/format';
 import type { Translate } from '../text/translate';
-import type { Figure, Overview, ReportTone } from './overview';
+import type { Figure, Overview } from './overview';
 
 function figuresOf(t: Translate, days: TimeReportDay[]): Figure[] {
   const { workedMin, breakMin } = totalOf(days);
@@ -41,20 +40,4 @@ export function timeOverview(t: Translate, { people }: TimeReport): Overview {
 /** "09:12–17:00", or "09:12–…" while the last shift is open. */
 export function formatInAndOut({ firstIn, lastOut }: TimeReportDay): string {
   return `${firstIn}–${lastOut ?? '…'}`;
-}
-
-/** What stands out about a day, such as "12 min late · Corrected". Empty if nothing does. */
-export function describeFlags(t: Translate, day: TimeReportDay): string {
-  return flagsOf(t, day)
-    .map(({ label }) => label)
-    .join(' · ');
-}
-
-export function toneOfFlags({
-  needsReview,
-  lateMin,
-  earlyMin,
-}: TimeReportDay): ReportTone | undefined {
-  if (needsReview) return 'danger';
-  return lateMin > 0 || earlyMin > 0 ? 'warning' : undefined;
 }

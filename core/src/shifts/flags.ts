@@ -31,3 +31,19 @@ export function flagsOf(
   if (corrected) flags.push({ tone: 'neutral', label: t('shifts.corrected') });
   return flags;
 }
+
+/** The same in one line, such as "12 min late · Corrected". Empty if nothing stands out. */
+export function describeFlags(t: Translate, day: Flagged): string {
+  return flagsOf(t, day)
+    .map(({ label }) => label)
+    .join(' · ');
+}
+
+export function toneOfFlags({
+  needsReview,
+  lateMin,
+  earlyMin,
+}: Flagged): 'danger' | 'warning' | undefined {
+  if (needsReview) return 'danger';
+  return lateMin || earlyMin ? 'warning' : undefined;
+}

@@ -11,9 +11,7 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import type { Option } from './ChoiceField';
-import { SearchBox } from './SearchBox';
-
-const MOST_WITHOUT_SEARCH = 8;
+import { MOST_WITHOUT_SEARCH, SearchBox } from './SearchBox';
 
 interface Props<Value> {
   title: string;

@@ -6,6 +6,9 @@ import { useT } from '../../hooks/useStore';
 import { IconButton } from '../common/IconButton';
 import { TextBox } from './TextBox';
 
+/** A list this short is quicker to read than to search. */
+export const MOST_WITHOUT_SEARCH = 8;
+
 export function SearchBox(props: Binding<string> & { label: string }): ReactNode {
   const t = useT();
   const clear = props.value !== '' && (

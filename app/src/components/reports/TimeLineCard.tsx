@@ -1,6 +1,7 @@
 import type { TimeReportDay } from '@tikir/core/contract/timeReport';
 import { formatLineDay } from '@tikir/core/reports/formatLineDay';
-import { describeFlags, formatInAndOut, toneOfFlags } from '@tikir/core/reports/timeOverview';
+import { formatInAndOut } from '@tikir/core/reports/timeOverview';
+import { describeFlags, toneOfFlags } from '@tikir/core/shifts/flags';
 import { formatDuration } from '@tikir/core/text/format';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';

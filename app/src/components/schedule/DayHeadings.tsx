@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
+import { LARGEST_GRID_TEXT } from '../../theme/themes';
 import { themedStyles } from '../../theme/useTheme';
 import { Text } from '../common/Text';
-import { GridLine, LARGEST_TEXT } from './GridLine';
+import { GridLine } from './GridLine';
 
 /** Screen readers skip these, because each cell names its own day. */
 export function DayHeadings({ week }: { week: Day }): ReactNode {
@@ -19,13 +20,13 @@ export function DayHeadings({ week }: { week: Day }): ReactNode {
     <GridLine>
       {eachDay(from, to).map((day) => (
         <View key={day} aria-hidden style={styles.heading}>
-          <Text variant="badge" tone="neutral" maxFontSizeMultiplier={LARGEST_TEXT}>
+          <Text variant="badge" tone="neutral" maxFontSizeMultiplier={LARGEST_GRID_TEXT}>
             {shortWeekdayName(t, weekdayOf(day))}
           </Text>
           <View style={[styles.date, day === today && styles.today]}>
             <Text
               variant="row"
-              maxFontSizeMultiplier={LARGEST_TEXT}
+              maxFontSizeMultiplier={LARGEST_GRID_TEXT}
               style={day === today && styles.todayNumber}
             >
               {monthDayOf(day)}

@@ -5,12 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useT } from '../../hooks/useStore';
+import { LARGEST_GRID_TEXT } from '../../theme/themes';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { CELL_TONES } from './cellTones';
-import { LARGEST_TEXT } from './GridLine';
 
 interface Props {
   name: string;
@@ -38,7 +38,7 @@ function Tile({ cell }: { cell: Cell }): ReactNode {
         centred
         numberOfLines={2}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={LARGEST_TEXT}
+        maxFontSizeMultiplier={LARGEST_GRID_TEXT}
       >
         {cell.kind === 'hours' ? `${cell.start}\n${cell.end}` : describeCell(t, cell)}
       </Text>

@@ -4,8 +4,6 @@ import { themedStyles } from '../../theme/useTheme';
 import { Text } from '../common/Text';
 
 const ROOM_FOR_NAME_COLUMN = 600;
-/** Seven columns leave no room for larger text. A cell's label and its sheet say the same in full. */
-export const LARGEST_TEXT = 1.2;
 
 /** Seven columns across the screen. On a phone the name stands over them, so nothing scrolls sideways. */
 export function GridLine({ name, children }: PropsWithChildren<{ name?: string }>): ReactNode {

@@ -11,14 +11,12 @@ import { Column } from '../common/Layout';
 import { NoMatches } from '../common/NoMatches';
 import { Text } from '../common/Text';
 import { Waiting } from '../common/Waiting';
-import { SearchBox } from '../fields/SearchBox';
+import { MOST_WITHOUT_SEARCH, SearchBox } from '../fields/SearchBox';
 import { Frame } from '../frames/Frame';
 import { CellSheet, type ChosenCell } from './CellSheet';
 import { DayHeadings } from './DayHeadings';
 import { PersonRow } from './PersonRow';
 import { WeekActions } from './WeekActions';
-
-const MOST_PEOPLE_WITHOUT_SEARCH = 8;
 
 interface Props {
   week: Day;
@@ -46,7 +44,7 @@ export function TeamWeek({ week, query, header }: Props): ReactNode {
         ListHeaderComponent={
           <Column style={styles.header}>
             {header}
-            {people.length > MOST_PEOPLE_WITHOUT_SEARCH || search !== '' ? (
+            {people.length > MOST_WITHOUT_SEARCH || search !== '' ? (
               <SearchBox label={t('team.search')} value={search} onChange={setSearch} />
             ) : (
               <Text variant="quiet" centred>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Shift, TimesheetDay } from '@tikir/core/contract/shifts';
+import { toneOfFlags } from '@tikir/core/shifts/flags';
 import { formatSpan } from '@tikir/core/shifts/format';
 import { formatDayWithWeekday, formatDuration } from '@tikir/core/text/format';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { TOUCH_SIZE, type Tone } from '../../theme/themes';
+import { TOUCH_SIZE } from '../../theme/themes';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
@@ -36,15 +37,10 @@ function ShiftLine({ shift }: { shift: Shift }): ReactNode {
   );
 }
 
-function toneOf({ needsReview, lateMin, earlyMin }: TimesheetDay): Tone {
-  if (needsReview) return 'danger';
-  return lateMin > 0 || earlyMin > 0 ? 'warning' : 'success';
-}
-
 export function DayCard({ day }: { day: TimesheetDay }): ReactNode {
   const t = useT();
   return (
-    <Card tone={toneOf(day)} style={styles.card}>
+    <Card tone={toneOfFlags(day) ?? 'success'} style={styles.card}>
       <Row spread wrap gap={4}>
         <Text variant="row">{formatDayWithWeekday(t, day.date)}</Text>
         {day.workedMin > 0 && <Text variant="row">{formatDuration(t, day.workedMin)}</Text>}

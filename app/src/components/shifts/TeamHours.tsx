@@ -9,14 +9,12 @@ import { useTimeReportQuery } from '../../services/api/reports';
 import { EmptyState } from '../common/EmptyState';
 import { NoMatches } from '../common/NoMatches';
 import { Waiting } from '../common/Waiting';
-import { SearchBox } from '../fields/SearchBox';
+import { MOST_WITHOUT_SEARCH, SearchBox } from '../fields/SearchBox';
 import { ListScreen } from '../frames/ListScreen';
 import { ClockCard } from './ClockCard';
 import { PersonHoursCard } from './PersonHoursCard';
 import { RangeRow } from './RangeRow';
 import { ReviewLink } from './ReviewLink';
-
-const SEARCH_FROM_PEOPLE = 8;
 
 /** A manager's Time tab: their own clock, what needs review, and everyone's hours. */
 export function TeamHours(): ReactNode {
@@ -33,7 +31,7 @@ export function TeamHours(): ReactNode {
       <ClockCard />
       <ReviewLink />
       <RangeRow value={range} onChange={setRange} />
-      {(people.length >= SEARCH_FROM_PEOPLE || search !== '') && (
+      {(people.length > MOST_WITHOUT_SEARCH || search !== '') && (
         <SearchBox label={t('team.search')} value={search} onChange={setSearch} />
       )}
     </>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import type { Tone } from '../../theme/themes';
+import { LARGEST_GRID_TEXT, type Tone } from '../../theme/themes';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Card } from '../common/Card';
 import { Row } from '../common/Layout';
@@ -38,9 +38,6 @@ interface Props {
   chosen: Day;
   onChoose: (day: Day) => void;
 }
-
-// Seven columns leave no room for larger text. Each cell's label says the same in full.
-const LARGEST_TEXT = 1.2;
 
 export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
   const t = useT();
@@ -74,7 +71,7 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
           <Text
             variant="label"
             tone={byDay.has(day) ? undefined : 'neutral'}
-            maxFontSizeMultiplier={LARGEST_TEXT}
+            maxFontSizeMultiplier={LARGEST_GRID_TEXT}
           >
             {monthDayOf(day)}
           </Text>
@@ -84,7 +81,7 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
               tone={tone}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={LARGEST_TEXT}
+              maxFontSizeMultiplier={LARGEST_GRID_TEXT}
               style={styles.count}
             >
               {done}/{total}
@@ -104,7 +101,7 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
             variant="badge"
             tone="neutral"
             centred
-            maxFontSizeMultiplier={LARGEST_TEXT}
+            maxFontSizeMultiplier={LARGEST_GRID_TEXT}
             style={styles.column}
           >
             {shortWeekdayName(t, weekdayOf(day))}

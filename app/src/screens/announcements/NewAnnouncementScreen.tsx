@@ -1,5 +1,4 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useNavigation } from '@react-navigation/native';
 import { ANNOUNCEMENT_MAX_LENGTH, newAnnouncementSchema } from '@tikir/core/contract/announcements';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState, type ReactNode } from 'react';
@@ -7,14 +6,14 @@ import { Banner } from '../../components/common/Banner';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { useWorkspace } from '../../contexts/workspace';
+import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { usePostAnnouncementMutation } from '../../services/api/announcements';
-import { showNotice } from '../../services/notices';
 
 export function NewAnnouncementScreen(): ReactNode {
   const t = useT();
-  const navigation = useNavigation();
+  const closeSaved = useCloseSaved('announcements.sent');
   const { workspace } = useWorkspace();
   const [post] = usePostAnnouncementMutation();
   // One id for each wording, so that sending it again after a lost reply announces it once.
@@ -22,11 +21,10 @@ export function NewAnnouncementScreen(): ReactNode {
   const form = useSchemaForm({
     schema: newAnnouncementSchema,
     initial: { body: '' },
-    save: async (announcement) => {
-      await post({ ...announcement, actionId }).unwrap();
-      showNotice({ text: t('announcements.sent') });
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    save: (announcement) =>
+      post({ ...announcement, actionId })
+        .unwrap()
+        .then(closeSaved),
   });
   const body = form.field('body');
 

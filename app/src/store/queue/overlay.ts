@@ -8,7 +8,7 @@ import { snoozeEnd } from '@tikir/core/reminders/ringing';
 import { instancesOn } from '@tikir/core/tasks/instancesOn';
 import { conflictWith, outcomeAfter, type TaskAction } from '@tikir/core/tasks/outcome';
 import { latestSnoozes } from '../agendas';
-import { newestOf } from '../confirmed';
+import { newerOf } from '../confirmed';
 import { selectMemberships } from '../selectors';
 import type { RootState } from '../types';
 import { isTaskAction } from './actions';
@@ -41,7 +41,7 @@ export const selectOverlay = createSelector(
     const byInstance = groupBy(actions, (action) => action.instanceId);
 
     return (instance: Instance): ShownInstance => {
-      const newest = newestOf(instance, confirmed);
+      const newest = newerOf(instance, confirmed[instance.id]);
       const queued = byInstance.get(instance.id);
       return queued ? { ...queued.reduce(layOver, newest), pending: true } : newest;
     };
