@@ -1,5 +1,5 @@
-import { createListenerMiddleware, isFulfilled, type Middleware } from '@reduxjs/toolkit';
-import { api, EVERY_READ, READS_OF_ACTIONS } from '../services/api/api';
+import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+import { api, changeSaved, EVERY_READ, READS_OF_ACTIONS } from '../services/api/api';
 import { accessDoubted } from './account';
 import { saveCopies } from './copies';
 import { sendQueue } from './queue/sendQueue';
@@ -39,7 +39,7 @@ export function createReactions(): Middleware {
   });
 
   on({
-    predicate: (action) => isFulfilled(action) && action.type.startsWith('api/executeMutation'),
+    actionCreator: changeSaved,
     effect: async (_action, { dispatch }) => {
       await Promise.all([dispatch(refreshAccount()), dispatch(refreshOpenAgenda())]);
     },

@@ -5,7 +5,7 @@ import type {
   UnreadAnnouncements,
 } from '@tikir/core/contract/announcements';
 import type { List } from '@tikir/core/contract/common';
-import { api, EVERY_READ, reading, writing } from './api';
+import { api, BY_CURSOR, EVERY_READ, reading, writing } from './api';
 
 export const {
   useAnnouncementsInfiniteQuery,
@@ -16,7 +16,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     announcements: build.infiniteQuery<List<Announcement>, void, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
+      infiniteQueryOptions: BY_CURSOR,
       query: ({ pageParam }) => ({ url: '/announcements', params: { cursor: pageParam } }),
       providesTags: EVERY_READ,
     }),

@@ -1,3 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { List } from '@tikir/core/contract/common';
 import type { AppDispatch } from '../../store/types';
@@ -6,6 +7,8 @@ import { callServer, type Call, type CallError, type CallResult } from './callSe
 interface Request extends Call {
   /** Follows a list's cursor to its end. */
   allPages?: boolean;
+  /** Announces `changeSaved` if it succeeds. */
+  savesChange?: boolean;
 }
 
 async function readAllPages(
@@ -23,9 +26,14 @@ async function readAllPages(
     : { data: { items: page.data.items.concat(rest.data.items), next: null } };
 }
 
-const baseQuery: BaseQueryFn<Request, unknown, CallError> = (request, store) => {
+export const changeSaved = createAction('changeSaved');
+
+const baseQuery: BaseQueryFn<Request, unknown, CallError> = async (request, store) => {
   const dispatch: AppDispatch = store.dispatch;
-  return request.allPages ? readAllPages(dispatch, request) : dispatch(callServer(request));
+  if (request.allPages) return readAllPages(dispatch, request);
+  const result = await dispatch(callServer(request));
+  if (request.savesChange && !result.error) dispatch(changeSaved());
+  return result;
 };
 
 /** Each resource's file adds its endpoints to this. Its cache is emptied when the workspace changes. */
@@ -39,11 +47,18 @@ export const api = createApi({
 
 interface Tag {
   type: 'Read';
-  id?: 'actions';
+  id?: 'actions' | 'inbox';
 }
 
 export const EVERY_READ: Tag[] = [{ type: 'Read' }];
 export const READS_OF_ACTIONS: Tag[] = [{ type: 'Read', id: 'actions' }];
+export const READS_OF_INBOX: Tag[] = [{ type: 'Read', id: 'inbox' }];
+
+/** The `infiniteQueryOptions` of a list that is read a page at a time. */
+export const BY_CURSOR = {
+  initialPageParam: null,
+  getNextPageParam: (page: List<unknown>): string | null => page.next,
+};
 
 type Query<Input> = (input: Input) => Request;
 
@@ -60,10 +75,13 @@ export function readingActions<Input>(query: Query<Input>): {
   return { query, providesTags: READS_OF_ACTIONS };
 }
 
-/** A mutation. Saves are rare, so each simply refreshes everything that is on screen. */
+/** A mutation. Saves are rare, so each simply refreshes all that is on screen or stored. */
 export function writing<Input>(query: Query<Input>): {
   query: Query<Input>;
   invalidatesTags: Tag[];
 } {
-  return { query, invalidatesTags: EVERY_READ };
+  return {
+    query: (input) => ({ ...query(input), savesChange: true }),
+    invalidatesTags: EVERY_READ,
+  };
 }

@@ -1,17 +1,21 @@
 import type { List } from '@tikir/core/contract/common';
 import type { InboxMessage, ReadMessages, Unread } from '@tikir/core/contract/messages';
-import { api, READS_OF_ACTIONS, reading, writing } from './api';
+import { api, BY_CURSOR, READS_OF_ACTIONS, READS_OF_INBOX } from './api';
 
 export const { useInboxInfiniteQuery, useUnreadQuery, useMarkReadMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     inbox: build.infiniteQuery<List<InboxMessage>, void, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
+      infiniteQueryOptions: BY_CURSOR,
       query: ({ pageParam }) => ({ url: '/inbox', params: { cursor: pageParam } }),
-      providesTags: READS_OF_ACTIONS,
+      providesTags: [...READS_OF_ACTIONS, ...READS_OF_INBOX],
     }),
-    unread: build.query<Unread, void>(reading(() => ({ url: '/inbox/unread' }))),
-    markRead: build.mutation<Unread, ReadMessages>(
-      writing((body) => ({ method: 'POST', url: '/inbox/read', body })),
-    ),
+    unread: build.query<Unread, void>({
+      query: () => ({ url: '/inbox/unread' }),
+      providesTags: READS_OF_INBOX,
+    }),
+    markRead: build.mutation<Unread, ReadMessages>({
+      query: (body) => ({ method: 'POST', url: '/inbox/read', body }),
+      invalidatesTags: READS_OF_INBOX,
+    }),
   }),
 });

@@ -6,7 +6,7 @@ import type {
   NewLeave,
   PendingCount,
 } from '@tikir/core/contract/leave';
-import { api, EVERY_READ, reading, writing } from './api';
+import { api, BY_CURSOR, EVERY_READ, reading, writing } from './api';
 
 export const {
   useLeaveInfiniteQuery,
@@ -18,7 +18,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     leave: build.infiniteQuery<List<Leave>, LeaveQuery, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
+      infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         url: '/leave',
         params: { ...queryArg, cursor: pageParam },
