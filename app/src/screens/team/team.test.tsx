@@ -139,13 +139,19 @@ test('reactivating a person lets them back in', async () => {
   await expect(deniz.today()).resolves.toEqual([]);
 });
 
-test('a person is added from another branch, with the role chosen for this one', async () => {
+/** In Moda Branch. Of Kadıköy's people, Deniz has chosen a password and Ece has not. */
+async function openOtherBranchesPeople() {
   const { deniz, modaOwner } = await openTwoBranches();
   await chooseOwnPassword(deniz);
   await openApp({ as: modaOwner });
   await tap(/Moda Branch/);
   await tap('Add a person');
   await tap('Add from another branch');
+  return deniz;
+}
+
+test('a person is added from another branch, with the role chosen for this one', async () => {
+  const deniz = await openOtherBranchesPeople();
 
   await tap(/deniz\.k/);
   await tap('Manager', 'radio');
@@ -159,13 +165,7 @@ test('a person is added from another branch, with the role chosen for this one',
 });
 
 test('someone with a temporary password can’t be picked there, and the card says why', async () => {
-  const { deniz, modaOwner } = await openTwoBranches();
-  await chooseOwnPassword(deniz);
-  await openApp({ as: modaOwner });
-  await tap(/Moda Branch/);
-  await tap('Add a person');
-
-  await tap('Add from another branch');
+  await openOtherBranchesPeople();
 
   expect(await screen.findByText(/replaced their temporary password/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /ece\.s/ })).toBeNull();

@@ -1,8 +1,7 @@
 import { openCafe, Person, serverUrl } from '@tikir/dev/testing/cafe';
-import { createTestDevice, putPhonesAway } from '@tikir/dev/testing/device';
-import { afterEach, expect, test, vi } from 'vitest';
+import { phoneOf } from '@tikir/dev/testing/headlessApp';
+import { expect, test, vi } from 'vitest';
 import { workspaceChosen } from '../account';
-import { restore } from '../copies';
 import { enqueue } from '../queue/enqueue';
 import { sendQueue } from '../queue/sendQueue';
 import { refreshEverything } from '../refresh';
@@ -11,18 +10,9 @@ import { signedOut } from '../session';
 import { selectOwnShift } from './overlay';
 import { refreshShift } from './refreshShift';
 
-afterEach(putPhonesAway);
-
-async function phoneOf(person) {
-  const { network, boot } = await createTestDevice({ as: person });
-  const { dispatch, getState } = boot().store;
-  await dispatch(restore());
-  await dispatch(refreshEverything());
-  const tap = async (kind) => {
-    await dispatch(enqueue(selectMembership(getState()).member, { kind }));
-    await dispatch(sendQueue());
-  };
-  return { network, dispatch, getState, tap, shown: () => selectOwnShift(getState()) };
+async function tapClock(app, kind) {
+  await app.dispatch(enqueue(app.select(selectMembership).member, { kind }));
+  await app.dispatch(sendQueue());
 }
 
 test.each([
@@ -32,54 +22,54 @@ test.each([
   'a refresh that was answered before %j, and arrives after, undoes nothing',
   async (taps, status) => {
     const { deniz, workspace } = await openCafe();
-    const phone = await phoneOf(deniz);
-    await phone.tap('clock-in');
+    const { phone, app } = await phoneOf(deniz);
+    await tapClock(app, 'clock-in');
     phone.network.set((path) => (path === '/shifts/latest' ? 'holdsReply' : 'fine'));
-    const refreshing = phone.dispatch(refreshShift(workspace.id));
+    const refreshing = app.dispatch(refreshShift(workspace.id));
     await vi.waitFor(() => expect(phone.network.heldReplies).not.toEqual([]));
-    for (const kind of taps) await phone.tap(kind);
+    for (const kind of taps) await tapClock(app, kind);
 
     phone.network.heldReplies.forEach((pass) => pass());
     await refreshing;
 
-    expect(phone.shown()).toMatchObject({ shift: { status }, pending: false });
+    expect(app.select(selectOwnShift)).toMatchObject({ shift: { status }, pending: false });
   },
 );
 
 test('the old reply to a repeated clock-in doesn’t reopen a shift that has ended', async () => {
   const { deniz, workspace } = await openCafe();
-  const phone = await phoneOf(deniz);
+  const { phone, app } = await phoneOf(deniz);
   phone.network.set((path) => (path === '/shifts/clock-in' ? 'losesReply' : 'fine'));
-  await phone.tap('clock-in');
+  await tapClock(app, 'clock-in');
   await deniz.post('/shifts/clock-out');
-  await phone.dispatch(refreshShift(workspace.id));
-  await phone.dispatch(sendQueue());
+  await app.dispatch(refreshShift(workspace.id));
+  await app.dispatch(sendQueue());
 
   phone.network.set('fine');
-  await phone.dispatch(sendQueue());
+  await app.dispatch(sendQueue());
 
-  expect(phone.shown()).toMatchObject({ shift: { status: 'closed' }, pending: false });
+  expect(app.select(selectOwnShift)).toMatchObject({ shift: { status: 'closed' }, pending: false });
 });
 
 test('a waiting tap shows only in its own workspace', async () => {
   const { owner } = await openCafe();
-  const phone = await phoneOf(owner);
+  const { phone, app } = await phoneOf(owner);
   const branch = await Person.newOwner(serverUrl(), { name: 'Moda Branch' });
-  await phone.dispatch(refreshEverything());
+  await app.dispatch(refreshEverything());
   phone.network.set('down');
-  await phone.tap('clock-in');
+  await tapClock(app, 'clock-in');
 
-  phone.dispatch(workspaceChosen(branch.workspace.id));
+  app.dispatch(workspaceChosen(branch.workspace.id));
 
-  expect(phone.shown()).toEqual({ shift: null, pending: false });
+  expect(app.select(selectOwnShift)).toEqual({ shift: null, pending: false });
 });
 
 test('signing out forgets the stored shift', async () => {
   const { deniz } = await openCafe();
-  const phone = await phoneOf(deniz);
-  await phone.tap('clock-in');
+  const { app } = await phoneOf(deniz);
+  await tapClock(app, 'clock-in');
 
-  phone.dispatch(signedOut({ because: null }));
+  app.dispatch(signedOut({ because: null }));
 
-  expect(phone.getState().shifts).toEqual({});
+  expect(app.select(({ shifts }) => shifts)).toEqual({});
 });

@@ -1,6 +1,5 @@
 import { cafeWithTask, openCafe, openRival } from '@tikir/dev/testing/cafe';
-import { testServer } from '@tikir/dev/testing/testServer';
-import { sql } from 'kysely';
+import { copyRow } from '@tikir/dev/testing/rows';
 import { expect, test } from 'vitest';
 
 const THIS_WEEK = 'from=2027-03-08&to=2027-03-14';
@@ -11,11 +10,7 @@ const PATHS = ['/reports/tasks', '/reports/tasks/itemised'];
 async function cafeWithLines(count) {
   const cafe = await openCafe();
   await cafe.owner.addTask([cafe.deniz], { completion: 'everyone' });
-  await sql`
-    insert into instances
-    select copy.* from instances, generate_series(2, ${count}) number,
-      json_populate_record(instances, json_build_object('id', md5(number::text))) copy
-  `.execute(testServer.services.db);
+  await copyRow('instances', (await cafe.deniz.instance()).id, count - 1, "'title', n");
   return cafe;
 }
 
