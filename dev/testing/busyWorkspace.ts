@@ -33,9 +33,15 @@ async function fillWorkspace(word: string, ownerToken: string, chatId: number) {
   await owner.put(`/schedule/${employee.id}/2027-03-09`, { start: '09:00', end: '17:00' });
   const days = { from: '2027-03-22', to: '2027-03-23' };
   const leave = await employee.post('/leave', { ...days, type: 'annual', note: word });
+  const approved = await employee.post('/leave', {
+    from: '2027-05-03',
+    to: '2027-05-03',
+    type: 'sick',
+  });
+  await owner.post(`/leave/${approved.id}/approve`);
   const announcement = await owner.post('/announcements', { body: word });
   const people = { owner, employee, former, inBranch };
-  return { word, ...people, task, done, open, shift, leave, announcement };
+  return { word, ...people, task, done, open, shift, leave, approved, announcement };
 }
 
 async function withReminders(workspace: Awaited<ReturnType<typeof fillWorkspace>>) {

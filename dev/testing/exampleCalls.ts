@@ -86,7 +86,7 @@ function messageCalls(workspace: BusyWorkspace): Record<string, Call> {
   };
 }
 
-function timeCalls({ employee, shift, leave }: BusyWorkspace): Record<string, Call> {
+function timeCalls({ employee, shift, leave, approved }: BusyWorkspace): Record<string, Call> {
   const memberId = employee.id;
   const cell = { memberId, date: '2027-03-09' };
   const correction = {
@@ -106,6 +106,7 @@ function timeCalls({ employee, shift, leave }: BusyWorkspace): Record<string, Ca
     'POST /leave': { body: { type: 'sick', from: '2027-04-01', to: '2027-04-02' } },
     'POST /leave/:id/approve': { params: { id: leave.id } },
     'POST /leave/:id/decline': { params: { id: leave.id }, body: { reason: 'A busy week' } },
+    'POST /leave/:id/take-back': { params: { id: approved.id }, body: { reason: 'A mistake' } },
     'POST /leave/:id/cancel': { params: { id: leave.id } },
     'GET /schedule': { querystring: { week: '2027-03-08' } },
     'PUT /schedule/:memberId/:date': { params: cell, body: { start: '10:00', end: '18:00' } },

@@ -35,6 +35,7 @@ export const leaveSchema = z.object({
   to: z.string(),
   note: z.string().nullable(),
   state: leaveStateSchema,
+  /** Why a manager declined it, or cancelled it after approving it. */
   declineReason: z.string().nullable(),
   decidedBy: z.string().nullable(),
   createdAt: z.string(),

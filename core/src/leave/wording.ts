@@ -25,11 +25,9 @@ export function leaveText(t: Translate, workspace: string, leave: Leave, today: 
       body: `${what} (${describeLength(t, leave)})`,
     };
   }
-  if (leave.declineReason) {
-    return {
-      title: t('leave.declinedTitle', { workspace }),
-      body: `${what}\n${t('leave.because', { reason: leave.declineReason })}`,
-    };
-  }
-  return { title: t('leave.approvedTitle', { workspace }), body: what };
+  const reason = leave.declineReason;
+  return {
+    title: t(`leave.${leave.state}Title`, { workspace }),
+    body: reason ? `${what}\n${t('leave.because', { reason })}` : what,
+  };
 }

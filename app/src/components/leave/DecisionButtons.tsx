@@ -12,13 +12,27 @@ import { Row } from '../common/Layout';
 interface Props {
   leave: Leave;
   onApproved: (approved: Leave) => void;
-  onDecline: () => void;
+  /** Declining and taking back both start by asking why. */
+  onAskReason: () => void;
 }
 
-export function DecisionButtons({ leave, onApproved, onDecline }: Props): ReactNode {
+export function DecisionButtons({ leave, onApproved, onAskReason }: Props): ReactNode {
   const t = useT();
   const [approve, { isLoading }] = useApproveLeaveMutation();
   const which = `${leave.displayName}, ${formatDays(t, leave)}`;
+  if (leave.state === 'approved') {
+    return (
+      <Button
+        look="soft"
+        tone="neutral"
+        label={t('leave.takeBack')}
+        spokenLabel={`${t('leave.takeBack')}: ${which}`}
+        onPress={onAskReason}
+      />
+    );
+  }
+  if (leave.state !== 'pending') return null;
+
   return (
     <Row wrap gap={8}>
       <Button
@@ -39,7 +53,7 @@ export function DecisionButtons({ leave, onApproved, onDecline }: Props): ReactN
         label={t('leave.decline')}
         spokenLabel={`${t('leave.decline')}: ${which}`}
         disabled={isLoading}
-        onPress={onDecline}
+        onPress={onAskReason}
       />
     </Row>
   );

@@ -9,8 +9,8 @@ import { Waiting } from '../../components/common/Waiting';
 import { ChoiceChips } from '../../components/fields/ChoiceField';
 import { ListScreen } from '../../components/frames/ListScreen';
 import { DecisionButtons } from '../../components/leave/DecisionButtons';
-import { DeclineSheet } from '../../components/leave/DeclineSheet';
 import { LeaveCard } from '../../components/leave/LeaveCard';
+import { ReasonSheet } from '../../components/leave/ReasonSheet';
 import { useLeaveList } from '../../components/leave/useLeaveList';
 import { useT } from '../../hooks/useStore';
 
@@ -28,7 +28,7 @@ export function LeaveRequestsScreen(): ReactNode {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<Filter>('pending');
   const [decided, setDecided] = useState<Leave[]>([]);
-  const [declining, setDeclining] = useState<Leave | null>(null);
+  const [explaining, setExplaining] = useState<Leave | null>(null);
   const list = useLeaveList(filter === 'all' ? {} : { state: filter });
   const requests = list.currentData ?? [];
 
@@ -45,13 +45,11 @@ export function LeaveRequestsScreen(): ReactNode {
         keyOf={({ id }) => id}
         render={(leave) => (
           <LeaveCard leave={leave} withName>
-            {leave.state === 'pending' && (
-              <DecisionButtons
-                leave={leave}
-                onApproved={noteDecision}
-                onDecline={() => setDeclining(leave)}
-              />
-            )}
+            <DecisionButtons
+              leave={leave}
+              onApproved={noteDecision}
+              onAskReason={() => setExplaining(leave)}
+            />
           </LeaveCard>
         )}
         header={
@@ -83,11 +81,11 @@ export function LeaveRequestsScreen(): ReactNode {
           />
         }
       />
-      {declining && (
-        <DeclineSheet
-          leave={declining}
-          onDeclined={noteDecision}
-          onClose={() => setDeclining(null)}
+      {explaining && (
+        <ReasonSheet
+          leave={explaining}
+          onDecided={noteDecision}
+          onClose={() => setExplaining(null)}
         />
       )}
     </>

@@ -99,6 +99,19 @@ test('a manager approves a request with one tap', async () => {
   expect(await deniz.list('/leave')).toMatchObject([{ state: 'approved' }]);
 });
 
+test('an approval made by mistake is taken back on the spot', async () => {
+  const { owner, deniz } = await cafeWithRequest();
+  await openQueue(owner);
+  await tap(/^Approve: Deniz/);
+
+  await tap(/^Cancel leave: Deniz/);
+  await type('Reason', 'I tapped the wrong one.');
+  await tap('Cancel leave');
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  expect(await deniz.list('/leave')).toMatchObject([{ declineReason: 'I tapped the wrong one.' }]);
+});
+
 test('approving with no signal says that it needs the internet', async () => {
   const { owner } = await cafeWithRequest();
   const phone = await openQueue(owner);

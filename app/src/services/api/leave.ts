@@ -14,6 +14,7 @@ export const {
   useRequestLeaveMutation,
   useApproveLeaveMutation,
   useDeclineLeaveMutation,
+  useTakeLeaveBackMutation,
   useCancelLeaveMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -34,6 +35,9 @@ export const {
     ),
     declineLeave: build.mutation<Leave, Decline & { id: string }>(
       writing(({ id, ...body }) => ({ method: 'POST', url: `/leave/${id}/decline`, body })),
+    ),
+    takeLeaveBack: build.mutation<Leave, Decline & { id: string }>(
+      writing(({ id, ...body }) => ({ method: 'POST', url: `/leave/${id}/take-back`, body })),
     ),
     cancelLeave: build.mutation<Leave, string>(
       writing((id) => ({ method: 'POST', url: `/leave/${id}/cancel` })),

@@ -47,7 +47,9 @@ export const leave = {
   approve: { en: 'Approve', tr: 'Onayla' },
   decline: { en: 'Decline', tr: 'Reddet' },
   declineTitle: { en: 'Decline this request', tr: 'Talebi reddet' },
-  reason: { en: 'Reason', tr: 'Ret nedeni' },
+  takeBack: { en: 'Cancel leave', tr: 'İzni iptal et' },
+  takeBackTitle: { en: 'Cancel this leave', tr: 'Onaylanan izni iptal et' },
+  reason: { en: 'Reason', tr: 'Nedeni' },
   reasonHelp: { en: 'They will see what you write.', tr: 'İzni isteyen kişi bunu görecek.' },
   requestedTitle: {
     en: '%{workspace}: %{name} asks for leave',
@@ -61,6 +63,10 @@ export const leave = {
     en: '%{workspace}: your leave request was declined',
     tr: '%{workspace}: izin talebiniz reddedildi',
   },
+  cancelledTitle: {
+    en: '%{workspace}: your leave was cancelled',
+    tr: '%{workspace}: izniniz iptal edildi',
+  },
 } satisfies Phrases;
 
 export const leaveRefusals = {
@@ -73,6 +79,11 @@ export const leaveRefusals = {
     status: 409,
     en: 'A manager has already decided on this request.',
     tr: 'Bir yönetici bu talebi zaten yanıtladı.',
+  },
+  leave_not_decided: {
+    status: 409,
+    en: "This request hasn't been approved. Decline it instead.",
+    tr: 'Bu talep henüz onaylanmadı. İsterseniz reddedebilirsiniz.',
   },
   leave_already_cancelled: {
     status: 409,

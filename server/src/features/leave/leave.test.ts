@@ -120,6 +120,14 @@ test('approving a cancelled request says that it was cancelled', async () => {
   await expect(approving).rejects.toMatchObject({ status: 409, code: 'leave_already_cancelled' });
 });
 
+test('a request that still waits cannot be taken back', async () => {
+  const { owner, path } = await cafeWithRequest();
+
+  const takingBack = owner.post(`${path}/take-back`, REASON);
+
+  await expect(takingBack).rejects.toMatchObject({ status: 409, code: 'leave_not_decided' });
+});
+
 test('of two overlapping requests sent together, exactly one is kept', async () => {
   const { deniz } = await openCafe();
 

@@ -10,7 +10,7 @@ import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { countPending, listLeave } from './queries';
 import { requestLeave } from './requestLeave';
-import { approveLeave, cancelLeave, declineLeave } from './settleLeave';
+import { approveLeave, cancelLeave, declineLeave, takeLeaveBack } from './settleLeave';
 
 export function leaveRoutes(api: Api, services: Services): void {
   const { db } = services;
@@ -43,6 +43,12 @@ export function leaveRoutes(api: Api, services: Services): void {
     config: { access: 'manager' },
     schema: { params: idParamsSchema, body: declineSchema, response: { 200: leaveSchema } },
     handler: ({ caller, params, body }) => declineLeave(services, caller, params.id, body),
+  });
+
+  api.post('/leave/:id/take-back', {
+    config: { access: 'manager' },
+    schema: { params: idParamsSchema, body: declineSchema, response: { 200: leaveSchema } },
+    handler: ({ caller, params, body }) => takeLeaveBack(services, caller, params.id, body),
   });
 
   api.post('/leave/:id/cancel', {

@@ -1,5 +1,5 @@
-import type { Decline, Leave } from '@tikir/core/contract/leave';
-import { Refusal } from '@tikir/core/contract/refusal';
+import type { Decline, Leave, LeaveState } from '@tikir/core/contract/leave';
+import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
@@ -10,9 +10,19 @@ import { tellOfLeave } from './tellOfLeave';
 
 /** A request's id, with whose it must be: the workspace's, or one person's. */
 type Reach = { id: string; workspaceId: string } | { id: string; memberId: string };
-type Outcome = Pick<Leave, 'state'> & Partial<Pick<Leave, 'decidedBy' | 'declineReason'>>;
+interface Change extends Partial<Pick<Leave, 'decidedBy' | 'declineReason'>> {
+  mustBe: LeaveState;
+  state: LeaveState;
+}
 
-async function settle(trx: Database, reach: Reach, outcome: Outcome): Promise<Leave> {
+const WRONG_STATES: Record<LeaveState, RefusalCode> = {
+  pending: 'leave_not_decided',
+  approved: 'leave_already_decided',
+  declined: 'leave_already_decided',
+  cancelled: 'leave_already_cancelled',
+};
+
+async function settle(trx: Database, reach: Reach, { mustBe, ...outcome }: Change): Promise<Leave> {
   // Locked, so that of a decision and a cancellation arriving together the second is refused.
   const leave = await trx
     .selectFrom('leaveRequests')
@@ -21,45 +31,48 @@ async function settle(trx: Database, reach: Reach, outcome: Outcome): Promise<Le
     .where((eb) => eb.and(reach))
     .forUpdate()
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  if (leave.state === 'cancelled') throw new Refusal('leave_already_cancelled');
-  if (leave.state !== 'pending') throw new Refusal('leave_already_decided');
+  if (leave.state !== mustBe) throw new Refusal(WRONG_STATES[leave.state]);
 
   await trx.updateTable('leaveRequests').set(outcome).where('id', '=', leave.id).execute();
   return { ...leave, ...outcome };
 }
 
-export function approveLeave(services: Services, caller: Caller, id: string): Promise<Leave> {
+/** A manager's word on a request. Its person is told, and their tasks and reminders follow it. */
+function decide(services: Services, caller: Caller, id: string, change: Change): Promise<Leave> {
   return reviseWorkspace(services.db, caller, async (trx, current) => {
-    const leave = await settle(
-      trx,
-      { id, workspaceId: caller.workspace.id },
-      { state: 'approved', decidedBy: caller.member.id },
-    );
+    const reach = { id, workspaceId: caller.workspace.id };
+    const leave = await settle(trx, reach, { ...change, decidedBy: caller.member.id });
     await followAbsences(trx, current, [leave.memberId], leave.from);
     await tellOfLeave({ ...services, db: trx }, caller, leave, [leave.memberId]);
     return leave;
   });
 }
 
+export function approveLeave(services: Services, caller: Caller, id: string): Promise<Leave> {
+  return decide(services, caller, id, { mustBe: 'pending', state: 'approved' });
+}
+
 export function declineLeave(
   services: Services,
   caller: Caller,
   id: string,
-  { reason }: Decline,
+  { reason: declineReason }: Decline,
 ): Promise<Leave> {
-  return services.db.transaction().execute(async (trx) => {
-    const leave = await settle(
-      trx,
-      { id, workspaceId: caller.workspace.id },
-      { state: 'declined', decidedBy: caller.member.id, declineReason: reason },
-    );
-    await tellOfLeave({ ...services, db: trx }, caller, leave, [leave.memberId]);
-    return leave;
-  });
+  return decide(services, caller, id, { mustBe: 'pending', state: 'declined', declineReason });
+}
+
+export function takeLeaveBack(
+  services: Services,
+  caller: Caller,
+  id: string,
+  { reason: declineReason }: Decline,
+): Promise<Leave> {
+  return decide(services, caller, id, { mustBe: 'approved', state: 'cancelled', declineReason });
 }
 
 export function cancelLeave(db: Database, { member }: Caller, id: string): Promise<Leave> {
+  const reach = { id, memberId: member.id };
   return db
     .transaction()
-    .execute((trx) => settle(trx, { id, memberId: member.id }, { state: 'cancelled' }));
+    .execute((trx) => settle(trx, reach, { mustBe: 'pending', state: 'cancelled' }));
 }

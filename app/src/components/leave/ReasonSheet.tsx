@@ -4,31 +4,35 @@ import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useDeclineLeaveMutation } from '../../services/api/leave';
+import { useDeclineLeaveMutation, useTakeLeaveBackMutation } from '../../services/api/leave';
 import { Caption } from '../common/Caption';
 import { TextField } from '../fields/TextField';
 import { FormSheet } from '../frames/FormSheet';
 
 interface Props {
   leave: Leave;
-  onDeclined: (declined: Leave) => void;
+  onDecided: (decided: Leave) => void;
   onClose: () => void;
 }
 
-export function DeclineSheet({ leave, onDeclined, onClose }: Props): ReactNode {
+/** Asks why, and then declines a pending request or takes an approved one back. */
+export function ReasonSheet({ leave, onDecided, onClose }: Props): ReactNode {
   const t = useT();
   const { today } = useWorkspace();
   const [decline] = useDeclineLeaveMutation();
+  const [takeBack] = useTakeLeaveBackMutation();
+  const isApproved = leave.state === 'approved';
+  const decide = isApproved ? takeBack : decline;
   const form = useSchemaForm({
     schema: declineSchema,
     initial: { reason: '' },
-    save: ({ reason }) => decline({ id: leave.id, reason }).unwrap().then(onDeclined).then(onClose),
+    save: ({ reason }) => decide({ id: leave.id, reason }).unwrap().then(onDecided).then(onClose),
   });
   return (
     <FormSheet
       form={form}
-      title={t('leave.declineTitle')}
-      submitLabel={t('leave.decline')}
+      title={t(isApproved ? 'leave.takeBackTitle' : 'leave.declineTitle')}
+      submitLabel={t(isApproved ? 'leave.takeBack' : 'leave.decline')}
       tone="danger"
       onClose={onClose}
     >
