@@ -33,7 +33,8 @@ const BAR_HEIGHT = 60;
 export function Tabs(): ReactNode {
   const t = useT();
   const theme = useTheme();
-  const { isManager } = useWorkspace();
+  const { workspace, isManager } = useWorkspace();
+  const keepsHours = !workspace.forClients;
   const { bottom } = useSafeAreaInsets();
   useAlertAnswers();
 
@@ -69,10 +70,13 @@ export function Tabs(): ReactNode {
         component={isManager ? TeamTasksScreen : MyTasksScreen}
         options={tab('home.tasks', ListChecks)}
       />
-      <Tab.Screen name="Time" component={TimeScreen} options={tab('home.time', Clock)} />
-      {isManager ? (
+      {keepsHours && (
+        <Tab.Screen name="Time" component={TimeScreen} options={tab('home.time', Clock)} />
+      )}
+      {isManager && (
         <Tab.Screen name="Team" component={TeamScreen} options={tab('home.team', Users)} />
-      ) : (
+      )}
+      {!isManager && keepsHours && (
         <Tab.Screen name="Leave" component={MyLeaveScreen} options={tab('home.leave', TreePalm)} />
       )}
       <Tab.Screen name="More" component={MoreScreen} options={tab('home.more', Menu)} />

@@ -7,7 +7,12 @@ import { explain } from './fieldErrors';
 
 const LATEST_DAY_START = '06:00';
 
-export const WORKSPACE_DEFAULTS = { lateGraceMin: 5, summaryTime: '18:00', dayStartsAt: '00:00' };
+export const WORKSPACE_DEFAULTS = {
+  lateGraceMin: 5,
+  summaryTime: '18:00',
+  dayStartsAt: '00:00',
+  forClients: false,
+};
 
 export const newWorkspaceSchema = z.object({
   name: requiredText(LIMITS.nameLength),
@@ -17,6 +22,7 @@ export const newWorkspaceSchema = z.object({
     .refine((name) => findTimeZone(name) !== null, explain('fields.timeZone'))
     .overwrite((name) => findTimeZone(name) ?? name),
   language: languageSchema,
+  forClients: z.boolean().optional(),
   lateGraceMin: z.int().min(0).max(120).optional(),
   summaryTime: timeSchema.optional(),
   dayStartsAt: timeSchema
@@ -50,6 +56,8 @@ export const workspaceSchema = z.object({
   name: z.string(),
   timeZone: z.string(),
   language: languageSchema,
+  /** A coach's workspace. The app leaves out the clock, the schedule and leave. */
+  forClients: z.boolean(),
   lateGraceMin: z.number(),
   summaryTime: z.string(),
   dayStartsAt: z.string(),

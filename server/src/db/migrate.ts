@@ -7,6 +7,7 @@ import { tasks } from './migrations/003-tasks';
 import { messages } from './migrations/004-messages';
 import { shifts } from './migrations/005-shifts';
 import { announcements } from './migrations/006-announcements';
+import { clients } from './migrations/007-clients';
 
 function migration(statements: string): Migration {
   return {
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-messages': migration(messages),
   '005-shifts': migration(shifts),
   '006-announcements': migration(announcements),
+  '007-clients': migration(clients),
 };
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */

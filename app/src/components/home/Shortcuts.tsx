@@ -1,24 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
-import { WORK_PAGES } from './workPages';
+import { workPages } from './workPages';
 
 const NARROWEST = 124;
 
 export function Shortcuts(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
+  const pages = workPages(useWorkspace());
   const { fontScale } = useWindowDimensions();
   return (
     <Section title={t('home.shortcuts')}>
       <Row wrap style={styles.grid}>
-        {WORK_PAGES.map(({ route, icon, tone, title }) => (
+        {pages.map(({ route, icon, tone, title }) => (
           <Card
             key={route}
             tone={tone}

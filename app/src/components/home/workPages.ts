@@ -2,9 +2,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
+import type { OpenWorkspace } from '../../contexts/workspace';
 
-/** The pages that both Home's shortcuts and More lead to. */
-export const WORK_PAGES = [
+const WORK_PAGES = [
   {
     route: 'Schedule',
     icon: CalendarDays,
@@ -12,6 +12,7 @@ export const WORK_PAGES = [
     title: 'schedule.title',
     help: 'home.scheduleHelp',
     managersOnly: false,
+    aboutHours: true,
   },
   {
     route: 'Announcements',
@@ -20,6 +21,7 @@ export const WORK_PAGES = [
     title: 'announcements.title',
     help: 'home.announcementsHelp',
     managersOnly: false,
+    aboutHours: false,
   },
   {
     route: 'Reports',
@@ -28,6 +30,7 @@ export const WORK_PAGES = [
     title: 'reports.title',
     help: 'home.reportsHelp',
     managersOnly: true,
+    aboutHours: false,
   },
   {
     route: 'LeaveRequests',
@@ -36,5 +39,12 @@ export const WORK_PAGES = [
     title: 'home.leaveRequests',
     help: 'home.leaveRequestsHelp',
     managersOnly: true,
+    aboutHours: true,
   },
 ] as const;
+
+/** The pages that both Home's shortcuts and More lead this person to. */
+export function workPages({ workspace, isManager }: OpenWorkspace): (typeof WORK_PAGES)[number][] {
+  const allowed = WORK_PAGES.filter((page) => isManager || !page.managersOnly);
+  return workspace.forClients ? allowed.filter((page) => !page.aboutHours) : allowed;
+}

@@ -1,5 +1,6 @@
 import type { DayRange } from '@tikir/core/contract/common';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { Chips } from '../common/Chips';
@@ -18,15 +19,18 @@ export interface ReportChoice extends DayRange {
 
 export function ReportFilters({ value, onChange }: Binding<ReportChoice>): ReactNode {
   const t = useT();
+  const { forClients } = useWorkspace().workspace;
   const change = (changes: Partial<ReportChoice>): void => onChange({ ...value, ...changes });
   return (
     <Column gap={0}>
-      <ChoiceChips
-        label={t('reports.title')}
-        options={KINDS.map((kind) => ({ value: kind, label: t(`reports.${kind}`) }))}
-        value={value.kind}
-        onChange={(kind) => change({ kind })}
-      />
+      {!forClients && (
+        <ChoiceChips
+          label={t('reports.title')}
+          options={KINDS.map((kind) => ({ value: kind, label: t(`reports.${kind}`) }))}
+          value={value.kind}
+          onChange={(kind) => change({ kind })}
+        />
+      )}
       <Chips>
         <RangeChip value={{ from: value.from, to: value.to }} onChange={change} />
         <PersonChip

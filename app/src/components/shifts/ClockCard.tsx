@@ -28,6 +28,7 @@ export function ClockCard(): ReactNode {
     return <ForgottenShiftCard shift={shift} pending={pending} />;
   if (shift && !shift.clockOut)
     return <RunningClock shift={shift} pending={pending} resting={resting} onTap={tap} />;
+  if (workspace.forClients) return null;
 
   const start = { icon: Play, disabled: resting, onPress: () => tap('clock-in') };
   const ended =

@@ -1,5 +1,7 @@
 import type { Member } from '@tikir/core/contract/members';
+import { roleName } from '@tikir/core/text/roleName';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
@@ -11,7 +13,8 @@ export function MemberCaption({
   member: Member;
 }): ReactNode {
   const t = useT();
-  const help = [t(`team.${role}`), username].filter(Boolean).join(' · ');
+  const { workspace } = useWorkspace();
+  const help = [roleName(t, workspace, role), username].filter(Boolean).join(' · ');
   return (
     <Caption picture={<Avatar name={displayName} />} title={displayName} help={help}>
       {!active && <Badge label={t('team.deactivated')} />}

@@ -1,6 +1,8 @@
 import { ROLES, type Role } from '@tikir/core/contract/members';
+import { roleName } from '@tikir/core/text/roleName';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { ChoiceField } from '../fields/ChoiceField';
@@ -34,7 +36,8 @@ export function TemporaryPasswordField(binding: Binding<string>): ReactNode {
 
 export function RoleField(binding: Binding<Role>): ReactNode {
   const t = useT();
-  const options = ROLES.map((value) => ({ value, label: t(`team.${value}`) }));
+  const { workspace } = useWorkspace();
+  const options = ROLES.map((value) => ({ value, label: roleName(t, workspace, value) }));
   return (
     <ChoiceField
       label={t('team.role')}

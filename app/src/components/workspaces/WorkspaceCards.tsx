@@ -1,3 +1,4 @@
+import { roleName } from '@tikir/core/text/roleName';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -21,15 +22,18 @@ export function WorkspaceCards({ onChosen }: { onChosen?: () => void }): ReactNo
     hideNotice();
     dispatch(workspaceChosen(id));
   };
-  return useAppSelector(selectMemberships).map(({ workspace: { id, name }, member }) => (
-    <Card key={id} tone={id === openId ? 'primary' : 'neutral'} onPress={() => choose(id)}>
-      <Caption
-        picture={<Avatar of="workspace" name={name} />}
-        title={name}
-        help={t(`team.${member.role}`)}
-      >
-        {id === openId ? <Icon of={Check} tone="primary" /> : <Icon of={ChevronRight} />}
-      </Caption>
-    </Card>
-  ));
+  return useAppSelector(selectMemberships).map(({ workspace, member }) => {
+    const { id, name } = workspace;
+    return (
+      <Card key={id} tone={id === openId ? 'primary' : 'neutral'} onPress={() => choose(id)}>
+        <Caption
+          picture={<Avatar of="workspace" name={name} />}
+          title={name}
+          help={roleName(t, workspace, member.role)}
+        >
+          {id === openId ? <Icon of={Check} tone="primary" /> : <Icon of={ChevronRight} />}
+        </Caption>
+      </Card>
+    );
+  });
 }

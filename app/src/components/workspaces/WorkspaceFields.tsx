@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { LanguageChips } from '../accounts/LanguageChips';
+import { ChoiceField } from '../fields/ChoiceField';
 import { Field } from '../fields/Field';
 import { PickerField } from '../fields/PickerField';
 import { TextField } from '../fields/TextField';
@@ -18,6 +19,7 @@ export function WorkspaceFields({ form }: { form: SchemaForm<WorkspaceValues> })
   const t = useT();
   const zones = timeZoneNames().map((value) => ({ value, label: value.replaceAll('_', ' ') }));
   const grace = form.field('lateGraceMin');
+  const { forClients } = form.values;
   return (
     <>
       <TextField
@@ -26,6 +28,15 @@ export function WorkspaceFields({ form }: { form: SchemaForm<WorkspaceValues> })
         icon={Store}
         autoCapitalize="words"
         {...form.field('name')}
+      />
+      <ChoiceField
+        label={t('accounts.whoFor')}
+        help={t(forClients ? 'accounts.withoutHours' : 'accounts.withHours')}
+        options={[
+          { value: false, label: t('accounts.staff') },
+          { value: true, label: t('accounts.clients') },
+        ]}
+        {...form.field('forClients')}
       />
       <PickerField
         label={t('accounts.timeZone')}
@@ -36,16 +47,18 @@ export function WorkspaceFields({ form }: { form: SchemaForm<WorkspaceValues> })
       <Field label={t('accounts.language')}>
         <LanguageChips {...form.field('language')} />
       </Field>
-      <TextField
-        label={t('accounts.lateGrace')}
-        icon={Timer}
-        inputMode="numeric"
-        maxLength={3}
-        selectTextOnFocus
-        value={String(grace.value)}
-        onChange={(typed) => grace.onChange(Number(typed.replace(/\D/g, '')))}
-        error={grace.error}
-      />
+      {!forClients && (
+        <TextField
+          label={t('accounts.lateGrace')}
+          icon={Timer}
+          inputMode="numeric"
+          maxLength={3}
+          selectTextOnFocus
+          value={String(grace.value)}
+          onChange={(typed) => grace.onChange(Number(typed.replace(/\D/g, '')))}
+          error={grace.error}
+        />
+      )}
     </>
   );
 }

@@ -8,11 +8,13 @@ import { PendingLeave } from '../../components/leave/PendingLeave';
 import { OpenTasksCard } from '../../components/reminders/OpenTasksCard';
 import { StatusBoard } from '../../components/shifts/StatusBoard';
 import { TaskList } from '../../components/tasks/TaskList';
+import { useWorkspace } from '../../contexts/workspace';
 import { useOwnLines } from '../../hooks/useOwnLines';
 import { useT } from '../../hooks/useStore';
 
 export function ManagerHomeScreen(): ReactNode {
   const t = useT();
+  const { forClients } = useWorkspace().workspace;
   const ownLines = useOwnLines().currentData ?? [];
   const header = (
     <>
@@ -21,7 +23,7 @@ export function ManagerHomeScreen(): ReactNode {
       <PendingLeave />
       <UnreadAnnouncements />
       <OpenTasksCard />
-      <StatusBoard />
+      {!forClients && <StatusBoard />}
       <Shortcuts />
       {ownLines.length > 0 && <Section title={t('home.yourTasks')} />}
     </>

@@ -11,8 +11,8 @@ import { MenuGroup } from '../../components/common/MenuGroup';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Section } from '../../components/common/Section';
 import { Screen } from '../../components/frames/Screen';
+import { workPages } from '../../components/home/workPages';
 import { AlertsOffBanner } from '../../components/reminders/AlertsOffBanner';
-import { WORK_PAGES } from '../../components/home/workPages';
 import { MemberCaption } from '../../components/team/MemberCaption';
 import { useWorkspace } from '../../contexts/workspace';
 import { useLive } from '../../hooks/useLive';
@@ -22,7 +22,8 @@ import { useTelegramStatusQuery } from '../../services/api/telegram';
 export function MoreScreen(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
-  const { member, isManager } = useWorkspace();
+  const open = useWorkspace();
+  const { member, isManager } = open;
   const telegram = useTelegramStatusQuery(undefined, useLive()).currentData;
   return (
     <Screen>
@@ -32,18 +33,16 @@ export function MoreScreen(): ReactNode {
       <AlertsOffBanner />
       <Section title={t('home.work')}>
         <MenuGroup>
-          {WORK_PAGES.filter((page) => isManager || !page.managersOnly).map(
-            ({ route, icon, tone, title, help }) => (
-              <MenuRow
-                key={route}
-                icon={icon}
-                tone={tone}
-                title={t(title)}
-                help={t(help)}
-                onPress={() => navigation.navigate(route)}
-              />
-            ),
-          )}
+          {workPages(open).map(({ route, icon, tone, title, help }) => (
+            <MenuRow
+              key={route}
+              icon={icon}
+              tone={tone}
+              title={t(title)}
+              help={t(help)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
         </MenuGroup>
       </Section>
       <Section title={t('home.settings')}>

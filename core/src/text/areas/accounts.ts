@@ -77,6 +77,17 @@ export const accounts = {
   },
   workspaceName: { en: 'Name', tr: 'Ad' },
   workspaceNameExample: { en: 'Such as Kadıköy Branch', tr: 'Örneğin Kadıköy Şubesi' },
+  whoFor: { en: 'Who is it for?', tr: 'Kimler kullanacak?' },
+  staff: { en: 'Staff', tr: 'Çalışanlar' },
+  clients: { en: 'Clients', tr: 'Danışanlar' },
+  withHours: {
+    en: 'Tasks, with a time clock, a schedule and leave.',
+    tr: 'Görevlerin yanında mesai, vardiya planı ve izin de olur.',
+  },
+  withoutHours: {
+    en: 'For a coach or a dietitian: no time clock, schedule or leave.',
+    tr: 'Koçlar ve diyetisyenler için: mesai, vardiya planı ve izin olmaz.',
+  },
   timeZone: { en: 'Time zone', tr: 'Saat dilimi' },
   language: { en: 'Language', tr: 'Dil' },
   tr: { en: 'Türkçe', tr: 'Türkçe' },

@@ -3,14 +3,13 @@ import type { Phrases, Refusals } from '../phrases';
 export const team = {
   manager: { en: 'Manager', tr: 'Yönetici' },
   employee: { en: 'Employee', tr: 'Çalışan' },
+  coach: { en: 'Coach', tr: 'Danışman' },
+  client: { en: 'Client', tr: 'Danışan' },
   managerHelp: {
-    en: "Sets tasks, and sees everyone's work and hours.",
-    tr: 'Görev verir; herkesin işini ve mesaisini görür.',
+    en: "Sets tasks, and sees everyone's records.",
+    tr: 'Görev verir, herkesin kayıtlarını görür.',
   },
-  employeeHelp: {
-    en: "Sees only their own tasks. Right for a coach's clients too.",
-    tr: 'Yalnızca kendi görevlerini görür. Danışanlar için de bunu seçin.',
-  },
+  employeeHelp: { en: 'Sees only their own tasks.', tr: 'Yalnızca kendi görevlerini görür.' },
   deactivated: { en: 'Deactivated', tr: 'Devre dışı' },
   search: { en: 'Search the team', tr: 'Ekipte ara' },
   add: { en: 'Add a person', tr: 'Kişi ekle' },

@@ -1,0 +1,46 @@
+import { cafeWithTask, emptyServer, openCafe } from '@tikir/dev/testing/cafe';
+import { openApp, row, screen, tap, type } from '@tikir/dev/testing/phone';
+
+const FOR_CLIENTS = { forClients: true };
+
+test('whoever makes a workspace for clients is its coach', async () => {
+  await emptyServer();
+  await openApp();
+  await tap('Continue with Google');
+  await tap('New workspace');
+
+  await type('Name', 'Diyetisyen Selin');
+  await tap('Clients', 'radio');
+  await tap('Create workspace');
+
+  await tap(/^More/);
+  expect(await screen.findByText('Coach')).toBeOnTheScreen();
+});
+
+test('a client has their tasks, and no clock or leave', async () => {
+  const { deniz } = await cafeWithTask({}, FOR_CLIENTS);
+
+  await openApp({ as: deniz });
+
+  await row('Close the till');
+  expect(screen.queryAllByText(/^(Start|Time|Leave)$/)).toEqual([]);
+});
+
+test('a coach’s Home leads to reports, and to nothing about hours', async () => {
+  const { owner } = await cafeWithTask({}, FOR_CLIENTS);
+
+  await openApp({ as: owner });
+
+  await screen.findByText('Reports');
+  expect(screen.queryAllByText(/^(Who is at work|Time|Schedule|Leave requests)$/)).toEqual([]);
+});
+
+test('a shift that runs when the workspace turns to clients can still be ended', async () => {
+  const { owner, deniz, workspace } = await openCafe();
+  await deniz.post('/shifts/clock-in');
+  await owner.patch(`/workspaces/${workspace.id}`, FOR_CLIENTS);
+
+  await openApp({ as: deniz });
+
+  expect(await screen.findByRole('button', { name: 'End' })).toBeOnTheScreen();
+});

@@ -1,0 +1,8 @@
+import type { Role } from '../contract/members';
+import type { Workspace } from '../contract/workspaces';
+import type { Translate } from './translate';
+
+export function roleName(t: Translate, { forClients }: Workspace, role: Role): string {
+  if (role === 'manager') return t(forClients ? 'team.coach' : 'team.manager');
+  return t(forClients ? 'team.client' : 'team.employee');
+}
