@@ -118,6 +118,16 @@ test('a link opens its screen from a cold start', async () => {
   expect(await screen.findByText('History')).toBeOnTheScreen();
 });
 
+test('a link to something that is gone says so, and offers no retry', async () => {
+  const { deniz, phone } = await denizWithoutPolling();
+  Linking.getInitialURL.mockResolvedValueOnce(`tikir://app/shifts/${deniz.id}`);
+
+  await phone.restart();
+
+  expect(await screen.findByText("This isn't here any more.")).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
+
 test('a link to a manager’s screen takes an employee Home', async () => {
   const { phone } = await denizWithoutPolling();
   Linking.getInitialURL.mockResolvedValueOnce('tikir://app/all-tasks');

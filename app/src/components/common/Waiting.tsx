@@ -7,6 +7,7 @@ import { useT } from '../../hooks/useStore';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Gone } from './Gone';
 
 /** Stands in for data that hasn't come: a spinner, or what went wrong and a way to try again. */
 export function Waiting({ query: { error, refetch } }: { query: Loadable<unknown> }): ReactNode {
@@ -21,6 +22,8 @@ export function Waiting({ query: { error, refetch } }: { query: Loadable<unknown
         style={styles.spinner}
       />
     );
+  if (error.code === 'not_found') return <Gone />;
+
   const isOffline = error.code === 'no_connection';
   return (
     <EmptyState

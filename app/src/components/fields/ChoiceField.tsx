@@ -24,9 +24,9 @@ export function ChoiceChips<Value>({
 }: ChoiceProps<Value>): ReactNode {
   return (
     <Chips role="radiogroup" aria-label={label}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={option.label}
+          key={index}
           role="radio"
           label={option.label}
           spokenLabel={option.spokenLabel}
