@@ -1,14 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Summary } from '@tikir/core/contract/reminders';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../hooks/useStore';
 import { useReachQuery, useRemindNowMutation } from '../../services/api/reminders';
 import { showFailure, showNotice } from '../../services/notices';
+import { TOUCH_SIZE } from '../../theme/themes';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
 /** One person with open tasks. */
 export function BehindCard({
@@ -17,6 +23,7 @@ export function BehindCard({
   open,
 }: Summary['people'][number]): ReactNode {
   const t = useT();
+  const navigation = useNavigation();
   const [remindNow, { isLoading }] = useRemindNowMutation();
   const reach = useReachQuery(undefined, {
     refetchOnMountOrArgChange: false,
@@ -32,11 +39,18 @@ export function BehindCard({
   };
   return (
     <Card tone="primary">
-      <Caption
-        picture={<Avatar name={name} />}
-        title={name}
-        help={t('reminders.openCount', { count: open.length })}
-      />
+      <Touchable
+        onPress={() => navigation.navigate('Person', { id: memberId })}
+        style={styles.person}
+      >
+        <Caption
+          picture={<Avatar name={name} />}
+          title={name}
+          help={t('reminders.openCount', { count: open.length })}
+        >
+          <Icon of={ChevronRight} />
+        </Caption>
+      </Touchable>
       <Text>{open.map(({ title }) => `• ${title}`).join('\n')}</Text>
       <Button
         label={t('reminders.remindNow')}
@@ -49,3 +63,5 @@ export function BehindCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ person: { minHeight: TOUCH_SIZE, justifyContent: 'center' } });

@@ -6,4 +6,6 @@ export function ClockButton(props: ButtonProps): ReactNode {
   return <Button {...props} style={styles.pill} />;
 }
 
-const styles = StyleSheet.create({ pill: { minHeight: 64, borderRadius: 32 } });
+const styles = StyleSheet.create({
+  pill: { minHeight: 64, paddingHorizontal: 12, borderRadius: 32 },
+});

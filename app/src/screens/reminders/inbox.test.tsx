@@ -41,6 +41,17 @@ test('the summary opens a page on which a person can be reminded now', async () 
   expect(await deniz.inbox('reminder')).toHaveLength(1);
 });
 
+test('the summary leads to the last weeks of someone who is behind', async () => {
+  const { owner } = await cafeWithTask();
+  await openApp({ as: owner });
+  await tap('Open tasks');
+  await screen.findByLabelText('Remind now: Deniz');
+
+  await tap(/^Deniz/);
+
+  expect(await screen.findByText('Last 4 weeks')).toBeOnTheScreen();
+});
+
 test('the log tells a manager why someone was not reminded', async () => {
   const { owner, deniz, clock } = await cafeWithTask({ ...AT_FIVE, completion: 'everyone' });
   await deniz.tick();

@@ -67,6 +67,16 @@ test('an employee’s Time shows each day with its late start', async () => {
   expect(screen.getByText('Monday 8 March')).toBeOnTheScreen();
 });
 
+test('Time says why a running shift is not in the hours yet', async () => {
+  const { deniz } = await openCafe();
+  await deniz.post('/shifts/clock-in');
+  await openApp({ as: deniz });
+
+  await tap(/^Time/);
+
+  expect(await screen.findByText('The running shift is added when it ends.')).toBeOnTheScreen();
+});
+
 test('an employee can open a shift but not correct it', async () => {
   const { deniz } = await lateMonday();
   await openApp({ as: deniz });

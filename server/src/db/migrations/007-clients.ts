@@ -1,3 +1,3 @@
 export const clients = /* sql */ `
-alter table workspaces add for_clients boolean not null default false;
+  alter table workspaces add for_clients boolean not null default false;
 `;
