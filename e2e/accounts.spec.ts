@@ -1,17 +1,16 @@
 import { openTwoBranches } from '@tikir/dev/testing/accounts';
 import { openCafe } from '@tikir/dev/testing/cafe';
-import { button, expect, lookAt, openAs, tab, test, text } from './fixtures';
+import { button, expect, field, lookAt, openAs, tab, test, text } from './fixtures';
+import { signInAsStaff } from './people';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-
 test('a new person gets their details, chooses a password and joins a second branch', async ({
   page: owner,
-  browser,
+  newDevice,
 }) => {
   const { workspace } = await openTwoBranches();
-  const mert = await (await browser.newContext()).newPage();
+  const mert = await newDevice();
 
   await test.step('the owner adds Mert, and copies his sign-in details', async () => {
     await owner.goto('/');
@@ -37,11 +36,7 @@ test('a new person gets their details, chooses a password and joins a second bra
   });
 
   await test.step('Mert signs in, and takes the invitation to choose his own', async () => {
-    await mert.goto('/');
-    await button(mert, 'Staff sign-in').click();
-    await field(mert, 'Username').fill('mert.i');
-    await field(mert, 'Password').fill('first-day-1');
-    await button(mert, 'Sign in').click();
+    await signInAsStaff(mert, 'mert.i');
     await button(mert, 'Change password').waitFor();
     await lookAt(mert, 'password-invitation');
     await button(mert, 'Change password').click();
@@ -70,7 +65,6 @@ test('a new person gets their details, chooses a password and joins a second bra
     await text(mert, 'Moda Branch').click();
     await expect(button(mert, 'Moda Branch, Switch workspace')).toBeVisible();
   });
-  await mert.context().close();
 });
 
 test('an owner closes their business, and then deletes their account', async ({ page }) => {

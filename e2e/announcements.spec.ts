@@ -5,7 +5,7 @@ const NEWS = 'We open at 10:00 on Sunday.\n\nPlease bring your <b>new</b> apron.
 
 test('one of two employees opens an announcement, and the manager sees read 1/2 and who', async ({
   page,
-  browser,
+  newDevice,
 }) => {
   const { owner, deniz } = await openCafe();
 
@@ -21,7 +21,7 @@ test('one of two employees opens an announcement, and the manager sees read 1/2 
   });
 
   await test.step('Deniz opens it from Home, which then drops it', async () => {
-    const phone = await (await browser.newContext()).newPage();
+    const phone = await newDevice();
     await openAs(phone, deniz);
     await text(phone, 'New announcement').waitFor();
     await lookAt(phone, 'announcement-on-home');
@@ -31,7 +31,6 @@ test('one of two employees opens an announcement, and the manager sees read 1/2 
     await button(phone, 'Back').click();
     await phone.getByRole('tablist').waitFor();
     await expect(text(phone, 'New announcement')).toHaveCount(0);
-    await phone.context().close();
   });
 
   await test.step('the owner sees who has and has not read it', async () => {

@@ -12,11 +12,11 @@ test('a new workspace shows the empty board', async ({ page }) => {
 
 test('a late start, a break and an end reach the board, and the manager corrects the start', async ({
   page: owner,
-  browser,
+  newDevice,
 }) => {
   const cafe = await openCafe({ now: '2027-03-08 09:12' });
   await schedule(cafe, '09:00', '17:00');
-  const deniz = await (await browser.newContext()).newPage();
+  const deniz = await newDevice();
   await openAs(owner, cafe.owner);
   await openAs(deniz, cafe.deniz);
 

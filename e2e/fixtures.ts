@@ -1,6 +1,6 @@
+import { expect, test as base, type BrowserContext, type Page } from '@playwright/test';
 import { resolve } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect, type Page } from '@playwright/test';
 import { spawnScratchServer } from '@tikir/dev/testing/serverProcess';
 
 export { openAs } from '@tikir/dev/chromium';
@@ -8,6 +8,17 @@ export { expect };
 
 // The browser itself reports each refused or dropped call, which tests cause on purpose.
 const NETWORK_NOISE = /Failed to load resource/;
+
+/** A list that fills with the context's errors and warnings. */
+function watchConsole(context: BrowserContext) {
+  const complaints = [];
+  context.on('weberror', (error) => complaints.push(error.error().stack));
+  context.on('console', (message) => {
+    const isComplaint = ['warning', 'error'].includes(message.type());
+    if (isComplaint && !NETWORK_NOISE.test(message.text())) complaints.push(message.text());
+  });
+  return complaints;
+}
 
 /** Each worker has a dev server that serves the web export. A test fails on a dirty console. */
 export const test = base.extend({
@@ -22,19 +33,26 @@ export const test = base.extend({
   ],
   baseURL: ({ server }, provide) => provide(server.url),
   context: async ({ context }, provide) => {
-    const complaints = [];
-    context.on('weberror', (error) => complaints.push(error.error().stack));
-    context.on('console', (message) => {
-      const isComplaint = ['warning', 'error'].includes(message.type());
-      if (isComplaint && !NETWORK_NOISE.test(message.text())) complaints.push(message.text());
-    });
+    const complaints = watchConsole(context);
     await provide(context);
     expect(complaints).toEqual([]);
+  },
+  /** Opens a page that shares no storage with the test's own. */
+  newDevice: async ({ browser }, provide) => {
+    const devices = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      devices.push({ context, complaints: watchConsole(context) });
+      return context.newPage();
+    });
+    for (const { context } of devices) await context.close();
+    expect(devices.flatMap(({ complaints }) => complaints)).toEqual([]);
   },
 });
 
 export const button = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).last();
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 /** Text on the screen in view. Tabs that were visited before stay in the page, hidden. */
 export const text = (page: Page, words: string | RegExp) =>

@@ -13,10 +13,10 @@ async function askForLeave(page, from, to) {
 
 test('one request is declined with a reason, and the next is approved', async ({
   page: owner,
-  browser,
+  newDevice,
 }) => {
   const cafe = await openCafe();
-  const deniz = await (await browser.newContext()).newPage();
+  const deniz = await newDevice();
 
   await test.step('an employee asks for leave', async () => {
     await openAs(deniz, cafe.deniz, 'leave');
@@ -49,5 +49,4 @@ test('one request is declined with a reason, and the next is approved', async ({
     await expect(text(deniz, 'Approved')).toBeVisible();
     await lookAt(deniz, 'leave-mine');
   });
-  await deniz.context().close();
 });

@@ -3,7 +3,7 @@ import { button, expect, lookAt, openAs, test, text } from './fixtures';
 
 test('from a ready-made list to its tasks on an employee’s Home, and their reminder', async ({
   page,
-  browser,
+  newDevice,
 }) => {
   const { owner, deniz, clock } = await openCafe();
 
@@ -30,11 +30,10 @@ test('from a ready-made list to its tasks on an employee’s Home, and their rem
   });
 
   await test.step('Deniz has the list, and gets one reminder for all of it', async () => {
-    const phone = await browser.newPage();
+    const phone = await newDevice();
     await openAs(phone, deniz);
     await expect(phone.getByRole('heading', { name: 'Closing' })).toBeVisible();
     await clock.moveTo('2027-03-08 22:00');
     expect(await deniz.inbox('reminder')).toHaveLength(1);
-    await phone.close();
   });
 });

@@ -1,22 +1,13 @@
 import { emptyServer } from '@tikir/dev/testing/cafe';
 import { button, expect, lookAt, tab, test, text } from './fixtures';
-
-async function addPerson(page, name, username) {
-  await tab(page, 'Team').click();
-  await button(page, 'Add a person').click();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
-  await page.getByRole('textbox', { name: 'Username' }).fill(username);
-  await page.getByRole('textbox', { name: 'Temporary password' }).fill('first-day-1');
-  await button(page, 'Save').click();
-  await button(page, 'Close').click();
-}
+import { addPerson, signInAsStaff } from './people';
 
 test('from an empty server to a tick with a note, the reminder, the summary and the next day', async ({
   page: owner,
-  browser,
+  newDevice,
 }) => {
   const { anyone, clock } = await emptyServer({ now: '2027-03-08 08:00' });
-  const deniz = await browser.newPage();
+  const deniz = await newDevice();
 
   await test.step('a new owner creates a workspace and is asked for a first task', async () => {
     await owner.goto('/');
@@ -52,11 +43,7 @@ test('from an empty server to a tick with a note, the reminder, the summary and 
   });
 
   await test.step('Deniz signs in on another device and ticks it with a note', async () => {
-    await deniz.goto('/');
-    await button(deniz, 'Staff sign-in').click();
-    await deniz.getByRole('textbox', { name: 'Username' }).fill(' DENİZ.K ');
-    await deniz.getByRole('textbox', { name: 'Password' }).fill('first-day-1');
-    await button(deniz, 'Sign in').click();
+    await signInAsStaff(deniz, ' DENİZ.K ');
     await deniz.getByRole('checkbox', { name: 'Close the till' }).click();
     await deniz.getByRole('textbox', { name: 'Add a note' }).fill('20 ₺ short');
     await button(deniz, 'Done').click();
