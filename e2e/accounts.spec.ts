@@ -74,9 +74,7 @@ test('an owner closes their business, and then deletes their account', async ({ 
   await text(page, 'Delete my account').click();
   await button(page, 'Delete workspace: Kadıköy Branch').waitFor();
   await lookAt(page, 'managed-alone');
-  await button(page, 'Cancel').click();
 
-  await text(page, 'Workspace settings').click();
   await button(page, 'Delete workspace: Kadıköy Branch').click();
   await field(page, "Type the workspace's name").fill('Kadıköy Branch');
   await lookAt(page, 'delete-workspace');

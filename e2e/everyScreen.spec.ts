@@ -50,7 +50,7 @@ async function busyCafe() {
     board/working time time/${staff.mert.id} shifts/to-review shifts/new ${shift} ${shift}/correct
     team team/new ${person} ${person}/edit ${person}/password ${person}/sign-in
     branches/people leave-requests schedule reports announcements/new announcements/${announcement.id}
-    inbox summary reminders/log more settings workspaces/new`;
+    inbox summary reminders/log more settings workspaces/new delete-account`;
   return [
     { role: 'employee', person: staff.deniz, paths: employeePaths.split(/\s+/) },
     { role: 'manager', person: owner, paths: managerPaths.split(/\s+/) },

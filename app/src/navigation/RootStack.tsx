@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, type ReactNode } from 'react';
 import { WorkspaceContext } from '../contexts/workspace';
 import { useAppSelector, useT } from '../hooks/useStore';
+import { DeleteAccountScreen } from '../screens/accounts/DeleteAccountScreen';
 import { StaffSignInScreen } from '../screens/accounts/StaffSignInScreen';
 import { WelcomeScreen } from '../screens/accounts/WelcomeScreen';
 import { NewWorkspaceScreen } from '../screens/workspaces/NewWorkspaceScreen';
@@ -48,6 +49,11 @@ export function RootStack(): ReactNode {
             name="NewWorkspace"
             component={NewWorkspaceScreen}
             options={{ title: t('accounts.newWorkspace') }}
+          />
+          <Stack.Screen
+            name="DeleteAccount"
+            component={DeleteAccountScreen}
+            options={{ title: t('branches.deleteAccount') }}
           />
         </Stack.Group>
       )}

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import { accountScreens, type AccountRoutes } from '../screens/accounts/routes';
 import { announcementScreens, type AnnouncementRoutes } from '../screens/announcements/routes';
 import { branchScreens, type BranchRoutes } from '../screens/branches/routes';
 import { leaveScreens, type LeaveRoutes } from '../screens/leave/routes';
@@ -17,6 +18,7 @@ export type TabRoutes = Record<'Home' | 'Tasks' | 'Time' | 'Team' | 'Leave' | 'M
 type EntranceRoutes = Record<'Welcome' | 'StaffSignIn' | 'Workspaces', undefined>;
 
 export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & EntranceRoutes &
+  AccountRoutes &
   AnnouncementRoutes &
   BranchRoutes &
   LeaveRoutes &
@@ -38,6 +40,7 @@ declare global {
 
 /** The screens that open over the tabs. */
 export const STACKED_SCREENS = {
+  ...accountScreens,
   ...announcementScreens,
   ...branchScreens,
   ...leaveScreens,

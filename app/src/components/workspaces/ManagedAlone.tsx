@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
 import { Avatar } from '../common/Avatar';
 import { Caption } from '../common/Caption';
+import { Card } from '../common/Card';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import { DeleteWorkspaceButton } from './DeleteWorkspaceButton';
@@ -12,16 +13,16 @@ export function ManagedAlone({ workspaces }: { workspaces: Workspace[] }): React
   const t = useT();
   if (workspaces.length === 0) return null;
   return (
-    <Column gap={20}>
+    <Column>
       <Text>{t('branches.handOverFirst', { count: workspaces.length })}</Text>
       {workspaces.map((workspace) => (
-        <Column key={workspace.id} gap={8}>
+        <Card key={workspace.id}>
           <Caption
             picture={<Avatar of="workspace" name={workspace.name} />}
             title={workspace.name}
           />
           <DeleteWorkspaceButton workspace={workspace} />
-        </Column>
+        </Card>
       ))}
     </Column>
   );

@@ -1,17 +1,18 @@
 import { useState, type ReactNode } from 'react';
+import { Card } from '../../components/common/Card';
+import { Screen } from '../../components/frames/Screen';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
 import { useManagedAloneQuery } from '../../services/api/workspaces';
 import { selectMemberships } from '../../store/selectors';
 import { deleteAccount } from '../../store/signIn';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
-import { Waiting } from '../common/Waiting';
-import { ManagedAlone } from '../workspaces/ManagedAlone';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { Text } from '../../components/common/Text';
+import { Waiting } from '../../components/common/Waiting';
+import { ManagedAlone } from '../../components/workspaces/ManagedAlone';
 
 /** Asks before deleting an account, or says which workspaces must first be handed over. */
-export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function DeleteAccountScreen(): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const query = useManagedAloneQuery();
@@ -28,25 +29,21 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
       setBusy(false);
     });
   };
-  const buttons = (
-    <>
-      {mayDelete && (
-        <Button
-          label={t('branches.deleteAccountYes')}
-          tone="danger"
-          busy={busy}
-          onPress={confirm}
-        />
-      )}
-      <Button label={t('common.cancel')} look="plain" onPress={onClose} />
-    </>
+  const button = mayDelete && (
+    <Button label={t('branches.deleteAccountYes')} tone="danger" busy={busy} onPress={confirm} />
   );
+
   return (
-    <Sheet title={t('branches.deleteAccountTitle')} onClose={onClose} footer={buttons}>
+    <Screen footer={button}>
       {managedAlone ? <ManagedAlone workspaces={managedAlone} /> : <Waiting query={query} />}
-      {mayDelete && <Text>{t('branches.deleteAccountHelp')}</Text>}
-      {mayDelete && hasWorkspaces && <Text>{t('branches.workspacesStay')}</Text>}
+      {mayDelete && (
+        <Card tone="danger">
+          <Text variant="section">{t('branches.deleteAccountTitle')}</Text>
+          <Text>{t('branches.deleteAccountHelp')}</Text>
+          {hasWorkspaces && <Text>{t('branches.workspacesStay')}</Text>}
+        </Card>
+      )}
       <Banner text={failure} />
-    </Sheet>
+    </Screen>
   );
 }
