@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../components/common/IconButton';
 import { Text } from '../components/common/Text';
 import { useT } from '../hooks/useStore';
+import { LARGEST_HEADER_TEXT } from '../theme/themes';
 import { HeaderBar } from './HeaderBar';
 
 export function StackHeader({ back, navigation, options }: NativeStackHeaderProps): ReactNode {
@@ -14,7 +15,7 @@ export function StackHeader({ back, navigation, options }: NativeStackHeaderProp
       {back && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigation.goBack} />}
       <Text
         variant="title"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={LARGEST_HEADER_TEXT}
         style={[styles.title, !back && styles.alone]}
       >
         {options.title}

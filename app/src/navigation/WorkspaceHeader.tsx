@@ -9,7 +9,7 @@ import { InboxButton } from '../components/reminders/InboxButton';
 import { SwitcherSheet } from '../components/workspaces/SwitcherSheet';
 import { useWorkspace } from '../contexts/workspace';
 import { useT } from '../hooks/useStore';
-import { TOUCH_SIZE } from '../theme/themes';
+import { LARGEST_HEADER_TEXT, TOUCH_SIZE } from '../theme/themes';
 import { HeaderBar } from './HeaderBar';
 
 export function WorkspaceHeader(): ReactNode {
@@ -24,7 +24,12 @@ export function WorkspaceHeader(): ReactNode {
         style={styles.switcher}
       >
         <Avatar of="workspace" name={name} />
-        <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.name}>
+        <Text
+          variant="row"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LARGEST_HEADER_TEXT}
+          style={styles.name}
+        >
           {name}
         </Text>
         <Icon of={ChevronDown} />

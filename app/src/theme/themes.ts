@@ -73,3 +73,5 @@ export const TOUCH_SIZE = 48;
 export const COLUMN_WIDTH = 720;
 /** Seven columns leave no room for a larger font. Each cell's label says the same in full. */
 export const LARGEST_GRID_TEXT = 1.2;
+/** A header doesn't scroll, so a larger font there would crowd out what stands under it. */
+export const LARGEST_HEADER_TEXT = 1.5;

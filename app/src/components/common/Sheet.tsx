@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../hooks/useStore';
-import { COLUMN_WIDTH, GUTTER, RADIUS } from '../../theme/themes';
+import { COLUMN_WIDTH, GUTTER, LARGEST_HEADER_TEXT, RADIUS } from '../../theme/themes';
 import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -69,10 +69,12 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + 12 }]}>
-          <Row spread style={styles.header}>
-            <Text variant="section" numberOfLines={3}>
-              {title}
-            </Text>
+          <Row style={styles.header}>
+            <Column fill style={styles.title}>
+              <Text variant="section" numberOfLines={3} maxFontSizeMultiplier={LARGEST_HEADER_TEXT}>
+                {title}
+              </Text>
+            </Column>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
           {scrolls ? <Content>{children}</Content> : children}
@@ -109,6 +111,7 @@ const useStyles = themedStyles((theme) => ({
     borderBottomWidth: 1,
     borderBottomColor: theme.border,
   },
+  title: { paddingVertical: 8 },
   content: { gap: 12, paddingHorizontal: GUTTER, paddingVertical: 16 },
   footer: { paddingHorizontal: GUTTER },
 }));

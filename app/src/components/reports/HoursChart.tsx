@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit';
 import { useT } from '../../hooks/useStore';
+import { LARGEST_GRID_TEXT } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
@@ -59,14 +60,19 @@ export function HoursChart({ range, report }: { range: DayRange; report: TimeRep
             }}
           />
         </View>
-        {/* Our own labels, because the library's neither wrap nor follow the phone's text size. */}
+        {/* Our own labels, because the library's don't wrap. */}
         <Row gap={0} style={styles.labels}>
           {bars.map(({ label, workedMin }, index) => (
             <Column key={index} gap={0} fill>
-              <Text variant="badge" centred>
+              <Text variant="badge" centred maxFontSizeMultiplier={LARGEST_GRID_TEXT}>
                 {formatBarHours(t, workedMin)}
               </Text>
-              <Text variant="quiet" centred style={styles.label}>
+              <Text
+                variant="quiet"
+                centred
+                maxFontSizeMultiplier={LARGEST_GRID_TEXT}
+                style={styles.label}
+              >
                 {label}
               </Text>
             </Column>
