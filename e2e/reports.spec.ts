@@ -87,7 +87,7 @@ test('a time report flags a late start on the screen and in its PDF', async ({ p
     await page.getByRole('radio', { name: 'Time report' }).click();
     await button(page, 'Dates: This week').click();
     await page.getByLabel('First day').fill('2027-02-01');
-    await button(page, 'Show report').click();
+    await button(page, 'Show these days').click();
     await expect(page.getByLabel('Worked: 639 h 48 min')).toBeVisible();
     await lookAt(page, 'time-report');
   });

@@ -22,7 +22,8 @@ export function Waiting({ query: { error, refetch } }: { query: Loadable<unknown
         style={styles.spinner}
       />
     );
-  if (error.code === 'not_found') return <Gone />;
+  // A screen asks with bad input only when its address was mistyped.
+  if (error.code === 'not_found' || error.code === 'bad_input') return <Gone />;
 
   const isOffline = error.code === 'no_connection';
   return (

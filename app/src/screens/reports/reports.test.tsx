@@ -139,7 +139,7 @@ describe('the dates', () => {
     await openDates();
 
     await pick('Last day', '2027-03-10');
-    await tap('Show report');
+    await tap('Show these days');
 
     expect(await screen.findByLabelText('Missed: 2')).toBeVisible();
   });
@@ -148,7 +148,7 @@ describe('the dates', () => {
     await openDates();
 
     await pick('First day', '2026-03-13');
-    await tap('Show report');
+    await tap('Show these days');
 
     expect(await screen.findByText('Choose at most 366 days.')).toBeOnTheScreen();
   });

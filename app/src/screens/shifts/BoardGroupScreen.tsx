@@ -2,6 +2,7 @@ import { BOARD_STATUSES, type BoardStatus } from '@tikir/core/contract/board';
 import { matchesSearch } from '@tikir/core/text/letters';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Gone } from '../../components/common/Gone';
 import { NoMatches } from '../../components/common/NoMatches';
 import { Text } from '../../components/common/Text';
@@ -20,12 +21,15 @@ export function BoardGroupScreen({ status }: { status: BoardStatus }): ReactNode
   const query = useBoardQuery(undefined, useLive());
   const [search, setSearch] = useState('');
   if (!BOARD_STATUSES.includes(status)) return <Gone />;
+  if (!query.currentData) return <Waiting query={query} />;
 
-  const entries = query.currentData?.items.filter((entry) => entry.status === status) ?? [];
+  const entries = query.currentData.items.filter((entry) => entry.status === status);
   const header = (
     <>
       <Text variant="section">{`${t(`shifts.${status}`)} (${entries.length})`}</Text>
-      <SearchBox label={t('team.search')} value={search} onChange={setSearch} />
+      {entries.length > 0 && (
+        <SearchBox label={t('team.search')} value={search} onChange={setSearch} />
+      )}
     </>
   );
   return (
@@ -38,7 +42,13 @@ export function BoardGroupScreen({ status }: { status: BoardStatus }): ReactNode
         </Card>
       )}
       header={header}
-      empty={query.currentData ? <NoMatches /> : <Waiting query={query} />}
+      empty={
+        entries.length > 0 ? (
+          <NoMatches />
+        ) : (
+          <EmptyState {...STATUS_LOOKS[status]} title={t('shifts.groupEmpty')} />
+        )
+      }
     />
   );
 }

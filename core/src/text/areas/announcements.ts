@@ -6,8 +6,8 @@ export const announcements = {
   new: { en: 'New announcement', tr: 'Yeni duyuru' },
   body: { en: 'What should everyone know?', tr: 'Ne duyurmak istiyorsunuz?' },
   bodyExample: {
-    en: 'Such as We open at 10:00 on Sunday',
-    tr: 'Örneğin Pazar günü bir saat geç açıyoruz',
+    en: 'Such as “We open at 10:00 on Sunday”',
+    tr: 'Örneğin “Pazar günü bir saat geç açıyoruz”',
   },
   length: { en: '%{length} of %{limit} characters', tr: '%{length}/%{limit} karakter' },
   sendHelp: {

@@ -4,7 +4,7 @@ export const editor = {
   newTask: { en: 'New task', tr: 'Yeni görev' },
   editTask: { en: 'Edit task', tr: 'Görevi düzenle' },
   what: { en: 'What needs doing?', tr: 'Ne yapılacak?' },
-  whatExample: { en: 'Such as Close the till', tr: 'Örneğin Kasayı kapat' },
+  whatExample: { en: 'Such as “Close the till”', tr: 'Örneğin “Kasayı kapat”' },
   howOften: { en: 'How often?', tr: 'Ne sıklıkla?' },
   daily: { en: 'Daily', tr: 'Günlük' },
   weekly: { en: 'Weekly', tr: 'Haftalık' },

@@ -18,8 +18,8 @@ export const home = {
   scheduleHelp: { en: 'Working days and hours', tr: 'Çalışma günleri ve saatleri' },
   announcementsHelp: { en: 'News for the whole team', tr: 'Bütün ekibe haberler' },
   reportsHelp: {
-    en: 'Hours and tasks, as a table or PDF',
-    tr: 'Mesai ve görevler, tablo ya da PDF olarak',
+    en: 'Who did what, as a table or PDF',
+    tr: 'Kim ne yaptı, tablo ya da PDF olarak',
   },
   leaveRequests: { en: 'Leave requests', tr: 'İzin talepleri' },
   leaveRequestsHelp: { en: 'Approve or decline', tr: 'Onaylayın ya da reddedin' },

@@ -14,7 +14,7 @@ export const reports = {
   custom: { en: 'Other dates', tr: 'Başka tarihler' },
   from: { en: 'First day', tr: 'İlk gün' },
   to: { en: 'Last day', tr: 'Son gün' },
-  show: { en: 'Show report', tr: 'Raporu göster' },
+  show: { en: 'Show these days', tr: 'Bu günleri göster' },
   changeDates: { en: 'Change the dates', tr: 'Tarihleri değiştir' },
   sharePdf: { en: 'Share PDF', tr: 'PDF paylaş' },
   preparingPdf: { en: 'Preparing the PDF…', tr: 'PDF hazırlanıyor…' },

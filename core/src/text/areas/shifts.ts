@@ -36,6 +36,7 @@ export const shifts = {
     en: 'People you add show here as working, on break or on leave.',
     tr: 'Eklediğiniz kişilerden kim çalışıyor, kim molada, kim izinli, burada görünür.',
   },
+  groupEmpty: { en: 'Nobody right now', tr: 'Şu anda kimse yok' },
   seeAll: { en: 'See all %{count}', tr: 'Tümünü gör (%{count})' },
   dueAt: { en: 'Due at %{time}', tr: 'Vardiya: %{time}' },
   workedFor: { en: '%{duration} worked', tr: '%{duration} çalıştı' },
