@@ -29,7 +29,7 @@ export function Text({ variant = 'body', tone, centred, style, ...props }: Props
 }
 
 const useStyles = themedStyles((theme) => ({
-  text: { color: theme.text, flexShrink: 1 },
+  text: { color: theme.text, flexShrink: 1, minWidth: 0 },
   title: { fontSize: 24, fontWeight: '700' },
   section: { fontSize: 18, fontWeight: '600' },
   row: { fontSize: 16, fontWeight: '600' },

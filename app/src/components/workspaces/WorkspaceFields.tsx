@@ -44,7 +44,7 @@ export function WorkspaceFields({ form }: { form: SchemaForm<WorkspaceValues> })
         options={zones}
         {...form.field('timeZone')}
       />
-      <Field label={t('accounts.language')}>
+      <Field label={t('accounts.language')} help={t('accounts.workspaceLanguageHelp')}>
         <LanguageChips {...form.field('language')} />
       </Field>
       {!forClients && (

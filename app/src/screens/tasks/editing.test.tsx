@@ -86,7 +86,7 @@ test('the folded options are saved', async () => {
 
   await type('List', 'Closing');
   await tap('Sunday');
-  fireEvent(screen.getByLabelText('Needs a note'), 'valueChange', true);
+  fireEvent.press(screen.getByText('Needs a note'));
 
   expect(await save(owner)).toMatchObject({
     list: 'Closing',

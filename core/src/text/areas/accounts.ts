@@ -90,6 +90,10 @@ export const accounts = {
   },
   timeZone: { en: 'Time zone', tr: 'Saat dilimi' },
   language: { en: 'Language', tr: 'Dil' },
+  workspaceLanguageHelp: {
+    en: 'For messages to new people. Everyone then chooses their own.',
+    tr: 'Yeni kişilere giden mesajlar için. Sonra herkes kendi dilini seçer.',
+  },
   tr: { en: 'Türkçe', tr: 'Türkçe' },
   en: { en: 'English', tr: 'English' },
   lateGrace: { en: 'Minutes allowed before a start is late', tr: 'Geç kalma payı (dakika)' },
