@@ -1,8 +1,9 @@
 import { emptyServer } from '@tikir/dev/testing/cafe';
 import { button, expect, lookAt, tab, test, text } from './fixtures';
+import { printPdf } from './pdf';
 import { addPerson, signInAsStaff } from './people';
 
-test('from an empty server to a tick with a note, the reminder, the summary and the next day', async ({
+test('from an empty server to a tick with a note, the reminder, the summary and a week’s PDF', async ({
   page: owner,
   newDevice,
 }) => {
@@ -62,5 +63,15 @@ test('from an empty server to a tick with a note, the reminder, the summary and 
   await test.step('after midnight the task is open again', async () => {
     await clock.moveTo('2027-03-09 00:01');
     await expect(deniz.getByRole('checkbox', { name: 'Close the till' })).not.toBeChecked();
+  });
+
+  await test.step('on Sunday the owner shares the week as a PDF', async () => {
+    await clock.moveTo('2027-03-14 20:00');
+    await tab(owner, 'Home').click();
+    await button(owner, 'Reports').click();
+
+    const [report] = await printPdf(owner, 'Share PDF', 'first-week');
+
+    expect(report).toContain("Done 1 Couldn't do it 0 Missed 11 Excused 0 Open 2");
   });
 });
