@@ -8,11 +8,22 @@ import { useT } from '../hooks/useStore';
 import { LARGEST_HEADER_TEXT } from '../theme/themes';
 import { HeaderBar } from './HeaderBar';
 
-export function StackHeader({ back, navigation, options }: NativeStackHeaderProps): ReactNode {
+export function StackHeader({
+  back,
+  navigation,
+  options,
+  route,
+}: NativeStackHeaderProps): ReactNode {
   const t = useT();
+  const [firstScreen = 'Tabs'] = navigation.getState().routeNames;
+  // A screen that was opened by its address may have none under it.
+  const goBack = back ? navigation.goBack : () => navigation.replace(firstScreen);
+
   return (
     <HeaderBar>
-      {back && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigation.goBack} />}
+      {route.name !== firstScreen && (
+        <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
+      )}
       <Text
         variant="title"
         maxFontSizeMultiplier={LARGEST_HEADER_TEXT}

@@ -128,6 +128,15 @@ test('a link to something that is gone says so, and offers no retry', async () =
   expect(screen.queryByText('Try again')).toBeNull();
 });
 
+test('a link straight to staff sign-in still leads back to the other ways in', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce('tikir://app/sign-in');
+  await openApp();
+
+  await tap('Back');
+
+  expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
+});
+
 test('a link to a manager’s screen takes an employee Home', async () => {
   const { phone } = await denizWithoutPolling();
   Linking.getInitialURL.mockResolvedValueOnce('tikir://app/all-tasks');
