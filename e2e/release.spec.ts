@@ -36,6 +36,12 @@ test('given only a database, the server serves the web app', async ({ page }) =>
   await expect(page.getByRole('button', { name: 'Staff sign-in' })).toBeVisible();
 });
 
+test('the web app’s code travels compressed', async ({ page }) => {
+  const [code] = await Promise.all([page.waitForResponse(/\.js$/), page.goto(url)]);
+
+  expect(code.headers()['content-encoding']).toBe('gzip');
+});
+
 test('the page may run no script but its own', async ({ request }) => {
   const reply = await request.get(`${url}/app`);
 

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import { SERVER_TIME_HEADER } from '@tikir/core/contract/common';
 import { LIMITS } from '@tikir/core/limits';
@@ -14,6 +15,8 @@ import type { Services } from './services';
 
 // A phone that loses its signal in mid-request would otherwise keep its socket for ever.
 const UPLOAD_TIMEOUT_MS = 60_000;
+// A shorter reply is a dozen packets at most, so compressing it would cost more than it saves.
+const COMPRESS_FROM_BYTES = 16 * 1024;
 
 interface ServerOptions {
   /** The exported web bundle. Without it the server is the API alone. */
@@ -58,6 +61,11 @@ export async function createServer(services: Services, options: ServerOptions = 
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
+  });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
   });
   if (options.webAppFolder) await api.register(serveWebApp, { folder: options.webAppFolder });
 
