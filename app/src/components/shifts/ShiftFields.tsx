@@ -1,6 +1,6 @@
 import type { ShiftEntry } from '@tikir/core/shifts/entries';
 import type { ReactNode } from 'react';
-import type { Binding } from '../../hooks/useSchemaForm';
+import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { DateTimeField } from '../fields/DateTimeField';
 import { TextField } from '../fields/TextField';
@@ -42,11 +42,11 @@ function MomentFields({
   );
 }
 
-type Props = { [Name in keyof ShiftEntry]: Binding<ShiftEntry[Name]> };
-
 /** What a manager enters to add or correct a shift. */
-export function ShiftFields({ clockIn, clockOut, breaks, reason }: Props): ReactNode {
+export function ShiftFields({ form }: { form: Pick<SchemaForm<ShiftEntry>, 'field'> }): ReactNode {
   const t = useT();
+  const clockIn = form.field('clockIn');
+  const clockOut = form.field('clockOut');
   const moveEnd = (date: string): void => clockOut.onChange({ ...clockOut.value, date });
   const moveStart = (date: string): void => {
     if (clockOut.value.date === clockIn.value.date) moveEnd(date);
@@ -66,8 +66,13 @@ export function ShiftFields({ clockIn, clockOut, breaks, reason }: Props): React
         onDate={moveEnd}
         onTime={(time) => clockOut.onChange({ ...clockOut.value, time })}
       />
-      <BreaksField {...breaks} />
-      <TextField label={t('shifts.reason')} help={t('shifts.reasonHelp')} multiline {...reason} />
+      <BreaksField {...form.field('breaks')} />
+      <TextField
+        label={t('shifts.reason')}
+        help={t('shifts.reasonHelp')}
+        multiline
+        {...form.field('reason')}
+      />
     </>
   );
 }

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { Text } from '../../components/common/Text';
+import { Waiting } from '../../components/common/Waiting';
 import { Screen } from '../../components/frames/Screen';
+import { ManagedAlone } from '../../components/workspaces/ManagedAlone';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
 import { useManagedAloneQuery } from '../../services/api/workspaces';
 import { selectMemberships } from '../../store/selectors';
 import { deleteAccount } from '../../store/signIn';
-import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
-import { Text } from '../../components/common/Text';
-import { Waiting } from '../../components/common/Waiting';
-import { ManagedAlone } from '../../components/workspaces/ManagedAlone';
 
 /** Asks before deleting an account, or says which workspaces must first be handed over. */
 export function DeleteAccountScreen(): ReactNode {

@@ -26,12 +26,7 @@ function CorrectionForm({ shift }: { shift: NamedShift }): ReactNode {
   return (
     <FormScreen form={form}>
       <Caption picture={<Avatar name={shift.displayName} />} title={shift.displayName} />
-      <ShiftFields
-        clockIn={form.field('clockIn')}
-        clockOut={form.field('clockOut')}
-        breaks={form.field('breaks')}
-        reason={form.field('reason')}
-      />
+      <ShiftFields form={form} />
     </FormScreen>
   );
 }

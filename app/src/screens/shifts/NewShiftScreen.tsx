@@ -28,12 +28,7 @@ function NewShiftForm({ members, memberId }: { members: Member[]; memberId: stri
   return (
     <FormScreen form={form}>
       <PickerField label={t('common.person')} options={options} {...form.field('memberId')} />
-      <ShiftFields
-        clockIn={form.field('clockIn')}
-        clockOut={form.field('clockOut')}
-        breaks={form.field('breaks')}
-        reason={form.field('reason')}
-      />
+      <ShiftFields form={form} />
     </FormScreen>
   );
 }
