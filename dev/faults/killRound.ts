@@ -21,11 +21,16 @@ export interface RoundResult {
   repeatedMessages: number;
 }
 
-async function killOne(servers: ServerProcess[], { job, killAfterMs }: Round): Promise<void> {
+async function killOne(
+  servers: ServerProcess[],
+  { job, killAfterMs }: Round,
+  swept: Promise<void>,
+): Promise<void> {
   const victim = await Promise.race(
     servers.map((server) => server.reported('job started', job).then(() => server)),
   );
-  await sleep(killAfterMs);
+  // It may have taken a job from the other's sweep, and the round waits to hear of its own.
+  await Promise.all([sleep(killAfterMs), swept]);
   await victim.end('SIGKILL');
 }
 
@@ -80,11 +85,12 @@ export async function killRound(
   const phones = staff.filter(({ usesPhone }) => usesPhone);
   for (const server of servers) server.forgetSent();
 
+  const swept = cluster.sweepAt(startsAt);
   const work = async (): Promise<number[]> => {
-    await cluster.sweepAt(startsAt);
+    await swept;
     return Promise.all(phones.map((phone) => workShift(servers, phone, round)));
   };
-  const [, resent] = await Promise.all([killOne(servers, round), work()]);
+  const [, resent] = await Promise.all([killOne(servers, round, swept), work()]);
   await cluster.finishJobs();
   await cluster.workAt(addMinutes(startsAt, 1));
   await cluster.workAt(addMinutes(startsAt, 2));
