@@ -21,6 +21,7 @@ interface DevServerOptions extends Partial<Pick<StandIns, 'clock' | 'push'>> {
   host?: string;
   port?: number;
   logLevel?: string;
+  /** A release has no push gateway. */
   withPush?: boolean;
   /** Without the background jobs, due work runs only when the clock is set. */
   withJobs?: boolean;
@@ -43,7 +44,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     host = '127.0.0.1',
     port = 0,
     logLevel = 'error',
-    withPush = true,
+    withPush = false,
     withJobs = true,
   } = options;
   const standIns = {

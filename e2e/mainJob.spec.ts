@@ -1,13 +1,23 @@
+import { signInOwner, signInStaff } from '@tikir/dev/testing/accounts';
 import { emptyServer } from '@tikir/dev/testing/cafe';
 import { button, expect, lookAt, tab, test, text } from './fixtures';
 import { printPdf } from './pdf';
-import { addPerson, signInAsStaff } from './people';
+import { addPerson, signInAsStaff, TEMPORARY_PASSWORD } from './people';
+
+async function inboxOf(signingIn) {
+  const client = await signingIn;
+  const [{ workspace }] = (await client.get('/me')).memberships;
+  const { items } = await client.get('/inbox', { 'x-workspace-id': workspace.id });
+  return items.map(({ title, body }) => [title, body]);
+}
+
+const staff = (username) => signInStaff({ username, password: TEMPORARY_PASSWORD });
 
 test('from an empty server to a tick with a note, the reminder, the summary and a week’s PDF', async ({
   page: owner,
   newDevice,
 }) => {
-  const { anyone, clock } = await emptyServer({ now: '2027-03-08 08:00' });
+  const { clock } = await emptyServer({ now: '2027-03-08 08:00' });
   const deniz = await newDevice();
 
   await test.step('a new owner creates a workspace and is asked for a first task', async () => {
@@ -54,8 +64,11 @@ test('from an empty server to a tick with a note, the reminder, the summary and 
   await test.step('only Ece is reminded, and the owner gets the summary', async () => {
     await clock.moveTo('2027-03-08 17:00');
     await clock.moveTo('2027-03-08 18:00');
-    expect((await anyone.list('/dev/pushes')).map(({ title, body }) => [title, body])).toEqual([
+    expect(await inboxOf(staff('deniz.k'))).toEqual([]);
+    expect(await inboxOf(staff('ece.s'))).toEqual([
       ['Kadıköy Branch: 1 task is still open', 'Close the till'],
+    ]);
+    expect(await inboxOf(signInOwner())).toEqual([
       ["Kadıköy Branch: today's summary", '1 task is open for 1 person.\n• Ece: 1'],
     ]);
   });

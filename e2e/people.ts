@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button, field, tab } from './fixtures';
 
-const TEMPORARY_PASSWORD = 'first-day-1';
+export const TEMPORARY_PASSWORD = 'first-day-1';
 
 export async function addPerson(page: Page, name: string, username: string) {
   await tab(page, 'Team').click();

@@ -38,6 +38,15 @@ export function addControls(
     },
   );
 
+  api.put(
+    '/dev/push-gateway',
+    { config, schema: { body: z.object({ isOn: z.boolean() }) } },
+    ({ body }) => {
+      services.push = body.isOn ? push : undefined;
+      return {};
+    },
+  );
+
   api.get('/dev/pushes', { config }, () => wholeList(push.sent));
 
   api.get('/dev/telegram/messages', { config }, () => {

@@ -42,6 +42,7 @@ await runUntilSignalled(async () => {
     logLevel: 'debug',
     clock,
     push,
+    withPush: true,
     telegramApiRoot: process.env.TELEGRAM_API_ROOT,
   });
   await tellParent({ msg: 'listening', url });

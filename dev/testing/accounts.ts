@@ -19,14 +19,14 @@ export const chooseOwnPassword = (person: Client) =>
   person.post('/me/password', { currentPassword: STAFF_PASSWORD, newPassword: OWN_PASSWORD });
 
 /** The café, and "Moda Branch", in which the same owner is alone and is called `modaOwner`. */
-export async function openTwoBranches() {
-  const cafe = await openCafe();
+export async function openTwoBranches(options = {}) {
+  const cafe = await openCafe(options);
   return { ...cafe, modaOwner: await Person.newOwner(serverUrl(), { name: 'Moda Branch' }) };
 }
 
 /** The two branches, with Deniz working in both. */
-export async function shareDeniz() {
-  const branches = await openTwoBranches();
+export async function shareDeniz(options = {}) {
+  const branches = await openTwoBranches(options);
   const { deniz, modaOwner } = branches;
   await chooseOwnPassword(deniz);
   await modaOwner.post('/branches/people', { memberId: deniz.id });

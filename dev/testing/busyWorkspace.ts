@@ -56,7 +56,8 @@ export type BusyWorkspace = Awaited<ReturnType<typeof withReminders>>;
 
 /** Two businesses on one server at 09:00 on Monday 8 March, each with rows in every table. */
 export async function twoBusyWorkspaces() {
-  const { anyone, clock } = await emptyServer();
+  // Every route is tried on these workspaces, those of push too.
+  const { anyone, clock } = await emptyServer({ withPush: true });
   const filled = await Promise.all([
     fillWorkspace('kahveci', 'dev-owner-1', 7001),
     fillWorkspace('pastane', 'dev-owner-2', 7002),

@@ -21,8 +21,15 @@ export const trueTime = createFakeClock();
 /** The address of the server that this test file has to itself. */
 export const serverUrl = () => process.env.TEST_SERVER_URL as string;
 
-/** Empties the server and sets its clock. Times are on the zone's wall clock, or ISO instants. */
-export async function emptyServer({ now = MONDAY_MORNING, timeZone = 'Europe/Istanbul' } = {}) {
+/**
+ * Empties the server and sets its clock. Times are on the zone's wall clock, or ISO instants.
+ * As in a release there is no push gateway, unless a test about pushes asks for one.
+ */
+export async function emptyServer({
+  now = MONDAY_MORNING,
+  timeZone = 'Europe/Istanbul',
+  withPush = false,
+} = {}) {
   const anyone = new Client(serverUrl());
   const clock = {
     moveTo: (time: string) => {
@@ -34,15 +41,16 @@ export async function emptyServer({ now = MONDAY_MORNING, timeZone = 'Europe/Ist
   };
   // The last test's app may still have a write under way, with which a first try can deadlock.
   await anyone.post('/dev/reset').catch(() => anyone.post('/dev/reset'));
+  await anyone.put('/dev/push-gateway', { isOn: withPush });
   await clock.moveTo(now);
   return { anyone, clock };
 }
 
-type CafeOptions = Partial<NewWorkspace> & { now?: string };
+type CafeOptions = Partial<NewWorkspace> & { now?: string; withPush?: boolean };
 
 /** "Kadıköy Branch", alone on the server, with its owner Ayşe Yılmaz and the staff Deniz and Ece. */
-export async function openCafe({ now, ...settings }: CafeOptions = {}) {
-  const server = await emptyServer({ now, timeZone: settings.timeZone });
+export async function openCafe({ now, withPush, ...settings }: CafeOptions = {}) {
+  const server = await emptyServer({ now, withPush, timeZone: settings.timeZone });
   const owner = await Person.newOwner(serverUrl(), settings);
   const deniz = await owner.addStaff({ displayName: 'Deniz', username: 'deniz.k' });
   const ece = await owner.addStaff({ displayName: 'Ece', username: 'ece.s' });

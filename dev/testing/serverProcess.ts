@@ -11,6 +11,7 @@ export async function spawnDevServer(environment: Record<string, string>) {
       HOST: '127.0.0.1',
       PORT: '0',
       SEED: 'false',
+      PUSH: 'false',
       LOG_LEVEL: 'error',
       ...environment,
     },

@@ -1,5 +1,5 @@
 import { startBackgroundJobs } from '@tikir/dev/testing/backgroundJobs';
-import { cafeWithTask, openRival, pushesTo, TelegramChat } from '@tikir/dev/testing/cafe';
+import { cafeWithTask, openRival, TelegramChat } from '@tikir/dev/testing/cafe';
 import { holdLock } from '@tikir/dev/testing/holdLock';
 import { copyRow, query } from '@tikir/dev/testing/rows';
 import { databaseUrl, testServer } from '@tikir/dev/testing/testServer';
@@ -40,7 +40,7 @@ test('left to itself, the sweep rings a reminder when its minute comes', async (
 
   startBackgroundJobs('2027-03-08T13:59:59Z');
 
-  await expect.poll(() => pushesTo(deniz)).toHaveLength(1);
+  await expect.poll(() => deniz.inbox('reminder')).toHaveLength(1);
   expect(await deniz.inbox()).toMatchObject([{ createdAt: expect.stringContaining('T14:00') }]);
 });
 
@@ -50,11 +50,11 @@ test('a workspace whose job fails delays no other, and is reminded once mended',
 
   const jobs = startBackgroundJobs('2027-03-08 17:00');
 
-  await expect.poll(() => pushesTo(rival)).toHaveLength(1);
+  await expect.poll(() => rival.inbox('reminder')).toHaveLength(1);
   await expect.poll(() => jobs.logged('job failed')).toMatchObject([{ workspaceId: workspace.id }]);
   await query('alter table messages drop constraint broken');
   jobs.moveTo('2027-03-08 17:01');
-  await expect.poll(() => pushesTo(deniz)).toHaveLength(1);
+  await expect.poll(() => deniz.inbox('reminder')).toHaveLength(1);
 });
 
 test('a workspace that stays locked delays no other, and keeps no worker', async () => {
@@ -63,7 +63,7 @@ test('a workspace that stays locked delays no other, and keeps no worker', async
 
   const jobs = startBackgroundJobs('2027-03-08 17:00');
 
-  await expect.poll(() => pushesTo(rival)).toHaveLength(1);
+  await expect.poll(() => rival.inbox('reminder')).toHaveLength(1);
   await expect.poll(() => jobs.logged('job failed')).toMatchObject([{ workspaceId: workspace.id }]);
 });
 

@@ -109,7 +109,8 @@ test('the phone tells the server that it has the reminder', async () => {
 });
 
 test('a phone that is registered for pushes schedules nothing itself', async () => {
-  const { deniz } = await denizWithReminder({ pushToken: async () => 'phone-1' });
+  const { deniz } = await cafeWithTask(AT_FIVE, { withPush: true });
+  await openApp({ as: deniz, pushToken: async () => 'phone-1' });
 
   await waitFor(async () => expect(await deniz.get('/me')).toMatchObject({ push: 'registered' }));
 

@@ -7,8 +7,8 @@ const { db } = testServer.services;
 const storedOwners = () =>
   db.selectFrom('users').selectAll().where('provider', 'is not', null).execute();
 
-async function cafeWithSecondManager() {
-  const cafe = await openCafe();
+async function cafeWithSecondManager(options = {}) {
+  const cafe = await openCafe(options);
   return { ...cafe, mert: await addManager(cafe.owner) };
 }
 
@@ -62,7 +62,7 @@ test('the same Google sign-in then starts a new, empty account', async () => {
 });
 
 test('their identity, phone and Telegram chat are forgotten', async () => {
-  const { owner, mert } = await cafeWithSecondManager();
+  const { owner, mert } = await cafeWithSecondManager({ withPush: true });
   await TelegramChat.linkedTo(owner);
   await owner.post('/push/register', { deviceToken: 'phone-1' });
 

@@ -6,7 +6,7 @@ const announce = (person, body = NEWS, headers?) =>
   person.post('/announcements', { body }, headers);
 
 test('everyone but the author is told once', async () => {
-  const { owner, deniz, ece, clock } = await openCafe();
+  const { owner, deniz, ece, clock } = await openCafe({ withPush: true });
 
   await announce(owner);
   await clock.runDueWork();

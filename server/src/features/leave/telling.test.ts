@@ -20,7 +20,7 @@ test('each manager is told of a request, without its note, and no colleague is',
 });
 
 test('an approval reaches the inbox, push and Telegram', async () => {
-  const { owner, deniz, clock } = await openCafe();
+  const { owner, deniz, clock } = await openCafe({ withPush: true });
   const chat = await TelegramChat.linkedTo(deniz);
   const { id } = await deniz.post('/leave', REQUEST);
 

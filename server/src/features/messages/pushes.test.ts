@@ -6,10 +6,21 @@ const { push } = testServer;
 
 /** A café in which only Deniz has something open at 17:00. */
 async function denizIsBehind() {
-  const cafe = await cafeWithTask({ reminderTime: '17:00', completion: 'everyone' });
+  const cafe = await cafeWithTask(
+    { reminderTime: '17:00', completion: 'everyone' },
+    { withPush: true },
+  );
   await cafe.ece.tick();
   return cafe;
 }
+
+test('with no gateway, a phone’s token is refused', async () => {
+  const { deniz } = await cafeWithTask();
+
+  const registering = deniz.post('/push/register', { deviceToken: 'phone-1' });
+
+  await expect(registering).rejects.toMatchObject({ code: 'push_unavailable' });
+});
 
 test('a phone’s token is handed to the gateway', async () => {
   const { deniz } = await denizIsBehind();

@@ -27,7 +27,7 @@ const reachOf = async (owner, person) =>
   (await owner.list('/reminders/reach')).find(({ memberId }) => memberId === person.id);
 
 test('the log claims no channel that the person does not have', async () => {
-  const { deniz, clock } = await cafeWithTask(AT_FIVE);
+  const { deniz, clock } = await cafeWithTask(AT_FIVE, { withPush: true });
 
   await clock.moveTo('2027-03-08 17:00');
 

@@ -8,7 +8,10 @@ const AT_FIVE = { reminderTime: '17:00' };
 const reminders = (person) => person.inbox('reminder');
 
 test('at the reminder time only the person who has not ticked gets a push', async () => {
-  const { deniz, ece, clock } = await cafeWithTask({ ...AT_FIVE, completion: 'everyone' });
+  const { deniz, ece, clock } = await cafeWithTask(
+    { ...AT_FIVE, completion: 'everyone' },
+    { withPush: true },
+  );
   await deniz.tick('Close the till', 'All correct');
 
   await clock.moveTo('2027-03-08 17:00');
@@ -167,15 +170,15 @@ test('after an outage, earlier days’ reminders are dropped', async () => {
 });
 
 test('two servers, one of which restarts, send one message', async () => {
-  const { deniz, clock } = await cafeWithTask(AT_FIVE);
-  const second = await startDevServer({ databaseUrl, withJobs: false });
+  const { deniz, clock } = await cafeWithTask(AT_FIVE, { withPush: true });
+  const second = await startDevServer({ databaseUrl, withJobs: false, withPush: true });
   await Promise.all([
     clock.moveTo('2027-03-08 17:00'),
     setClock(second.url, at('2027-03-08 17:00')),
   ]);
   await second.stop();
 
-  const restarted = await startDevServer({ databaseUrl, withJobs: false });
+  const restarted = await startDevServer({ databaseUrl, withJobs: false, withPush: true });
   onTestFinished(restarted.stop);
   await setClock(restarted.url, at('2027-03-08 17:01'));
 

@@ -1,4 +1,4 @@
-import { cafeWithTask, openCafe, pushesTo } from '@tikir/dev/testing/cafe';
+import { cafeWithTask, openCafe } from '@tikir/dev/testing/cafe';
 import { expect, test } from 'vitest';
 
 const summaries = async (person) => (await person.inbox('summary')).map(({ body }) => body);
@@ -9,7 +9,7 @@ test('at the summary time the manager gets each person’s open count, most firs
 
   await clock.moveTo('2027-03-08 18:00');
 
-  expect(await pushesTo(owner)).toMatchObject([
+  expect(await owner.inbox('summary')).toMatchObject([
     {
       title: "Kadıköy Branch: today's summary",
       body: '3 tasks are open for 2 people.\n• Ece: 2\n• Deniz: 1',

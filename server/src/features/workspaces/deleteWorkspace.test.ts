@@ -33,7 +33,7 @@ test('two branches deleted at once leave no login that they shared', async () =>
 });
 
 test('the push gateway forgets that workspace’s phones, and no other’s', async () => {
-  const { owner, deniz, modaDeniz } = await shareDeniz();
+  const { owner, deniz, modaDeniz } = await shareDeniz({ withPush: true });
   await deniz.post('/push/register', { deviceToken: 'phone-1' });
 
   await remove(owner);
