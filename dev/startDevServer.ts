@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { createServer } from '@tikir/server/createServer';
-import { openDatabase } from '@tikir/server/db/database';
+import { openDatabase, type DatabaseOptions } from '@tikir/server/db/database';
 import { createTelegramGateway } from '@tikir/server/gateways/telegram';
 import type { Api } from '@tikir/server/http/api';
 import { startJobs } from '@tikir/server/jobs/startJobs';
@@ -12,12 +12,11 @@ import { createFakeClock } from './fakeClock';
 import { fakeIdentity } from './fakeIdentity';
 import { createFakePush } from './fakePush';
 import { startFakeTelegram } from './fakeTelegram';
+import { quickHash } from './quickHash';
 
-interface DevServerOptions extends Partial<Pick<StandIns, 'clock' | 'push'>> {
+interface DevServerOptions extends DatabaseOptions, Partial<Pick<StandIns, 'clock' | 'push'>> {
   /** A database that has been migrated. */
   databaseUrl: string;
-  /** The size of its pool. */
-  connections?: number;
   host?: string;
   port?: number;
   logLevel?: string;
@@ -28,6 +27,7 @@ interface DevServerOptions extends Partial<Pick<StandIns, 'clock' | 'push'>> {
   webAppFolder?: string;
   /** A stand-in Bot API in another process, to be called instead of this server's own. */
   telegramApiRoot?: string;
+  telegramTimeoutSeconds?: number;
 }
 
 export interface DevServer extends StandIns {
@@ -54,10 +54,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   };
   const log = createLog(logLevel);
   const services: Services = {
-    db: openDatabase(databaseUrl, log, options.connections),
+    db: openDatabase(databaseUrl, log, options),
     log,
     clock: standIns.clock,
     identity: fakeIdentity,
+    hashPassword: quickHash,
     push: withPush ? standIns.push : undefined,
     telegram: createTelegramGateway({
       token: '1:dev-bot-token',
@@ -65,13 +66,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       webhookSecret: 'dev-webhook-secret',
       publicUrl: `http://localhost:${port}`,
       apiRoot: options.telegramApiRoot ?? standIns.telegram.apiRoot,
+      timeoutSeconds: options.telegramTimeoutSeconds,
     }),
   };
 
   const api = await createServer(services, { webAppFolder: options.webAppFolder });
   addControls(api, services, standIns);
   await api.listen({ host, port });
-  const stopJobs = withJobs ? startJobs(services, databaseUrl) : undefined;
+  const stopJobs = withJobs ? startJobs(services, databaseUrl, options.timeouts) : undefined;
 
   const stop = async (): Promise<void> => {
     await Promise.all([api.close(), stopJobs?.(), standIns.telegram.close()]);

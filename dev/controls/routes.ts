@@ -9,6 +9,7 @@ import type { FakePush } from '../fakePush';
 import type { FakeTelegram } from '../fakeTelegram';
 import { moveClock } from './moveClock';
 import { CONTROLS_PAGE } from './page';
+import { watchCalls } from './watchCalls';
 
 export interface StandIns {
   clock: FakeClock;
@@ -64,10 +65,14 @@ export function addControls(
     return reply.status(answer.statusCode).send(answer.json());
   });
 
+  // A closed app's last write may still be under way, and could deadlock with the deletes.
+  const betweenCalls = watchCalls(api);
   api.post('/dev/reset', { config }, async () => {
-    for (const table of ['workspaces', 'users', 'signInAttempts'] as const) {
-      await services.db.deleteFrom(table).execute();
-    }
+    await betweenCalls(async () => {
+      for (const table of ['workspaces', 'users', 'signInAttempts'] as const) {
+        await services.db.deleteFrom(table).execute();
+      }
+    });
     push.reset();
     telegram.reset();
     return {};

@@ -39,8 +39,7 @@ export async function emptyServer({
     /** Runs what is due, and sends what is waiting, without moving the clock. */
     runDueWork: () => setClock(serverUrl()),
   };
-  // The last test's app may still have a write under way, with which a first try can deadlock.
-  await anyone.post('/dev/reset').catch(() => anyone.post('/dev/reset'));
+  await anyone.post('/dev/reset');
   await anyone.put('/dev/push-gateway', { isOn: withPush });
   await clock.moveTo(now);
   return { anyone, clock };

@@ -3,6 +3,7 @@ import { systemClock } from './clock';
 import { createServer } from './createServer';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
+import { hashPassword } from './features/accounts/passwords';
 import { createIdentityGateway } from './gateways/identity';
 import { createTelegramGateway, type TelegramGateway } from './gateways/telegram';
 import { startJobs } from './jobs/startJobs';
@@ -37,6 +38,7 @@ async function start(): Promise<Stop> {
       google: settings.GOOGLE_CLIENT_IDS,
       apple: settings.APPLE_CLIENT_IDS,
     }),
+    hashPassword,
     telegram: telegramFrom(settings),
   };
   const server = await createServer(services, {

@@ -5,12 +5,13 @@ import type { IdentityGateway } from './gateways/identity';
 import type { PushGateway } from './gateways/push';
 import type { TelegramGateway } from './gateways/telegram';
 
-/** Everything outside the process. An entry point builds these and hands them in. */
+/** Everything outside the process, or slow by design. An entry point builds these and hands them in. */
 export interface Services {
   db: Database;
   clock: Clock;
   log: Logger;
   identity: IdentityGateway;
+  hashPassword(password: string): Promise<string>;
   push?: PushGateway;
   telegram?: TelegramGateway;
 }

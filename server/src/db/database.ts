@@ -1,7 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { openPool } from './pool';
+import { openPool, type DatabaseTimeouts } from './pool';
 import { PreparingClient } from './prepared';
 import type { Tables } from './tables';
 
@@ -14,10 +14,21 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function openDatabase(url: string, log: Logger, connections = 16): Database {
+export interface DatabaseOptions {
+  /** The size of the pool. */
+  connections?: number;
+  timeouts?: Partial<DatabaseTimeouts>;
+}
+
+export function openDatabase(
+  url: string,
+  log: Logger,
+  { connections = 16, timeouts }: DatabaseOptions = {},
+): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: async () => openPool(url, log, { max: connections, types, Client: PreparingClient }),
+      pool: async () =>
+        openPool(url, log, { max: connections, timeouts, types, Client: PreparingClient }),
     }),
     plugins: [new CamelCasePlugin()],
   });

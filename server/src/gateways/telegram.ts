@@ -18,11 +18,15 @@ interface TelegramSettings {
   publicUrl: string;
   /** Another Bot API server than Telegram's own. */
   apiRoot?: string;
+  timeoutSeconds?: number;
 }
 
 export function createTelegramGateway(settings: TelegramSettings): TelegramGateway {
   const { token, botUsername, webhookSecret, publicUrl, apiRoot } = settings;
-  const api = new Api(token, { apiRoot, timeoutSeconds: TIMEOUT_SECONDS });
+  const api = new Api(token, {
+    apiRoot,
+    timeoutSeconds: settings.timeoutSeconds ?? TIMEOUT_SECONDS,
+  });
   return {
     api,
     botUsername,

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@tikir/core/calendar/instants';
+import type { DatabaseTimeouts } from '../db/pool';
 import type { Stop } from '../runUntilSignalled';
 import type { Services } from '../services';
 import { queueJob } from './queue';
@@ -24,8 +25,12 @@ async function everyMinute(
 }
 
 /** Starts this process's share of the background work. Any number of processes may. */
-export function startJobs(services: Services, databaseUrl: string): Stop {
-  const stopWorkers = startWorkers(services, databaseUrl);
+export function startJobs(
+  services: Services,
+  databaseUrl: string,
+  timeouts?: Partial<DatabaseTimeouts>,
+): Stop {
+  const stopWorkers = startWorkers(services, databaseUrl, timeouts);
   const stopping = new AbortController();
   let webhookIsRegistered = false;
   let cleanedInHour = '';

@@ -1,6 +1,6 @@
 import { Logger, runTaskList } from 'graphile-worker';
 import { isConnectionError } from '../db/errors';
-import { openPool } from '../db/pool';
+import { openPool, type DatabaseTimeouts } from '../db/pool';
 import type { Stop } from '../runUntilSignalled';
 import type { Services } from '../services';
 import type { JobName } from './queue';
@@ -25,9 +25,13 @@ function outliveOutage(error: unknown): void {
 }
 
 /** Starts taking jobs from the queue. Stopping lets those that have begun finish. */
-export function startWorkers(services: Services, databaseUrl: string): Stop {
+export function startWorkers(
+  services: Services,
+  databaseUrl: string,
+  timeouts?: Partial<DatabaseTimeouts>,
+): Stop {
   const { log } = services;
-  const pool = openPool(databaseUrl, log, { max: LANES.length * CONNECTIONS_PER_LANE });
+  const pool = openPool(databaseUrl, log, { max: LANES.length * CONNECTIONS_PER_LANE, timeouts });
   const logger = new Logger(() => (level, message) => {
     log[level === 'error' ? 'error' : 'debug'](message);
   });

@@ -2,7 +2,7 @@ import type { PasswordChange } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Services } from '../../services';
 import type { Session } from './identify';
-import { hashPassword, passwordMatches } from './passwords';
+import { passwordMatches } from './passwords';
 import { endSessions } from './sessions';
 import { forgiveAttempt, takeAttempt } from './signInAttempts';
 
@@ -12,7 +12,7 @@ export async function changePassword(
   { userId, tokenHash }: Session,
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {
-  const { db, clock } = services;
+  const { db, clock, hashPassword } = services;
   const { passwordHash: currentHash } = await db
     .selectFrom('users')
     .select('passwordHash')

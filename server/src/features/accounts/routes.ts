@@ -42,7 +42,7 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
   api.post('/auth/staff', {
     config: { access: 'public' },
     schema: { body: staffSignInSchema, response: { 200: signInReplySchema } },
-    handler: ({ body, ip }) => signInStaff(db, body, ip, clock.now()),
+    handler: ({ body, ip }) => signInStaff(services, body, ip, clock.now()),
   });
 
   api.post('/auth/sign-out', {

@@ -3,7 +3,8 @@ import type { SignInReply, StaffSignIn } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../db/database';
-import { hashPassword, passwordMatches } from './passwords';
+import type { Services } from '../../services';
+import { passwordMatches } from './passwords';
 import { startSession } from './sessions';
 import { forgiveAttempt, takeAttempt } from './signInAttempts';
 
@@ -44,8 +45,6 @@ async function checkCodeExists(db: Database, code: string): Promise<void> {
 }
 
 async function withPassword(candidates: Candidate[], password: string): Promise<Candidate[]> {
-  // An unknown username takes as long to refuse as a wrong password does.
-  if (candidates.length === 0) await hashPassword(password);
   const matches = await Promise.all(
     candidates.map((candidate) => passwordMatches(candidate.passwordHash, password)),
   );
@@ -67,7 +66,7 @@ function startUnlessReset(db: Database, account: Candidate, now: Instant): Promi
 }
 
 export async function signInStaff(
-  db: Database,
+  { db, hashPassword }: Services,
   input: StaffSignIn,
   address: string,
   now: Instant,
@@ -78,6 +77,8 @@ export async function signInStaff(
   const attempt = { username: input.username, address };
   if (!(await takeAttempt(db, attempt, now))) throw new Refusal('too_many_sign_ins');
   if (input.workspaceCode) await checkCodeExists(db, input.workspaceCode);
+  // An unknown username takes as long to refuse as a wrong password does.
+  if (candidates.length === 0) await hashPassword(input.password);
   const [account, another] = await withPassword(candidates, input.password);
   if (!account) throw new Refusal('wrong_credentials');
   await forgiveAttempt(db, attempt);

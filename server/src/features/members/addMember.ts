@@ -1,11 +1,14 @@
 import type { Member, NewMember } from '@tikir/core/contract/members';
-import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
-import { hashPassword } from '../accounts/passwords';
+import type { Services } from '../../services';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { insertMember } from './queries';
 
-export async function addMember(db: Database, caller: Caller, input: NewMember): Promise<Member> {
+export async function addMember(
+  { db, hashPassword }: Services,
+  caller: Caller,
+  input: NewMember,
+): Promise<Member> {
   const { displayName, username, role = 'employee' } = input;
   const passwordHash = await hashPassword(input.password);
   return reviseWorkspace(db, caller, async (trx, { workspace }) => {

@@ -19,7 +19,7 @@ export function memberRoutes(api: Api, services: Services): void {
   api.post('/members', {
     config: { access: 'manager' },
     schema: { body: newMemberSchema, response: { 200: memberSchema } },
-    handler: ({ caller, body }) => addMember(db, caller, body),
+    handler: ({ caller, body }) => addMember(services, caller, body),
   });
 
   api.patch('/members/:id', {

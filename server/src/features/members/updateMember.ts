@@ -4,7 +4,6 @@ import type { Database } from '../../db/database';
 import type { WorkspaceRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
-import { hashPassword } from '../accounts/passwords';
 import { followMemberActivity } from '../tasks/followMemberActivity';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { activeManagerIds, CAN_SIGN_IN, findMember, refuseTakenUsername } from './queries';
@@ -39,7 +38,7 @@ export async function updateMember(
   id: string,
   { password, ...changes }: MemberChanges,
 ): Promise<Member> {
-  const passwordHash = password && (await hashPassword(password));
+  const passwordHash = password && (await services.hashPassword(password));
 
   return reviseWorkspace(services.db, caller, async (trx, current) => {
     const before = await findMember(trx, current.workspace.id, id);
