@@ -1,7 +1,8 @@
-import { expect, test as base, type BrowserContext, type Page } from '@playwright/test';
 import { resolve } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { spawnScratchServer } from '@tikir/dev/testing/serverProcess';
+import { clickAtHumanPace } from './humanPace';
 
 export { openAs } from '@tikir/dev/chromium';
 export { expect };
@@ -34,6 +35,7 @@ export const test = base.extend({
   baseURL: ({ server }, provide) => provide(server.url),
   context: async ({ context }, provide) => {
     const complaints = watchConsole(context);
+    await context.addInitScript(clickAtHumanPace);
     await provide(context);
     expect(complaints).toEqual([]);
   },
@@ -43,6 +45,7 @@ export const test = base.extend({
     await provide(async () => {
       const context = await browser.newContext();
       devices.push({ context, complaints: watchConsole(context) });
+      await context.addInitScript(clickAtHumanPace);
       return context.newPage();
     });
     for (const { context } of devices) await context.close();

@@ -1,13 +1,9 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { fieldErrors } from '@tikir/core/contract/fieldErrors';
 import type { ErrorReply } from '@tikir/core/contract/refusal';
-import {
-  useForm,
-  useWatch,
-  type DefaultValues,
-  type FieldErrors,
-  type FieldValues,
-  type Path,
-} from 'react-hook-form';
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { useForm, useWatch, type FieldErrors, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 import { useT } from './useStore';
 
@@ -24,6 +20,8 @@ export interface FormStatus {
   /** What stands by the save button: a refusal that is no one field's, or a pointer to the fields. */
   error?: string;
   hasUnsavedChanges: boolean;
+  /** How often it has been submitted. Each time brings the first error into view. */
+  attempts: number;
 }
 
 export interface SchemaForm<Values> extends FormStatus {
@@ -31,12 +29,20 @@ export interface SchemaForm<Values> extends FormStatus {
   field<Name extends keyof Values & string>(name: Name): Binding<Values[Name]>;
 }
 
+export interface Saving<Input> {
+  /** The fields that the user changed. An edit sends only these, so that it undoes nobody else's. */
+  changes: Partial<Input>;
+  /** The same for every attempt. Whatever creates sends it, so that a lost reply makes no twin. */
+  actionId: string;
+}
+
 interface Options<Values, Input> {
   /** The same schema as the route's. */
   schema: z.ZodType<Input>;
+  /** A field follows this, as fresher values arrive, until the user changes it. */
   initial: Values;
   /** If it rejects, the refusal is shown by its field and everything typed stays. */
-  save: (input: Input) => Promise<unknown>;
+  save: (input: Input, saving: Saving<Input>) => Promise<unknown>;
 }
 
 export function useSchemaForm<Values extends FieldValues, Input>({
@@ -45,10 +51,11 @@ export function useSchemaForm<Values extends FieldValues, Input>({
   save,
 }: Options<Values, Input>): SchemaForm<Values> {
   const t = useT();
+  const [actionId] = useState(nanoid);
+  // It holds only the fields that the user has touched.
   const { control, formState, handleSubmit, setError, setValue } = useForm<Values, unknown, Input>({
-    defaultValues: initial as DefaultValues<Values>,
     resolver: (typed) => {
-      const { data, error } = schema.safeParse(typed);
+      const { data, error } = schema.safeParse({ ...initial, ...typed });
       if (!error) return { values: data, errors: {} };
       const errors = Object.entries(fieldErrors(error, t)).map(([name, message]) => [
         name,
@@ -57,15 +64,20 @@ export function useSchemaForm<Values extends FieldValues, Input>({
       return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
     },
   });
-  const values = useWatch({ control }) as Values;
-  const { errors, isDirty, isSubmitted, isSubmitting, isSubmitSuccessful } = formState;
+  const values: Values = { ...initial, ...useWatch({ control }) };
+  const { errors, isSubmitted, isSubmitting, isSubmitSuccessful, submitCount } = formState;
+  const isChanged = (name: string): boolean => !isEqual(values[name], initial[name]);
 
   const showRefusal = ({ message, fields = {} }: Pick<ErrorReply, 'message' | 'fields'>): void => {
     const ours = Object.entries(fields).filter(([name]) => name in initial);
     for (const [name, text] of ours) setError(name as Path<Values>, { message: text });
     if (ours.length === 0) setError('root', { message });
   };
-  const submit = handleSubmit((input) => save(input).catch(showRefusal));
+  const submit = handleSubmit((input) => {
+    const changed = Object.entries(input as object).filter(([name]) => isChanged(name));
+    const changes = Object.fromEntries(changed) as Partial<Input>;
+    return save(input, { changes, actionId }).catch(showRefusal);
+  });
   const hasErrors = Object.keys(errors).length > 0;
 
   return {
@@ -84,6 +96,7 @@ export function useSchemaForm<Values extends FieldValues, Input>({
     },
     saving: isSubmitting,
     error: errors.root?.message ?? (hasErrors ? t('refusals.bad_input') : undefined),
-    hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
+    hasUnsavedChanges: Object.keys(values).some(isChanged) && !isSubmitting && !isSubmitSuccessful,
+    attempts: submitCount,
   };
 }

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { foldCase } from '../text/letters';
-import { idSchema, languageSchema, optionalText, requiredText, storableText } from './common';
+import {
+  idSchema,
+  languageSchema,
+  optionalLine,
+  optionalText,
+  requiredLine,
+  requiredText,
+  storableText,
+} from './common';
 import { explain } from './fieldErrors';
 import { memberSchema, PASSWORD_MAX_LENGTH, passwordSchema } from './members';
 import { workspaceSchema } from './workspaces';
@@ -11,13 +19,13 @@ export type Provider = (typeof PROVIDERS)[number];
 
 export const providerSignInSchema = z.object({
   identityToken: requiredText(8192),
-  name: optionalText(LIMITS.nameLength),
+  name: optionalLine(LIMITS.nameLength),
   nonce: optionalText(200),
 });
 export type ProviderSignIn = z.infer<typeof providerSignInSchema>;
 
 export const staffSignInSchema = z.object({
-  username: requiredText(LIMITS.nameLength).overwrite(foldCase),
+  username: requiredLine(LIMITS.nameLength).overwrite(foldCase),
   password: storableText.min(1).max(PASSWORD_MAX_LENGTH),
   workspaceId: idSchema.nullish(),
   workspaceCode: storableText

@@ -3,6 +3,7 @@ import { daysBetween, type Day } from '../calendar/days';
 import { toInstant } from '../calendar/instants';
 import { LIMITS } from '../limits';
 import { LANGUAGES } from '../text/phrases';
+import { tidyLine, tidyText } from '../text/tidy';
 import { explain } from './fieldErrors';
 
 // Input schemas check and tidy what people send. Reply schemas only name the fields that may leave
@@ -15,20 +16,34 @@ export const storableText = z
   .string()
   .refine((value) => !UNSTORABLE.test(value), explain('fields.brokenText'));
 
-export function requiredText(limit: number): z.ZodString {
-  return storableText.trim().min(1).max(limit);
-}
+type OptionalText = z.ZodOptional<z.ZodType<string | null, string | null>>;
+
+const text = storableText.overwrite(tidyText);
+const line = storableText.overwrite(tidyLine);
 
 /** Blank text becomes null. Text that was left out stays undefined, so that an edit can skip it. */
-export function optionalText(
-  limit: number,
-): z.ZodOptional<z.ZodType<string | null, string | null>> {
-  return storableText
-    .trim()
-    .max(limit)
+function optional(schema: z.ZodString): OptionalText {
+  return schema
     .nullable()
     .transform((value) => value || null)
     .optional();
+}
+
+export function requiredText(limit: number): z.ZodString {
+  return text.min(1).max(limit);
+}
+
+export function optionalText(limit: number): OptionalText {
+  return optional(text.max(limit));
+}
+
+/** A title or a name. */
+export function requiredLine(limit: number): z.ZodString {
+  return line.min(1).max(limit);
+}
+
+export function optionalLine(limit: number): OptionalText {
+  return optional(line.max(limit));
 }
 
 export const idSchema = z.guid().toLowerCase();

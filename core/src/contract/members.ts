@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { foldCase } from '../text/letters';
-import { requiredText, storableText } from './common';
+import { requiredLine, storableText } from './common';
 import { explain } from './fieldErrors';
 
 export const ROLES = ['employee', 'manager'] as const;
@@ -18,7 +18,7 @@ export const PASSWORD_MAX_LENGTH = 200;
 export const passwordSchema = storableText.min(8).max(PASSWORD_MAX_LENGTH);
 
 export const newMemberSchema = z.object({
-  displayName: requiredText(LIMITS.nameLength),
+  displayName: requiredLine(LIMITS.nameLength),
   username: usernameSchema,
   password: passwordSchema,
   role: roleSchema.optional(),

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { unique } from '../collections';
 import { LIMITS } from '../limits';
-import { daySchema, idSchema, optionalText, requiredText, timeSchema } from './common';
+import {
+  daySchema,
+  idSchema,
+  optionalLine,
+  optionalText,
+  requiredLine,
+  timeSchema,
+} from './common';
 import { explain } from './fieldErrors';
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'once'] as const;
@@ -49,13 +56,13 @@ export const recurrenceSchema = recurrenceFields
 export type Recurrence = z.infer<typeof recurrenceSchema>;
 
 const taskFields = {
-  title: requiredText(LIMITS.titleLength),
+  title: requiredLine(LIMITS.titleLength),
   note: optionalText(LIMITS.noteLength),
   reminderTime: timeSchema.nullish(),
   assigneeIds: assigneeIdsSchema,
   completion: completionSchema.optional(),
   noteRequired: z.boolean().optional(),
-  list: optionalText(LIMITS.nameLength),
+  list: optionalLine(LIMITS.nameLength),
 };
 
 export const newTaskSchema = recurrenceSchema.safeExtend(taskFields);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { findTimeZone } from '../calendar/workingDay';
 import { LIMITS } from '../limits';
 import { foldCase } from '../text/letters';
-import { languageSchema, requiredText, timeSchema } from './common';
+import { languageSchema, requiredLine, timeSchema } from './common';
 import { explain } from './fieldErrors';
 
 const LATEST_DAY_START = '06:00';
@@ -15,7 +15,7 @@ export const WORKSPACE_DEFAULTS = {
 };
 
 export const newWorkspaceSchema = z.object({
-  name: requiredText(LIMITS.nameLength),
+  name: requiredLine(LIMITS.nameLength),
   timeZone: z
     .string()
     .trim()

@@ -48,3 +48,9 @@ export async function tick(title: string, note?: string) {
   await tap('Done', 'button');
   await row(title, { checked: true });
 }
+
+/** A finger's tap, which unlike `tap` has a place on the screen and a time. */
+export function touch(control, nativeEvent: Record<'pageX' | 'pageY' | 'timestamp', number>) {
+  fireEvent(control, 'pressIn', { nativeEvent });
+  fireEvent.press(control);
+}

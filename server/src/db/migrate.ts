@@ -8,6 +8,7 @@ import { messages } from './migrations/004-messages';
 import { shifts } from './migrations/005-shifts';
 import { announcements } from './migrations/006-announcements';
 import { clients } from './migrations/007-clients';
+import { actions } from './migrations/008-actions';
 
 function migration(statements: string): Migration {
   return {
@@ -26,6 +27,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-shifts': migration(shifts),
   '006-announcements': migration(announcements),
   '007-clients': migration(clients),
+  '008-actions': migration(actions),
 };
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */

@@ -22,8 +22,8 @@ export function AddFromBranchSheet({ person, onClose }: Props): ReactNode {
   const form = useSchemaForm({
     schema: branchAdditionSchema,
     initial: { memberId, username: username ?? undefined, role: 'employee' as Role },
-    save: async (addition) => {
-      await addFromBranch(addition).unwrap();
+    save: async (addition, { actionId }) => {
+      await addFromBranch({ ...addition, actionId }).unwrap();
       showNotice({ text: t('team.added', { name: displayName }) });
       onClose();
     },

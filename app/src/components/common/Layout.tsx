@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefAttributes } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-interface Props extends ViewProps {
+interface Props extends ViewProps, RefAttributes<View> {
   gap?: number;
   /** Takes the room that its siblings leave. */
   fill?: boolean;

@@ -1,16 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../hooks/useStore';
 import { COLUMN_WIDTH, GUTTER, LARGEST_HEADER_TEXT, RADIUS } from '../../theme/themes';
 import { themedStyles } from '../../theme/useTheme';
+import { ErrorsInView } from './ErrorsInView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -19,10 +21,12 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
   /** False when the children are a list that scrolls by itself. */
   scrolls?: boolean;
+  /** For a form: how often it has been submitted. */
+  attempts?: number;
 }
 
 /** A sheet's text field comes last, so its end is what must stay in view above the keyboard. */
-function Content({ children }: PropsWithChildren): ReactNode {
+function Content({ attempts = 0, children }: Pick<Props, 'attempts' | 'children'>): ReactNode {
   const styles = useStyles();
   const view = useRef<ScrollView>(null);
   useEffect(() => {
@@ -30,18 +34,23 @@ function Content({ children }: PropsWithChildren): ReactNode {
     return () => subscription.remove();
   }, []);
   return (
-    <ScrollView
-      ref={view}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      {children}
+    <ScrollView ref={view} keyboardShouldPersistTaps="handled">
+      <ErrorsInView scroller={view} attempts={attempts} style={styles.content}>
+        {children}
+      </ErrorsInView>
     </ScrollView>
   );
 }
 
 /** A bottom sheet. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, scrolls = true, children }: Props): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  scrolls = true,
+  attempts,
+  children,
+}: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -62,7 +71,8 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top + 16 }]}
       >
-        <Pressable
+        <Touchable
+          role={undefined}
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
@@ -77,7 +87,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
             </Column>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
-          {scrolls ? <Content>{children}</Content> : children}
+          {scrolls ? <Content attempts={attempts}>{children}</Content> : children}
           {footer && (
             <Column gap={4} style={styles.footer}>
               {footer}

@@ -6,17 +6,19 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** Anything that can be tapped. It dims while it is pressed. */
-export function Touchable({ style, ...props }: Props): ReactNode {
+export function Touchable({ style, onPress, ...props }: Props): ReactNode {
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, (pressed || props.disabled) && styles.dim]}
+      {...useDoubleTapGuard(props['aria-label'], onPress)}
       {...props}
     />
   );

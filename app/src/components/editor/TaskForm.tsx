@@ -2,7 +2,7 @@ import { newTaskSchema, type NewTask, type Task } from '@tikir/core/contract/tas
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSchemaForm, type Saving } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { TextField } from '../fields/TextField';
 import { FormScreen } from '../frames/FormScreen';
@@ -17,7 +17,7 @@ import { valuesOf } from './taskValues';
 interface Props extends PropsWithChildren {
   /** What the form starts from. It has an id when a saved task is being edited. */
   task: Partial<Task>;
-  save: (task: NewTask) => Promise<unknown>;
+  save: (task: NewTask, saving: Saving<NewTask>) => Promise<unknown>;
 }
 
 /** Reads like a sentence: what, how often, who, remind when. */
@@ -29,7 +29,7 @@ export function TaskForm({ task, save, children }: Props): ReactNode {
   const form = useSchemaForm({
     schema: askingWhoMustDoIt(newTaskSchema, earlierIds),
     initial: valuesOf(task, today),
-    save: (input) => save(input).then(closeSaved),
+    save: (input, saving) => save(input, saving).then(closeSaved),
   });
 
   return (

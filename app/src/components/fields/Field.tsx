@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { RADIUS } from '../../theme/themes';
 import { themedStyles } from '../../theme/useTheme';
+import { useErrorInView } from '../common/ErrorsInView';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 
@@ -13,7 +14,7 @@ export interface FieldProps {
 /** An input's label above it, and its error or help below. */
 export function Field({ label, help, error, children }: PropsWithChildren<FieldProps>): ReactNode {
   return (
-    <Column gap={6}>
+    <Column gap={6} ref={useErrorInView(error)} collapsable={false}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { TOUCH_SIZE } from '../../theme/themes';
 import { Caption } from '../common/Caption';
 import { Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
 import type { FieldProps } from './Field';
 
 export function SwitchField({
@@ -16,14 +17,15 @@ export function SwitchField({
   return (
     <Row>
       {/* A switch alone is a small target, so its words flip it too. */}
-      <Pressable
+      <Touchable
+        role={undefined}
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!value)}
         style={styles.words}
       >
         <Caption title={label} help={help} />
-      </Pressable>
+      </Touchable>
       <Switch aria-label={label} value={value} onValueChange={onChange} />
     </Row>
   );

@@ -51,6 +51,7 @@ export function FormSheet({ form, title, submitLabel, tone, onClose, children }:
     <Sheet
       title={title}
       footer={footer}
+      attempts={form.attempts}
       onClose={form.hasUnsavedChanges ? () => setIsLeaving(true) : onClose}
     >
       {children}

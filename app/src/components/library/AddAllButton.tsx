@@ -1,10 +1,11 @@
+import { nanoid } from '@reduxjs/toolkit';
+import type { Day } from '@tikir/core/calendar/days';
 import {
   addOneOffTemplateSchema,
   needsDate,
   type AddTemplate,
   type Template,
 } from '@tikir/core/contract/library';
-import type { Day } from '@tikir/core/calendar/days';
 import type { Task } from '@tikir/core/contract/tasks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -49,12 +50,14 @@ export function AddAllButton({ template, onAdded }: Props): ReactNode {
   const t = useT();
   const [addTemplate, { isLoading }] = useAddTemplateMutation();
   const [isAskingDate, setIsAskingDate] = useState(false);
+  const [actionId, setActionId] = useState(nanoid);
   const { id, locale, items } = template;
   const count = items.filter(({ added }) => !added).length;
   const label = count === items.length ? t('library.addAll') : t('library.addMissing', { count });
 
   const add = async ({ dueDate }: AddTemplate = {}): Promise<void> => {
-    const tasks = await addTemplate({ id, locale, dueDate }).unwrap();
+    const tasks = await addTemplate({ id, locale, dueDate, actionId }).unwrap();
+    setActionId(nanoid());
     setIsAskingDate(false);
     onAdded(tasks.items);
   };

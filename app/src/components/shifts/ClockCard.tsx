@@ -22,15 +22,15 @@ export function ClockCard(): ReactNode {
   const { workspace, today, isManager } = useWorkspace();
   const minute = useAppSelector(({ session }) => session.minute);
   const { shift, pending } = useOwnShift();
-  const { tap, resting } = useTapClock();
+  const { tap, saving } = useTapClock();
 
   if (shift && isForgotten(shift, minute))
     return <ForgottenShiftCard shift={shift} pending={pending} />;
   if (shift && !shift.clockOut)
-    return <RunningClock shift={shift} pending={pending} resting={resting} onTap={tap} />;
+    return <RunningClock shift={shift} pending={pending} saving={saving} onTap={tap} />;
   if (workspace.forClients) return null;
 
-  const start = { icon: Play, disabled: resting, onPress: () => tap('clock-in') };
+  const start = { icon: Play, disabled: saving, onPress: () => tap('clock-in') };
   const ended =
     shift?.clockOut && workingDayAt(workspace, shift.clockOut) === today ? shift : undefined;
   const status = ended ? 'finished' : 'notStarted';

@@ -16,11 +16,11 @@ import { STATUS_LOOKS } from './statusLooks';
 interface Props {
   shift: ShiftTimes;
   pending: boolean;
-  resting: boolean;
+  saving: boolean;
   onTap: (kind: ClockTapKind) => void;
 }
 
-export function RunningClock({ shift, pending, resting, onTap }: Props): ReactNode {
+export function RunningClock({ shift, pending, saving, onTap }: Props): ReactNode {
   const t = useT();
   const when = useWhen();
   const runningBreak = openBreakOf(shift);
@@ -40,7 +40,7 @@ export function RunningClock({ shift, pending, resting, onTap }: Props): ReactNo
           look={runningBreak ? 'filled' : 'soft'}
           tone={runningBreak ? 'primary' : 'warning'}
           fill
-          disabled={resting}
+          disabled={saving}
           onPress={() => onTap(runningBreak ? 'break/end' : 'break/start')}
         />
         <ClockButton
@@ -49,7 +49,7 @@ export function RunningClock({ shift, pending, resting, onTap }: Props): ReactNo
           look={runningBreak ? 'soft' : 'filled'}
           tone="danger"
           fill
-          disabled={resting}
+          disabled={saving}
           onPress={() => onTap('clock-out')}
         />
       </Row>

@@ -15,7 +15,10 @@ export function ChangePasswordScreen(): ReactNode {
   const form = useSchemaForm({
     schema: passwordChangeSchema,
     initial: { currentPassword: '', newPassword: '' },
-    save: (change) => changePassword(change).unwrap().then(closeSaved),
+    save: (change, { actionId }) =>
+      changePassword({ ...change, actionId })
+        .unwrap()
+        .then(closeSaved),
   });
   return (
     <FormScreen form={form}>

@@ -1,7 +1,6 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { ANNOUNCEMENT_MAX_LENGTH, newAnnouncementSchema } from '@tikir/core/contract/announcements';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Banner } from '../../components/common/Banner';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/frames/FormScreen';
@@ -16,22 +15,16 @@ export function NewAnnouncementScreen(): ReactNode {
   const closeSaved = useCloseSaved('announcements.sent');
   const { workspace } = useWorkspace();
   const [post] = usePostAnnouncementMutation();
-  // One id for each wording, so that sending it again after a lost reply announces it once.
-  const [actionId, setActionId] = useState(nanoid);
   const form = useSchemaForm({
     schema: newAnnouncementSchema,
     initial: { body: '' },
-    save: (announcement) =>
+    save: (announcement, { actionId }) =>
       post({ ...announcement, actionId })
         .unwrap()
         .then(closeSaved),
   });
   const body = form.field('body');
 
-  const reword = (text: string): void => {
-    body.onChange(text);
-    setActionId(nanoid());
-  };
   return (
     <FormScreen form={form} submitLabel={t('announcements.send')}>
       <TextField
@@ -45,7 +38,6 @@ export function NewAnnouncementScreen(): ReactNode {
         numberOfLines={7}
         autoFocus
         {...body}
-        onChange={reword}
       />
       <Banner
         tone="neutral"

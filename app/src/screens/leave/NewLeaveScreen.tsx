@@ -21,7 +21,10 @@ export function NewLeaveScreen(): ReactNode {
   const form = useSchemaForm({
     schema: newLeaveSchema,
     initial: { type: 'annual' as LeaveType, from: today, to: today, note: '' },
-    save: (leave) => requestLeave(leave).unwrap().then(closeSaved),
+    save: (leave, { actionId }) =>
+      requestLeave({ ...leave, actionId })
+        .unwrap()
+        .then(closeSaved),
   });
   const from = form.field('from');
   const to = form.field('to');

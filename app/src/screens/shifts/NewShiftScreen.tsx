@@ -22,7 +22,10 @@ function NewShiftForm({ members, memberId }: { members: Member[]; memberId: stri
   const form = useSchemaForm({
     schema: newShiftEntrySchema(workspace),
     initial: { ...entry, memberId },
-    save: (shift) => addShift(shift).unwrap().then(closeSaved),
+    save: (shift, { actionId }) =>
+      addShift({ ...shift, actionId })
+        .unwrap()
+        .then(closeSaved),
   });
   const options = members.map(({ id, displayName }) => ({ value: id, label: displayName }));
   return (

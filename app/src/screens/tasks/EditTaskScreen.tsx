@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import type { NewTask, Task } from '@tikir/core/contract/tasks';
+import { tidyRecurrence } from '@tikir/core/tasks/periods';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -8,6 +10,7 @@ import { Gone } from '../../components/common/Gone';
 import { Row } from '../../components/common/Layout';
 import { Waiting } from '../../components/common/Waiting';
 import { TaskForm } from '../../components/editor/TaskForm';
+import type { Saving } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import {
   useChangeTaskMutation,
@@ -31,8 +34,12 @@ export function EditTaskScreen({ id }: { id: string }): ReactNode {
   const task = query.currentData?.items.find((one) => one.id === id);
   if (isDeleted) return null;
   if (!task) return query.currentData ? <Gone /> : <Waiting query={query} />;
+  // A new frequency needs its day, even where that was left as the form offered it.
+  const save = (edited: NewTask, { changes }: Saving<NewTask>): Promise<Task> =>
+    changeTask({ id, ...changes, ...(changes.frequency && tidyRecurrence(edited)) }).unwrap();
+
   return (
-    <TaskForm task={task} save={(changes) => changeTask({ id, ...changes }).unwrap()}>
+    <TaskForm task={task} save={save}>
       <Row wrap gap={8}>
         <Button
           label={t('editor.duplicate')}

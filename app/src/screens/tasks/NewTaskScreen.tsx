@@ -24,7 +24,7 @@ export function NewTaskScreen({
         return (
           <TaskForm
             task={{ ...model, assigneeIds, id: undefined }}
-            save={(task) => addTask(task).unwrap()}
+            save={(task, { actionId }) => addTask({ ...task, actionId }).unwrap()}
           />
         );
       }}

@@ -20,7 +20,7 @@ function PersonForm({ member }: { member: Member }): ReactNode {
     schema: memberChangesSchema,
     // An owner signs in with Google or Apple, and has no username.
     initial: { displayName, username: username ?? undefined, role },
-    save: (changes) =>
+    save: (_person, { changes }) =>
       changeMember({ id, ...changes })
         .unwrap()
         .then(closeSaved),

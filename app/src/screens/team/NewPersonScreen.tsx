@@ -17,8 +17,8 @@ export function NewPersonScreen(): ReactNode {
   const form = useSchemaForm({
     schema: newMemberSchema,
     initial: { displayName: '', username: '', password: '', role: 'employee' as Role },
-    save: async (input) => {
-      const member = await addMember(input).unwrap();
+    save: async (input, { actionId }) => {
+      const member = await addMember({ ...input, actionId }).unwrap();
       setAdded({ member, password: input.password });
     },
   });

@@ -20,8 +20,8 @@ export function NewWorkspaceScreen(): ReactNode {
   const form = useSchemaForm({
     schema: newWorkspaceSchema,
     initial: { name: '', timeZone, language, ...WORKSPACE_DEFAULTS },
-    save: async (input) => {
-      const { id } = await createWorkspace(input).unwrap();
+    save: async (input, { actionId }) => {
+      const { id } = await createWorkspace({ ...input, actionId }).unwrap();
       await dispatch(refreshAccount());
       dispatch(workspaceChosen(id));
     },

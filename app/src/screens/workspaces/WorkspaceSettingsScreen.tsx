@@ -1,5 +1,5 @@
 import { newWorkspaceSchema, type NewWorkspace } from '@tikir/core/contract/workspaces';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { DeleteWorkspaceButton } from '../../components/workspaces/DeleteWorkspaceButton';
@@ -7,18 +7,21 @@ import { WorkspaceFields, type WorkspaceValues } from '../../components/workspac
 import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useT } from '../../hooks/useStore';
+import { useAppDispatch, useT } from '../../hooks/useStore';
 import { useChangeWorkspaceMutation } from '../../services/api/workspaces';
+import { refreshAccount } from '../../store/refresh';
 
 export function WorkspaceSettingsScreen(): ReactNode {
   const t = useT();
   const closeSaved = useCloseSaved();
   const { workspace } = useWorkspace();
   const [changeWorkspace] = useChangeWorkspaceMutation();
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(refreshAccount()), [dispatch]);
   const form = useSchemaForm<WorkspaceValues, NewWorkspace>({
     schema: newWorkspaceSchema,
     initial: workspace,
-    save: (changes) =>
+    save: (_settings, { changes }) =>
       changeWorkspace({ id: workspace.id, ...changes })
         .unwrap()
         .then(closeSaved),

@@ -4,7 +4,7 @@ import type {
   PasswordChange,
   SignInOptions,
 } from '@tikir/core/contract/accounts';
-import { api, reading, writing } from './api';
+import { api, creating, reading, writing, type Creation } from './api';
 
 export const { useSignInOptionsQuery, useChangeAccountMutation, useChangePasswordMutation } =
   api.injectEndpoints({
@@ -13,8 +13,6 @@ export const { useSignInOptionsQuery, useChangeAccountMutation, useChangePasswor
       changeAccount: build.mutation<Account, AccountChanges>(
         writing((body) => ({ method: 'PATCH', url: '/me', body })),
       ),
-      changePassword: build.mutation<object, PasswordChange>(
-        writing((body) => ({ method: 'POST', url: '/me/password', body })),
-      ),
+      changePassword: build.mutation<object, Creation<PasswordChange>>(creating('/me/password')),
     }),
   });

@@ -5,7 +5,7 @@ import type {
   UnreadAnnouncements,
 } from '@tikir/core/contract/announcements';
 import type { List } from '@tikir/core/contract/common';
-import { api, BY_CURSOR, EVERY_READ, reading, writing } from './api';
+import { api, BY_CURSOR, creating, EVERY_READ, reading, type Creation } from './api';
 
 export const {
   useAnnouncementsInfiniteQuery,
@@ -26,13 +26,8 @@ export const {
     announcement: build.query<AnnouncementDetails, string>(
       reading((id) => ({ url: `/announcements/${id}` })),
     ),
-    postAnnouncement: build.mutation<AnnouncementDetails, NewAnnouncement & { actionId: string }>(
-      writing(({ actionId, ...body }) => ({
-        method: 'POST',
-        url: '/announcements',
-        body,
-        actionId,
-      })),
+    postAnnouncement: build.mutation<AnnouncementDetails, Creation<NewAnnouncement>>(
+      creating('/announcements'),
     ),
     markAnnouncementRead: build.mutation<AnnouncementDetails, string>({
       query: (id) => ({ method: 'POST', url: `/announcements/${id}/read` }),

@@ -85,3 +85,11 @@ export function writing<Input>(query: Query<Input>): {
     invalidatesTags: EVERY_READ,
   };
 }
+
+/** What a form sends to create something. */
+export type Creation<Input> = Input & { actionId: string };
+
+/** A mutation that makes one thing, however often it is sent with the same action id. */
+export function creating<Input>(url: string): ReturnType<typeof writing<Creation<Input>>> {
+  return writing(({ actionId, ...body }) => ({ method: 'POST', url, body, actionId }));
+}

@@ -6,7 +6,7 @@ import type {
   NewLeave,
   PendingCount,
 } from '@tikir/core/contract/leave';
-import { api, BY_CURSOR, EVERY_READ, reading, writing } from './api';
+import { api, BY_CURSOR, creating, EVERY_READ, reading, writing, type Creation } from './api';
 
 export const {
   useLeaveInfiniteQuery,
@@ -27,9 +27,7 @@ export const {
       providesTags: EVERY_READ,
     }),
     pendingLeave: build.query<PendingCount, void>(reading(() => ({ url: '/leave/pending' }))),
-    requestLeave: build.mutation<Leave, NewLeave>(
-      writing((body) => ({ method: 'POST', url: '/leave', body })),
-    ),
+    requestLeave: build.mutation<Leave, Creation<NewLeave>>(creating('/leave')),
     approveLeave: build.mutation<Leave, string>(
       writing((id) => ({ method: 'POST', url: `/leave/${id}/approve` })),
     ),

@@ -1,14 +1,12 @@
 import type { List } from '@tikir/core/contract/common';
 import type { Member, MemberChanges, NewMember } from '@tikir/core/contract/members';
-import { api, reading, writing } from './api';
+import { api, creating, reading, writing, type Creation } from './api';
 
 export const { useMembersQuery, useAddMemberMutation, useChangeMemberMutation } =
   api.injectEndpoints({
     endpoints: (build) => ({
       members: build.query<List<Member>, void>(reading(() => ({ url: '/members' }))),
-      addMember: build.mutation<Member, NewMember>(
-        writing((body) => ({ method: 'POST', url: '/members', body })),
-      ),
+      addMember: build.mutation<Member, Creation<NewMember>>(creating('/members')),
       changeMember: build.mutation<Member, MemberChanges & { id: string }>(
         writing(({ id, ...body }) => ({ method: 'PATCH', url: `/members/${id}`, body })),
       ),

@@ -9,7 +9,7 @@ import type {
   Timesheet,
 } from '@tikir/core/contract/shifts';
 import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
-import { api, readingActions, writing } from './api';
+import { api, creating, readingActions, writing, type Creation } from './api';
 
 export const {
   useBoardQuery,
@@ -31,9 +31,7 @@ export const {
     shift: build.query<ShiftDetail, string>(
       readingActions((id) => ({ url: `/shifts/${encodeURIComponent(id)}` })),
     ),
-    addShift: build.mutation<Shift, NewShift>(
-      writing((body) => ({ method: 'POST', url: '/shifts', body })),
-    ),
+    addShift: build.mutation<Shift, Creation<NewShift>>(creating('/shifts')),
     correctShift: build.mutation<Shift, ShiftChanges & { id: string }>(
       writing(({ id, ...body }) => ({ method: 'PATCH', url: `/shifts/${id}`, body })),
     ),

@@ -6,7 +6,7 @@ import type {
   TaskChanges,
   TaskOrder,
 } from '@tikir/core/contract/tasks';
-import { api, reading, writing } from './api';
+import { api, creating, reading, writing, type Creation } from './api';
 
 export const {
   useTasksQuery,
@@ -18,9 +18,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     tasks: build.query<List<Task>, void>(reading(() => ({ url: '/tasks' }))),
-    addTask: build.mutation<Task, NewTask>(
-      writing((body) => ({ method: 'POST', url: '/tasks', body })),
-    ),
+    addTask: build.mutation<Task, Creation<NewTask>>(creating('/tasks')),
     changeTask: build.mutation<Task, TaskChanges & { id: string }>(
       writing(({ id, ...body }) => ({ method: 'PATCH', url: `/tasks/${id}`, body })),
     ),

@@ -5,7 +5,7 @@ import type {
   WorkspaceChanges,
   WorkspaceDeletion,
 } from '@tikir/core/contract/workspaces';
-import { api, reading, writing } from './api';
+import { api, creating, reading, writing, type Creation } from './api';
 
 export const {
   useManagedAloneQuery,
@@ -17,9 +17,7 @@ export const {
     managedAlone: build.query<List<Workspace>, void>(
       reading(() => ({ url: '/workspaces/managed-alone' })),
     ),
-    createWorkspace: build.mutation<Workspace, NewWorkspace>(
-      writing((body) => ({ method: 'POST', url: '/workspaces', body })),
-    ),
+    createWorkspace: build.mutation<Workspace, Creation<NewWorkspace>>(creating('/workspaces')),
     changeWorkspace: build.mutation<Workspace, WorkspaceChanges & { id: string }>(
       writing(({ id, ...body }) => ({ method: 'PATCH', url: `/workspaces/${id}`, body })),
     ),

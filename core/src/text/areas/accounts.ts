@@ -188,7 +188,7 @@ export const accountRefusals = {
   },
   action_id_reused: {
     status: 409,
-    en: 'This Idempotency-Key was used for another action.',
-    tr: 'Bu Idempotency-Key başka bir işlem için kullanıldı.',
+    en: 'This was already saved, without your last changes. Go back to see it.',
+    tr: 'Bu zaten kaydedilmişti, ama son değişiklikleriniz olmadan. Görmek için geri dönün.',
   },
 } satisfies Refusals;

@@ -52,12 +52,14 @@ export interface AccountTables {
   signInAttempts: { username: string; address: string; firstAt: Instant; count: number };
   workspaces: WorkspacesTable;
   members: MembersTable;
-  /** Queued actions that have taken effect, so that a repeat gets the same answer. */
+  /** Actions that have taken effect, so that a repeat gets the same answer. */
   actions: {
-    memberId: string;
+    memberId: string | null;
+    /** In place of the member, for what is done outside any workspace. */
+    userId: string | null;
     id: string;
     path: string;
-    result: ColumnType<unknown, string, never>;
+    result: ColumnType<unknown, never, string>;
     createdAt: Instant;
   };
 }

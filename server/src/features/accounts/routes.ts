@@ -9,6 +9,7 @@ import {
   staffSignInSchema,
 } from '@tikir/core/contract/accounts';
 import { emptyReplySchema } from '@tikir/core/contract/common';
+import { formKeyOf } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { appleReturnRoutes } from './appleReturn';
@@ -72,8 +73,8 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
   api.post('/me/password', {
     config: { access: 'user' },
     schema: { body: passwordChangeSchema, response: { 200: emptyReplySchema } },
-    handler: async ({ session, body }) => {
-      await changePassword(services, session, body);
+    handler: async (request) => {
+      await changePassword(services, request.session, request.body, formKeyOf(request));
       return {};
     },
   });

@@ -1,53 +1,59 @@
+import type { Instant } from '@tikir/core/calendar/instants';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
+import { inTransaction } from '../../db/inTransaction';
 import { columns, prepared, type Given } from '../../db/prepared';
-import { isConnectionError } from '../../db/errors';
-import type { Caller } from '../accounts/identify';
 
 export interface ActionKey {
   id: string;
+  /** What the id was given to. Anything else under the same id is refused. */
   path: string;
 }
 
-const insertAction = prepared(
-  (db, given: Given<ActionKey & Record<'memberId' | 'result' | 'createdAt', string>>) =>
-    db
-      .insertInto('actions')
-      .values(columns(given, ['id', 'path', 'memberId', 'result', 'createdAt'])),
+/** Who acts, and when. Outside any workspace it is a user rather than a member. */
+type Actor = { now: Instant } & ({ member: { id: string } } | { userId: string });
+
+type Claim = ActionKey & Record<'memberId' | 'userId', string | null> & { createdAt: Instant };
+
+// If the first run is still under way, this waits for it to commit or fail.
+const claimAction = prepared((db, given: Given<Claim>) =>
+  db
+    .insertInto('actions')
+    .values(columns(given, ['id', 'path', 'memberId', 'userId', 'createdAt']))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
 );
 
-/**
- * Runs a queued action in a transaction, at most once for its id. A repeat is rolled back, either
- * by its own refusal or by the id being taken, and gets the first run's result.
- */
-export async function runOnce<Result extends object>(
+/** Runs an action in a transaction, at most once for its id. A repeat gets the first run's result. */
+export function runOnce<Result extends object>(
   db: Database,
-  { member, now }: Caller,
+  actor: Actor,
   key: ActionKey | null,
   act: (trx: Database) => Promise<Result>,
 ): Promise<Result> {
-  if (!key) return db.transaction().execute(act);
-  try {
-    return await db.transaction().execute(async (trx) => {
-      const result = await act(trx);
-      await insertAction(trx, {
-        ...key,
-        memberId: member.id,
-        result: JSON.stringify(result),
-        createdAt: now,
-      });
-      return result;
-    });
-  } catch (error) {
-    if (isConnectionError(error)) throw error;
-    const first = await db
-      .selectFrom('actions')
-      .select(['path', 'result'])
-      .where('memberId', '=', member.id)
-      .where('id', '=', key.id)
-      .executeTakeFirst();
-    if (!first) throw error;
-    if (first.path !== key.path) throw new Refusal('action_id_reused');
-    return first.result as Result;
-  }
+  if (!key) return inTransaction(db, act);
+  const whose = 'member' in actor ? { memberId: actor.member.id } : { userId: actor.userId };
+  const row = { ...whose, id: key.id };
+
+  return inTransaction(db, async (trx) => {
+    const claim = { memberId: null, userId: null, ...whose, ...key, createdAt: actor.now };
+    const [claimed] = await claimAction(trx, claim);
+    if (!claimed) {
+      const first = await trx
+        .selectFrom('actions')
+        .select(['path', 'result'])
+        .where((eb) => eb.and(row))
+        .executeTakeFirstOrThrow();
+      if (first.path !== key.path) throw new Refusal('action_id_reused');
+      return first.result as Result;
+    }
+
+    const result = await act(trx);
+    await trx
+      .updateTable('actions')
+      .set({ result: JSON.stringify(result) })
+      .where((eb) => eb.and(row))
+      .execute();
+    return result;
+  });
 }

@@ -6,10 +6,9 @@ import {
   unreadAnnouncementsSchema,
 } from '@tikir/core/contract/announcements';
 import { idParamsSchema, listOf } from '@tikir/core/contract/common';
-import { actionKeyOf } from '../../http/actionKey';
+import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
-import { runOnce } from '../actions/runOnce';
 import { findAnnouncement } from './findAnnouncement';
 import { listAnnouncements, listUnreadAnnouncements } from './listAnnouncements';
 import { markAnnouncementRead } from './markAnnouncementRead';
@@ -37,7 +36,7 @@ export function announcementRoutes(api: Api, services: Services): void {
     config: { access: 'manager' },
     schema: { body: newAnnouncementSchema, response: { 200: announcementDetailsSchema } },
     handler: (request) =>
-      runOnce(db, request.caller, actionKeyOf(request), (trx) =>
+      createOnce(db, request, (trx) =>
         postAnnouncement({ ...services, db: trx }, request.caller, request.body),
       ),
   });

@@ -2,6 +2,7 @@ import { branchAdditionSchema, branchPersonSchema } from '@tikir/core/contract/b
 import { listOf } from '@tikir/core/contract/common';
 import { memberSchema } from '@tikir/core/contract/members';
 import { wholeList } from '../../db/pages';
+import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { addFromBranch } from './addFromBranch';
@@ -17,6 +18,7 @@ export function branchRoutes(api: Api, { db }: Services): void {
   api.post('/branches/people', {
     config: { access: 'manager' },
     schema: { body: branchAdditionSchema, response: { 200: memberSchema } },
-    handler: ({ caller, body }) => addFromBranch(db, caller, body),
+    handler: (request) =>
+      createOnce(db, request, (trx) => addFromBranch(trx, request.caller, request.body)),
   });
 }

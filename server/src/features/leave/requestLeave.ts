@@ -1,5 +1,6 @@
 import type { Leave, NewLeave } from '@tikir/core/contract/leave';
 import { Refusal } from '@tikir/core/contract/refusal';
+import { inTransaction } from '../../db/inTransaction';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { activeManagerIds } from '../members/queries';
@@ -8,7 +9,7 @@ import { tellOfLeave } from './tellOfLeave';
 
 export function requestLeave(services: Services, caller: Caller, input: NewLeave): Promise<Leave> {
   const { workspace, member, now } = caller;
-  return services.db.transaction().execute(async (trx) => {
+  return inTransaction(services.db, async (trx) => {
     // Two plain inserts that overlap can deadlock on the constraint. With `on conflict`, one wins.
     const leave = await trx
       .insertInto('leaveRequests')

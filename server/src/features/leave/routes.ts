@@ -6,6 +6,7 @@ import {
   newLeaveSchema,
   pendingCountSchema,
 } from '@tikir/core/contract/leave';
+import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { countPending, listLeave } from './queries';
@@ -30,7 +31,10 @@ export function leaveRoutes(api: Api, services: Services): void {
   api.post('/leave', {
     config: { access: 'member' },
     schema: { body: newLeaveSchema, response: { 200: leaveSchema } },
-    handler: ({ caller, body }) => requestLeave(services, caller, body),
+    handler: (request) =>
+      createOnce(db, request, (trx) =>
+        requestLeave({ ...services, db: trx }, request.caller, request.body),
+      ),
   });
 
   api.post('/leave/:id/approve', {

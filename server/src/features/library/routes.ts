@@ -7,6 +7,7 @@ import {
 } from '@tikir/core/contract/library';
 import { taskSchema } from '@tikir/core/contract/tasks';
 import { wholeList } from '../../db/pages';
+import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { addTemplate } from './addTemplate';
@@ -26,7 +27,11 @@ export function libraryRoutes(api: Api, { db }: Services): void {
       body: addTemplateSchema,
       response: { 200: listOf(taskSchema) },
     },
-    handler: async ({ caller, params, body }) =>
-      wholeList(await addTemplate(db, caller, params.id, body)),
+    handler: async (request) => {
+      const { caller, params, body } = request;
+      return wholeList(
+        await createOnce(db, request, (trx) => addTemplate(trx, caller, params.id, body)),
+      );
+    },
   });
 }

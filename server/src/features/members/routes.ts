@@ -1,6 +1,7 @@
 import { idParamsSchema, listOf } from '@tikir/core/contract/common';
 import { memberChangesSchema, memberSchema, newMemberSchema } from '@tikir/core/contract/members';
 import { wholeList } from '../../db/pages';
+import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { addMember } from './addMember';
@@ -19,7 +20,10 @@ export function memberRoutes(api: Api, services: Services): void {
   api.post('/members', {
     config: { access: 'manager' },
     schema: { body: newMemberSchema, response: { 200: memberSchema } },
-    handler: ({ caller, body }) => addMember(services, caller, body),
+    handler: (request) =>
+      createOnce(db, request, (trx) =>
+        addMember({ ...services, db: trx }, request.caller, request.body),
+      ),
   });
 
   api.patch('/members/:id', {

@@ -4,6 +4,7 @@ import type { NewShift, Shift, ShiftChanges, ShiftTimes } from '@tikir/core/cont
 import { checkedTimes } from '@tikir/core/shifts/checkTimes';
 import type { Database } from '../../db/database';
 import { refuseOn } from '../../db/errors';
+import { inTransaction } from '../../db/inTransaction';
 import type { ShiftRow } from '../../db/tables/shifts';
 import type { Caller } from '../accounts/identify';
 import { findMember } from '../members/queries';
@@ -19,7 +20,7 @@ function inTurn(
   { workspace, now }: Caller,
   change: (trx: Database) => Promise<ShiftRow>,
 ): Promise<Shift> {
-  return db.transaction().execute(async (trx) => {
+  return inTransaction(db, async (trx) => {
     await lockWorkspaceRow(trx, workspace.id);
     return toShift(await change(trx).catch(refuseOverlap), now);
   });

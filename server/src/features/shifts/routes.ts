@@ -13,7 +13,7 @@ import {
 } from '@tikir/core/contract/shifts';
 import { timeReportQuerySchema, timeReportSchema } from '@tikir/core/contract/timeReport';
 import { wholeList } from '../../db/pages';
-import { actionKeyOf } from '../../http/actionKey';
+import { actionKeyOf, createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { addShift, confirmShift, correctShift } from './correctShift';
@@ -56,7 +56,8 @@ export function shiftRoutes(api: Api, { db }: Services): void {
   api.post('/shifts', {
     config: { access: 'manager' },
     schema: { body: newShiftSchema, response: { 200: shiftSchema } },
-    handler: ({ caller, body }) => addShift(db, caller, body),
+    handler: (request) =>
+      createOnce(db, request, (trx) => addShift(trx, request.caller, request.body)),
   });
 
   api.patch('/shifts/:id', {

@@ -7,6 +7,7 @@ import {
   taskSchema,
 } from '@tikir/core/contract/tasks';
 import { wholeList } from '../../db/pages';
+import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { createTask } from './createTask';
@@ -25,7 +26,8 @@ export function taskRoutes(api: Api, { db }: Services): void {
   api.post('/tasks', {
     config: { access: 'manager' },
     schema: { body: newTaskSchema, response: { 200: taskSchema } },
-    handler: ({ caller, body }) => createTask(db, caller, body),
+    handler: (request) =>
+      createOnce(db, request, (trx) => createTask(trx, request.caller, request.body)),
   });
 
   api.patch('/tasks', {

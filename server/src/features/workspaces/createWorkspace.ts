@@ -12,6 +12,7 @@ import { translator } from '@tikir/core/text/translate';
 import type { Services } from '../../services';
 import type { Session } from '../accounts/identify';
 import { readAccount } from '../accounts/readAccount';
+import { runOnce, type ActionKey } from '../actions/runOnce';
 
 // Without the letters and digits that people mistake for each other.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPRSTUVYZ23456789';
@@ -34,6 +35,7 @@ export async function createWorkspace(
   services: Services,
   session: Session,
   input: NewWorkspace,
+  key: ActionKey | null,
 ): Promise<Workspace> {
   const account = await readAccount(services, session);
   checkMayCreate(account);
@@ -44,7 +46,7 @@ export async function createWorkspace(
   const summaryHasPassed = ringsAt(settings, today, settings.summaryTime) <= now;
   const elsewhere = account.memberships[0]?.member;
 
-  return services.db.transaction().execute(async (trx) => {
+  return runOnce(services.db, { userId: account.userId, now }, key, async (trx) => {
     const workspace = await trx
       .insertInto('workspaces')
       .values({

@@ -1,5 +1,6 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { Database } from '../../db/database';
+import { inTransaction } from '../../db/inTransaction';
 import type { WorkspaceNow } from '../accounts/identify';
 import { lockChecklists } from './locks';
 
@@ -25,7 +26,5 @@ export function reviseWorkspace<Result>(
   { workspace, now }: WorkspaceNow,
   change: (trx: Database, current: WorkspaceNow) => Promise<Result>,
 ): Promise<Result> {
-  return db
-    .transaction()
-    .execute(async (trx) => change(trx, await startRevision(trx, workspace.id, now)));
+  return inTransaction(db, async (trx) => change(trx, await startRevision(trx, workspace.id, now)));
 }

@@ -8,6 +8,7 @@ import {
   workspaceSchema,
 } from '@tikir/core/contract/workspaces';
 import { wholeList } from '../../db/pages';
+import { formKeyOf } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { listMemberships } from '../accounts/readAccount';
@@ -39,7 +40,8 @@ export function workspaceRoutes(api: Api, services: Services): void {
   api.post('/workspaces', {
     config: { access: 'user' },
     schema: { body: newWorkspaceSchema, response: { 200: workspaceSchema } },
-    handler: ({ session, body }) => createWorkspace(services, session, body),
+    handler: (request) =>
+      createWorkspace(services, request.session, request.body, formKeyOf(request)),
   });
 
   api.patch('/workspaces/:id', {

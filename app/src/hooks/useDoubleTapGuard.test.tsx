@@ -1,0 +1,24 @@
+import { render, screen } from '@testing-library/react-native';
+import { touch } from '@tikir/dev/testing/phone';
+import { Touchable } from '../components/common/Touchable';
+
+const FIRST = { pageX: 300, pageY: 700, timestamp: 0 };
+
+test.each([
+  ['ignores a quick second tap on what has come under the finger', 'Undo', { timestamp: 250 }, 1],
+  ['takes a quick second tap on the same thing', 'Done', { timestamp: 250 }, 2],
+  ['takes a quick tap somewhere else', 'Undo', { timestamp: 250, pageY: 640 }, 2],
+  ['takes a later tap on the same spot', 'Undo', { timestamp: 600 }, 2],
+])('a button %s', (_name, nextLabel, second, presses) => {
+  const onPress = jest.fn();
+  const button = (label) => <Touchable aria-label={label} onPress={onPress} />;
+  render(button('Done'));
+  touch(screen.getByRole('button'), { ...FIRST, pageX: 0 });
+  onPress.mockClear();
+
+  touch(screen.getByRole('button'), FIRST);
+  screen.rerender(button(nextLabel));
+  touch(screen.getByRole('button'), { ...FIRST, ...second });
+
+  expect(onPress).toHaveBeenCalledTimes(presses);
+});
