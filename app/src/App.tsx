@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { KeystoreFailure } from './components/accounts/KeystoreFailure';
 import { Notices } from './components/common/Notices';
 import { DeviceContext } from './contexts/device';
 import { ThemeProvider } from './contexts/ThemeProvider';
@@ -30,12 +31,15 @@ function Shell(): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const restored = useAppSelector(({ session }) => session.restored);
+  const keystoreFailed = useAppSelector(({ session }) => session.keystoreFailed);
   const userId = useAppSelector(({ session }) => session.signIn?.userId);
   useEffect(() => void dispatch(restore()), [dispatch]);
 
   return (
     <View style={styles.window}>
-      <View style={styles.column}>{restored && <Navigation />}</View>
+      <View style={styles.column}>
+        {restored ? <Navigation /> : keystoreFailed && <KeystoreFailure />}
+      </View>
       {restored && <Upkeep />}
       {/* The key takes one person's last notice away before the next signs in. */}
       <Notices key={userId} />

@@ -1,5 +1,6 @@
 import { api } from '@tikir/app/src/services/api/api';
 import type { Device } from '@tikir/app/src/services/device/device';
+import { systemAlerts as noAlerts } from '@tikir/app/src/services/device/systemAlerts.web';
 import { createStore } from '@tikir/app/src/store/createStore';
 import { addMinutes } from '@tikir/core/calendar/instants';
 import { fakeProviders } from '../app/fakeProviders';
@@ -18,10 +19,22 @@ const inUse: (() => void)[] = [];
 
 /** A disk, and the storage through which one run of the app reaches it until that run is killed. */
 function createDisk() {
-  const disk = { items: new Map<string, string>(), isFull: false };
+  const disk = {
+    items: new Map<string, string>(),
+    isFull: false,
+    /** The keys whose reads fail. */
+    unreadable: new Set<string>(),
+    timesListed: 0,
+  };
   const storageFor = (run: { isAlive: boolean }) => ({
-    getAllKeys: async () => (run.isAlive ? [...disk.items.keys()] : never),
-    getItem: async (key: string) => (run.isAlive ? (disk.items.get(key) ?? null) : never),
+    getAllKeys: async () => {
+      disk.timesListed += 1;
+      return run.isAlive ? [...disk.items.keys()] : never;
+    },
+    getItem: async (key: string) => {
+      if (disk.items.has(key) && disk.unreadable.has(key)) throw new Error(`Could not read ${key}`);
+      return run.isAlive ? (disk.items.get(key) ?? null) : never;
+    },
     removeItem: async (key: string) => (run.isAlive ? void disk.items.delete(key) : never),
     setItem: async (key: string, value: string) => {
       if (disk.isFull) throw new Error('No space left');
@@ -43,7 +56,7 @@ export async function createTestDevice({ as, clockErrorMin = 0, ...given }: Devi
       JSON.stringify({ token: as.token, userId: (await as.get('/me')).userId }),
     );
 
-  /** Starts one more run of the app. Two at once are two browser tabs. */
+  /** Starts one more run of the app. Two at once, given `isStorageShared`, are two browser tabs. */
   const boot = () => {
     const run = { isAlive: true };
     runs.push(run);
@@ -52,7 +65,10 @@ export async function createTestDevice({ as, clockErrorMin = 0, ...given }: Devi
       language: 'en',
       now: () => addMinutes(trueTime.now(), clockErrorMin),
       storage: storage.storageFor(run),
+      isStorageShared: false,
       secrets: secrets.storageFor(run),
+      alerts: noAlerts,
+      sharePdf: async () => {},
       providers: fakeProviders,
       pushToken: async () => null,
       ...given,

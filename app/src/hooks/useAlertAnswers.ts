@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useDevice } from '../contexts/device';
 import { openMessage } from '../navigation/openMessage';
-import { systemAlerts } from '../services/device/systemAlerts';
 import { showFailure } from '../services/notices';
 import { answerAlert, switchForAlert } from '../store/alerts/answerAlert';
 import { useAppDispatch } from './useStore';
@@ -9,11 +9,12 @@ import { useAppDispatch } from './useStore';
 /** Acts on taps and buttons of notifications. Each workspace's tabs mount it anew. */
 export function useAlertAnswers(): void {
   const dispatch = useAppDispatch();
+  const { alerts } = useDevice();
   const navigation = useNavigation();
 
   useEffect(
     () =>
-      systemAlerts.onAnswer((answer) => {
+      alerts.onAnswer((answer) => {
         // The other workspace's tabs will then hear this answer again.
         if (dispatch(switchForAlert(answer))) return false;
         dispatch(answerAlert(answer)).then((outcome) => {
@@ -22,6 +23,6 @@ export function useAlertAnswers(): void {
         }, showFailure);
         return true;
       }),
-    [dispatch, navigation],
+    [alerts, dispatch, navigation],
   );
 }

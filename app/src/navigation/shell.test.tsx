@@ -9,6 +9,7 @@ import {
   tap,
   tick,
   untilGone,
+  waitFor,
   within,
 } from '@tikir/dev/testing/phone';
 import { defineTask } from 'expo-task-manager';
@@ -87,6 +88,41 @@ test('with the app closed, the background task sends a waiting tick', async () =
   await runBackgroundTask(phone);
 
   expect(await deniz.instance()).toMatchObject({ state: 'done' });
+});
+
+async function closedWithUnreadableKeystore() {
+  const { phone } = await denizWithoutPolling({ reminderTime: '17:00' });
+  await waitFor(() => expect(notifications.scheduled()).toHaveLength(60));
+  phone.close();
+  phone.secrets.unreadable.add('tikir.signIn');
+  return phone;
+}
+
+test('a background task that cannot read the keystore cancels no reminder', async () => {
+  const phone = await closedWithUnreadableKeystore();
+
+  await runBackgroundTask(phone);
+
+  expect(notifications.scheduled()).toHaveLength(60);
+});
+
+test('a keystore that fails once signs nobody out', async () => {
+  const phone = await closedWithUnreadableKeystore();
+  await phone.launch();
+  phone.secrets.unreadable.clear();
+
+  await tap('Try again');
+
+  expect(await row('Close the till')).toBeOnTheScreen();
+});
+
+test('a sign-in that can never be read again can be given up', async () => {
+  const phone = await closedWithUnreadableKeystore();
+  await phone.launch();
+
+  await tap('Sign in again');
+
+  expect(await screen.findByText('Staff sign-in')).toBeOnTheScreen();
 });
 
 test('the back button closes a screen', async () => {

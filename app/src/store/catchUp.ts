@@ -10,6 +10,9 @@ import type { Thunk } from './types';
 export function catchUp(): Thunk {
   return async (dispatch, getState) => {
     if (!getState().session.restored) await dispatch(restore());
+    // With the sign-in unread, going on would look like a sign-out, and cancel every alert.
+    if (!getState().session.restored) return;
+
     dispatch(keepTime());
     await Promise.all([
       dispatch(sendQueue()),

@@ -5,6 +5,7 @@ import { correctedNow } from './clock';
 import { loadQueue } from './queue/storedQueue';
 import { readStored } from './readStored';
 import { selectTranslate } from './selectors';
+import { keystoreFailed } from './session';
 import { readSignIn } from './signIn';
 import { COPIED_SLICES } from './slices';
 import type { RootState, Thunk } from './types';
@@ -35,7 +36,12 @@ async function writeCopy(storage: Storage, name: string, copy: Copy): Promise<vo
 /** Reads the sign-in, the queue and the copies from storage. It waits for no network. */
 export function restore(): Thunk {
   return async (dispatch, getState, { device, savedCopies }) => {
-    const signIn = await readSignIn(device.secrets);
+    const signIn = await readSignIn(device.secrets).catch(() => 'unreadable' as const);
+    if (signIn === 'unreadable') {
+      dispatch(keystoreFailed({ phoneLanguage: device.language }));
+      return;
+    }
+
     const copies: Partial<RootState> = {};
     for (const name of COPIED_SLICES) {
       const copy = await readStored<Copy>(device.storage, keyOf(name));

@@ -10,6 +10,8 @@ export interface SignIn {
 interface Session {
   /** Whether storage has been read. Nothing shows before that. */
   restored: boolean;
+  /** Whether the keystore failed when asked for the sign-in, which leaves storage unread. */
+  keystoreFailed: boolean;
   signIn: SignIn | null;
   /** Why the server ended the last sign-in, if it did. */
   endedBecause: string | null;
@@ -29,6 +31,7 @@ interface ClockReadings {
 
 const initialState: Session = {
   restored: false,
+  keystoreFailed: false,
   signIn: null,
   endedBecause: null,
   phoneLanguage: 'en',
@@ -40,6 +43,10 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    keystoreFailed(session, { payload }: PayloadAction<{ phoneLanguage: Language }>) {
+      session.phoneLanguage = payload.phoneLanguage;
+      session.keystoreFailed = true;
+    },
     signedIn(session, { payload }: PayloadAction<SignIn>) {
       session.signIn = payload;
       session.endedBecause = null;
@@ -60,5 +67,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, serverAnswered, serverUnreachable, clockRead } =
+export const { keystoreFailed, signedIn, signedOut, serverAnswered, serverUnreachable, clockRead } =
   sessionSlice.actions;

@@ -11,15 +11,16 @@ import { accountRead } from './account';
 import { workspaceCodeUsed } from './phone';
 import { selectRefused, selectWaiting } from './queue/slice';
 import { dropAction } from './queue/storedQueue';
-import { readStored } from './readStored';
+import { parseStored } from './readStored';
 import { selectLanguage, selectTranslate } from './selectors';
 import { signedIn, signedOut, type SignIn } from './session';
 import type { Thunk } from './types';
 
 const SECRET_KEY = 'tikir.signIn';
 
-export function readSignIn(secrets: KeyValueStore): Promise<SignIn | null> {
-  return readStored(secrets, SECRET_KEY);
+/** Null if nobody is signed in. Rejects if the keystore won't say, as on an iPhone not yet unlocked. */
+export async function readSignIn(secrets: KeyValueStore): Promise<SignIn | null> {
+  return parseStored(await secrets.getItem(SECRET_KEY));
 }
 
 export function forgetSignIn(): Thunk {

@@ -19,8 +19,10 @@ export function tellOfSignOuts(): Thunk {
         callServer({ method: 'POST', url: '/auth/sign-out', token }),
       );
       if (error && error.status !== 401) return;
-      const others = (await readUntold(secrets)).filter((other) => other !== token);
-      await secrets.setItem(UNTOLD_KEY, JSON.stringify(others));
+      const untold = await readUntold(secrets);
+      const others = untold.filter((other) => other !== token);
+      // A list that couldn't be read looks empty, and must not be written back.
+      if (untold.length > 0) await secrets.setItem(UNTOLD_KEY, JSON.stringify(others));
     }
   };
 }

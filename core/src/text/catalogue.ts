@@ -3,6 +3,7 @@ import { announcements } from './areas/announcements';
 import { branches, branchRefusals } from './areas/branches';
 import { common, commonRefusals } from './areas/common';
 import { deliveryLog } from './areas/deliveryLog';
+import { device } from './areas/device';
 import { editor } from './areas/editor';
 import { fields } from './areas/fields';
 import { home } from './areas/home';
@@ -37,6 +38,7 @@ export const catalogue = {
   branches,
   common,
   deliveryLog,
+  device,
   editor,
   fields,
   home,

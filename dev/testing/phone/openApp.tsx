@@ -1,12 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@tikir/app/src/App';
+import { sharePdf } from '@tikir/app/src/services/device/sharePdf';
+import { systemAlerts } from '@tikir/app/src/services/device/systemAlerts';
 import { AppState } from 'react-native';
 import { createTestDevice, type DeviceOptions } from '../device';
 
 /** The whole app on a new phone. Given `as`, it opens signed in, with that person's lists stored. */
 export async function openApp(options: DeviceOptions = {}) {
-  const phone = await createTestDevice(options);
+  const phone = await createTestDevice({ alerts: systemAlerts, sharePdf, ...options });
   const appStateListeners = new Set<(state: string) => void>();
   jest.mocked(AppState.addEventListener).mockImplementation((_event, listener) => {
     appStateListeners.add(listener);
@@ -18,7 +20,10 @@ export async function openApp(options: DeviceOptions = {}) {
   const launch = async () => {
     const { device, store } = phone.boot();
     render(<App store={store} device={device} />);
-    await waitFor(() => expect(store.getState().session.restored).toBe(true));
+    await waitFor(() => {
+      const { restored, keystoreFailed } = store.getState().session;
+      expect(restored || keystoreFailed).toBe(true);
+    });
   };
   const close = () => {
     phone.kill();

@@ -3,8 +3,8 @@ import type { PdfDocument } from '@tikir/core/documents/a4Document';
 import type { Translate } from '@tikir/core/text/translate';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
+import { useDevice } from '../../contexts/device';
 import { useT } from '../../hooks/useStore';
-import { sharePdf } from '../../services/device/sharePdf';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 
@@ -24,6 +24,7 @@ export function SharePdfButton({
   makePdf: () => PdfDocument | Promise<PdfDocument>;
 }): ReactNode {
   const t = useT();
+  const { sharePdf } = useDevice();
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
 

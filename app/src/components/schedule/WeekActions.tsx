@@ -2,10 +2,10 @@ import type { Schedule } from '@tikir/core/contract/schedule';
 import { shiftPlanCard } from '@tikir/core/schedule/shiftPlanCard';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDevice } from '../../contexts/device';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
 import { useCopyLastWeekMutation } from '../../services/api/schedule';
-import { sharePdf } from '../../services/device/sharePdf';
 import { showFailure, showNotice } from '../../services/notices';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
@@ -13,6 +13,7 @@ import { Row } from '../common/Layout';
 export function WeekActions({ schedule }: { schedule: Schedule }): ReactNode {
   const t = useT();
   const { workspace } = useWorkspace();
+  const { sharePdf } = useDevice();
   const [copyLastWeek, copying] = useCopyLastWeekMutation();
   const [isSharing, setIsSharing] = useState(false);
 

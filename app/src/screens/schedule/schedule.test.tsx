@@ -1,8 +1,5 @@
 import { openCafe } from '@tikir/dev/testing/cafe';
 import { openApp, pick, screen, tap, type, untilGone } from '@tikir/dev/testing/phone';
-import { sharePdf } from '../../services/device/sharePdf';
-
-jest.mock('../../services/device/sharePdf', () => ({ sharePdf: jest.fn(async () => {}) }));
 
 const MORNING = { start: '08:00', end: '16:00' };
 
@@ -12,8 +9,8 @@ async function cafeWithMonday() {
   return cafe;
 }
 
-async function openSchedule(person) {
-  const phone = await openApp({ as: person });
+async function openSchedule(person, device = {}) {
+  const phone = await openApp({ as: person, ...device });
   await tap('More');
   await tap(/^Schedule/);
   return phone;
@@ -107,7 +104,8 @@ test('the shared card holds the people whom a search hides', async () => {
   const { owner } = await cafeWithMonday();
   for (const displayName of ['Ali', 'Can', 'Efe', 'IŞIK', 'Mert', 'Oya'])
     await owner.addStaff({ displayName, username: displayName.replace('Ş', 's') });
-  await openSchedule(owner);
+  const sharePdf = jest.fn(async () => {});
+  await openSchedule(owner, { sharePdf });
   await type('Search the team', 'isik');
   await untilGone('Deniz');
   await screen.findByText('IŞIK');
@@ -121,8 +119,7 @@ test('the shared card holds the people whom a search hides', async () => {
 
 test('a card that cannot be shared says so', async () => {
   const { owner } = await cafeWithMonday();
-  jest.mocked(sharePdf).mockRejectedValueOnce(new Error('No space left on device'));
-  await openSchedule(owner);
+  await openSchedule(owner, { sharePdf: () => Promise.reject(new Error('No space left')) });
 
   await tap('Share card');
 

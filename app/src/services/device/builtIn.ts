@@ -1,12 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import type { Device } from './device';
 import { secrets } from './secrets';
+import { sharePdf } from './sharePdf';
+import { systemAlerts } from './systemAlerts';
 
 /** The parts of a device that need no settings. */
 export const builtIn: Omit<Device, 'serverUrl' | 'providers' | 'pushToken'> = {
   language: getLocales()[0].languageCode === 'tr' ? 'tr' : 'en',
   now: () => new Date().toISOString(),
   storage: AsyncStorage,
+  isStorageShared: Platform.OS === 'web',
   secrets,
+  alerts: systemAlerts,
+  sharePdf,
 };

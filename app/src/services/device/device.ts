@@ -1,6 +1,8 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { Provider, ProviderSignIn } from '@tikir/core/contract/accounts';
+import type { PdfDocument } from '@tikir/core/documents/a4Document';
 import type { Language } from '@tikir/core/text/phrases';
+import type { SystemAlerts } from './alertTypes';
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -23,7 +25,11 @@ export interface Device {
   /** The phone's own clock, right or wrong. */
   now(): Instant;
   storage: Storage;
+  /** Whether other running copies of the app write to `storage` too, as a browser's tabs do. */
+  isStorageShared: boolean;
   secrets: KeyValueStore;
+  alerts: SystemAlerts;
+  sharePdf(pdf: PdfDocument): Promise<void>;
   providers: ProviderFlows;
   /** The token by which a push gateway reaches this phone, or null if it has none. */
   pushToken(): Promise<string | null>;

@@ -1,16 +1,15 @@
 import type { Account } from '@tikir/core/contract/accounts';
 import { callServer } from '../../services/api/callServer';
-import { systemAlerts } from '../../services/device/systemAlerts';
 import { accountRead } from '../account';
 import { selectTranslate } from '../selectors';
 import type { Thunk } from '../types';
 import { permissionRead } from './slice';
 
 export function askForAlerts(): Thunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { device }) => {
     // Android shows its question only once a channel exists.
-    await systemAlerts.prepare(selectTranslate(getState()));
-    dispatch(permissionRead(await systemAlerts.ask()));
+    await device.alerts.prepare(selectTranslate(getState()));
+    dispatch(permissionRead(await device.alerts.ask()));
   };
 }
 

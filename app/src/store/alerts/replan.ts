@@ -5,7 +5,6 @@ import { planAlerts } from '@tikir/core/reminders/phonePlan';
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import isEqual from 'fast-deep-equal';
 import { callServer } from '../../services/api/callServer';
-import { systemAlerts } from '../../services/device/systemAlerts';
 import { readNow } from '../clock';
 import { agendasWithQueue } from '../queue/overlay';
 import { selectTranslate } from '../selectors';
@@ -39,10 +38,10 @@ function reportPlan({ workspace, revision }: Agenda, coversUntil: Instant | null
 export function replan({ afresh = false } = {}): Thunk {
   return async (dispatch, getState, { device, locks }) => {
     const reports = await locks.alerts.runExclusive(async () => {
-      dispatch(permissionRead(await systemAlerts.permission()));
+      dispatch(permissionRead(await device.alerts.permission()));
       const state = getState();
       if (state.alerts.permission === 'unsupported') return [];
-      if (!state.session.signIn) await systemAlerts.clear();
+      if (!state.session.signIn) await device.alerts.clear();
 
       const t = selectTranslate(state);
       const now = dispatch(readNow());
@@ -53,15 +52,15 @@ export function replan({ afresh = false } = {}): Thunk {
       );
       const answered = agendas.flatMap(({ instances }) => instances.filter(isAnswered));
 
-      await systemAlerts.prepare(t);
+      await device.alerts.prepare(t);
       const clockErrorMin = selectClockErrorMin(state);
       const alerts = plan.alerts.map((alert) => toLocalAlert(t, alert, clockErrorMin));
-      await systemAlerts.schedule(alerts, {
+      await device.alerts.schedule(alerts, {
         plannedFrom: addMinutes(now, -clockErrorMin),
         phoneNow: device.now(),
         afresh,
       });
-      await systemAlerts.withdrawAbout(new Set(answered.map(({ id }) => id)));
+      await device.alerts.withdrawAbout(new Set(answered.map(({ id }) => id)));
       return agendas.map((agenda) =>
         reportPlan(agenda, ringsItself(state, agenda) ? plan.coversUntil : null),
       );

@@ -150,7 +150,7 @@ test('an unreadable entry holds up no other', async () => {
 
 test('two tabs that send one queue at once repeat nothing and keep its order', async () => {
   const { deniz } = await cafeWithTask();
-  const { phone, app: first } = await phoneOf(deniz);
+  const { phone, app: first } = await phoneOf(deniz, { isStorageShared: true });
   const second = await run(phone);
   const instance = await deniz.instance();
   const sendFromBoth = () =>

@@ -7,9 +7,11 @@ interface Queue {
   actions: QueuedAction[];
   /** How many attempts in a row have got nowhere. */
   stalls: number;
+  /** Whether every action that lay in storage at launch has been read. */
+  isLoaded: boolean;
 }
 
-const initialState: Queue = { actions: [], stalls: 0 };
+const initialState: Queue = { actions: [], stalls: 0, isLoaded: false };
 
 function without(actions: QueuedAction[], { id }: QueuedAction): QueuedAction[] {
   return actions.filter((action) => action.id !== id);
@@ -31,6 +33,9 @@ export const queueSlice = createSlice({
     actionDropped(queue, { payload }: PayloadAction<QueuedAction>) {
       queue.actions = without(queue.actions, payload);
     },
+    queueLoaded(queue) {
+      queue.isLoaded = true;
+    },
     sendingStalled(queue) {
       queue.stalls += 1;
     },
@@ -40,8 +45,14 @@ export const queueSlice = createSlice({
   },
 });
 
-export const { actionsStored, actionConfirmed, actionDropped, sendingStalled, sendingFinished } =
-  queueSlice.actions;
+export const {
+  actionsStored,
+  actionConfirmed,
+  actionDropped,
+  queueLoaded,
+  sendingStalled,
+  sendingFinished,
+} = queueSlice.actions;
 
 // Nobody sees or sends what another person left on the phone.
 const selectOwn = createSelector(

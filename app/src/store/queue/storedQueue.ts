@@ -2,15 +2,17 @@ import { readStored } from '../readStored';
 import { selectTranslate } from '../selectors';
 import type { Thunk } from '../types';
 import type { QueuedAction } from './actions';
-import { actionDropped, actionsStored } from './slice';
+import { actionDropped, actionsStored, queueLoaded } from './slice';
 
 // Each action has a key of its own, so two browser tabs can't overwrite each other's.
 const KEY_PREFIX = 'tikir.queue.';
 
 /** Takes in the stored actions that the store doesn't hold: an earlier run's, or another tab's. */
 export function loadQueue(): Thunk {
-  return (dispatch, getState, { device: { storage }, locks }) =>
+  return (dispatch, getState, { device: { storage, isStorageShared }, locks }) =>
     locks.queue.runExclusive(async () => {
+      if (getState().queue.isLoaded && !isStorageShared) return;
+
       const held = new Set(getState().queue.actions.map(({ id }) => KEY_PREFIX + id));
       const keys = (await storage.getAllKeys()).filter(
         (key) => key.startsWith(KEY_PREFIX) && !held.has(key),
@@ -20,6 +22,7 @@ export function loadQueue(): Thunk {
         await Promise.all(keys.map((key) => readStored<QueuedAction>(storage, key)))
       ).filter((action) => action !== null);
       if (found.length > 0) dispatch(actionsStored(found));
+      if (found.length === keys.length) dispatch(queueLoaded());
     });
 }
 
