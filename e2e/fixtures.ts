@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { spawnScratchServer } from '@tikir/dev/testing/serverProcess';
+import axe from 'axe-core';
 import { clickAtHumanPace } from './humanPace';
 
 export { openAs } from '@tikir/dev/chromium';
@@ -64,7 +64,8 @@ export const text = (page: Page, words: string | RegExp) =>
 /** Saves a picture under `test-results/screens`, and has axe check the page. */
 export async function lookAt(page: Page, name: string) {
   await expect(page.getByRole('progressbar', { name: /^(Loading|Yükleniyor)$/ })).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ reporter: 'no-passes' }));
   await page.screenshot({ path: `test-results/screens/${name}.png` });
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   const found = serious.flatMap(({ id, nodes }) =>

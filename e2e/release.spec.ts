@@ -1,4 +1,4 @@
-import { execSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
@@ -15,7 +15,6 @@ test.describe.configure({ mode: 'default' });
 
 test.beforeAll(async () => {
   await createDatabaseIfMissing(DATABASE_URL);
-  execSync('npm run prestart');
   server = spawn(process.execPath, ['server/dist/main.js'], {
     env: { DATABASE_URL, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
