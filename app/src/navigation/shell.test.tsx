@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { at, cafeWithTask } from '@tikir/dev/testing/cafe';
 import {
   act,
@@ -13,7 +14,8 @@ import {
   within,
 } from '@tikir/dev/testing/phone';
 import { defineTask } from 'expo-task-manager';
-import { BackHandler, Linking, Modal, RefreshControl } from 'react-native';
+import { BackHandler, Linking, Modal, Platform, RefreshControl } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import * as history from '../components/tasks/TaskHistory';
 import { launch } from '../launch';
@@ -145,6 +147,15 @@ test('the back button closes a sheet', async () => {
   expect(screen.queryByText("Couldn't do it")).toBeNull();
 });
 
+test('a swipe down closes a sheet', async () => {
+  await denizWithoutPolling();
+  await tap('Close the till');
+
+  fireGestureHandler(getByGestureTestId('sheet swipe'), [{ translationY: 200 }]);
+
+  await untilGone("Couldn't do it");
+});
+
 test('a link opens its screen from a cold start', async () => {
   const { deniz, phone } = await denizWithoutPolling();
   Linking.getInitialURL.mockResolvedValueOnce(`tikir://app/tasks/${(await deniz.instance()).id}`);
@@ -180,6 +191,18 @@ test('a link to a manager’s screen takes an employee Home', async () => {
   await phone.restart();
 
   expect(await row('Close the till')).toBeOnTheScreen();
+});
+
+test('the date picker’s weeks start on Monday', async () => {
+  await denizWithoutPolling();
+  await tap('Leave');
+  await tap('Ask for leave');
+
+  await tap(/^First day: /);
+
+  if (Platform.OS === 'ios')
+    expect(screen.getByTestId('system picker')).toHaveProp('locale', 'en-GB');
+  else expect(DateTimePickerAndroid.open.mock.lastCall[0].firstDayOfWeek).toBe(1);
 });
 
 test('the header keeps clear of the status bar', async () => {

@@ -2,9 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSlidingSheet } from '../../hooks/useSlidingSheet';
 import { useT } from '../../hooks/useStore';
 import { COLUMN_WIDTH, GUTTER, LARGEST_HEADER_TEXT, RADIUS } from '../../theme/themes';
 import { themedStyles } from '../../theme/useTheme';
@@ -55,6 +57,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
+  const { swipe, position } = useSlidingSheet(onClose);
 
   // Or a sheet that was left open would cover the screen that a notification opens.
   if (!useIsFocused()) return null;
@@ -67,34 +70,46 @@ export function Sheet({
       onRequestClose={onClose}
       aria-label={title}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + 16 }]}
-      >
-        <Touchable
-          role={undefined}
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + 12 }]}>
-          <Row style={styles.header}>
-            <Column fill style={styles.title}>
-              <Text variant="section" numberOfLines={3} maxFontSizeMultiplier={LARGEST_HEADER_TEXT}>
-                {title}
-              </Text>
-            </Column>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </Row>
-          {scrolls ? <Content attempts={attempts}>{children}</Content> : children}
-          {footer && (
-            <Column gap={4} style={styles.footer}>
-              {footer}
-            </Column>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+      {/* On Android a modal is a window of its own, which the app's gesture root doesn't reach. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, { paddingTop: insets.top + 16 }]}
+        >
+          <Touchable
+            role={undefined}
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom + 12 }, position]}>
+            <GestureDetector gesture={swipe}>
+              <View collapsable={false}>
+                <View style={styles.grip} />
+                <Row style={styles.header}>
+                  <Column fill style={styles.title}>
+                    <Text
+                      variant="section"
+                      numberOfLines={3}
+                      maxFontSizeMultiplier={LARGEST_HEADER_TEXT}
+                    >
+                      {title}
+                    </Text>
+                  </Column>
+                  <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+                </Row>
+              </View>
+            </GestureDetector>
+            {scrolls ? <Content attempts={attempts}>{children}</Content> : children}
+            {footer && (
+              <Column gap={4} style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -113,6 +128,16 @@ const useStyles = themedStyles((theme) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: theme.card,
+  },
+  grip: {
+    position: 'absolute',
+    top: 6,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    opacity: 0.4,
+    backgroundColor: theme.quiet,
   },
   header: {
     paddingLeft: GUTTER,

@@ -14,6 +14,7 @@ import { PickedBox } from './PickedBox';
 
 // The picker works in UTC, so that neither the phone's zone nor a clock change shifts a value.
 const timeZoneName = 'UTC';
+const MONDAY = 1;
 // Both show a 24-hour clock and weeks from Monday.
 const LOCALES = { en: 'en-GB', tr: 'tr-TR' };
 
@@ -39,6 +40,7 @@ export function DateTimeBox({ mode, value, onChange, ...field }: DateTimeProps):
       value: start,
       timeZoneName,
       is24Hour: true,
+      firstDayOfWeek: MONDAY,
       onValueChange: (_event, date) => pick(date),
     });
   };

@@ -168,6 +168,15 @@ describe('Share PDF', () => {
     expect(options.mimeType).toBe('application/pdf');
   });
 
+  test('its text keeps its size, whatever the phone’s font size', async () => {
+    const { owner } = await cafeWithTask();
+    await openReports(owner);
+
+    await sharedText();
+
+    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+  });
+
   test('a second time gives the newer figures, and the screen follows', async () => {
     const { owner, deniz } = await cafeWithTask();
     await openReports(owner);

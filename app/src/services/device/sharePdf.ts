@@ -8,7 +8,8 @@ export async function sharePdf({ fileName, html, page }: PdfDocument): Promise<v
   const { width, height, margin } = page;
   // iOS takes its margins from here, and Android from the document's `@page` rule.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const printed = await printToFileAsync({ html, width, height, margins });
+  // Without `textZoom`, Android scales the text by the phone's font size.
+  const printed = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
 
   const named = new File(Paths.cache, `${fileName}.pdf`);
   await new File(printed.uri).move(named, { overwrite: true });
