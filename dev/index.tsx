@@ -1,7 +1,15 @@
 import { launch } from '@tikir/app/src/launch';
 import { builtIn } from '@tikir/app/src/services/device/builtIn';
+import { isRunningInExpoGo } from 'expo';
+import { expoGoAlerts } from './app/expoGoAlerts';
 import { fakeProviders } from './app/fakeProviders';
 import { serverUrl } from './app/serverUrl';
 
-// With no push token, a real phone rings by itself whether or not the dev server records pushes.
-launch({ ...builtIn, serverUrl, providers: fakeProviders, pushToken: () => Promise.resolve(null) });
+launch({
+  ...builtIn,
+  serverUrl,
+  providers: fakeProviders,
+  alerts: isRunningInExpoGo() ? expoGoAlerts() : builtIn.alerts,
+  // With no push token, a real phone rings by itself whether or not the dev server records pushes.
+  pushToken: () => Promise.resolve(null),
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { DeliveryLogRow } from '../../components/reminders/DeliveryLogRow';
 import { TestReminderButton } from '../../components/reminders/TestReminderButton';
 import { useWorkspace } from '../../contexts/workspace';
 import { useAppSelector, useT } from '../../hooks/useStore';
+import { hasBatterySetting, openBatterySetting } from '../../services/device/batterySetting';
 import { hasExactAlarmSwitch, openExactAlarmSwitch } from '../../services/device/exactAlarms';
 
 export function ReminderSettingsScreen(): ReactNode {
@@ -34,6 +36,14 @@ export function ReminderSettingsScreen(): ReactNode {
             title={t('reminders.exactAlarms')}
             help={t('reminders.exactAlarmsHelp')}
             onPress={openExactAlarmSwitch}
+          />
+        )}
+        {hasBatterySetting() && (
+          <MenuRow
+            icon={BatteryMedium}
+            title={t('device.battery')}
+            help={t('device.batteryHelp')}
+            onPress={openBatterySetting}
           />
         )}
         {isManager && (

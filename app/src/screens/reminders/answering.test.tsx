@@ -140,3 +140,26 @@ test('ticking in the app takes the shown alert down', async () => {
 
   await waitFor(() => expect(notifications.shown.size).toBe(0));
 });
+
+test('an alert goes once a note has been typed into it', async () => {
+  const { phone, alert } = await ringsWhileClosed(await cafeWithTask(AT_FIVE));
+
+  alert.press('Add note', '20 ₺ short');
+  await phone.launch();
+
+  await waitFor(() => expect(notifications.shown.size).toBe(0));
+});
+
+test('a second note typed into the same alert is kept too', async () => {
+  const { deniz, phone, alert } = await ringsWhileClosed(await cafeWithTask(AT_FIVE));
+  alert.press('Add note', '20 ₺ short');
+  await phone.launch();
+  await becomes(deniz, { state: 'done' });
+
+  await act(async () => alert.press('Add note', 'Found it'));
+
+  await waitFor(async () => {
+    const { history } = await deniz.get(`/instances/${(await deniz.instance()).id}`);
+    expect(history).toMatchObject([{ note: '20 ₺ short' }, { note: 'Found it' }]);
+  });
+});

@@ -1,32 +1,34 @@
 import { addSeconds } from '@tikir/core/calendar/instants';
 import { alertSubjectSchema } from '@tikir/core/contract/messages';
+import type { MessageText } from '@tikir/core/reminders/wording';
 import type { Translate } from '@tikir/core/text/translate';
 import * as Notifications from 'expo-notifications';
 import isEqual from 'fast-deep-equal';
 import { onAnswer } from './alertAnswers';
+import { reminderChannel, type AlertChannel } from './alertChannel';
 import type { AlertPermission, LocalAlert, Scheduling, SystemAlerts } from './alertTypes';
 
-const CHANNEL = 'reminders';
 /** The category that gives a notification its three buttons. A push adapter names it too. */
 const ONE_TASK = 'oneTask';
 const TEST_ID = 'test';
 const TEST_DELAY_SECONDS = 5;
 
+// iOS's Focus holds back whatever is not time-sensitive.
+const RINGING = { sound: true, interruptionLevel: 'timeSensitive' } as const;
+
 const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
 
-async function toPermission({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): Promise<AlertPermission> {
-  // On Android the channel can be switched off while the app is still allowed.
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
-  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
+async function toPermission(
+  channel: AlertChannel,
+  { granted, canAskAgain }: Notifications.NotificationPermissionsStatus,
+): Promise<AlertPermission> {
+  if (await channel.isSwitchedOff()) return 'denied';
   if (granted) return 'granted';
   // Android 13 and later say "denied" even before they have asked.
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-async function prepare(t: Translate): Promise<void> {
+async function prepare(channel: AlertChannel, t: Translate): Promise<void> {
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({
@@ -36,10 +38,7 @@ async function prepare(t: Translate): Promise<void> {
         shouldSetBadge: false,
       }),
   });
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: t('reminders.reminders'),
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+  await channel.create(t('reminders.reminders'));
   // A closed app never hears a button that doesn't open it.
   const options = { opensAppToForeground: true };
   const textInput = { submitButtonTitle: t('tasks.done'), placeholder: t('messages.addNote') };
@@ -58,7 +57,7 @@ function contentOf({
 }: LocalAlert): Notifications.NotificationContentInput {
   const buttons = subject.instanceIds.length === 1 ? { categoryIdentifier: ONE_TASK } : {};
   // The time is in the data because the two systems report a trigger in different ways.
-  return { title, body, data: { ...subject, at }, sound: true, ...buttons };
+  return { title, body, data: { ...subject, at }, ...RINGING, ...buttons };
 }
 
 function isSetAlready(alert: LocalAlert, waiting: Notifications.NotificationRequest[]): boolean {
@@ -71,6 +70,7 @@ function isSetAlready(alert: LocalAlert, waiting: Notifications.NotificationRequ
 }
 
 async function schedule(
+  channel: AlertChannel,
   alerts: LocalAlert[],
   { plannedFrom, phoneNow, afresh }: Scheduling,
 ): Promise<void> {
@@ -89,7 +89,7 @@ async function schedule(
     await Notifications.scheduleNotificationAsync({
       identifier: alert.id,
       content: contentOf(alert),
-      trigger: { type: DATE, date: Date.parse(alert.at), channelId: CHANNEL },
+      trigger: { type: DATE, date: Date.parse(alert.at), channelId: channel.id },
     });
   }
 }
@@ -108,26 +108,34 @@ async function withdrawAbout(instanceIds: Set<string>): Promise<void> {
   }
 }
 
-export const systemAlerts: SystemAlerts = {
-  permission: () => Notifications.getPermissionsAsync().then(toPermission),
-  ask: () => Notifications.requestPermissionsAsync().then(toPermission),
-  prepare,
-  schedule,
-  withdrawAbout,
-  onAnswer,
-  ringTest: async (text) => {
-    await Notifications.scheduleNotificationAsync({
-      identifier: TEST_ID,
-      content: { ...text, sound: true },
-      trigger: { type: TIME_INTERVAL, seconds: TEST_DELAY_SECONDS, channelId: CHANNEL },
-    });
-  },
-  clear: async () => {
-    Notifications.clearLastNotificationResponse();
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    await Notifications.dismissAllNotificationsAsync();
-  },
-};
+async function ringTest(channel: AlertChannel, text: MessageText): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: TEST_ID,
+    content: { ...text, ...RINGING },
+    trigger: { type: TIME_INTERVAL, seconds: TEST_DELAY_SECONDS, channelId: channel.id },
+  });
+}
+
+async function clear(): Promise<void> {
+  Notifications.clearLastNotificationResponse();
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
+export function alertsOn(channel: AlertChannel): SystemAlerts {
+  return {
+    permission: async () => toPermission(channel, await Notifications.getPermissionsAsync()),
+    ask: async () => toPermission(channel, await Notifications.requestPermissionsAsync()),
+    prepare: (t) => prepare(channel, t),
+    schedule: (alerts, how) => schedule(channel, alerts, how),
+    ringTest: (text) => ringTest(channel, text),
+    onAnswer: (listener) => onAnswer(channel, listener),
+    withdrawAbout,
+    clear,
+  };
+}
+
+export const systemAlerts: SystemAlerts = alertsOn(reminderChannel);
 
 export async function devicePushToken(): Promise<string | null> {
   return String((await Notifications.getDevicePushTokenAsync()).data);

@@ -9,6 +9,7 @@ import { readNow } from '../clock';
 import { agendasWithQueue } from '../queue/overlay';
 import { selectTranslate } from '../selectors';
 import type { RootState, Thunk } from '../types';
+import { warned } from '../warnings';
 import { selectClockErrorMin, toLocalAlert } from './localAlert';
 import { permissionRead, planReported } from './slice';
 
@@ -37,34 +38,39 @@ function reportPlan({ workspace, revision }: Agenda, coversUntil: Instant | null
 /** Brings the system's notifications into line with the agendas and the queue. */
 export function replan({ afresh = false } = {}): Thunk {
   return async (dispatch, getState, { device, locks }) => {
-    const reports = await locks.alerts.runExclusive(async () => {
-      dispatch(permissionRead(await device.alerts.permission()));
-      const state = getState();
-      if (state.alerts.permission === 'unsupported') return [];
-      if (!state.session.signIn) await device.alerts.clear();
+    const reports = await locks.alerts
+      .runExclusive(async () => {
+        dispatch(permissionRead(await device.alerts.permission()));
+        const state = getState();
+        if (state.alerts.permission === 'unsupported') return [];
+        if (!state.session.signIn) await device.alerts.clear();
 
-      const t = selectTranslate(state);
-      const now = dispatch(readNow());
-      const agendas = agendasWithQueue(state, now);
-      const plan = planAlerts(
-        agendas.filter((agenda) => ringsItself(state, agenda)),
-        now,
-      );
-      const answered = agendas.flatMap(({ instances }) => instances.filter(isAnswered));
+        const t = selectTranslate(state);
+        const now = dispatch(readNow());
+        const agendas = agendasWithQueue(state, now);
+        const plan = planAlerts(
+          agendas.filter((agenda) => ringsItself(state, agenda)),
+          now,
+        );
+        const answered = agendas.flatMap(({ instances }) => instances.filter(isAnswered));
 
-      await device.alerts.prepare(t);
-      const clockErrorMin = selectClockErrorMin(state);
-      const alerts = plan.alerts.map((alert) => toLocalAlert(t, alert, clockErrorMin));
-      await device.alerts.schedule(alerts, {
-        plannedFrom: addMinutes(now, -clockErrorMin),
-        phoneNow: device.now(),
-        afresh,
+        await device.alerts.prepare(t);
+        const clockErrorMin = selectClockErrorMin(state);
+        const alerts = plan.alerts.map((alert) => toLocalAlert(t, alert, clockErrorMin));
+        await device.alerts.schedule(alerts, {
+          plannedFrom: addMinutes(now, -clockErrorMin),
+          phoneNow: device.now(),
+          afresh,
+        });
+        await device.alerts.withdrawAbout(new Set(answered.map(({ id }) => id)));
+        return agendas.map((agenda) =>
+          reportPlan(agenda, ringsItself(state, agenda) ? plan.coversUntil : null),
+        );
+      })
+      .catch(() => {
+        dispatch(warned(selectTranslate(getState())('device.couldNotSetAlerts')));
+        return Object.values(getState().agendas).map((agenda) => reportPlan(agenda, null));
       });
-      await device.alerts.withdrawAbout(new Set(answered.map(({ id }) => id)));
-      return agendas.map((agenda) =>
-        reportPlan(agenda, ringsItself(state, agenda) ? plan.coversUntil : null),
-      );
-    });
     // Outside the lock, so that a poor signal never delays cancelling an alert.
     for (const report of reports) await dispatch(report);
   };

@@ -7,4 +7,13 @@ export const device = {
     tr: 'İşaretlediğiniz görevler ve mesai kayıtlarınız güvende. Tekrar deneyin ya da cihazı yeniden başlatın.',
   },
   signInAgain: { en: 'Sign in again', tr: 'Yeniden giriş yap' },
+  couldNotSetAlerts: {
+    en: "Reminders couldn't be set on this phone. Tıkır tries again each time you open it.",
+    tr: 'Hatırlatmalar bu telefonda kurulamadı. Tıkır her açılışta yeniden dener.',
+  },
+  battery: { en: 'Battery setting', tr: 'Pil ayarı' },
+  batteryHelp: {
+    en: 'Saving battery can silence reminders. Tap Battery there, and choose Unrestricted.',
+    tr: 'Pil tasarrufu hatırlatmaları susturabilir. Açılan sayfada Pil bölümünden Kısıtlamasız seçin.',
+  },
 } satisfies Phrases;
