@@ -8,6 +8,7 @@ export const LIMITS = {
   rangeDays: 366,
   pdfLines: 10_000,
   reportShifts: 100_000,
+  leaveRequestsPerDay: 20,
   failedSignIns: 10,
   failedSignInWindowMin: 15,
   /** How long after it was made a queued task action is still judged by that time. */

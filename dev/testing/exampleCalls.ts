@@ -100,10 +100,11 @@ function timeCalls({ employee, shift, leave, approved }: BusyWorkspace): Record<
     'GET /shifts/:id': { params: { id: shift.id } },
     'PATCH /shifts/:id': { params: { id: shift.id }, body: correction },
     'POST /shifts/:id/confirm': { params: { id: shift.id } },
+    'POST /shifts/:id/void': { params: { id: shift.id }, body: { reason: 'A stray tap' } },
     'GET /timesheet': { querystring: { ...MARCH, memberId } },
     'GET /reports/time': { querystring: { ...MARCH, memberId } },
     'GET /leave': { querystring: { memberId, cursor: leave.id } },
-    'POST /leave': { body: { type: 'sick', from: '2027-04-01', to: '2027-04-02' } },
+    'POST /leave': { body: { type: 'sick', from: '2027-04-01', to: '2027-04-02', memberId } },
     'POST /leave/:id/approve': { params: { id: leave.id } },
     'POST /leave/:id/decline': { params: { id: leave.id }, body: { reason: 'A busy week' } },
     'POST /leave/:id/take-back': { params: { id: approved.id }, body: { reason: 'A mistake' } },
@@ -111,6 +112,7 @@ function timeCalls({ employee, shift, leave, approved }: BusyWorkspace): Record<
     'GET /schedule': { querystring: { week: '2027-03-08' } },
     'PUT /schedule/:memberId/:date': { params: cell, body: { start: '10:00', end: '18:00' } },
     'DELETE /schedule/:memberId/:date': { params: cell },
+    'POST /schedule/day-off': { body: { date: '2027-03-09' } },
     'POST /schedule/copy-last-week': { body: { week: '2027-03-15' } },
   };
 }

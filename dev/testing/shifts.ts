@@ -26,8 +26,8 @@ export async function forgetToEnd(cafe: Cafe) {
   return shift;
 }
 
-export const schedule = ({ owner, deniz }: Cafe, start: string, end: string) =>
-  owner.put(`/schedule/${deniz.id}/2027-03-08`, { start, end });
+export const schedule = ({ owner, deniz }: Cafe, start: string, end: string, day = '2027-03-08') =>
+  owner.put(`/schedule/${deniz.id}/${day}`, { start, end });
 
 /** Deniz's part of the year's time report. */
 export async function reportOf({ owner, deniz }: Cafe) {

@@ -22,6 +22,8 @@ export function openMessage(
       return navigation.navigate('LeaveRequests');
     case 'leaveDecided':
       return navigation.navigate('MyLeave');
+    case 'hours':
+      return navigation.navigate('Tabs', { screen: 'Time' });
     case 'announcement':
       return navigation.navigate('Announcements');
     case 'test':

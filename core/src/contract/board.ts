@@ -10,7 +10,7 @@ export const boardEntrySchema = z.object({
   status: z.enum(BOARD_STATUSES),
   /** When the running shift or break began. */
   since: z.string().nullable(),
-  /** Today's shifts and the running one so far, without any that needs review. */
+  /** The day's shifts and the running one so far, without any that needs review. */
   workedMin: z.number(),
   lateMin: z.number(),
   earlyMin: z.number(),
@@ -18,7 +18,9 @@ export const boardEntrySchema = z.object({
   openTasks: z.number(),
   /** Whether any shift of theirs needs review, from whichever day. */
   needsReview: z.boolean(),
-  /** When the schedule has them start today, `HH:mm`. */
+  /** An open shift whose End seems forgotten. */
+  unendedShift: z.object({ id: z.string(), date: z.string() }).nullable(),
+  /** When the schedule has them start today, or tomorrow if that is within two hours. `HH:mm`. */
   slotStart: z.string().nullable(),
   dayOff: z.boolean(),
 });

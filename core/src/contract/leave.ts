@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { dayRangeSchema, idSchema, optionalText, requiredText } from './common';
+import { dayRangeSchema, daySchema, idSchema, optionalText, requiredText } from './common';
 
 export const LEAVE_TYPES = ['annual', 'sick', 'personal'] as const;
 const leaveTypeSchema = z.enum(LEAVE_TYPES);
@@ -12,12 +12,20 @@ export type LeaveState = z.infer<typeof leaveStateSchema>;
 export const newLeaveSchema = dayRangeSchema.safeExtend({
   type: leaveTypeSchema,
   note: optionalText(LIMITS.noteLength),
+  /** From a manager: whose leave to record. It is approved at once. */
+  memberId: idSchema.optional(),
 });
 export type NewLeave = z.infer<typeof newLeaveSchema>;
 
 const REASON_MAX_LENGTH = 300;
 export const declineSchema = z.object({ reason: requiredText(REASON_MAX_LENGTH) });
 export type Decline = z.infer<typeof declineSchema>;
+
+export const takeBackSchema = declineSchema.extend({
+  /** The first day to give back. By default today, so that the days already taken stay leave. */
+  from: daySchema.optional(),
+});
+export type TakeBack = z.infer<typeof takeBackSchema>;
 
 export const leaveQuerySchema = z.object({
   memberId: idSchema.optional(),

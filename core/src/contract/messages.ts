@@ -8,6 +8,7 @@ export const messageKindSchema = z.enum([
   'sentBack',
   'leaveRequested',
   'leaveDecided',
+  'hours',
   'announcement',
   'test',
 ]);

@@ -36,7 +36,7 @@ export const weekSchema = z.object({ week: daySchema });
 export type Week = z.infer<typeof weekSchema>;
 
 /** One person's day as the schedule shows it. Approved leave covers whatever was planned. */
-const cellSchema = z.discriminatedUnion('kind', [
+export const cellSchema = z.discriminatedUnion('kind', [
   z.object({ date: z.string(), kind: z.literal('hours'), start: z.string(), end: z.string() }),
   z.object({ date: z.string(), kind: z.enum(['empty', 'dayOff', 'onLeave']) }),
 ]);
@@ -57,5 +57,9 @@ export const scheduleSchema = z.object({
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
-export const copiedSchema = z.object({ filled: z.number() });
-export type Copied = z.infer<typeof copiedSchema>;
+export const dayOffSchema = z.object({ date: daySchema });
+export type DayOff = z.infer<typeof dayOffSchema>;
+
+/** How many cells were written. */
+export const filledSchema = z.object({ filled: z.number() });
+export type Filled = z.infer<typeof filledSchema>;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { deviceTimesSchema, idSchema, instantSchema, requiredText } from './common';
-import { timeReportDaySchema } from './timeReport';
+import { cellSchema } from './schedule';
+import { timeFiguresSchema, timeReportDaySchema } from './timeReport';
 
 /** Each is also its route, under `/shifts/`. */
 export const CLOCK_TAPS = ['clock-in', 'break/start', 'break/end', 'clock-out'] as const;
@@ -30,8 +31,10 @@ export const shiftSchema = shiftTimesSchema.extend({
   id: z.string(),
   workspaceId: z.string(),
   memberId: z.string(),
-  /** The working day on which it began. */
+  /** The day of the slot that holds or soon follows its start, else the day on which it began. */
   date: z.string(),
+  /** When that day's scheduled hours end. */
+  slotEnd: z.string().nullable(),
   /** The workspace's calendar at that time, so that a later change doesn't rewrite the day. */
   timeZone: z.string(),
   dayStartsAt: z.string(),
@@ -40,15 +43,26 @@ export const shiftSchema = shiftTimesSchema.extend({
   workedMin: z.number(),
   breakMin: z.number(),
   needsReview: z.boolean(),
+  /** Its Start arrived after a later shift's, and no End has followed. It ends at its last tap. */
+  endUnknown: z.boolean(),
   corrected: z.boolean(),
+  /** A voided shift counts nowhere. */
+  voided: z.boolean(),
   sentLater: z.boolean(),
   /** Grows with each change, so that a client can tell the newer of two copies. */
   version: z.number(),
 });
 export type Shift = z.infer<typeof shiftSchema>;
 
-/** The caller's open shift, or else the last that they ended. */
-export const latestShiftSchema = z.object({ shift: shiftSchema.nullable() });
+/** What a phone keeps of its person's clock and schedule. */
+export const latestShiftSchema = z.object({
+  /** The caller's open shift, or else the last that they ended. */
+  shift: shiftSchema.nullable(),
+  /** Their shifts from yesterday on, earliest first. */
+  recent: z.array(shiftSchema),
+  /** Their schedule from last Sunday to the end of next week. */
+  cells: z.array(cellSchema),
+});
 export type LatestShift = z.infer<typeof latestShiftSchema>;
 
 export const namedShiftSchema = shiftSchema.extend({ displayName: z.string() });
@@ -64,7 +78,7 @@ const correctionSchema = z.object({
 export type Correction = z.infer<typeof correctionSchema>;
 
 export const shiftDetailSchema = namedShiftSchema.extend({
-  /** Oldest first, so the first holds the original times. */
+  /** Oldest first, so the first holds the original times. A voided shift's last is its voiding. */
   corrections: z.array(correctionSchema),
 });
 export type ShiftDetail = z.infer<typeof shiftDetailSchema>;
@@ -91,13 +105,15 @@ export const shiftChangesSchema = newShiftSchema
   });
 export type ShiftChanges = z.infer<typeof shiftChangesSchema>;
 
+export const voidingSchema = newShiftSchema.pick({ reason: true });
+export type Voiding = z.infer<typeof voidingSchema>;
+
 const timesheetDaySchema = timeReportDaySchema.extend({ shifts: z.array(shiftSchema) });
 export type TimesheetDay = z.infer<typeof timesheetDaySchema>;
 
 /** One person's part of the time report, with the shifts behind each day. */
-export const timesheetSchema = z.object({
-  workedMin: z.number(),
-  breakMin: z.number(),
+export const timesheetSchema = timeFiguresSchema.extend({
   days: z.array(timesheetDaySchema),
+  voided: z.array(shiftSchema),
 });
 export type Timesheet = z.infer<typeof timesheetSchema>;

@@ -1,16 +1,19 @@
 import { z } from 'zod';
 import { dayRangeSchema, idSchema } from './common';
+import { leaveSchema } from './leave';
 
 export const timeReportQuerySchema = dayRangeSchema.safeExtend({ memberId: idSchema.optional() });
 export type TimeReportQuery = z.infer<typeof timeReportQuerySchema>;
 
-/** One person's shifts that began on one working day. Only ended, settled shifts add minutes. */
+/** One person's shifts of one day. Only ended, settled shifts add minutes. */
 export const timeReportDaySchema = z.object({
   date: z.string(),
   /** `HH:mm`, as the workspace's clock showed it then. */
   firstIn: z.string(),
   /** `HH:mm`, or null while the day's last shift is open. */
   lastOut: z.string().nullable(),
+  /** Each shift's own, earliest first. */
+  times: z.array(z.object({ in: z.string(), out: z.string().nullable() })),
   workedMin: z.number(),
   breakMin: z.number(),
   /** 0 unless the day is flagged as a late start. */
@@ -24,18 +27,33 @@ export const timeReportDaySchema = z.object({
 });
 export type TimeReportDay = z.infer<typeof timeReportDaySchema>;
 
-const timeReportPersonSchema = z.object({
-  memberId: z.string(),
-  displayName: z.string(),
+export const timeFiguresSchema = z.object({
   workedMin: z.number(),
   breakMin: z.number(),
+  /** A shift is still running, and adds its minutes when it ends. */
+  running: z.boolean(),
+  /** Calendar days of approved leave. */
+  leaveDays: z.object({ annual: z.number(), sick: z.number(), personal: z.number() }),
+  /** That leave, cut to the range. */
+  leave: z.array(leaveSchema.pick({ type: true, from: true, to: true })),
+  /** Days whose scheduled hours have passed with no shift and no leave. */
+  absentDays: z.number(),
+  /** Those days and hours. */
+  absences: z.array(z.object({ date: z.string(), start: z.string(), end: z.string() })),
   /** The days with a shift, oldest first. */
   days: z.array(timeReportDaySchema),
+});
+export type TimeFigures = z.infer<typeof timeFiguresSchema>;
+
+const timeReportPersonSchema = timeFiguresSchema.extend({
+  memberId: z.string(),
+  displayName: z.string(),
+  active: z.boolean(),
 });
 export type TimeReportPerson = z.infer<typeof timeReportPersonSchema>;
 
 export const timeReportSchema = z.object({
-  /** By name: every active employee, and anyone else who has a shift in the range. */
+  /** By name: every active employee, and anyone else with a shift, leave or an absence in the range. */
   people: z.array(timeReportPersonSchema),
 });
 export type TimeReport = z.infer<typeof timeReportSchema>;

@@ -1,47 +1,80 @@
-import type { Day } from '../calendar/days';
+import { addDays, type Day } from '../calendar/days';
 import type { Instant } from '../calendar/instants';
+import { dayStart, type Calendar } from '../calendar/workingDay';
 import type { BoardEntry, BoardStatus } from '../contract/board';
-import type { ShiftTimes } from '../contract/shifts';
-import type { CountDay, CountedShift, SlotHours } from './countDay';
+import type { Shift, ShiftTimes } from '../contract/shifts';
+import { countDay, type CountedShift } from './countDay';
+import { hasOverrun, isNear, slotSpan, type DayHours } from './slots';
 import { minutesOf, openBreakOf } from './times';
 
-type Standing = Pick<
-  BoardEntry,
-  'status' | 'since' | 'workedMin' | 'lateMin' | 'earlyMin' | 'needsReview'
->;
+type Standing = Omit<BoardEntry, 'memberId' | 'displayName' | 'openTasks' | 'dayOff'>;
+
+interface Present {
+  workspace: Calendar;
+  today: Day;
+  now: Instant;
+}
 
 interface PersonToday {
   onLeave: boolean;
-  hours: SlotHours;
-  /** Today's, and any from another day that is open or needs review. Earliest first. */
-  shifts: (CountedShift & ShiftTimes)[];
+  /** Today's hours and tomorrow's. */
+  schedule: DayHours[];
+  /** Those since yesterday, and any older one that is open or needs review. Earliest first. */
+  shifts: (CountedShift & ShiftTimes & Pick<Shift, 'id' | 'slotEnd'>)[];
+}
+
+/** The hours for which someone is expected: tomorrow's once they are near, else today's. */
+export function hoursDue(
+  schedule: DayHours[],
+  { workspace, today, now }: Present,
+): DayHours | undefined {
+  const tomorrows = schedule.find(({ date }) => date === addDays(today, 1));
+  if (tomorrows && isNear(slotSpan(workspace, tomorrows).start, now)) return tomorrows;
+  return schedule.find(({ date }) => date === today);
+}
+
+/** Whether their last shift is today's or ended today, and their next hours are not yet near. */
+export function hasFinished(
+  last: Pick<Shift, 'date' | 'clockOut'>,
+  schedule: DayHours[],
+  present: Present,
+): boolean {
+  const { workspace, today, now } = present;
+  const next = hoursDue(schedule, present);
+  if (next && next.date > last.date && isNear(slotSpan(workspace, next).start, now)) return false;
+  return (
+    last.date >= today || (last.clockOut !== null && last.clockOut >= dayStart(workspace, today))
+  );
 }
 
 function boardStatus(
   onLeave: boolean,
-  open: ShiftTimes | undefined,
+  running: ShiftTimes | undefined,
   hasWorked: boolean,
 ): BoardStatus {
   if (onLeave) return 'onLeave';
-  if (open) return openBreakOf(open) ? 'onBreak' : 'working';
+  if (running) return openBreakOf(running) ? 'onBreak' : 'working';
   return hasWorked ? 'finished' : 'notStarted';
 }
 
-export function standingOf(
-  { onLeave, hours, shifts }: PersonToday,
-  { today, now }: { today: Day; now: Instant },
-  countDay: CountDay,
-): Standing {
-  const [first, ...rest] = shifts.filter(({ date }) => date === today);
-  const day = first && countDay([first, ...rest], hours);
+export function standingOf({ onLeave, schedule, shifts }: PersonToday, present: Present): Standing {
+  const { today, now } = present;
+  const last = shifts.at(-1);
   const open = shifts.find(({ clockOut }) => clockOut === null);
-  const runningMin = open && !open.needsReview ? minutesOf(open, now).workedMin : 0;
+  const running = open?.needsReview ? undefined : open;
+  const isUnended = open && (open.needsReview || (open.date < today && hasOverrun(open, now)));
+
+  const shown = running ?? (last && hasFinished(last, schedule, present) ? last : undefined);
+  const [first, ...rest] = shifts.filter(({ date }) => date === shown?.date);
+  const day = first && countDay([first, ...rest]);
   return {
-    status: boardStatus(onLeave, open, day !== undefined),
-    since: open ? (openBreakOf(open)?.start ?? open.clockIn) : null,
-    workedMin: (day?.workedMin ?? 0) + runningMin,
+    status: boardStatus(onLeave, running, day !== undefined),
+    since: running ? (openBreakOf(running)?.start ?? running.clockIn) : null,
+    workedMin: (day?.workedMin ?? 0) + (running ? minutesOf(running, now).workedMin : 0),
     lateMin: day?.lateMin ?? 0,
     earlyMin: day?.earlyMin ?? 0,
     needsReview: shifts.some((shift) => shift.needsReview),
+    unendedShift: isUnended ? { id: open.id, date: open.date } : null,
+    slotStart: hoursDue(schedule, present)?.start ?? null,
   };
 }

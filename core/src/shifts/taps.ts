@@ -5,7 +5,7 @@ import { MOST_BREAKS, type ClockTapKind, type ShiftTimes } from '../contract/shi
 import { minuteOf, statusOf, withBreaksEnded } from './times';
 
 // Correcting a wrong phone clock adds the time that the call took, which can swap two quick taps.
-const LONGEST_CALL_SEC = 15;
+export const LONGEST_CALL_SEC = 15;
 
 export interface ClockTap {
   kind: ClockTapKind;
@@ -14,7 +14,7 @@ export interface ClockTap {
   finishedAt?: Instant;
 }
 
-function lastTapAt({ clockIn, clockOut, breaks }: ShiftTimes): Instant {
+export function lastTapAt({ clockIn, clockOut, breaks }: ShiftTimes): Instant {
   const last = breaks.at(-1);
   return clockOut ?? last?.end ?? last?.start ?? clockIn;
 }
@@ -29,8 +29,16 @@ function wrongState(latest: ShiftTimes, kind: ClockTapKind): RefusalCode | null 
   return null;
 }
 
-function wrongTime(latest: ShiftTimes, { at, finishedAt }: ClockTap): RefusalCode | null {
-  if (addSeconds(at, LONGEST_CALL_SEC) < lastTapAt(latest)) return 'tap_out_of_order';
+function isOutOfOrder(latest: ShiftTimes, at: Instant): boolean {
+  return addSeconds(at, LONGEST_CALL_SEC) < lastTapAt(latest);
+}
+
+/** The time that a tap puts on record. */
+export function claimedAt({ at, finishedAt }: ClockTap): Instant {
+  return finishedAt && finishedAt < at ? finishedAt : at;
+}
+
+function wrongFinish(latest: ShiftTimes, { at, finishedAt }: ClockTap): RefusalCode | null {
   if (!finishedAt) return null;
   if (finishedAt > addMinutes(at, CLOCK_TOLERANCE_MIN)) return 'shift_in_future';
   return minuteOf(finishedAt) < minuteOf(lastTapAt(latest)) ? 'finish_too_early' : null;
@@ -39,7 +47,8 @@ function wrongTime(latest: ShiftTimes, { at, finishedAt }: ClockTap): RefusalCod
 /** Why the tap can't follow its person's latest shift, or null if it can. */
 export function tapConflict(latest: ShiftTimes | null, tap: ClockTap): RefusalCode | null {
   if (!latest) return tap.kind === 'clock-in' ? null : 'not_clocked_in';
-  return wrongState(latest, tap.kind) ?? wrongTime(latest, tap);
+  if (isOutOfOrder(latest, tap.at)) return 'tap_out_of_order';
+  return wrongState(latest, tap.kind) ?? wrongFinish(latest, tap);
 }
 
 /** The person's latest shift after a tap that has no conflict. */
@@ -47,7 +56,7 @@ export function afterTap(latest: ShiftTimes | null, tap: ClockTap): ShiftTimes {
   if (!latest) return { clockIn: tap.at, clockOut: null, breaks: [] };
 
   const { clockIn, breaks } = latest;
-  const claimed = tap.finishedAt && tap.finishedAt < tap.at ? tap.finishedAt : tap.at;
+  const claimed = claimedAt(tap);
   const at = claimed > lastTapAt(latest) ? claimed : lastTapAt(latest);
   switch (tap.kind) {
     case 'clock-in':

@@ -9,6 +9,7 @@ import { shifts } from './migrations/005-shifts';
 import { announcements } from './migrations/006-announcements';
 import { clients } from './migrations/007-clients';
 import { actions } from './migrations/008-actions';
+import { hours } from './migrations/010-hours';
 
 function migration(statements: string): Migration {
   return {
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-announcements': migration(announcements),
   '007-clients': migration(clients),
   '008-actions': migration(actions),
+  '010-hours': migration(hours),
 };
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */

@@ -1,6 +1,7 @@
 import type {
   CellParams,
-  Copied,
+  DayOff,
+  Filled,
   NewSlot,
   Schedule,
   Slot,
@@ -10,6 +11,8 @@ import { api, reading, writing } from './api';
 
 export const {
   useScheduleQuery,
+  useLazyScheduleQuery,
+  useGiveDayOffMutation,
   useFillCellMutation,
   useClearCellMutation,
   useCopyLastWeekMutation,
@@ -26,7 +29,10 @@ export const {
     clearCell: build.mutation<object, CellParams>(
       writing(({ memberId, date }) => ({ method: 'DELETE', url: `/schedule/${memberId}/${date}` })),
     ),
-    copyLastWeek: build.mutation<Copied, Week>(
+    giveDayOff: build.mutation<Filled, DayOff>(
+      writing((body) => ({ method: 'POST', url: '/schedule/day-off', body })),
+    ),
+    copyLastWeek: build.mutation<Filled, Week>(
       writing((body) => ({ method: 'POST', url: '/schedule/copy-last-week', body })),
     ),
   }),

@@ -49,6 +49,15 @@ export const leave = {
   declineTitle: { en: 'Decline this request', tr: 'Talebi reddet' },
   takeBack: { en: 'Cancel leave', tr: 'İzni iptal et' },
   takeBackTitle: { en: 'Cancel this leave', tr: 'Onaylanan izni iptal et' },
+  takeBackFrom: { en: 'First day to cancel', tr: 'İptal edilecek ilk gün' },
+  staysLeave: { en: 'Stays leave: %{days}', tr: 'İzin olarak kalır: %{days}' },
+  allCancelled: { en: 'All of it is cancelled.', tr: 'İznin tamamı iptal edilir.' },
+  record: { en: 'Record leave', tr: 'İzin gir' },
+  recordHelp: { en: 'It is approved at once.', tr: 'İzin hemen onaylanır.' },
+  recordNoteHelp: {
+    en: 'Only they and the managers see it.',
+    tr: 'Yalnızca kendisi ve yöneticiler görür.',
+  },
   reason: { en: 'Reason', tr: 'Nedeni' },
   reasonHelp: { en: 'They will see what you write.', tr: 'İzni isteyen kişi bunu görecek.' },
   requestedTitle: {
@@ -74,6 +83,21 @@ export const leaveRefusals = {
     status: 409,
     en: 'Some of these days overlap your pending or approved leave. Choose other days.',
     tr: 'Bu günler, onay bekleyen ya da onaylanmış bir izninizle çakışıyor. Başka günler seçin.',
+  },
+  their_leave_overlaps: {
+    status: 409,
+    en: 'They have leave, or a waiting request, on some of these days. Answer that request, or choose other days.',
+    tr: 'Bu günlerde kişinin izni ya da bekleyen bir talebi var. Talebi yanıtlayın ya da başka günler seçin.',
+  },
+  leave_ends_earlier: {
+    status: 409,
+    en: 'This leave ends before that day. Choose one of its own days.',
+    tr: 'Bu izin o günden önce bitiyor. İznin günlerinden birini seçin.',
+  },
+  too_many_leave_requests: {
+    status: 429,
+    en: 'You can ask for leave at most 20 times a day. Try again tomorrow.',
+    tr: 'Günde en fazla 20 izin talebi gönderebilirsiniz. Yarın yeniden deneyin.',
   },
   leave_already_decided: {
     status: 409,

@@ -26,6 +26,15 @@ export const shifts = {
     en: 'You started on %{day} at %{time} and never tapped End.',
     tr: 'Mesainiz %{day} günü başladı (%{time}), ama bitirilmedi.',
   },
+  overrun: {
+    en: 'Your scheduled hours ended over 4 hours ago (%{time}).',
+    tr: 'Vardiyanız biteli 4 saatten fazla oldu (%{time}).',
+  },
+  now: { en: 'Now', tr: 'Şimdi' },
+  dayTotal: { en: '%{duration} in all', tr: 'Toplam %{duration}' },
+  unendedToday: { en: "Didn't end today's shift", tr: 'Bugünkü mesaisini bitirmedi' },
+  unendedYesterday: { en: "Didn't end yesterday's shift", tr: 'Dünkü mesaisini bitirmedi' },
+  unendedOn: { en: "Didn't end the shift of %{day}", tr: '%{day} mesaisini bitirmedi' },
   enterFinish: { en: 'Enter the finish time', tr: 'Bitiş saatini gir' },
   finishTime: { en: 'Finish time', tr: 'Bitiş saati' },
   finishHelp: { en: 'Your manager will check it.', tr: 'Yöneticiniz bu saati kontrol edecek.' },
@@ -57,8 +66,8 @@ export const shifts = {
   },
   allReviewed: { en: 'Nothing needs review', tr: 'Kontrol bekleyen mesai yok' },
   allReviewedHelp: {
-    en: 'A shift that is left open for 16 hours would show here.',
-    tr: '16 saat açık kalan bir mesai olursa burada görünür.',
+    en: 'A shift whose End was forgotten would show here.',
+    tr: 'Bitirilmesi unutulan bir mesai olursa burada görünür.',
   },
   noShifts: { en: 'No shifts on these days', tr: 'Bu günlerde mesai yok' },
   noShiftsHelp: {
@@ -91,6 +100,43 @@ export const shifts = {
     en: 'The person whose shift it is can read this.',
     tr: 'Mesainin sahibi de okuyabilir.',
   },
+  void: { en: 'Void the shift', tr: 'Mesaiyi geçersiz say' },
+  voidHelp: {
+    en: "It will count nowhere, and this can't be undone. Its times stay on record.",
+    tr: 'Hiçbir toplama katılmaz ve bu işlem geri alınamaz. Saatleri kayıtta kalır.',
+  },
+  voided: { en: 'Voided', tr: 'Geçersiz' },
+  voidedBy: { en: 'Voided by %{name}', tr: 'Geçersiz sayan: %{name}' },
+  endUnknown: {
+    en: 'No End has arrived for this shift, so it stops at its last tap.',
+    tr: 'Bu mesainin bitişi gelmedi; son işlemde bitmiş görünüyor.',
+  },
+
+  addedTitle: {
+    en: '%{workspace}: a shift was added for you',
+    tr: '%{workspace}: adınıza mesai eklendi',
+  },
+  correctedTitle: {
+    en: '%{workspace}: your shift was corrected',
+    tr: '%{workspace}: mesainiz düzeltildi',
+  },
+  voidedTitle: {
+    en: '%{workspace}: your shift was voided',
+    tr: '%{workspace}: mesainiz geçersiz sayıldı',
+  },
+  strayTitle: {
+    en: "%{workspace}: check %{name}'s hours",
+    tr: '%{workspace}: %{name} için mesaiyi kontrol edin',
+  },
+  stray: {
+    en: "%{tap} on %{day} at %{time}. This couldn't be added to their shifts, so it isn't counted.",
+    tr: '%{tap}: %{day}, %{time}. Bu işlem mesailerine eklenemedi, bu yüzden sayılmadı.',
+  },
+  'clock-in': { en: 'Started work', tr: 'Mesaiye başladı' },
+  'break/start': { en: 'Began a break', tr: 'Molaya çıktı' },
+  'break/end': { en: 'Ended a break', tr: 'Moladan döndü' },
+  'clock-out': { en: 'Finished work', tr: 'Mesaiyi bitirdi' },
+
   choosePerson: { en: 'Choose a person.', tr: 'Bir kişi seçin.' },
 } satisfies Phrases;
 
@@ -114,13 +160,23 @@ export const shiftRefusals = {
   },
   tap_out_of_order: {
     status: 409,
-    en: 'This is earlier than your last clock time. Ask your manager to correct the shift.',
-    tr: 'Bu işlem son mesai kaydınızdan önceye ait. Yöneticinizden mesaiyi düzeltmesini isteyin.',
+    en: "This doesn't fit your other clock times, so its time was sent to the managers.",
+    tr: 'Bu işlem diğer mesai kayıtlarınızla uyuşmuyor. Saati yöneticilere iletildi.',
   },
   tap_too_old: {
     status: 409,
-    en: 'This is over 7 days old. Ask your manager to enter the time.',
-    tr: 'Bu işlem 7 günden eski. Yöneticinizden saati girmesini isteyin.',
+    en: 'This is over 7 days old, so its time was sent to the managers.',
+    tr: 'Bu işlem 7 günden eski. Saati yöneticilere iletildi.',
+  },
+  no_time_clock: {
+    status: 409,
+    en: 'This workspace has no time clock.',
+    tr: 'Burada mesai takibi yapılmıyor.',
+  },
+  shift_needs_end: {
+    status: 400,
+    en: 'Enter when this shift ended.',
+    tr: 'Mesainin bitiş saatini girin.',
   },
   finish_too_early: {
     status: 400,

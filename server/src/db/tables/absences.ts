@@ -26,6 +26,8 @@ export interface AbsenceTables {
     start: Time | null;
     end: Time | null;
     dayOff: Generated<boolean>;
+    /** Its person was deactivated by then, so nobody expected them. */
+    lapsed: Generated<boolean>;
   };
   /** A view, and the one definition of "away": approved leave, and cells marked "Day off". */
   absences: { workspaceId: string; memberId: string; from: Day; to: Day };

@@ -5,6 +5,7 @@ import {
   leaveSchema,
   newLeaveSchema,
   pendingCountSchema,
+  takeBackSchema,
 } from '@tikir/core/contract/leave';
 import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
@@ -51,7 +52,7 @@ export function leaveRoutes(api: Api, services: Services): void {
 
   api.post('/leave/:id/take-back', {
     config: { access: 'manager' },
-    schema: { params: idParamsSchema, body: declineSchema, response: { 200: leaveSchema } },
+    schema: { params: idParamsSchema, body: takeBackSchema, response: { 200: leaveSchema } },
     handler: ({ caller, params, body }) => takeLeaveBack(services, caller, params.id, body),
   });
 

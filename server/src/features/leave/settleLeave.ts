@@ -1,4 +1,5 @@
-import type { Decline, Leave, LeaveState } from '@tikir/core/contract/leave';
+import { addDays, type Day } from '@tikir/core/calendar/days';
+import type { Decline, Leave, LeaveState, TakeBack } from '@tikir/core/contract/leave';
 import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
 import type { Services } from '../../services';
@@ -22,7 +23,7 @@ const WRONG_STATES: Record<LeaveState, RefusalCode> = {
   cancelled: 'leave_already_cancelled',
 };
 
-async function settle(trx: Database, reach: Reach, { mustBe, ...outcome }: Change): Promise<Leave> {
+async function lockLeave(trx: Database, reach: Reach, mustBe: LeaveState): Promise<Leave> {
   // Locked, so that of a decision and a cancellation arriving together the second is refused.
   const leave = await trx
     .selectFrom('leaveRequests')
@@ -32,7 +33,11 @@ async function settle(trx: Database, reach: Reach, { mustBe, ...outcome }: Chang
     .forUpdate()
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
   if (leave.state !== mustBe) throw new Refusal(WRONG_STATES[leave.state]);
+  return leave;
+}
 
+async function settle(trx: Database, reach: Reach, { mustBe, ...outcome }: Change): Promise<Leave> {
+  const leave = await lockLeave(trx, reach, mustBe);
   await trx.updateTable('leaveRequests').set(outcome).where('id', '=', leave.id).execute();
   return { ...leave, ...outcome };
 }
@@ -61,13 +66,46 @@ export function declineLeave(
   return decide(services, caller, id, { mustBe: 'pending', state: 'declined', declineReason });
 }
 
+/** Ends leave on the day before `from`. The rest becomes a request of its own, whose id is returned. */
+async function splitOff(
+  trx: Database,
+  workspaceId: string,
+  leave: Leave,
+  from: Day,
+): Promise<string> {
+  const { memberId, type, to, state, createdAt } = leave;
+  await trx
+    .updateTable('leaveRequests')
+    .set({ to: addDays(from, -1) })
+    .where('id', '=', leave.id)
+    .execute();
+  const rest = await trx
+    .insertInto('leaveRequests')
+    .values({ workspaceId, memberId, type, from, to, state, createdAt })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return rest.id;
+}
+
+/** Cancels approved leave from a day on. Its earlier days stay approved. */
 export function takeLeaveBack(
   services: Services,
   caller: Caller,
   id: string,
-  { reason: declineReason }: Decline,
+  { reason: declineReason, from = caller.today }: TakeBack,
 ): Promise<Leave> {
-  return decide(services, caller, id, { mustBe: 'approved', state: 'cancelled', declineReason });
+  const workspaceId = caller.workspace.id;
+  const cancellation: Change = { mustBe: 'approved', state: 'cancelled', declineReason };
+  return reviseWorkspace(services.db, caller, async (trx) => {
+    const cancel = (part: string): Promise<Leave> =>
+      decide({ ...services, db: trx }, caller, part, cancellation);
+    const leave = await lockLeave(trx, { id, workspaceId }, 'approved');
+    if (from > leave.to) throw new Refusal('leave_ends_earlier', { field: 'from' });
+    if (from <= leave.from) return cancel(id);
+
+    await cancel(await splitOff(trx, workspaceId, leave, from));
+    return { ...leave, to: addDays(from, -1) };
+  });
 }
 
 export function cancelLeave(db: Database, { member }: Caller, id: string): Promise<Leave> {

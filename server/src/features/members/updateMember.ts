@@ -4,6 +4,7 @@ import type { Database } from '../../db/database';
 import type { WorkspaceRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
+import { followMemberHours } from '../shifts/stopClocks';
 import { followMemberActivity } from '../tasks/followMemberActivity';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { activeManagerIds, CAN_SIGN_IN, findMember, refuseTakenUsername } from './queries';
@@ -56,6 +57,7 @@ export async function updateMember(
       .where('id', '=', id)
       .execute()
       .catch(refuseTakenUsername);
+    if (active !== before.active) await followMemberHours(trx, current, member);
     if (active !== before.active) await followMemberActivity(trx, current, member);
     if (passwordHash)
       await resetPassword({ ...services, db: trx }, caller.member, member, passwordHash);

@@ -1,39 +1,45 @@
 import { addDays, type Day } from '@tikir/core/calendar/days';
 import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
-import { unique } from '@tikir/core/collections';
-import type { Copied } from '@tikir/core/contract/schedule';
-import { sql } from 'kysely';
+import type { DayRange } from '@tikir/core/contract/common';
+import type { Filled } from '@tikir/core/contract/schedule';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
-import { isAway } from '../absences/isAway';
 import type { Caller } from '../accounts/identify';
-import { followAbsences } from '../tasks/closePeriods';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { followCells } from './followCells';
 
-/** Fills a week's empty cells from the week before. A cell that shows leave is not empty. */
-export function copyLastWeek(db: Database, caller: Caller, week: Day): Promise<Copied> {
-  const monday = weekAround(week).from;
-  const aWeekLater = sql<Day>`slots.date + ${sql.lit(DAYS_IN_WEEK)}`;
+/**
+ * Fills a week's unplanned cells from the week before, those under leave too. Where leave covered
+ * an unplanned day last week, that weekday's last plan is taken, from as far back as the week before
+ * the leave.
+ */
+export function copyLastWeek(db: Database, caller: Caller, day: Day): Promise<Filled> {
+  const week = weekAround(day);
+  const lastWeek = weekAround(addDays(day, -DAYS_IN_WEEK));
+  const sameWeekdayIn = ({ from }: DayRange): RawBuilder<Day> =>
+    sql`${from}::date + extract(isodow from date)::int - 1`;
 
   return reviseWorkspace(db, caller, async (trx, current) => {
-    const copies = trx
-      .selectFrom('scheduleSlots as slots')
-      .innerJoin('members', 'members.id', 'slots.memberId')
-      .select(['slots.workspaceId', 'memberId', aWeekLater.as('date'), 'start', 'end', 'dayOff'])
-      .where('slots.workspaceId', '=', current.workspace.id)
-      .where('date', '>=', addDays(monday, -DAYS_IN_WEEK))
-      .where('date', '<', monday)
-      .where('active', '=', true)
-      // As `not exists`, it may be planned as a scan of all absences for each cell.
-      .where(isAway('slots.memberId', aWeekLater), 'is', false);
-    const filled = await trx
-      .insertInto('scheduleSlots')
-      .columns(['workspaceId', 'memberId', 'date', 'start', 'end', 'dayOff'])
-      .expression(copies)
-      .onConflict((conflict) => conflict.columns(['memberId', 'date']).doNothing())
-      .returning('memberId')
-      .execute();
-
-    await followAbsences(trx, current, unique(filled.map(({ memberId }) => memberId)), monday);
-    return { filled: filled.length };
+    const { id } = current.workspace;
+    const { rows } = await sql<{ memberId: string }>`
+      with plans as (
+        select * from schedule_slots
+        where workspace_id = ${id} and date between ${lastWeek.from} and ${lastWeek.to}
+        union all
+        select slots.* from leave_requests as leave join schedule_slots as slots using (member_id)
+        where leave.workspace_id = ${id} and state = 'approved' and "to" >= ${lastWeek.from}
+          and ${sameWeekdayIn(lastWeek)} between "from" and "to"
+          and date >= "from" - ${sql.lit(DAYS_IN_WEEK)} and date < ${lastWeek.from}
+      )
+      insert into schedule_slots (workspace_id, member_id, date, start, "end", day_off)
+      select distinct on (member_id, new_date)
+        plans.workspace_id, member_id, ${sameWeekdayIn(week)} as new_date, start, "end", day_off
+      from plans join members on members.id = member_id
+      where active
+      order by member_id, new_date, date desc
+      on conflict (member_id, date) do nothing
+      returning member_id`.execute(trx);
+    await followCells(trx, current, rows, week);
+    return { filled: rows.length };
   });
 }

@@ -2,42 +2,24 @@ import type { CellParams, NewSlot, Slot } from '@tikir/core/contract/schedule';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { findMember } from '../members/queries';
-import { followAbsences } from '../tasks/closePeriods';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { followCells } from './followCells';
 
-export async function fillCell(
+export function fillCell(
   db: Database,
   caller: Caller,
   cell: CellParams,
   plan: NewSlot,
 ): Promise<Slot> {
-  const { workspaceId } = await findMember(db, caller.workspace.id, cell.memberId);
-  const row = { ...cell, ...plan, workspaceId };
-
-  // Hours that replace no day off change nobody's absence, so no phone needs to read again.
-  if (!plan.dayOff) {
-    const slot = await db
-      .insertInto('scheduleSlots')
-      .values(row)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['memberId', 'date'])
-          .doUpdateSet(plan)
-          .where('scheduleSlots.dayOff', '=', false),
-      )
-      .returningAll()
-      .executeTakeFirst();
-    if (slot) return slot;
-  }
-
   return reviseWorkspace(db, caller, async (trx, current) => {
+    const { workspaceId, active } = await findMember(trx, current.workspace.id, cell.memberId);
     const slot = await trx
       .insertInto('scheduleSlots')
-      .values(row)
+      .values({ ...cell, ...plan, workspaceId, lapsed: !active })
       .onConflict((conflict) => conflict.columns(['memberId', 'date']).doUpdateSet(plan))
       .returningAll()
       .executeTakeFirstOrThrow();
-    await followAbsences(trx, current, [cell.memberId], cell.date);
+    await followCells(trx, current, [cell], { from: cell.date, to: cell.date });
     return slot;
   });
 }
@@ -50,6 +32,6 @@ export function clearCell(db: Database, caller: Caller, cell: CellParams): Promi
       .where('memberId', '=', member.id)
       .where('date', '=', cell.date)
       .execute();
-    await followAbsences(trx, current, [member.id], cell.date);
+    await followCells(trx, current, [cell], { from: cell.date, to: cell.date });
   });
 }

@@ -18,18 +18,13 @@ function cellOn(date: Day, slots: Planned[] = [], leave: DayRange[] = []): Cell 
   return start && end ? { date, kind: 'hours', start, end } : { date, kind: 'dayOff' };
 }
 
-/** A week of every active person for a manager, and only their own for an employee. */
-export async function readSchedule(
+/** Finds each person's cells, one for every day of the range. */
+export async function readCells(
   db: Database,
-  { member, workspace }: Caller,
-  week: Day,
-): Promise<Schedule> {
-  const { from, to } = weekAround(week);
-  const isManager = member.role === 'manager';
-  const visible = isManager ? { workspaceId: workspace.id } : { memberId: member.id };
-
-  const [members, slots, leave] = await Promise.all([
-    isManager ? listMembers(db, workspace.id) : [member],
+  visible: { workspaceId: string } | { memberId: string },
+  { from, to }: DayRange,
+): Promise<(memberId: string) => Cell[]> {
+  const [slots, leave] = await Promise.all([
     db
       .selectFrom('scheduleSlots')
       .select(['memberId', 'date', 'start', 'end'])
@@ -49,12 +44,23 @@ export async function readSchedule(
   const slotsOf = groupBy(slots, ({ memberId }) => memberId);
   const leaveOf = groupBy(leave, ({ memberId }) => memberId);
   const days = eachDay(from, to);
+  return (id) => days.map((date) => cellOn(date, slotsOf.get(id), leaveOf.get(id)));
+}
+
+/** A week of every active person for a manager, and only their own for an employee. */
+export async function readSchedule(
+  db: Database,
+  { member, workspace }: Caller,
+  week: Day,
+): Promise<Schedule> {
+  const range = weekAround(week);
+  const isManager = member.role === 'manager';
+  const [members, cellsOf] = await Promise.all([
+    isManager ? listMembers(db, workspace.id) : [member],
+    readCells(db, isManager ? { workspaceId: workspace.id } : { memberId: member.id }, range),
+  ]);
   const people = members
     .filter(({ active }) => active)
-    .map(({ id, displayName }) => ({
-      memberId: id,
-      displayName,
-      cells: days.map((date) => cellOn(date, slotsOf.get(id), leaveOf.get(id))),
-    }));
-  return { from, to, people };
+    .map(({ id, displayName }) => ({ memberId: id, displayName, cells: cellsOf(id) }));
+  return { ...range, people };
 }

@@ -1,7 +1,8 @@
 import { emptyReplySchema } from '@tikir/core/contract/common';
 import {
   cellParamsSchema,
-  copiedSchema,
+  dayOffSchema,
+  filledSchema,
   newSlotSchema,
   scheduleSchema,
   slotSchema,
@@ -11,6 +12,7 @@ import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { copyLastWeek } from './copyLastWeek';
 import { clearCell, fillCell } from './editCell';
+import { giveEveryoneDayOff } from './giveEveryoneDayOff';
 import { readSchedule } from './readSchedule';
 
 export function scheduleRoutes(api: Api, { db }: Services): void {
@@ -35,9 +37,15 @@ export function scheduleRoutes(api: Api, { db }: Services): void {
     },
   });
 
+  api.post('/schedule/day-off', {
+    config: { access: 'manager' },
+    schema: { body: dayOffSchema, response: { 200: filledSchema } },
+    handler: ({ caller, body }) => giveEveryoneDayOff(db, caller, body.date),
+  });
+
   api.post('/schedule/copy-last-week', {
     config: { access: 'manager' },
-    schema: { body: weekSchema, response: { 200: copiedSchema } },
+    schema: { body: weekSchema, response: { 200: filledSchema } },
     handler: ({ caller, body }) => copyLastWeek(db, caller, body.week),
   });
 }

@@ -88,12 +88,40 @@ test('a night shift still shows as working after midnight', async () => {
   expect(await onBoard(cafe)).toMatchObject({ status: 'working', workedMin: 240 });
 });
 
+test.each([
+  ['20:59', { status: 'finished', workedMin: 480 }],
+  ['21:00', { status: 'notStarted', workedMin: 0, slotStart: '23:00' }],
+])('after a night shift, and with another at 23:00, at %s they are %j', async (time, entry) => {
+  const cafe = await openCafe();
+  for (const day of ['08', '09']) await schedule(cafe, '23:00', '07:00', `2027-03-${day}`);
+  await work(cafe, '23:00', '2027-03-09 07:00');
+
+  await cafe.clock.moveTo(`2027-03-09 ${time}`);
+
+  expect(await onBoard(cafe)).toMatchObject(entry);
+});
+
+test('last evening’s shift is named as not ended before it has run for 16 hours', async () => {
+  const cafe = await openCafe();
+  await schedule(cafe, '17:00', '23:00');
+  const { id } = await tapAt(cafe, '17:00', 'clock-in');
+
+  await cafe.clock.moveTo('2027-03-09 08:00');
+
+  expect(await onBoard(cafe)).toMatchObject({ unendedShift: { id } });
+});
+
 test('a forgotten shift is flagged and adds no hours', async () => {
   const cafe = await openCafe();
 
-  await forgetToEnd(cafe);
+  const { id } = await forgetToEnd(cafe);
 
-  expect(await onBoard(cafe)).toMatchObject({ status: 'working', needsReview: true, workedMin: 0 });
+  expect(await onBoard(cafe)).toMatchObject({
+    status: 'notStarted',
+    unendedShift: { id, date: '2027-03-08' },
+    needsReview: true,
+    workedMin: 0,
+  });
 });
 
 test('the flag stays after its person gives a finish time', async () => {

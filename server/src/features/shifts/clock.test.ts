@@ -114,10 +114,11 @@ test('setting the phone’s clock back doesn’t make a start earlier', async ()
   expect((await reportOf(cafe)).days).toMatchObject([{ firstIn: '09:30' }]);
 });
 
-test('a tap from before the person’s previous one is refused', async () => {
+test('a Start from within a shift that is on record is refused', async () => {
   const cafe = await openCafe();
+  await tapAt(cafe, '09:00', 'clock-in');
   const tap = await offline(cafe.deniz, '/shifts/clock-in');
-  await work(cafe, '09:00', '10:00');
+  await tapAt(cafe, '10:00', 'clock-out');
 
   await expect(tap.send()).rejects.toMatchObject({ code: 'tap_out_of_order' });
 });

@@ -1,28 +1,44 @@
-import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { NewShift, Shift, ShiftChanges, ShiftTimes } from '@tikir/core/contract/shifts';
+import type {
+  NewShift,
+  Shift,
+  ShiftChanges,
+  ShiftTimes,
+  Voiding,
+} from '@tikir/core/contract/shifts';
 import { checkedTimes } from '@tikir/core/shifts/checkTimes';
+import { isForgotten } from '@tikir/core/shifts/times';
+import { shiftChangeText, type ShiftChange } from '@tikir/core/shifts/wording';
 import type { Database } from '../../db/database';
 import { refuseOn } from '../../db/errors';
 import { inTransaction } from '../../db/inTransaction';
 import type { ShiftRow } from '../../db/tables/shifts';
+import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { findMember } from '../members/queries';
-import { lockWorkspaceRow } from '../workspaces/locks';
-import { toShift } from './queries';
-import { insertShift, timeColumns, updateShift } from './saveShift';
+import { sendMessages } from '../messages/sendMessages';
+import { lockChecklists } from '../workspaces/locks';
+import { toShift, toVoidedShift } from './queries';
+import { insertShift, moveToVoided, updateShift } from './saveShift';
 
 const refuseOverlap = refuseOn('no_overlapping_shifts', new Refusal('shifts_overlap'));
+
+interface Changed {
+  change: ShiftChange;
+  shift: Shift;
+  reason: string;
+  before: ShiftTimes | null;
+}
 
 /** Managers' changes take turns, because two that overlap could otherwise deadlock. */
 function inTurn(
   db: Database,
-  { workspace, now }: Caller,
-  change: (trx: Database) => Promise<ShiftRow>,
+  { workspace }: Caller,
+  change: (trx: Database) => Promise<Shift>,
 ): Promise<Shift> {
   return inTransaction(db, async (trx) => {
-    await lockWorkspaceRow(trx, workspace.id);
-    return toShift(await change(trx).catch(refuseOverlap), now);
+    await lockChecklists(trx, workspace.id);
+    return change(trx).catch(refuseOverlap);
   });
 }
 
@@ -36,62 +52,92 @@ function lockShift(trx: Database, { workspace }: Caller, id: string): Promise<Sh
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 }
 
-async function keepCorrection(
-  trx: Database,
-  { member, now }: Caller,
-  { before, ...correction }: { shiftId: string; reason: string; before: ShiftTimes | null },
-): Promise<void> {
-  await trx
-    .insertInto('shiftCorrections')
-    .values({
-      ...correction,
-      before: before && JSON.stringify(before),
-      managerId: member.id,
-      at: now,
-    })
-    .execute();
+function timesOf({ clockIn, clockOut, breaks }: ShiftTimes): ShiftTimes {
+  return { clockIn, clockOut, breaks };
 }
 
-export function addShift(db: Database, caller: Caller, input: NewShift): Promise<Shift> {
-  const { workspace, now } = caller;
-  const { memberId, clockIn, clockOut, breaks = [], reason } = input;
-  return inTurn(db, caller, async (trx) => {
-    await findMember(trx, workspace.id, memberId);
-    const times = checkedTimes({ clockIn, clockOut, breaks }, now);
-    const date = workingDayAt(workspace, clockIn);
-    const shift = await insertShift(trx, workspace, times, { memberId, date, corrected: true });
-    await keepCorrection(trx, caller, { shiftId: shift.id, reason, before: null });
+/** Makes a change, keeps its reason with the times that it replaced, and tells the shift's person. */
+function onRecord(
+  services: Services,
+  caller: Caller,
+  make: (trx: Database) => Promise<Changed>,
+): Promise<Shift> {
+  const { workspace, member: manager, now } = caller;
+  return inTurn(services.db, caller, async (trx) => {
+    const changed = await make(trx);
+    const { shift, reason, before } = changed;
+    const { id: shiftId, memberId } = shift;
+    await trx
+      .insertInto('shiftCorrections')
+      .values({
+        shiftId,
+        memberId,
+        reason,
+        before: before && JSON.stringify(before),
+        managerId: manager.id,
+        at: now,
+      })
+      .execute();
+    if (memberId !== manager.id) {
+      await sendMessages({ ...services, db: trx }, caller, [
+        { memberId, kind: 'hours', write: (t) => shiftChangeText(t, workspace.name, changed) },
+      ]);
+    }
     return shift;
   });
 }
 
+export function addShift(services: Services, caller: Caller, input: NewShift): Promise<Shift> {
+  const { workspace, now } = caller;
+  const { memberId, clockIn, clockOut, breaks = [], reason } = input;
+  return onRecord(services, caller, async (trx) => {
+    await findMember(trx, workspace.id, memberId);
+    const times = checkedTimes({ clockIn, clockOut, breaks }, now);
+    const row = await insertShift(trx, workspace, { ...times, memberId, corrected: true });
+    return { change: 'added', shift: toShift(row, now), reason, before: null };
+  });
+}
+
 export function correctShift(
-  db: Database,
+  services: Services,
   caller: Caller,
   id: string,
   { reason, version, ...changes }: ShiftChanges,
 ): Promise<Shift> {
-  return inTurn(db, caller, async (trx) => {
-    const shift = await lockShift(trx, caller, id);
-    if (changes.breaks && version && version !== shift.version) throw new Refusal('shift_changed');
+  const { now } = caller;
+  return onRecord(services, caller, async (trx) => {
+    const locked = await lockShift(trx, caller, id);
+    if (changes.breaks && version && version !== locked.version) throw new Refusal('shift_changed');
+    const before = timesOf(locked);
+    const times = checkedTimes({ ...before, ...changes }, now);
+    const lacksEnd = !locked.clockOut || locked.endUnknown;
+    const isUntouched = Object.keys(changes).length === 0;
+    if ((lacksEnd && isUntouched) || isForgotten(times, now))
+      throw new Refusal('shift_needs_end', { field: 'clockOut' });
 
-    const before = { clockIn: shift.clockIn, clockOut: shift.clockOut, breaks: shift.breaks };
-    const times = checkedTimes({ ...before, ...changes }, caller.now);
-    await keepCorrection(trx, caller, { shiftId: id, reason, before });
-    return updateShift(trx, shift, {
-      ...timeColumns(shift, times),
-      date: changes.clockIn ? workingDayAt(shift, changes.clockIn) : shift.date,
-      corrected: true,
-      unconfirmed: false,
-    });
+    const marks = { corrected: true, unconfirmed: false, endUnknown: false };
+    const row = await updateShift(trx, locked, { ...times, ...marks });
+    return { change: 'corrected', shift: toShift(row, now), reason, before };
+  });
+}
+
+export function voidShift(
+  services: Services,
+  caller: Caller,
+  id: string,
+  { reason }: Voiding,
+): Promise<Shift> {
+  return onRecord(services, caller, async (trx) => {
+    const row = await moveToVoided(trx, await lockShift(trx, caller, id));
+    return { change: 'voided', shift: toVoidedShift(row), reason, before: timesOf(row) };
   });
 }
 
 /** Accepts a shift that needs review as it stands, so that it counts. */
 export function confirmShift(db: Database, caller: Caller, id: string): Promise<Shift> {
   return inTurn(db, caller, async (trx) => {
-    const shift = await lockShift(trx, caller, id);
-    if (!shift.clockOut) throw new Refusal('shift_still_open');
-    return updateShift(trx, shift, { unconfirmed: false });
+    const locked = await lockShift(trx, caller, id);
+    if (!locked.clockOut || locked.endUnknown) throw new Refusal('shift_still_open');
+    return toShift(await updateShift(trx, locked, { unconfirmed: false }), caller.now);
   });
 }

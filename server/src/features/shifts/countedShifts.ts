@@ -1,5 +1,5 @@
 import type { CountedShift } from '@tikir/core/shifts/countDay';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { WorkspaceNow } from '../accounts/identify';
@@ -11,11 +11,7 @@ export type CountedShiftsQuery = SelectQueryBuilder<
   CountedShift & { memberId: string }
 >;
 
-function minuteOf(column: string): RawBuilder<number> {
-  return sql<number>`floor(date_part('epoch', ${sql.ref(column)}) / 60)::int`;
-}
-
-/** A workspace's shifts as `dayCounter` takes them, earliest first. */
+/** A workspace's shifts as `countDay` takes them, earliest first. */
 export function selectCountedShifts(
   db: Database,
   { workspace, now }: WorkspaceNow,
@@ -25,14 +21,13 @@ export function selectCountedShifts(
     .select([
       'memberId',
       'date',
-      'timeZone',
-      'dayStartsAt',
-      minuteOf('clockIn').as('inMinute'),
-      minuteOf('clockOut').as('outMinute'),
       'inTime',
       'outTime',
       'workedMin',
       'breakMin',
+      'overlapsSlot',
+      'lateMin',
+      'earlyMin',
       needsReviewAt(now).as('needsReview'),
       'corrected',
     ])

@@ -7,7 +7,12 @@ import type { Tables } from '../../db/tables';
 import type { ShiftRow } from '../../db/tables/shifts';
 
 export function toShift<Row extends ShiftRow>(row: Row, now: Instant): Row & Shift {
-  return { ...row, status: statusOf(row), needsReview: row.unconfirmed || isForgotten(row, now) };
+  const needsReview = row.unconfirmed || isForgotten(row, now);
+  return { ...row, status: statusOf(row), needsReview, voided: false };
+}
+
+export function toVoidedShift<Row extends ShiftRow>(row: Row): Row & Shift {
+  return { ...row, status: 'closed', needsReview: false, voided: true };
 }
 
 export function needsReviewAt(now: Instant): RawBuilder<boolean> {

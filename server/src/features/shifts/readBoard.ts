@@ -1,15 +1,16 @@
+import { addDays } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
 import type { BoardEntry } from '@tikir/core/contract/board';
 import type { Role } from '@tikir/core/contract/members';
 import { standingOf } from '@tikir/core/shifts/board';
-import { dayCounter, type SlotHours } from '@tikir/core/shifts/countDay';
 import { compareNames } from '@tikir/core/text/letters';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
+import { selectHours } from '../schedule/selectHours';
 import { selectCountedShifts } from './countedShifts';
 
-interface Person extends SlotHours, Pick<BoardEntry, 'memberId' | 'displayName' | 'dayOff'> {
+interface Person extends Pick<BoardEntry, 'memberId' | 'displayName' | 'dayOff'> {
   role: Role;
   onLeave: boolean;
 }
@@ -26,7 +27,7 @@ function readPeople(db: Database, { workspace, today }: WorkspaceNow): Promise<P
         .on('slots.workspaceId', '=', workspace.id)
         .on('slots.date', '=', today),
     )
-    .select(['members.id as memberId', 'displayName', 'role', 'start', 'end'])
+    .select(['members.id as memberId', 'displayName', 'role'])
     .select([sql<boolean>`day_off is true`.as('dayOff'), onLeave.as('onLeave')])
     .where('members.workspaceId', '=', workspace.id)
     .where('active', '=', true)
@@ -52,33 +53,37 @@ async function countOpenTasks(
 /** By name: every active employee, and a manager who is scheduled, on leave or has clocked in. */
 export async function readBoard(db: Database, current: WorkspaceNow): Promise<BoardEntry[]> {
   const { workspace, today } = current;
-  const [people, openTasks, shifts] = await Promise.all([
+  const [people, openTasks, shifts, hours] = await Promise.all([
     readPeople(db, current),
     countOpenTasks(db, current),
     selectCountedShifts(db, current)
-      .select(['clockIn', 'clockOut', 'breaks'])
-      .where(sql<boolean>`(date = ${today} or unconfirmed or clock_out is null)`)
+      .select(['id', 'clockIn', 'clockOut', 'breaks', 'slotEnd'])
+      .where(sql<boolean>`(date >= ${addDays(today, -1)} or unconfirmed or clock_out is null)`)
+      .execute(),
+    selectHours(db)
+      .where('workspaceId', '=', workspace.id)
+      .where((eb) => eb.between('date', today, addDays(today, 1)))
       .execute(),
   ]);
   const shiftsOf = groupBy(shifts, (shift) => shift.memberId);
-  const countDay = dayCounter(workspace.lateGraceMin);
+  const scheduleOf = groupBy(hours, (slot) => slot.memberId);
 
   return people
-    .map(({ onLeave, start, end, ...person }) => {
+    .map(({ onLeave, ...person }) => {
       const theirDay = {
         onLeave,
-        hours: { start, end },
+        schedule: scheduleOf.get(person.memberId) ?? [],
         shifts: shiftsOf.get(person.memberId) ?? [],
       };
       return {
         ...person,
-        ...standingOf(theirDay, current, countDay),
-        slotStart: start,
+        ...standingOf(theirDay, current),
         openTasks: onLeave || person.dayOff ? 0 : (openTasks.get(person.memberId) ?? 0),
       };
     })
     .filter(
-      ({ role, status, slotStart }) => role === 'employee' || status !== 'notStarted' || slotStart,
+      ({ role, status, slotStart, unendedShift }) =>
+        role === 'employee' || status !== 'notStarted' || slotStart || unendedShift,
     )
     .sort((a, b) => compareNames(a.displayName, b.displayName));
 }

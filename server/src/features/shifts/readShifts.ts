@@ -1,27 +1,49 @@
+import { addDays } from '@tikir/core/calendar/days';
+import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { LatestShift, NamedShift, ShiftDetail } from '@tikir/core/contract/shifts';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { ShiftRow } from '../../db/tables/shifts';
 import type { Caller } from '../accounts/identify';
-import { needsReviewAt, selectLatestShift, toShift } from './queries';
+import { readCells } from '../schedule/readSchedule';
+import { needsReviewAt, selectLatestShift, toShift, toVoidedShift } from './queries';
 
 function selectNamedShifts(
   db: Database,
   workspaceId: string,
-): SelectQueryBuilder<Tables, 'shifts' | 'members', ShiftRow & { displayName: string }> {
+  table: 'shifts' | 'voidedShifts' = 'shifts',
+): SelectQueryBuilder<Tables, typeof table, ShiftRow & { displayName: string }> {
   return db
-    .selectFrom('shifts')
-    .innerJoin('members', 'members.id', 'memberId')
-    .selectAll('shifts')
-    .select('displayName')
-    .where('shifts.workspaceId', '=', workspaceId);
+    .selectFrom(table)
+    .selectAll()
+    .select(sql<string>`(select display_name from members where id = member_id)`.as('displayName'))
+    .where('workspaceId', '=', workspaceId);
 }
 
-export async function readLatestShift(db: Database, { member, now }: Caller): Promise<LatestShift> {
-  const row = await selectLatestShift(db, member.id).executeTakeFirst();
-  return { shift: row ? toShift(row, now) : null };
+export async function readLatestShift(
+  db: Database,
+  { member, now, today }: Caller,
+): Promise<LatestShift> {
+  const week = weekAround(today);
+  const kept = { from: addDays(week.from, -1), to: addDays(week.to, DAYS_IN_WEEK) };
+  const [latest, recent, cellsOf] = await Promise.all([
+    selectLatestShift(db, member.id).executeTakeFirst(),
+    db
+      .selectFrom('shifts')
+      .selectAll()
+      .where('memberId', '=', member.id)
+      .where('date', '>=', addDays(today, -1))
+      .orderBy('clockIn')
+      .execute(),
+    readCells(db, { memberId: member.id }, kept),
+  ]);
+  return {
+    shift: latest ? toShift(latest, now) : null,
+    recent: recent.map((row) => toShift(row, now)),
+    cells: cellsOf(member.id),
+  };
 }
 
 /** Oldest first, from whichever day, deactivated people's too. */
@@ -36,12 +58,25 @@ export async function listShiftsToReview(
   return rows.map((row) => toShift(row, now));
 }
 
+async function findShift(
+  db: Database,
+  { workspace, now }: Caller,
+  id: string,
+): Promise<NamedShift | undefined> {
+  const row = await selectNamedShifts(db, workspace.id).where('id', '=', id).executeTakeFirst();
+  if (row) return toShift(row, now);
+  const voided = await selectNamedShifts(db, workspace.id, 'voidedShifts')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return voided && toVoidedShift(voided);
+}
+
 export async function readShift(db: Database, caller: Caller, id: string): Promise<ShiftDetail> {
-  const { workspace, member, now } = caller;
-  const row = await selectNamedShifts(db, workspace.id)
-    .where('shifts.id', '=', id)
-    .$if(member.role !== 'manager', (query) => query.where('memberId', '=', member.id))
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  const { member } = caller;
+  const shift = await findShift(db, caller, id);
+  if (!shift || (member.role !== 'manager' && shift.memberId !== member.id))
+    throw new Refusal('not_found');
+
   const corrections = await db
     .selectFrom('shiftCorrections')
     .leftJoin('members', 'members.id', 'managerId')
@@ -49,5 +84,5 @@ export async function readShift(db: Database, caller: Caller, id: string): Promi
     .where('shiftId', '=', id)
     .orderBy('sequence')
     .execute();
-  return { ...toShift(row, now), corrections };
+  return { ...shift, corrections };
 }

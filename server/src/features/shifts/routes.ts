@@ -10,19 +10,22 @@ import {
   shiftDetailSchema,
   shiftSchema,
   timesheetSchema,
+  voidingSchema,
 } from '@tikir/core/contract/shifts';
 import { timeReportQuerySchema, timeReportSchema } from '@tikir/core/contract/timeReport';
 import { wholeList } from '../../db/pages';
 import { actionKeyOf, createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
-import { addShift, confirmShift, correctShift } from './correctShift';
+import { addShift, confirmShift, correctShift, voidShift } from './correctShift';
 import { readBoard } from './readBoard';
 import { listShiftsToReview, readLatestShift, readShift } from './readShifts';
 import { tapClock } from './tapClock';
 import { readTimeReport, readTimesheet } from './timeReport';
 
-export function shiftRoutes(api: Api, { db }: Services): void {
+export function shiftRoutes(api: Api, services: Services): void {
+  const { db } = services;
+
   for (const kind of CLOCK_TAPS) {
     api.post(`/shifts/${kind}`, {
       config: { access: 'member' },
@@ -31,7 +34,7 @@ export function shiftRoutes(api: Api, { db }: Services): void {
         response: { 200: shiftSchema },
       },
       handler: (request) =>
-        tapClock(db, request.caller, { ...request.body, kind }, actionKeyOf(request)),
+        tapClock(services, request.caller, { ...request.body, kind }, actionKeyOf(request)),
     });
   }
 
@@ -57,19 +60,27 @@ export function shiftRoutes(api: Api, { db }: Services): void {
     config: { access: 'manager' },
     schema: { body: newShiftSchema, response: { 200: shiftSchema } },
     handler: (request) =>
-      createOnce(db, request, (trx) => addShift(trx, request.caller, request.body)),
+      createOnce(db, request, (trx) =>
+        addShift({ ...services, db: trx }, request.caller, request.body),
+      ),
   });
 
   api.patch('/shifts/:id', {
     config: { access: 'manager' },
     schema: { params: idParamsSchema, body: shiftChangesSchema, response: { 200: shiftSchema } },
-    handler: ({ caller, params, body }) => correctShift(db, caller, params.id, body),
+    handler: ({ caller, params, body }) => correctShift(services, caller, params.id, body),
   });
 
   api.post('/shifts/:id/confirm', {
     config: { access: 'manager' },
     schema: { params: idParamsSchema, response: { 200: shiftSchema } },
     handler: ({ caller, params }) => confirmShift(db, caller, params.id),
+  });
+
+  api.post('/shifts/:id/void', {
+    config: { access: 'manager' },
+    schema: { params: idParamsSchema, body: voidingSchema, response: { 200: shiftSchema } },
+    handler: ({ caller, params, body }) => voidShift(services, caller, params.id, body),
   });
 
   api.get('/timesheet', {

@@ -1,24 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { wallClockAt, type Calendar } from '@tikir/core/calendar/workingDay';
+import { wallClockAt } from '@tikir/core/calendar/workingDay';
 import type { ShiftTimes } from '@tikir/core/contract/shifts';
 import type { Workspace } from '@tikir/core/contract/workspaces';
+import { punctualityOf } from '@tikir/core/shifts/slots';
 import { minutesOf } from '@tikir/core/shifts/times';
 import type { Database } from '../../db/database';
 import { columns, prepared, type Given } from '../../db/prepared';
 import type { ShiftRow } from '../../db/tables/shifts';
+import { findShiftDay } from './findShiftDay';
 
-const FIXED = ['id', 'workspaceId', 'memberId', 'timeZone', 'dayStartsAt'] as const;
-const TIMES = [
-  'clockIn',
-  'clockOut',
-  'breaks',
+const FIXED = ['id', 'workspaceId', 'memberId', 'timeZone', 'dayStartsAt', 'lateGraceMin'] as const;
+const RECORDED = ['clockIn', 'clockOut', 'breaks', 'date', 'slotStart', 'slotEnd'] as const;
+const MARKS = ['unconfirmed', 'endUnknown', 'corrected', 'sentLater'] as const;
+const DERIVED = [
   'inTime',
   'outTime',
   'workedMin',
   'breakMin',
+  'overlapsSlot',
+  'lateMin',
+  'earlyMin',
 ] as const;
-const CHANGING = [...TIMES, 'date', 'unconfirmed', 'corrected', 'sentLater', 'version'] as const;
+const CHANGING = [...RECORDED, ...MARKS, ...DERIVED, 'version'] as const;
 
+type Marks = Partial<Pick<ShiftRow, (typeof MARKS)[number]>>;
+type Changes = Marks & Partial<Pick<ShiftRow, (typeof RECORDED)[number]>>;
 type StoredShift = Omit<ShiftRow, 'breaks'> & { breaks: string };
 
 const insert = prepared((db, given: Given<StoredShift>) =>
@@ -29,53 +35,61 @@ const update = prepared((db, given: Given<StoredShift>) =>
   db.updateTable('shifts').set(columns(given, CHANGING)).where('id', '=', given('id')),
 );
 
-export function timeColumns(
-  calendar: Calendar,
-  times: ShiftTimes,
-): Pick<ShiftRow, (typeof TIMES)[number]> {
-  const { clockIn, clockOut, breaks } = times;
+function withDerived(shift: Omit<ShiftRow, (typeof DERIVED)[number]>): ShiftRow {
+  const { clockIn, clockOut } = shift;
   return {
-    clockIn,
-    clockOut,
-    breaks,
-    inTime: wallClockAt(calendar, clockIn).time,
-    outTime: clockOut && wallClockAt(calendar, clockOut).time,
-    ...(clockOut ? minutesOf(times, clockOut) : { workedMin: 0, breakMin: 0 }),
+    ...shift,
+    inTime: wallClockAt(shift, clockIn).time,
+    outTime: clockOut && wallClockAt(shift, clockOut).time,
+    ...(clockOut ? minutesOf(shift, clockOut) : { workedMin: 0, breakMin: 0 }),
+    ...punctualityOf(shift),
   };
+}
+
+function toStored(shift: ShiftRow): StoredShift {
+  return { ...shift, breaks: JSON.stringify(shift.breaks) };
 }
 
 export async function insertShift(
   trx: Database,
   workspace: Workspace,
-  times: ShiftTimes,
-  details: Pick<ShiftRow, 'memberId' | 'date'> & Partial<ShiftRow>,
+  details: ShiftTimes & Marks & { memberId: string },
 ): Promise<ShiftRow> {
-  const { id: workspaceId, timeZone, dayStartsAt } = workspace;
-  const fresh = {
+  const { id: workspaceId, timeZone, dayStartsAt, lateGraceMin } = workspace;
+  const shift = withDerived({
     id: randomUUID(),
-    unconfirmed: false,
-    corrected: false,
-    sentLater: false,
-    version: 1,
-  };
-  const shift = {
-    ...fresh,
     workspaceId,
     timeZone,
     dayStartsAt,
-    ...timeColumns(workspace, times),
+    lateGraceMin,
+    unconfirmed: false,
+    endUnknown: false,
+    corrected: false,
+    sentLater: false,
+    version: 1,
     ...details,
-  };
-  await insert(trx, { ...shift, breaks: JSON.stringify(shift.breaks) });
+    ...(await findShiftDay(trx, workspace, details)),
+  });
+  await insert(trx, toStored(shift));
   return shift;
 }
 
+/** A new start decides the shift's day again. */
 export async function updateShift(
   trx: Database,
   locked: ShiftRow,
-  changes: Partial<ShiftRow>,
+  changes: Changes,
 ): Promise<ShiftRow> {
-  const shift = { ...locked, ...changes, version: locked.version + 1 };
-  await update(trx, { ...shift, breaks: JSON.stringify(shift.breaks) });
+  const changed = { ...locked, ...changes, version: locked.version + 1 };
+  const day = changed.clockIn === locked.clockIn ? {} : await findShiftDay(trx, locked, changed);
+  const shift = withDerived({ ...changed, ...day });
+  await update(trx, toStored(shift));
+  return shift;
+}
+
+export async function moveToVoided(trx: Database, locked: ShiftRow): Promise<ShiftRow> {
+  const shift = { ...locked, version: locked.version + 1 };
+  await trx.deleteFrom('shifts').where('id', '=', shift.id).execute();
+  await trx.insertInto('voidedShifts').values(toStored(shift)).execute();
   return shift;
 }

@@ -1,66 +1,77 @@
 import { actionTime, wasSentLater } from '@tikir/core/calendar/actionTime';
-import { minutesBetween, MINUTES_IN_DAY } from '@tikir/core/calendar/instants';
-import { workingDayAt } from '@tikir/core/calendar/workingDay';
-import { Refusal } from '@tikir/core/contract/refusal';
-import type { ClockOut, ClockTapKind, Shift, ShiftTimes } from '@tikir/core/contract/shifts';
+import { MINUTES_IN_DAY, minutesBetween } from '@tikir/core/calendar/instants';
+import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
+import type { ClockOut, ClockTapKind, Shift } from '@tikir/core/contract/shifts';
 import { LIMITS } from '@tikir/core/limits';
-import { afterTap, tapConflict, type ClockTap } from '@tikir/core/shifts/taps';
-import { isForgotten } from '@tikir/core/shifts/times';
-import type { Database } from '../../db/database';
-import { prepared, type Given } from '../../db/prepared';
+import { tapConflict, type ClockTap } from '@tikir/core/shifts/taps';
 import { refuseOn } from '../../db/errors';
-import type { ShiftRow } from '../../db/tables/shifts';
+import { prepared, type Given } from '../../db/prepared';
+import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
+import { shareChecklists } from '../workspaces/locks';
+import { applyTap } from './applyTap';
+import { fitBehind, mayLoseTime, passToManagers } from './lateTaps';
 import { selectLatestShift, toShift } from './queries';
-import { insertShift, timeColumns, updateShift } from './saveShift';
+
+/** A refusal that the managers were told of. It is stored like a reply, so they are told once. */
+interface PassedOn {
+  refusal: RefusalCode;
+}
 
 const lockLatestShift = prepared((db, given: Given<{ memberId: string }>) =>
   selectLatestShift(db, given('memberId')).forNoKeyUpdate(),
 );
 
 const refuseSecondShift = refuseOn('one_open_shift', new Refusal('already_clocked_in'));
-const refuseOverlap = refuseOn('no_overlapping_shifts', new Refusal('tap_out_of_order'));
+const refuseOverlap = refuseOn('no_overlapping_shifts', new Refusal('shifts_overlap'));
 
-function openShift(trx: Database, caller: Caller, times: ShiftTimes): Promise<ShiftRow> {
-  const { workspace, member, now, today } = caller;
-  const day = workingDayAt(workspace, times.clockIn);
-  // Just after a change of zone, the wall calendar can be a day behind the working day.
-  const date = day === workingDayAt(workspace, now) ? today : day;
-  const sentLater = wasSentLater(times.clockIn, now);
-  return insertShift(trx, workspace, times, { memberId: member.id, date, sentLater })
-    .catch(refuseSecondShift)
-    .catch(refuseOverlap);
+function whyClosed({ workspace, now }: Caller, { kind, at }: ClockTap): RefusalCode | null {
+  if (minutesBetween(at, now) > LIMITS.lateActionDays * MINUTES_IN_DAY) return 'tap_too_old';
+  return workspace.forClients && kind === 'clock-in' ? 'no_time_clock' : null;
 }
 
-async function saveTap(trx: Database, caller: Caller, tap: ClockTap): Promise<ShiftRow> {
-  const { member, now } = caller;
-  if (minutesBetween(tap.at, now) > LIMITS.lateActionDays * MINUTES_IN_DAY)
-    throw new Refusal('tap_too_old');
+async function saveTap(
+  services: Services,
+  caller: Caller,
+  tap: ClockTap,
+): Promise<Shift | PassedOn> {
+  const { db: trx } = services;
+  const { workspace, member, now } = caller;
+  const passOn = async (refusal: RefusalCode): Promise<PassedOn> => {
+    await passToManagers(services, caller, tap);
+    return { refusal };
+  };
+  const closed = whyClosed(caller, tap);
+  if (closed && wasSentLater(tap.at, now)) return passOn(closed);
+  if (closed) throw new Refusal(closed);
 
+  // A new shift has no row to lock, so an edit of its slot at this moment would miss it.
+  if (tap.kind === 'clock-in') await shareChecklists(trx, { workspaceId: workspace.id });
   const [latest = null] = await lockLatestShift(trx, { memberId: member.id });
   const conflict = tapConflict(latest, tap);
-  if (conflict) throw new Refusal(conflict);
+  if (!conflict)
+    return toShift(await applyTap(trx, caller, tap, { shift: latest, behind: false }), now);
 
-  const times = afterTap(latest, tap);
-  if (!latest || tap.kind === 'clock-in') return openShift(trx, caller, times);
-  const isDoubtful = tap.finishedAt !== undefined || isForgotten(latest, tap.at);
-  return updateShift(trx, latest, {
-    ...timeColumns(latest, times),
-    unconfirmed: tap.kind === 'clock-out' && isDoubtful,
-    sentLater: latest.sentLater || wasSentLater(tap.at, now),
-  });
+  const fitted = await fitBehind(trx, caller, tap);
+  if (fitted) return toShift(fitted, now);
+  if (conflict === 'tap_out_of_order' || mayLoseTime(latest, tap, now)) return passOn(conflict);
+  throw new Refusal(conflict);
 }
 
 /** Start, Break, End break and End. Each counts from when it was made, not from when it arrives. */
-export function tapClock(
-  db: Database,
+export async function tapClock(
+  services: Services,
   caller: Caller,
   { kind, finishedAt, ...deviceTimes }: ClockOut & { kind: ClockTapKind },
   key: ActionKey | null,
 ): Promise<Shift> {
   const tap = { kind, finishedAt, at: actionTime(deviceTimes, caller.now) };
-  return runOnce(db, caller, key, async (trx) =>
-    toShift(await saveTap(trx, caller, tap), caller.now),
+  const result = await runOnce(services.db, caller, key, (trx) =>
+    saveTap({ ...services, db: trx }, caller, tap)
+      .catch(refuseSecondShift)
+      .catch(refuseOverlap),
   );
+  if ('refusal' in result) throw new Refusal(result.refusal);
+  return result;
 }

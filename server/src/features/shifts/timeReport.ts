@@ -1,45 +1,23 @@
-import type { Day } from '@tikir/core/calendar/days';
 import { daysBetween } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Timesheet } from '@tikir/core/contract/shifts';
 import type { TimeReport, TimeReportQuery } from '@tikir/core/contract/timeReport';
 import { LIMITS } from '@tikir/core/limits';
-import { dayCounter, totalOf, type SlotHours } from '@tikir/core/shifts/countDay';
+import { countRange, countTimeLines } from '@tikir/core/shifts/countRange';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { listMembers } from '../members/queries';
 import { whoseRows } from '../members/scope';
 import { selectCountedShifts, type CountedShiftsQuery } from './countedShifts';
-import { toShift } from './queries';
+import { toShift, toVoidedShift } from './queries';
+import { readTimeOff } from './readTimeOff';
 
 function selectAsked(db: Database, caller: Caller, asked: TimeReportQuery): CountedShiftsQuery {
   const inRange = selectCountedShifts(db, caller).where((eb) =>
     eb.between('date', asked.from, asked.to),
   );
   return asked.memberId ? inRange.where('memberId', '=', asked.memberId) : inRange;
-}
-
-type FindHours = (shift: { memberId: string; date: Day }) => SlotHours | undefined;
-
-// Not a join: on days newer than its statistics, PostgreSQL may compare every shift with every slot.
-async function readHours(
-  db: Database,
-  { workspace }: Caller,
-  asked: TimeReportQuery,
-): Promise<FindHours> {
-  let query = db
-    .selectFrom('scheduleSlots')
-    .select(['memberId', 'date', 'start', 'end'])
-    .where('workspaceId', '=', workspace.id)
-    .where((eb) => eb.between('date', asked.from, asked.to));
-  if (asked.memberId) query = query.where('memberId', '=', asked.memberId);
-  const slots = new Map((await query.execute()).map((slot) => [slot.memberId + slot.date, slot]));
-  return ({ memberId, date }) => slots.get(memberId + date);
-}
-
-function byDay<Row extends { date: Day }>(rows: Row[]): [Row, ...Row[]][] {
-  return [...groupBy(rows, (row) => row.date).values()];
 }
 
 /** A year of a thousand people's days would be tens of megabytes, which no phone could take. */
@@ -67,19 +45,20 @@ export async function readTimeReport(
   asked: TimeReportQuery,
 ): Promise<TimeReport> {
   await checkSize(db, caller, asked);
-  const [members, shifts, hoursOf] = await Promise.all([
+  const [members, shifts, timeOffOf] = await Promise.all([
     listMembers(db, caller.workspace.id),
     selectAsked(db, caller, asked).execute(),
-    readHours(db, caller, asked),
+    readTimeOff(db, caller, asked),
   ]);
   const shiftsOf = groupBy(shifts, (shift) => shift.memberId);
-  const countDay = dayCounter(caller.workspace.lateGraceMin);
-  const listed = members.filter(({ id, role, active }) =>
-    asked.memberId ? id === asked.memberId : shiftsOf.has(id) || (active && role === 'employee'),
-  );
-  const people = listed.map(({ id, displayName }) => {
-    const days = byDay(shiftsOf.get(id) ?? []).map((day) => countDay(day, hoursOf(day[0])));
-    return { memberId: id, displayName, ...totalOf(days), days };
+
+  const people = members.flatMap(({ id, displayName, role, active }) => {
+    const records = { shifts: shiftsOf.get(id) ?? [], ...timeOffOf(id) };
+    const figures = countRange(records, caller.workspace, caller.now);
+    const isListed = asked.memberId
+      ? id === asked.memberId
+      : countTimeLines(figures) > 0 || (active && role === 'employee');
+    return isListed ? { memberId: id, displayName, active, ...figures } : [];
   });
   return { people };
 }
@@ -91,14 +70,29 @@ export async function readTimesheet(
   asked: TimeReportQuery,
 ): Promise<Timesheet> {
   const theirs = { ...asked, memberId: whoseRows(caller, asked.memberId) ?? caller.member.id };
-  const [rows, hoursOf] = await Promise.all([
+  const [shifts, timeOffOf, voided] = await Promise.all([
     selectAsked(db, caller, theirs).selectAll().execute(),
-    readHours(db, caller, theirs),
+    readTimeOff(db, caller, theirs),
+    db
+      .selectFrom('voidedShifts')
+      .selectAll()
+      .where((eb) => eb.and({ workspaceId: caller.workspace.id, memberId: theirs.memberId }))
+      .where((eb) => eb.between('date', asked.from, asked.to))
+      .orderBy('clockIn')
+      .execute(),
   ]);
-  const countDay = dayCounter(caller.workspace.lateGraceMin);
-  const days = byDay(rows).map((shifts) => ({
-    ...countDay(shifts, hoursOf(shifts[0])),
-    shifts: shifts.map((row) => toShift(row, caller.now)),
-  }));
-  return { ...totalOf(days), days };
+  const figures = countRange(
+    { shifts, ...timeOffOf(theirs.memberId) },
+    caller.workspace,
+    caller.now,
+  );
+  const shiftsOn = groupBy(
+    shifts.map((row) => toShift(row, caller.now)),
+    ({ date }) => date,
+  );
+  return {
+    ...figures,
+    days: figures.days.map((day) => ({ ...day, shifts: shiftsOn.get(day.date) ?? [] })),
+    voided: voided.map(toVoidedShift),
+  };
 }

@@ -4,6 +4,7 @@ import type { Workspace, WorkspaceChanges } from '@tikir/core/contract/workspace
 import { ringsAt } from '@tikir/core/reminders/ringing';
 import type { Database } from '../../db/database';
 import type { Caller, WorkspaceNow } from '../accounts/identify';
+import { stopClocks } from '../shifts/stopClocks';
 import { reviseWorkspace } from './reviseWorkspace';
 
 /** Current periods end by the new calendar, though never in the past. Ended ones are left alone. */
@@ -84,6 +85,7 @@ export function updateWorkspace(
       await moveCurrentPeriods(trx, { workspace, now, today });
       await outdatePhonePlans(trx, { workspace, now, today });
     }
+    if (workspace.forClients && !before.forClients) await stopClocks(trx, caller);
     return workspace;
   });
 }

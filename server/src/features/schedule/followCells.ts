@@ -1,0 +1,18 @@
+import { unique } from '@tikir/core/collections';
+import type { DayRange } from '@tikir/core/contract/common';
+import type { Database } from '../../db/database';
+import type { WorkspaceNow } from '../accounts/identify';
+import { rejudgeShifts } from '../shifts/rejudgeShifts';
+import { followAbsences } from '../tasks/closePeriods';
+
+/** After any write to these people's cells on these days: their shifts and tasks follow. */
+export async function followCells(
+  trx: Database,
+  current: WorkspaceNow,
+  cells: { memberId: string }[],
+  days: DayRange,
+): Promise<void> {
+  const memberIds = unique(cells.map(({ memberId }) => memberId));
+  await rejudgeShifts(trx, memberIds, days);
+  await followAbsences(trx, current, memberIds, days.from);
+}

@@ -1,0 +1,43 @@
+import { wasSentLater } from '@tikir/core/calendar/actionTime';
+import { hasOverrun } from '@tikir/core/shifts/slots';
+import { afterTap, lastTapAt, type ClockTap } from '@tikir/core/shifts/taps';
+import { isForgotten } from '@tikir/core/shifts/times';
+import type { Database } from '../../db/database';
+import type { ShiftRow } from '../../db/tables/shifts';
+import type { Caller } from '../accounts/identify';
+import { insertShift, updateShift } from './saveShift';
+
+/** Whether a manager must look at the shift that this tap ends. */
+function isDoubtfulEnd(shift: ShiftRow, { kind, at, finishedAt }: ClockTap): boolean {
+  if (kind !== 'clock-out') return false;
+  return finishedAt !== undefined || isForgotten(shift, at) || hasOverrun(shift, at);
+}
+
+/**
+ * Stores a tap that has no conflict with the shift before it. Only one shift can be open, so one
+ * that lies `behind` another stops at its last tap, and needs review, until its End arrives.
+ */
+export function applyTap(
+  trx: Database,
+  { workspace, member, now }: Caller,
+  tap: ClockTap,
+  { shift, behind }: { shift: ShiftRow | null; behind: boolean },
+): Promise<ShiftRow> {
+  const times = afterTap(shift, tap);
+  const endUnknown = behind && !times.clockOut;
+  const tapped = { ...times, clockOut: endUnknown ? lastTapAt(times) : times.clockOut, endUnknown };
+  const sentLater = wasSentLater(tap.at, now);
+
+  if (!shift || tap.kind === 'clock-in')
+    return insertShift(trx, workspace, {
+      ...tapped,
+      memberId: member.id,
+      unconfirmed: endUnknown,
+      sentLater,
+    });
+  return updateShift(trx, shift, {
+    ...tapped,
+    unconfirmed: endUnknown || isDoubtfulEnd(shift, tap),
+    sentLater: shift.sentLater || sentLater,
+  });
+}

@@ -1,0 +1,70 @@
+import type { Day } from '@tikir/core/calendar/days';
+import { groupBy } from '@tikir/core/collections';
+import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
+import type { TimeRecords } from '@tikir/core/shifts/countRange';
+import type { DayHours } from '@tikir/core/shifts/slots';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import type { Caller } from '../accounts/identify';
+
+type Whose = { memberId: string };
+
+function readLeave(
+  db: Database,
+  { workspace }: Caller,
+  { from, to, memberId }: TimeReportQuery,
+): Promise<(TimeRecords['leave'][number] & Whose)[]> {
+  return db
+    .selectFrom('leaveRequests')
+    .select([
+      'memberId',
+      'type',
+      sql<Day>`greatest("from", ${from})`.as('from'),
+      sql<Day>`least("to", ${to})`.as('to'),
+    ])
+    .where((eb) => eb.and({ workspaceId: workspace.id, memberId, state: 'approved' }))
+    .where('to', '>=', from)
+    .where('from', '<=', to)
+    .orderBy('from')
+    .execute();
+}
+
+// Not plain joins: on days newer than its statistics, PostgreSQL may compare every shift with every slot.
+async function readUnworked(
+  db: Database,
+  { workspace, today }: Caller,
+  { from, to, memberId }: TimeReportQuery,
+): Promise<(DayHours & Whose)[]> {
+  const isTheirs = memberId ? sql`member_id = ${memberId}` : sql`true`;
+  const isAsked = sql`workspace_id = ${workspace.id} and ${isTheirs}
+    and date between ${from} and ${to < today ? to : today}`;
+  const { rows } = await sql<DayHours & Whose>`
+    select member_id, date, start, "end"
+    from (
+      select member_id, date from schedule_slots where ${isAsked} and not day_off and not lapsed
+      except
+      select member_id, date from shifts where ${isAsked}
+    ) as unworked,
+    lateral (
+      select start, "end" from schedule_slots
+      where member_id = unworked.member_id and date = unworked.date
+      limit 1
+    ) as hours
+    order by date`.execute(db);
+  return rows;
+}
+
+/** Finds each person's leave, and their scheduled days with no shift. */
+export async function readTimeOff(
+  db: Database,
+  caller: Caller,
+  asked: TimeReportQuery,
+): Promise<(memberId: string) => Omit<TimeRecords, 'shifts'>> {
+  const [leave, unworked] = await Promise.all([
+    readLeave(db, caller, asked),
+    readUnworked(db, caller, asked),
+  ]);
+  const leaveOf = groupBy(leave, ({ memberId }) => memberId);
+  const unworkedOf = groupBy(unworked, ({ memberId }) => memberId);
+  return (id) => ({ leave: leaveOf.get(id) ?? [], unworked: unworkedOf.get(id) ?? [] });
+}
