@@ -24,12 +24,15 @@ async function fillWorkspace(word: string, ownerToken: string, chatId: number) {
   const done = await employee.tick(`${word} floor`, word);
   const open = await employee.instance(`${word} till`);
 
-  const shift = await owner.post('/shifts', {
+  const friday = {
     memberId: employee.id,
     clockIn: at('2027-03-05 09:00'),
     clockOut: at('2027-03-05 17:00'),
     reason: word,
-  });
+  };
+  const stray = await owner.post('/shifts', friday);
+  await owner.post(`/shifts/${stray.id}/void`, { reason: word });
+  const shift = await owner.post('/shifts', friday);
   await owner.put(`/schedule/${employee.id}/2027-03-09`, { start: '09:00', end: '17:00' });
   const days = { from: '2027-03-22', to: '2027-03-23' };
   const leave = await employee.post('/leave', { ...days, type: 'annual', note: word });

@@ -1,8 +1,9 @@
 import { CLOCK_TOLERANCE_MIN } from '../calendar/actionTime';
 import { addMinutes, addSeconds, type Instant } from '../calendar/instants';
 import type { RefusalCode } from '../contract/refusal';
-import { MOST_BREAKS, type ClockTapKind, type ShiftTimes } from '../contract/shifts';
-import { minuteOf, statusOf, withBreaksEnded } from './times';
+import { MOST_BREAKS, type ClockTapKind, type Shift, type ShiftTimes } from '../contract/shifts';
+import { hasOverrun } from './slots';
+import { isForgotten, minuteOf, statusOf, withBreaksEnded } from './times';
 
 // Correcting a wrong phone clock adds the time that the call took, which can swap two quick taps.
 export const LONGEST_CALL_SEC = 15;
@@ -68,4 +69,13 @@ export function afterTap(latest: ShiftTimes | null, tap: ClockTap): ShiftTimes {
     case 'clock-out':
       return { clockIn, clockOut: at, breaks: withBreaksEnded(breaks, at) };
   }
+}
+
+/** Whether a manager must look at the shift that this tap ends. */
+export function isDoubtfulEnd(
+  shift: ShiftTimes & Pick<Shift, 'slotEnd'>,
+  { kind, at, finishedAt }: ClockTap,
+): boolean {
+  if (kind !== 'clock-out') return false;
+  return finishedAt !== undefined || isForgotten(shift, at) || hasOverrun(shift, at);
 }

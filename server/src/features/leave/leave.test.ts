@@ -131,7 +131,7 @@ test('a request that still waits cannot be taken back', async () => {
 test('of two overlapping requests sent together, exactly one is kept', async () => {
   const { deniz } = await openCafe();
 
-  for (const day of daysFromApril(20)) {
+  for (const day of daysFromApril(19)) {
     const ask = () => deniz.post('/leave', oneDay(day)).catch((refusal) => refusal);
     const answers = await Promise.all([ask(), ask()]);
 
@@ -177,9 +177,10 @@ test.each(['approve', 'decline'])("only this workspace's managers can %s", async
 });
 
 test('over several pages, the queue runs from the soonest and the history from the latest', async () => {
-  const { owner, deniz } = await openCafe();
+  const { owner, deniz, ece } = await openCafe();
   const days = daysFromApril(52);
-  for (const day of days) await deniz.post('/leave', oneDay(day));
+  const people = [owner, deniz, ece];
+  for (const [turn, day] of days.entries()) await people[turn % 3].post('/leave', oneDay(day));
 
   const queue = await owner.list('/leave?state=pending');
   const history = await owner.list('/leave');

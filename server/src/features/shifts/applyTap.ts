@@ -1,17 +1,9 @@
 import { wasSentLater } from '@tikir/core/calendar/actionTime';
-import { hasOverrun } from '@tikir/core/shifts/slots';
-import { afterTap, lastTapAt, type ClockTap } from '@tikir/core/shifts/taps';
-import { isForgotten } from '@tikir/core/shifts/times';
+import { afterTap, isDoubtfulEnd, lastTapAt, type ClockTap } from '@tikir/core/shifts/taps';
 import type { Database } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/shifts';
 import type { Caller } from '../accounts/identify';
 import { insertShift, updateShift } from './saveShift';
-
-/** Whether a manager must look at the shift that this tap ends. */
-function isDoubtfulEnd(shift: ShiftRow, { kind, at, finishedAt }: ClockTap): boolean {
-  if (kind !== 'clock-out') return false;
-  return finishedAt !== undefined || isForgotten(shift, at) || hasOverrun(shift, at);
-}
 
 /**
  * Stores a tap that has no conflict with the shift before it. Only one shift can be open, so one

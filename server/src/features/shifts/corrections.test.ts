@@ -216,3 +216,17 @@ test.each([
     status: 404,
   });
 });
+
+test.each([{}, { clockIn: at('2027-03-08 09:30') }])(
+  'correcting a forgotten shift by %j asks for its end',
+  async (changes) => {
+    const cafe = await openCafe();
+    const { id } = await forgetToEnd(cafe);
+
+    const saving = cafe.owner.patch(`/shifts/${id}`, { ...changes, reason: 'Forgot' });
+
+    await expect(saving).rejects.toMatchObject({
+      fields: { clockOut: 'Enter when this shift ended.' },
+    });
+  },
+);
