@@ -8,6 +8,7 @@ import { draftsSlice } from './drafts';
 import { phoneSlice } from './phone';
 import { queueSlice } from './queue/slice';
 import { sessionSlice } from './session';
+import { hoursSlice } from './shifts/hoursSlice';
 import { shiftsSlice } from './shifts/slice';
 import { warningsSlice } from './warnings';
 
@@ -18,6 +19,7 @@ export const slices = combineSlices(
   alertsSlice,
   confirmedSlice,
   draftsSlice,
+  hoursSlice,
   phoneSlice,
   queueSlice,
   sessionSlice,
@@ -31,6 +33,7 @@ export const COPIED_SLICES = [
   'account',
   'agendas',
   'drafts',
+  'hours',
   'shifts',
   'warnings',
 ] as const;

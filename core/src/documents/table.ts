@@ -19,15 +19,12 @@ interface Table {
   rows: Cell[][];
 }
 
-// Cautious estimates for a portrait page, in lines of text.
-const PAGE_HEIGHT = 47;
-const ROW_PADDING = 0.5;
-const LETTERS_PER_PERCENT = 0.9;
-
 export const TABLE_STYLE = html`<style>
   table {
     margin-top: 16pt;
-    break-inside: avoid;
+  }
+  thead {
+    break-after: avoid;
   }
   thead .title {
     padding-left: 0;
@@ -45,34 +42,9 @@ export const TABLE_STYLE = html`<style>
   }
 </style>`;
 
-function heightOf(row: Cell[], columns: Column[]): number {
-  const lineCounts = columns.map(({ width }, index) => {
-    const text = row[index]?.text ?? '';
-    return text.split('\n').length + Math.floor(text.length / (width * LETTERS_PER_PERCENT));
-  });
-  return Math.max(...lineCounts) + ROW_PADDING;
-}
-
-function splitIntoPages(rows: Cell[][], columns: Column[]): Cell[][][] {
-  const pages: Cell[][][] = [];
-  let room = 0;
-  for (const row of rows) {
-    const height = heightOf(row, columns);
-    if (height > room) {
-      pages.push([]);
-      room = PAGE_HEIGHT;
-    }
-    pages.at(-1)?.push(row);
-    room -= height;
-  }
-  return pages;
-}
-
-/**
- * A table with its title and header row on every page. WebKit, which prints on iPhones, never
- * repeats a header, so a long table is written as several that each fit a page.
- */
-export function table({ title, columns, rows }: Table): Html[] {
+/** A table that runs on over as many pages as it needs. One with no rows is left out. */
+export function table({ title, columns, rows }: Table): Html {
+  if (rows.length === 0) return html``;
   const alignments = columns.map(({ isFigure }) => (isFigure ? 'figure' : ''));
   const head = html`<colgroup>
       ${columns.map(({ width }) => html`<col style="width: ${width}%" />`)}
@@ -91,10 +63,7 @@ export function table({ title, columns, rows }: Table): Html[] {
     html`<tr>
       ${cells.map(cell)}
     </tr>`;
-  return splitIntoPages(rows, columns).map(
-    (page) =>
-      html`<table>
-        ${head}${page.map(row)}
-      </table>`,
-  );
+  return html`<table>
+    ${head}${rows.map(row)}
+  </table>`;
 }

@@ -3,6 +3,7 @@ import { Refusal } from '../contract/refusal';
 import type { TaskReport } from '../contract/taskReport';
 import type { TimeReport } from '../contract/timeReport';
 import { LIMITS } from '../limits';
+import { countTimeLines } from '../shifts/countRange';
 import { countAll } from './taskOverview';
 
 function checkLines(count: number): void {
@@ -14,5 +15,5 @@ export function checkTaskLines({ people }: TaskReport): void {
 }
 
 export function checkTimeLines({ people }: TimeReport): void {
-  checkLines(sumOf(people, ({ days }) => days.length));
+  checkLines(sumOf(people, countTimeLines));
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '../collections';
 import type { DayRange } from '../contract/common';
 import type { Workspace } from '../contract/workspaces';
 import { a4Document, type PdfDocument } from '../documents/a4Document';
@@ -13,7 +14,9 @@ export interface Subject extends DayRange {
   memberId?: string;
 }
 
-const NAME_WIDTH = 25;
+const NAME_WIDTH = 20;
+/** No column of figures is narrower than this many letters. */
+const FEWEST_LETTERS = 9;
 
 const STYLE = html`<style>
   @page {
@@ -28,11 +31,13 @@ const STYLE = html`<style>
   }
   .totals {
     display: flex;
+    flex-wrap: wrap;
     gap: 8pt;
     margin: 12pt 0 6pt;
   }
   .totals div {
     flex: auto;
+    white-space: nowrap;
     padding: 6pt 10pt;
     border-left: 3pt solid;
     border-radius: 4pt;
@@ -50,13 +55,18 @@ function total({ label, text, tone }: Figure): Html {
   </div>`;
 }
 
-function peopleTable(t: Translate, { totals, people }: Overview): Html[] {
-  const width = (100 - NAME_WIDTH) / totals.length;
+function peopleTable(t: Translate, { totals, people }: Overview): Html {
+  const lettersOf = ({ text }: Figure): number => Math.max(text.length, FEWEST_LETTERS);
+  const letterWidth = (100 - NAME_WIDTH) / sumOf(totals, lettersOf);
   return table({
     title: t('reports.people'),
     columns: [
       { label: t('common.person'), width: NAME_WIDTH },
-      ...totals.map(({ label }) => ({ label, width, isFigure: true })),
+      ...totals.map((figure) => ({
+        label: figure.label,
+        width: lettersOf(figure) * letterWidth,
+        isFigure: true,
+      })),
     ],
     rows: people.map(({ displayName, figures }) => [{ text: displayName }, ...figures]),
   });

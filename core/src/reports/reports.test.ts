@@ -15,6 +15,7 @@ const day = (changes = {}) => ({
   date: '2027-03-08',
   firstIn: '09:00',
   lastOut: '17:00',
+  times: [{ in: '09:00', out: '17:00' }],
   workedMin: 450,
   breakMin: 30,
   lateMin: 0,
@@ -23,15 +24,21 @@ const day = (changes = {}) => ({
   corrected: false,
   ...changes,
 });
-const reportOf = (...daysOfEach) => ({
-  people: daysOfEach.map((days, n) => ({
-    memberId: `${n}`,
-    displayName: `Person ${n}`,
-    workedMin: 0,
-    breakMin: 0,
-    days,
-  })),
+const person = (changes = {}) => ({
+  memberId: 'deniz',
+  displayName: 'Deniz',
+  active: true,
+  workedMin: 0,
+  breakMin: 0,
+  running: false,
+  leaveDays: { annual: 0, sick: 0, personal: 0 },
+  leave: [],
+  absentDays: 0,
+  absences: [],
+  days: [],
+  ...changes,
 });
+const reportOf = (...daysOfEach) => ({ people: daysOfEach.map((days) => person({ days })) });
 
 test('quick ranges reach back over New Year', () => {
   expect(quickRanges('2027-01-01')).toEqual({
@@ -79,6 +86,31 @@ describe('the time report', () => {
     const { html } = timeDocument(t, subject, reportOf([day({ needsReview: true, workedMin: 0 })]));
 
     expect(html).toContain(t('shifts.leftOut'));
+  });
+
+  test.each([
+    ['Deniz (Deactivated)', { active: false }],
+    ['1 shift is still running', { running: true }],
+    ['Sick leave · 3 days', { leave: [{ type: 'sick', from: '2027-03-05', to: '2027-03-07' }] }],
+    [
+      'Not worked (scheduled 09:00–17:00)',
+      { absences: [{ date: '2027-03-08', start: '09:00', end: '17:00' }] },
+    ],
+    [
+      '09:00–11:00\n14:00–17:00',
+      {
+        days: [
+          day({
+            times: [
+              { in: '09:00', out: '11:00' },
+              { in: '14:00', out: '17:00' },
+            ],
+          }),
+        ],
+      },
+    ],
+  ])('says %j in its PDF', (words, changes) => {
+    expect(timeDocument(t, subject, { people: [person(changes)] }).html).toContain(words);
   });
 
   test('makes a PDF of 10,000 lines', () => {

@@ -23,7 +23,7 @@ export function taskDocument(
     { text: describeOutcome(t, subject.workspace, line), tone: STATE_TONES[line.state] },
     { text: line.note ?? '' },
   ];
-  const tables = report.people.flatMap(({ displayName, lines }) =>
+  const tables = report.people.map(({ displayName, lines }) =>
     table({ title: displayName, columns, rows: lines.map(rowOf) }),
   );
   return reportDocument(t, subject, taskOverview(t, report), tables);

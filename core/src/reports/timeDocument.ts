@@ -1,13 +1,12 @@
-import type { TimeReport, TimeReportDay } from '../contract/timeReport';
+import type { TimeReport } from '../contract/timeReport';
 import type { PdfDocument } from '../documents/a4Document';
 import { table, type Cell } from '../documents/table';
-import { describeFlags, toneOfFlags } from '../shifts/flags';
 import { formatDuration } from '../text/format';
 import type { Translate } from '../text/translate';
-import { formatLineDay } from './formatLineDay';
 import { checkTimeLines } from './lineLimit';
 import { reportDocument, type Subject } from './reportDocument';
-import { formatInAndOut, timeOverview } from './timeOverview';
+import { timeLines, type TimeLine } from './timeLines';
+import { markedName, timeOverview } from './timeOverview';
 
 export function timeDocument(t: Translate, subject: Subject, report: TimeReport): PdfDocument {
   checkTimeLines(report);
@@ -18,15 +17,15 @@ export function timeDocument(t: Translate, subject: Subject, report: TimeReport)
     { label: t('shifts.breaks'), width: 14, isFigure: true },
     { label: t('reports.note'), width: 38 },
   ];
-  const rowOf = (day: TimeReportDay): Cell[] => [
-    { text: formatLineDay(t, day.date) },
-    { text: formatInAndOut(day) },
-    { text: formatDuration(t, day.workedMin) },
-    { text: formatDuration(t, day.breakMin) },
-    { text: describeFlags(t, day), tone: toneOfFlags(day) },
+  const rowOf = ({ when, times, minutes, note, tone }: TimeLine): Cell[] => [
+    { text: when },
+    { text: times.join('\n') },
+    { text: minutes ? formatDuration(t, minutes.workedMin) : '' },
+    { text: minutes ? formatDuration(t, minutes.breakMin) : '' },
+    { text: note, tone },
   ];
-  const tables = report.people.flatMap(({ displayName, days }) =>
-    table({ title: displayName, columns, rows: days.map(rowOf) }),
+  const tables = report.people.map((person) =>
+    table({ title: markedName(t, person), columns, rows: timeLines(t, person).map(rowOf) }),
   );
   return reportDocument(t, subject, timeOverview(t, report), tables);
 }

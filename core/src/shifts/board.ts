@@ -24,10 +24,7 @@ interface PersonToday {
 }
 
 /** The hours for which someone is expected: tomorrow's once they are near, else today's. */
-export function hoursDue(
-  schedule: DayHours[],
-  { workspace, today, now }: Present,
-): DayHours | undefined {
+function hoursDue(schedule: DayHours[], { workspace, today, now }: Present): DayHours | undefined {
   const tomorrows = schedule.find(({ date }) => date === addDays(today, 1));
   if (tomorrows && isNear(slotSpan(workspace, tomorrows).start, now)) return tomorrows;
   return schedule.find(({ date }) => date === today);
@@ -47,7 +44,7 @@ export function hasFinished(
   );
 }
 
-function boardStatus(
+export function boardStatus(
   onLeave: boolean,
   running: ShiftTimes | undefined,
   hasWorked: boolean,

@@ -34,6 +34,8 @@ export interface ShiftEntry {
   reason: string;
 }
 
+export const chosenPersonSchema = z.string().refine(Boolean, explain('shifts.choosePerson'));
+
 const wallClockSchema = z.object({ date: daySchema, time: timeSchema });
 const entrySchema = z.object({
   clockIn: wallClockSchema,
@@ -66,14 +68,12 @@ export function entryOf(shift: Shift): ShiftEntry {
 }
 
 export function newShiftEntrySchema(calendar: Calendar): z.ZodType<NewShift> {
-  return entrySchema
-    .extend({ memberId: z.string().refine(Boolean, explain('shifts.choosePerson')) })
-    .transform((entry) => ({
-      ...entry,
-      clockIn: instantOf(calendar, entry.clockIn),
-      clockOut: instantOf(calendar, entry.clockOut),
-      breaks: mapBreaks(entry.breaks, (time) => firstAfter(calendar, entry.clockIn, time)),
-    }));
+  return entrySchema.extend({ memberId: chosenPersonSchema }).transform((entry) => ({
+    ...entry,
+    clockIn: instantOf(calendar, entry.clockIn),
+    clockOut: instantOf(calendar, entry.clockOut),
+    breaks: mapBreaks(entry.breaks, (time) => firstAfter(calendar, entry.clockIn, time)),
+  }));
 }
 
 /** An untouched time keeps its instant: when clocks go back, one reading stands for two. */

@@ -1,9 +1,10 @@
+import type { Shift } from '../contract/shifts';
 import type { TimeReportDay } from '../contract/timeReport';
 import { formatDuration } from '../text/format';
 import type { Translate } from '../text/translate';
 
 export type Flagged = Partial<
-  Pick<TimeReportDay, 'needsReview' | 'lateMin' | 'earlyMin' | 'corrected'>
+  Pick<TimeReportDay, 'needsReview' | 'lateMin' | 'earlyMin' | 'corrected'> & Pick<Shift, 'voided'>
 >;
 
 interface Flag {
@@ -14,8 +15,9 @@ interface Flag {
 /** What stands out about a day or a shift. */
 export function flagsOf(
   t: Translate,
-  { needsReview, lateMin, earlyMin, corrected }: Flagged,
+  { needsReview, lateMin, earlyMin, corrected, voided }: Flagged,
 ): Flag[] {
+  if (voided) return [{ tone: 'neutral', label: t('shifts.voided') }];
   const flags: Flag[] = [];
   if (needsReview) flags.push({ tone: 'danger', label: t('shifts.needsReview') });
   if (lateMin)

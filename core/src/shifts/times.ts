@@ -1,4 +1,5 @@
 import { addMinutes, MINUTE_MS, startOfMinute, type Instant } from '../calendar/instants';
+import { sumOf } from '../collections';
 import type { Break, Shift, ShiftTimes } from '../contract/shifts';
 
 const REVIEW_AFTER_MIN = 16 * 60;
@@ -43,12 +44,20 @@ export function minutesOf(shift: ShiftTimes, now: Instant): Minutes {
   return { workedMin: worked, breakMin: rested };
 }
 
-/** What the live timer shows: the running break's length, or else the time worked. */
-export function timerSeconds(shift: ShiftTimes, now: Instant): number {
+/** The time worked in those of the shifts that need no review. */
+export function countedMinutes(
+  shifts: (ShiftTimes & Pick<Shift, 'needsReview'>)[],
+  now: Instant,
+): number {
+  return sumOf(shifts, (shift) => (shift.needsReview ? 0 : minutesOf(shift, now).workedMin));
+}
+
+/** What the live timer shows: the running break's length, or else the day's time worked. */
+export function timerSeconds(shift: ShiftTimes, now: Instant, earlierMin = 0): number {
   const running = openBreakOf(shift);
   const elapsedMs = running
     ? Math.max(0, Date.parse(now) - Date.parse(running.start))
-    : measure(shift, now, Date.parse).worked;
+    : measure(shift, now, Date.parse).worked + earlierMin * MINUTE_MS;
   return Math.floor(elapsedMs / 1000);
 }
 

@@ -23,6 +23,7 @@ const TONES: Record<MessageKind, Tone> = {
   sentBack: 'warning',
   leaveRequested: 'away',
   leaveDecided: 'away',
+  hours: 'warning',
   announcement: 'warning',
   test: 'neutral',
 };

@@ -1,7 +1,4 @@
-import type { TimeReportDay } from '@tikir/core/contract/timeReport';
-import { formatLineDay } from '@tikir/core/reports/formatLineDay';
-import { formatInAndOut } from '@tikir/core/reports/timeOverview';
-import { describeFlags, toneOfFlags } from '@tikir/core/shifts/flags';
+import type { TimeLine } from '@tikir/core/reports/timeLines';
 import { formatDuration } from '@tikir/core/text/format';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
@@ -9,25 +6,25 @@ import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 
-export function TimeLineCard({ day }: { day: TimeReportDay }): ReactNode {
+export function TimeLineCard({ line }: { line: TimeLine }): ReactNode {
   const t = useT();
-  const flags = describeFlags(t, day);
-  const tone = toneOfFlags(day);
-  const facts = [
-    formatInAndOut(day),
-    day.breakMin > 0 && t('shifts.breakLength', { duration: formatDuration(t, day.breakMin) }),
-  ];
+  const { when, times, minutes, note, tone } = line;
+  const rest =
+    minutes?.breakMin && t('shifts.breakLength', { duration: formatDuration(t, minutes.breakMin) });
+
   return (
     <Card tone={tone ?? 'success'}>
       <Column gap={4}>
         <Row spread wrap gap={4}>
-          <Text variant="row">{formatLineDay(t, day.date)}</Text>
-          <Text variant="row">{formatDuration(t, day.workedMin)}</Text>
+          <Text variant="row">{when}</Text>
+          {minutes && <Text variant="row">{formatDuration(t, minutes.workedMin)}</Text>}
         </Row>
-        <Text variant="quiet">{facts.filter(Boolean).join(' · ')}</Text>
-        {flags ? (
+        {minutes && (
+          <Text variant="quiet">{[times.join(', '), rest].filter(Boolean).join(' · ')}</Text>
+        )}
+        {note ? (
           <Text variant="label" tone={tone ?? 'neutral'}>
-            {flags}
+            {note}
           </Text>
         ) : null}
       </Column>

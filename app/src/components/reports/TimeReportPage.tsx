@@ -1,5 +1,6 @@
 import type { TimeReport } from '@tikir/core/contract/timeReport';
 import { timeDocument } from '@tikir/core/reports/timeDocument';
+import { timeLines } from '@tikir/core/reports/timeLines';
 import { timeOverview } from '@tikir/core/reports/timeOverview';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
@@ -16,16 +17,18 @@ export function TimeReportPage(choice: Binding<ReportChoice>): ReactNode {
   const { workspace } = useWorkspace();
   const { from, to, memberId } = choice.value;
   const asked = { from, to, memberId };
+  const query = useTimeReportQuery(asked);
 
   const contentOf = (report: TimeReport): ReportContent => {
-    const days = report.people.find((person) => person.memberId === memberId)?.days ?? [];
+    const person = report.people.find((one) => one.memberId === memberId);
+    const lines = person ? timeLines(t, person) : [];
     return {
       overview: timeOverview(t, report),
       chart: <HoursChart range={asked} report={report} />,
       linesTitle: t('reports.timeLines'),
-      lines: days.map((day) => <TimeLineCard key={day.date} day={day} />),
-      makePdf: () => timeDocument(t, { ...asked, workspace }, report),
+      lines: lines.map((line) => <TimeLineCard key={line.key} line={line} />),
+      makePdf: async () => timeDocument(t, { ...asked, workspace }, await query.refetch().unwrap()),
     };
   };
-  return <ReportPage choice={choice} query={useTimeReportQuery(asked)} contentOf={contentOf} />;
+  return <ReportPage choice={choice} query={query} contentOf={contentOf} />;
 }

@@ -1,17 +1,23 @@
 import { eachDay, monthDayOf, weekdayOf, type Day } from '@tikir/core/calendar/days';
 import { weekAround } from '@tikir/core/calendar/weeks';
-import { shortWeekdayName } from '@tikir/core/text/format';
+import { formatDayWithWeekday, shortWeekdayName } from '@tikir/core/text/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { LARGEST_GRID_TEXT } from '../../theme/themes';
+import { LARGEST_GRID_TEXT, TOUCH_SIZE } from '../../theme/themes';
 import { themedStyles } from '../../theme/useTheme';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 import { GridLine } from './GridLine';
 
-/** Screen readers skip these, because each cell names its own day. */
-export function DayHeadings({ week }: { week: Day }): ReactNode {
+export function DayHeadings({
+  week,
+  onChoose,
+}: {
+  week: Day;
+  onChoose: (day: Day) => void;
+}): ReactNode {
   const t = useT();
   const styles = useStyles();
   const { today } = useWorkspace();
@@ -19,7 +25,12 @@ export function DayHeadings({ week }: { week: Day }): ReactNode {
   return (
     <GridLine>
       {eachDay(from, to).map((day) => (
-        <View key={day} aria-hidden style={styles.heading}>
+        <Touchable
+          key={day}
+          aria-label={`${formatDayWithWeekday(t, day)}: ${t('schedule.dayOffForAll')}`}
+          onPress={() => onChoose(day)}
+          style={styles.heading}
+        >
           <Text variant="badge" tone="neutral" maxFontSizeMultiplier={LARGEST_GRID_TEXT}>
             {shortWeekdayName(t, weekdayOf(day))}
           </Text>
@@ -32,14 +43,14 @@ export function DayHeadings({ week }: { week: Day }): ReactNode {
               {monthDayOf(day)}
             </Text>
           </View>
-        </View>
+        </Touchable>
       ))}
     </GridLine>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  heading: { flex: 1, alignItems: 'center', gap: 2 },
+  heading: { flex: 1, alignItems: 'center', gap: 2, minHeight: TOUCH_SIZE },
   date: { width: 30, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
   today: { backgroundColor: theme.tones.primary.ink },
   todayNumber: { color: theme.onInk },

@@ -15,6 +15,7 @@ import { MOST_WITHOUT_SEARCH, SearchBox } from '../fields/SearchBox';
 import { Frame } from '../frames/Frame';
 import { CellSheet, type ChosenCell } from './CellSheet';
 import { DayHeadings } from './DayHeadings';
+import { DayOffDialog } from './DayOffDialog';
 import { PersonRow } from './PersonRow';
 import { WeekActions } from './WeekActions';
 
@@ -29,6 +30,7 @@ export function TeamWeek({ week, query, header }: Props): ReactNode {
   const t = useT();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<ChosenCell | null>(null);
+  const [chosenDay, setChosenDay] = useState<Day | null>(null);
   const schedule = query.currentData;
   const people = schedule?.people ?? [];
   const found = people.filter(({ displayName }) => matchesSearch(displayName, search));
@@ -39,7 +41,7 @@ export function TeamWeek({ week, query, header }: Props): ReactNode {
         sections={found.length > 0 ? [{ data: found }] : []}
         keyExtractor={({ memberId }) => memberId}
         renderItem={({ item }) => <PersonRow person={item} onChoose={setChosen} />}
-        renderSectionHeader={() => <DayHeadings week={week} />}
+        renderSectionHeader={() => <DayHeadings week={week} onChoose={setChosenDay} />}
         stickySectionHeadersEnabled
         ListHeaderComponent={
           <Column style={styles.header}>
@@ -62,6 +64,7 @@ export function TeamWeek({ week, query, header }: Props): ReactNode {
         tabIndex={0}
       />
       {chosen && <CellSheet {...chosen} onClose={() => setChosen(null)} />}
+      {chosenDay && <DayOffDialog date={chosenDay} onClose={() => setChosenDay(null)} />}
     </Frame>
   );
 }

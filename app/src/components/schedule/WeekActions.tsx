@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDevice } from '../../contexts/device';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { useCopyLastWeekMutation } from '../../services/api/schedule';
+import { useCopyLastWeekMutation, useLazyScheduleQuery } from '../../services/api/schedule';
 import { showFailure, showNotice } from '../../services/notices';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
@@ -15,6 +15,7 @@ export function WeekActions({ schedule }: { schedule: Schedule }): ReactNode {
   const { workspace } = useWorkspace();
   const { sharePdf } = useDevice();
   const [copyLastWeek, copying] = useCopyLastWeekMutation();
+  const [readSchedule] = useLazyScheduleQuery();
   const [isSharing, setIsSharing] = useState(false);
 
   const copy = async (): Promise<void> => {
@@ -25,7 +26,9 @@ export function WeekActions({ schedule }: { schedule: Schedule }): ReactNode {
 
   const share = (): void => {
     setIsSharing(true);
-    sharePdf(shiftPlanCard(t, workspace.name, schedule))
+    readSchedule({ week: schedule.from })
+      .unwrap()
+      .then((fresh) => sharePdf(shiftPlanCard(t, workspace.name, fresh)), showFailure)
       .catch(() => showFailure({ message: t('schedule.couldNotShare') }))
       .finally(() => setIsSharing(false));
   };

@@ -22,25 +22,23 @@ function describeTimes(
   ].join(' · ');
 }
 
-export function CorrectionCard({
-  correction,
-  calendar,
-}: {
+interface Props {
   correction: Correction;
   calendar: Calendar;
-}): ReactNode {
+  isVoiding: boolean;
+}
+
+export function CorrectionCard({ correction, calendar, isVoiding }: Props): ReactNode {
   const t = useT();
   const when = useWhen();
   const { managerName, reason, at, before } = correction;
   const name = managerName ?? t('shifts.formerManager');
+  const edit = before ? 'shifts.correctedBy' : 'shifts.addedBy';
   return (
     <Card>
-      <Caption
-        title={t(before ? 'shifts.correctedBy' : 'shifts.addedBy', { name })}
-        help={when(at)}
-      />
+      <Caption title={t(isVoiding ? 'shifts.voidedBy' : edit, { name })} help={when(at)} />
       <Text selectable>“{reason}”</Text>
-      {before && (
+      {before && !isVoiding && (
         <Text variant="quiet">
           {t('shifts.before', { times: describeTimes(t, calendar, before) })}
         </Text>

@@ -53,6 +53,21 @@ export function DayCard({ day }: { day: TimesheetDay }): ReactNode {
   );
 }
 
+export function VoidedShiftCard({ shift }: { shift: Shift }): ReactNode {
+  const t = useT();
+  return (
+    <Card tone="neutral" style={styles.card}>
+      <Row spread wrap gap={4}>
+        <Text variant="row" tone="neutral">
+          {formatDayWithWeekday(t, shift.date)}
+        </Text>
+        <Flags of={shift} />
+      </Row>
+      <ShiftLine shift={shift} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: 4, paddingBottom: 4 },
   line: { minHeight: TOUCH_SIZE },

@@ -12,9 +12,18 @@ import { Text } from '../common/Text';
 const READ_EVERY_MS = 250;
 
 /** Worked out from the shift's instants at each reading, so it is right after sleep or a restart. */
-export function LiveTimer({ shift }: { shift: ShiftTimes }): ReactNode {
+export function LiveTimer({
+  shift,
+  earlierMin,
+}: {
+  shift: ShiftTimes;
+  earlierMin: number;
+}): ReactNode {
   const dispatch = useAppDispatch();
-  const read = useCallback(() => timerSeconds(shift, dispatch(readNow())), [dispatch, shift]);
+  const read = useCallback(
+    () => timerSeconds(shift, dispatch(readNow()), earlierMin),
+    [dispatch, shift, earlierMin],
+  );
   const [seconds, setSeconds] = useState(read);
 
   useFocusEffect(

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DayRange } from '@tikir/core/contract/common';
 import type { TimeReportPerson } from '@tikir/core/contract/timeReport';
+import { markedName } from '@tikir/core/reports/timeOverview';
 import { formatDuration } from '@tikir/core/text/format';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -26,7 +27,7 @@ export function PersonHoursCard({
     <Card onPress={() => navigation.navigate('Timesheet', { memberId, ...range })}>
       <Caption
         picture={<Avatar name={displayName} />}
-        title={displayName}
+        title={markedName(t, person)}
         help={days.length > 0 ? hours : t('shifts.noShifts')}
       >
         <Icon of={ChevronRight} />

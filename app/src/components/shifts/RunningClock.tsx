@@ -15,24 +15,27 @@ import { STATUS_LOOKS } from './statusLooks';
 
 interface Props {
   shift: ShiftTimes;
+  /** Worked in the day's earlier shifts. The timer goes on from there. */
+  earlierMin: number;
   pending: boolean;
   saving: boolean;
   onTap: (kind: ClockTapKind) => void;
 }
 
-export function RunningClock({ shift, pending, saving, onTap }: Props): ReactNode {
+export function RunningClock({ shift, earlierMin, pending, saving, onTap }: Props): ReactNode {
   const t = useT();
   const when = useWhen();
   const runningBreak = openBreakOf(shift);
   const status = runningBreak ? 'onBreak' : 'working';
   const { tone } = STATUS_LOOKS[status];
-  const since = t(runningBreak ? 'shifts.breakSince' : 'shifts.since', {
+  const workingSince = earlierMin > 0 ? 'shifts.backSince' : 'shifts.since';
+  const since = t(runningBreak ? 'shifts.breakSince' : workingSince, {
     time: when(runningBreak?.start ?? shift.clockIn),
   });
   return (
     <Card tone={tone}>
       <ClockHead status={t(`shifts.${status}`)} tone={tone} detail={since} pending={pending} />
-      <LiveTimer shift={shift} />
+      <LiveTimer shift={shift} earlierMin={earlierMin} />
       <Row wrap gap={8}>
         <ClockButton
           label={t(runningBreak ? 'shifts.endBreak' : 'shifts.break')}

@@ -25,8 +25,10 @@ export function ShiftTimesCard({ shift }: { shift: NamedShift }): ReactNode {
   const t = useT();
   const { displayName, date, clockIn, clockOut, breaks } = shift;
   const when = (instant: Instant): string => formatWhen(t, shift, instant, date);
+  const tone = shift.needsReview ? 'danger' : 'primary';
+
   return (
-    <Card tone={shift.needsReview ? 'danger' : 'primary'}>
+    <Card tone={shift.voided ? 'neutral' : tone}>
       <Caption
         picture={<Avatar name={displayName} />}
         title={displayName}

@@ -1,6 +1,11 @@
+import { ascending } from '@tikir/core/collections';
+import type { Timesheet as TimesheetReply } from '@tikir/core/contract/shifts';
 import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
+import { timeOffLines } from '@tikir/core/reports/timeLines';
+import { formatDayWithWeekday } from '@tikir/core/text/format';
+import type { Translate } from '@tikir/core/text/translate';
 import Clock from 'lucide-react-native/icons/clock';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useDayRange } from '../../hooks/useDayRange';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
@@ -11,11 +16,31 @@ import { Text } from '../common/Text';
 import { Waiting } from '../common/Waiting';
 import type { FrameProps } from '../frames/Frame';
 import { ListScreen } from '../frames/ListScreen';
-import { DayCard } from './DayCard';
+import { TimeLineCard } from '../reports/TimeLineCard';
+import { DayCard, VoidedShiftCard } from './DayCard';
 import { RangeRow } from './RangeRow';
 import { Totals } from './Totals';
 
 type Props = PropsWithChildren<Partial<TimeReportQuery> & Pick<FrameProps, 'add'>>;
+
+/** A card for each day worked, spell of leave, absence and voided shift, newest first. */
+function cardsOf(t: Translate, timesheet: TimesheetReply): ReactElement[] {
+  const dated = [
+    ...timesheet.days.map((day) => ({
+      date: day.date,
+      card: <DayCard key={day.date} day={day} />,
+    })),
+    ...timeOffLines(t, timesheet, formatDayWithWeekday).map((line) => ({
+      date: line.date,
+      card: <TimeLineCard key={line.key} line={line} />,
+    })),
+    ...timesheet.voided.map((shift) => ({
+      date: shift.date,
+      card: <VoidedShiftCard key={shift.id} shift={shift} />,
+    })),
+  ];
+  return dated.sort((a, b) => ascending(b.date, a.date)).map(({ card }) => card);
+}
 
 /** One person's days, newest first. Its children stand above them. */
 export function Timesheet({ memberId, from, to, add, children }: Props): ReactNode {
@@ -25,15 +50,13 @@ export function Timesheet({ memberId, from, to, add, children }: Props): ReactNo
   useRefetchOnReturn(query.refetch);
 
   const timesheet = query.currentData;
-  const days = [...(timesheet?.days ?? [])].reverse();
+  const days = timesheet?.days ?? [];
   const header = (
     <>
       {children}
       <RangeRow value={range} onChange={setRange} />
       {timesheet && days.length > 0 && <Totals of={timesheet} />}
-      {days.some((day) => !day.lastOut && !day.needsReview) && (
-        <Text variant="quiet">{t('shifts.addedAtEnd')}</Text>
-      )}
+      {timesheet?.running && <Text variant="quiet">{t('shifts.addedAtEnd')}</Text>}
       {days.some((day) => day.needsReview) && <Banner tone="warning" text={t('shifts.leftOut')} />}
     </>
   );
@@ -42,9 +65,9 @@ export function Timesheet({ memberId, from, to, add, children }: Props): ReactNo
   );
   return (
     <ListScreen
-      items={days}
-      keyOf={({ date }) => date}
-      render={(day) => <DayCard day={day} />}
+      items={timesheet ? cardsOf(t, timesheet) : []}
+      keyOf={({ key }) => String(key)}
+      render={(card) => card}
       header={header}
       empty={timesheet ? noShifts : <Waiting query={query} />}
       add={add}

@@ -73,6 +73,7 @@ export function LeaveRequestsScreen(): ReactNode {
           )
         }
         onEndReached={list.loadMore}
+        add={{ label: t('leave.record'), onPress: () => navigation.navigate('RecordLeave') }}
         footer={
           <Button
             look="soft"

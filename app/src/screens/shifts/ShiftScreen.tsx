@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Shift } from '@tikir/core/contract/shifts';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Loaded } from '../../components/common/Loaded';
@@ -11,18 +11,21 @@ import { Screen } from '../../components/frames/Screen';
 import { CorrectionCard } from '../../components/shifts/CorrectionCard';
 import { ShiftTimesCard } from '../../components/shifts/ShiftTimesCard';
 import { Totals } from '../../components/shifts/Totals';
+import { VoidSheet } from '../../components/shifts/VoidSheet';
 import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useT } from '../../hooks/useStore';
 import { useConfirmShiftMutation, useShiftQuery } from '../../services/api/shifts';
 import { showFailure } from '../../services/notices';
 
-function ManagerActions({ shift: { id, needsReview, clockOut } }: { shift: Shift }): ReactNode {
+function ManagerActions({ shift }: { shift: Shift }): ReactNode {
+  const { id, needsReview, clockOut, endUnknown } = shift;
   const t = useT();
   const navigation = useNavigation();
   const closeSaved = useCloseSaved();
   const [confirmShift, { isLoading }] = useConfirmShiftMutation();
-  const canConfirm = needsReview && clockOut !== null;
+  const [isVoiding, setIsVoiding] = useState(false);
+  const canConfirm = needsReview && clockOut !== null && !endUnknown;
   return (
     <>
       {canConfirm && (
@@ -39,6 +42,13 @@ function ManagerActions({ shift: { id, needsReview, clockOut } }: { shift: Shift
         look={canConfirm ? 'soft' : 'filled'}
         onPress={() => navigation.navigate('CorrectShift', { id })}
       />
+      <Button
+        label={t('shifts.void')}
+        look="plain"
+        tone="danger"
+        onPress={() => setIsVoiding(true)}
+      />
+      {isVoiding && <VoidSheet id={id} onClose={() => setIsVoiding(false)} />}
     </>
   );
 }
@@ -49,13 +59,19 @@ export function ShiftScreen({ id }: { id: string }): ReactNode {
   return (
     <Loaded query={useShiftQuery(id)}>
       {(shift) => (
-        <Screen footer={isManager && <ManagerActions shift={shift} />}>
+        <Screen footer={isManager && !shift.voided && <ManagerActions shift={shift} />}>
           <ShiftTimesCard shift={shift} />
-          {shift.clockOut !== null && <Totals of={shift} />}
+          {shift.clockOut !== null && !shift.voided && <Totals of={shift} />}
+          {shift.endUnknown && <Banner tone="warning" text={t('shifts.endUnknown')} />}
           {shift.needsReview && <Banner tone="warning" text={t('shifts.leftOut')} />}
-          {shift.corrected && <Section title={t('shifts.changes')} />}
+          {shift.corrections.length > 0 && <Section title={t('shifts.changes')} />}
           {shift.corrections.map((correction, index) => (
-            <CorrectionCard key={index} correction={correction} calendar={shift} />
+            <CorrectionCard
+              key={index}
+              correction={correction}
+              calendar={shift}
+              isVoiding={shift.voided && index === shift.corrections.length - 1}
+            />
           ))}
         </Screen>
       )}

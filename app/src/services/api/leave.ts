@@ -5,6 +5,7 @@ import type {
   LeaveQuery,
   NewLeave,
   PendingCount,
+  TakeBack,
 } from '@tikir/core/contract/leave';
 import { api, BY_CURSOR, creating, EVERY_READ, reading, writing, type Creation } from './api';
 
@@ -34,7 +35,7 @@ export const {
     declineLeave: build.mutation<Leave, Decline & { id: string }>(
       writing(({ id, ...body }) => ({ method: 'POST', url: `/leave/${id}/decline`, body })),
     ),
-    takeLeaveBack: build.mutation<Leave, Decline & { id: string }>(
+    takeLeaveBack: build.mutation<Leave, TakeBack & { id: string }>(
       writing(({ id, ...body }) => ({ method: 'POST', url: `/leave/${id}/take-back`, body })),
     ),
     cancelLeave: build.mutation<Leave, string>(

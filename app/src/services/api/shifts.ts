@@ -7,6 +7,7 @@ import type {
   ShiftChanges,
   ShiftDetail,
   Timesheet,
+  Voiding,
 } from '@tikir/core/contract/shifts';
 import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
 import { api, creating, readingActions, writing, type Creation } from './api';
@@ -19,6 +20,7 @@ export const {
   useAddShiftMutation,
   useCorrectShiftMutation,
   useConfirmShiftMutation,
+  useVoidShiftMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     board: build.query<List<BoardEntry>, void>(readingActions(() => ({ url: '/board' }))),
@@ -34,6 +36,9 @@ export const {
     addShift: build.mutation<Shift, Creation<NewShift>>(creating('/shifts')),
     correctShift: build.mutation<Shift, ShiftChanges & { id: string }>(
       writing(({ id, ...body }) => ({ method: 'PATCH', url: `/shifts/${id}`, body })),
+    ),
+    voidShift: build.mutation<Shift, Voiding & { id: string }>(
+      writing(({ id, ...body }) => ({ method: 'POST', url: `/shifts/${id}/void`, body })),
     ),
     confirmShift: build.mutation<Shift, string>(
       writing((id) => ({ method: 'POST', url: `/shifts/${id}/confirm` })),

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Shift } from '@tikir/core/contract/shifts';
+import type { LatestShift, Shift } from '@tikir/core/contract/shifts';
 import { workspaceLeft } from '../agendas';
 import { isClockAction } from '../queue/actions';
 import { actionConfirmed } from '../queue/slice';
@@ -18,8 +18,13 @@ export const shiftsSlice = createSlice({
   name: 'shifts',
   initialState,
   reducers: {
-    shiftRead(shifts, { payload }: PayloadAction<Shift>) {
-      shifts[payload.workspaceId] = withSameParts(shifts[payload.workspaceId], payload);
+    shiftsRead(
+      shifts,
+      { payload }: PayloadAction<Omit<LatestShift, 'cells'> & { workspaceId: string }>,
+    ) {
+      const { workspaceId, shift } = payload;
+      if (shift) shifts[workspaceId] = withSameParts(shifts[workspaceId], shift);
+      else delete shifts[workspaceId];
     },
   },
   extraReducers: (builder) =>
@@ -35,4 +40,4 @@ export const shiftsSlice = createSlice({
       }),
 });
 
-export const { shiftRead } = shiftsSlice.actions;
+export const { shiftsRead } = shiftsSlice.actions;

@@ -53,7 +53,11 @@ export const leave = {
   staysLeave: { en: 'Stays leave: %{days}', tr: 'İzin olarak kalır: %{days}' },
   allCancelled: { en: 'All of it is cancelled.', tr: 'İznin tamamı iptal edilir.' },
   record: { en: 'Record leave', tr: 'İzin gir' },
-  recordHelp: { en: 'It is approved at once.', tr: 'İzin hemen onaylanır.' },
+  recorded: {
+    en: 'Leave recorded. It is under Approved.',
+    tr: 'İzin kaydedildi. Onaylanan listesinde.',
+  },
+  recordHelp: { en: 'Their leave is approved at once.', tr: 'İzin hemen onaylanır.' },
   recordNoteHelp: {
     en: 'Only they and the managers see it.',
     tr: 'Yalnızca kendisi ve yöneticiler görür.',

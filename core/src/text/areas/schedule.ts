@@ -4,7 +4,10 @@ export const schedule = {
   title: { en: 'Schedule', tr: 'Vardiya planı' },
   previousWeek: { en: 'Previous week', tr: 'Önceki hafta' },
   nextWeek: { en: 'Next week', tr: 'Sonraki hafta' },
-  howTo: { en: 'Tap a day to plan it.', tr: 'Planlamak için bir güne dokunun.' },
+  howTo: {
+    en: 'Tap a day to plan it, or a date to give everyone the day off.',
+    tr: 'Planlamak için bir güne, herkese tatil vermek için tarihe dokunun.',
+  },
   empty: { en: 'Not planned', tr: 'Planlanmadı' },
   working: { en: 'Working', tr: 'Çalışıyor' },
   dayOff: { en: 'Day off', tr: 'Tatil' },
@@ -13,10 +16,19 @@ export const schedule = {
     en: "They get no reminders, and that day's tasks don't count as missed.",
     tr: 'Hatırlatma gitmez, o günün görevleri de kaçırılmış sayılmaz.',
   },
+  dayOffForAll: { en: 'Day off for everyone', tr: 'Herkese tatil ver' },
+  dayOffForAllHelp: {
+    en: "Closed that day? This replaces everyone's hours. Nobody is reminded, and that day's tasks don't count as missed.",
+    tr: 'O gün kapalı mısınız? Herkesin planlı saatleri silinir. Hatırlatma gitmez, o günün görevleri de kaçırılmış sayılmaz.',
+  },
   start: { en: 'Start', tr: 'Başlangıç' },
   end: { en: 'End', tr: 'Bitiş' },
   overnight: { en: 'Ends next day', tr: 'Ertesi gün biter' },
   clear: { en: 'Clear this day', tr: 'Bu günü temizle' },
+  fromPhone: {
+    en: 'This is your week as this phone last saw it.',
+    tr: 'Haftanızın bu telefondaki son halini görüyorsunuz.',
+  },
   nothingPlanned: { en: 'Nothing is planned for this week', tr: 'Bu hafta için plan yok' },
   nothingPlannedHelp: {
     en: 'Your days and hours will show here once your manager sets them.',

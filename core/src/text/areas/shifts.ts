@@ -12,6 +12,7 @@ export const shifts = {
   early: { en: 'Left %{duration} early', tr: '%{duration} erken çıktı' },
   breakSince: { en: 'Since %{time}', tr: 'Molaya çıkış: %{time}' },
   since: { en: 'Since %{time}', tr: 'Başlangıç: %{time}' },
+  backSince: { en: 'Back since %{time}', tr: 'Dönüş: %{time}' },
   worked: { en: 'Worked', tr: 'Çalışma' },
   breaks: { en: 'Breaks', tr: 'Molalar' },
   breakLength: { en: '%{duration} break', tr: '%{duration} mola' },
@@ -31,7 +32,6 @@ export const shifts = {
     tr: 'Vardiyanız biteli 4 saatten fazla oldu (%{time}).',
   },
   now: { en: 'Now', tr: 'Şimdi' },
-  dayTotal: { en: '%{duration} in all', tr: 'Toplam %{duration}' },
   unendedToday: { en: "Didn't end today's shift", tr: 'Bugünkü mesaisini bitirmedi' },
   unendedYesterday: { en: "Didn't end yesterday's shift", tr: 'Dünkü mesaisini bitirmedi' },
   unendedOn: { en: "Didn't end the shift of %{day}", tr: '%{day} mesaisini bitirmedi' },
@@ -60,6 +60,23 @@ export const shifts = {
     en: 'The running shift is added when it ends.',
     tr: 'Süren mesai, bitince toplama eklenir.',
   },
+  stillRunning: { en: 'Still running', tr: 'Sürüyor' },
+  runningRemark: {
+    en: {
+      one: '1 shift is still running, and is added when it ends.',
+      other: '%{count} shifts are still running, and are added when they end.',
+    },
+    tr: 'Süren %{count} mesai, bitince toplama eklenir.',
+  },
+  leaveRemark: {
+    en: 'Leave is counted in calendar days.',
+    tr: 'İzinler takvim günü olarak sayılır.',
+  },
+  absence: {
+    en: 'Not worked (scheduled %{start}–%{end})',
+    tr: 'Gelmedi (vardiya %{start}–%{end})',
+  },
+  absentDays: { en: 'Not worked', tr: 'Gelmedi' },
   leftOut: {
     en: 'A shift that needs review is left out of the hours until a manager has checked it.',
     tr: 'Kontrol bekleyen mesai, bir yönetici bakana kadar toplamlara katılmaz.',
@@ -101,6 +118,7 @@ export const shifts = {
     tr: 'Mesainin sahibi de okuyabilir.',
   },
   void: { en: 'Void the shift', tr: 'Mesaiyi geçersiz say' },
+  voidTitle: { en: 'Void this shift?', tr: 'Mesai geçersiz sayılsın mı?' },
   voidHelp: {
     en: "It will count nowhere, and this can't be undone. Its times stay on record.",
     tr: 'Hiçbir toplama katılmaz ve bu işlem geri alınamaz. Saatleri kayıtta kalır.',
