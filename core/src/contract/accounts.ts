@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { tidyUsername } from '../accounts/usernames';
 import { LIMITS } from '../limits';
-import { foldCase } from '../text/letters';
+import { tidyText } from '../text/tidy';
 import {
   idSchema,
   languageSchema,
@@ -25,7 +26,8 @@ export const providerSignInSchema = z.object({
 export type ProviderSignIn = z.infer<typeof providerSignInSchema>;
 
 export const staffSignInSchema = z.object({
-  username: requiredLine(LIMITS.nameLength).overwrite(foldCase),
+  username: requiredLine(LIMITS.nameLength).overwrite(tidyUsername),
+  // Left as typed, because the first release stored passwords untidied.
   password: storableText.min(1).max(PASSWORD_MAX_LENGTH),
   workspaceId: idSchema.nullish(),
   workspaceCode: storableText
@@ -44,6 +46,9 @@ export type SignInOptions = z.infer<typeof signInOptionsSchema>;
 export const membershipSchema = z.object({ workspace: workspaceSchema, member: memberSchema });
 export type Membership = z.infer<typeof membershipSchema>;
 
+const formerWorkspaceSchema = workspaceSchema.pick({ id: true, name: true, forClients: true });
+export type FormerWorkspace = z.infer<typeof formerWorkspaceSchema>;
+
 export const accountSchema = z.object({
   userId: z.string(),
   name: z.string().nullable(),
@@ -52,6 +57,9 @@ export const accountSchema = z.object({
   language: languageSchema.nullable(),
   passwordIsTemporary: z.boolean(),
   memberships: z.array(membershipSchema),
+  deactivatedIn: z.array(formerWorkspaceSchema),
+  /** For a manager with a staff login: who would own a workspace that they made, if not they. */
+  ownerName: z.string().nullable(),
   /** Whether this server has a push gateway, and whether this sign-in's phone is registered. */
   push: z.enum(['unavailable', 'available', 'registered']),
 });
@@ -67,7 +75,7 @@ export type AccountChanges = z.infer<typeof accountChangesSchema>;
 export const passwordChangeSchema = z
   .object({ currentPassword: staffSignInSchema.shape.password, newPassword: passwordSchema })
   .refine(
-    ({ currentPassword, newPassword }) => newPassword !== currentPassword,
+    ({ currentPassword, newPassword }) => newPassword !== tidyText(currentPassword),
     explain('accounts.samePassword', 'newPassword'),
   );
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;

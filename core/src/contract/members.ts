@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { isUsername, tidyUsername } from '../accounts/usernames';
 import { LIMITS } from '../limits';
-import { foldCase } from '../text/letters';
+import { tidyText } from '../text/tidy';
 import { requiredLine, storableText } from './common';
 import { explain } from './fieldErrors';
 
@@ -10,12 +11,11 @@ export type Role = z.infer<typeof roleSchema>;
 
 const usernameSchema = z
   .string()
-  .trim()
-  .overwrite(foldCase)
-  .refine((username) => /^[a-z0-9._]{3,30}$/.test(username), explain('fields.username'));
+  .overwrite(tidyUsername)
+  .refine(isUsername, explain('fields.username'));
 
 export const PASSWORD_MAX_LENGTH = 200;
-export const passwordSchema = storableText.min(8).max(PASSWORD_MAX_LENGTH);
+export const passwordSchema = storableText.overwrite(tidyText).min(8).max(PASSWORD_MAX_LENGTH);
 
 export const newMemberSchema = z.object({
   displayName: requiredLine(LIMITS.nameLength),

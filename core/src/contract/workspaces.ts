@@ -62,6 +62,13 @@ export const workspaceSchema = z.object({
   summaryTime: z.string(),
   dayStartsAt: z.string(),
   calendarChangedOn: z.string().nullable(),
+  /** Its creator's user id. Null once they have deleted their account. */
+  createdBy: z.string().nullable(),
   createdAt: z.string(),
 });
 export type Workspace = z.infer<typeof workspaceSchema>;
+
+/** For a manager of the workspace. While its creator is in it, only they may delete it. */
+export function mayDeleteWorkspace({ createdBy }: Workspace, userId: string): boolean {
+  return createdBy === null || createdBy === userId;
+}

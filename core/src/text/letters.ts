@@ -1,3 +1,5 @@
+import { tidyText } from './tidy';
+
 /** Lower-cases text, reading İ, I and ı all as i, whatever keyboard they came from. */
 export function foldCase(text: string): string {
   return text
@@ -6,17 +8,17 @@ export function foldCase(text: string): string {
     .toLowerCase();
 }
 
-function foldForSearch(text: string): string {
-  const withoutAccents = foldCase(text)
+/** Lower-cases text and takes the marks off its letters, so that "Işık" reads "isik". */
+export function plainLetters(text: string): string {
+  return foldCase(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
-  return withoutAccents.trim();
 }
 
 /** Whether the text holds every word of the search, whatever their case and Turkish letters. */
 export function matchesSearch(text: string, search: string): boolean {
-  const folded = foldForSearch(text);
-  return foldForSearch(search)
+  const folded = plainLetters(text);
+  return plainLetters(tidyText(search))
     .split(/\s+/)
     .every((word) => folded.includes(word));
 }

@@ -1,4 +1,8 @@
-import { newWorkspaceSchema, type NewWorkspace } from '@tikir/core/contract/workspaces';
+import {
+  mayDeleteWorkspace,
+  newWorkspaceSchema,
+  type NewWorkspace,
+} from '@tikir/core/contract/workspaces';
 import { useEffect, type ReactNode } from 'react';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { FormScreen } from '../../components/frames/FormScreen';
@@ -14,7 +18,7 @@ import { refreshAccount } from '../../store/refresh';
 export function WorkspaceSettingsScreen(): ReactNode {
   const t = useT();
   const closeSaved = useCloseSaved();
-  const { workspace } = useWorkspace();
+  const { workspace, member } = useWorkspace();
   const [changeWorkspace] = useChangeWorkspaceMutation();
   const dispatch = useAppDispatch();
   useEffect(() => void dispatch(refreshAccount()), [dispatch]);
@@ -41,7 +45,9 @@ export function WorkspaceSettingsScreen(): ReactNode {
         help={t('accounts.dayStartsAtHelp')}
         {...form.field('dayStartsAt')}
       />
-      <DeleteWorkspaceButton workspace={workspace} />
+      {mayDeleteWorkspace(workspace, member.userId) && (
+        <DeleteWorkspaceButton workspace={workspace} />
+      )}
     </FormScreen>
   );
 }

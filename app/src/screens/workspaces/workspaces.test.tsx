@@ -124,8 +124,19 @@ test('deleting one of two branches opens the other', async () => {
   expect(await header('Moda Branch')).toBeOnTheScreen();
 });
 
+test('a promoted manager is not offered to delete the owner’s workspace', async () => {
+  await openApp({ as: await addManager((await openCafe()).owner) });
+
+  await openSettings();
+
+  await screen.findByText('Summary time');
+  expect(screen.queryByText('Delete workspace')).toBeNull();
+});
+
 test('a staff manager who deletes their only workspace is signed out, and told why', async () => {
-  const mert = await addManager((await openCafe()).owner);
+  const { owner } = await openCafe();
+  const mert = await addManager(owner);
+  await owner.delete('/me');
   await openApp({ as: mert });
   await openSettings();
 

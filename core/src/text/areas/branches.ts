@@ -69,6 +69,16 @@ export const branchRefusals = {
     en: 'This person is already in this workspace.',
     tr: 'Bu kişi zaten bu işyerinde.',
   },
+  creator_deletes: {
+    status: 403,
+    en: 'Only the person who created this workspace can delete it.',
+    tr: 'Bu işyerini yalnızca onu oluşturan kişi silebilir.',
+  },
+  too_many_workspaces: {
+    status: 409,
+    en: 'One owner can have at most 1,000 workspaces.',
+    tr: 'Bir kişinin en fazla 1.000 işyeri olabilir.',
+  },
   only_manager: {
     status: 409,
     en: 'You are the only manager of %{name}. First make someone else its manager, or delete it.',

@@ -9,7 +9,6 @@ import type { ColumnType, Generated, Selectable } from 'kysely';
 
 interface WorkspacesTable extends Omit<Workspace, 'id'> {
   id: Generated<string>;
-  createdBy: string | null;
   /** Grows whenever something changes that phones keep: tasks, settings, members or absences. */
   revision: Generated<number>;
   /** The last working day whose instances were made. */
@@ -46,10 +45,20 @@ export interface AccountTables {
     name: string | null;
     passwordHash: string | null;
     passwordIsTemporary: Generated<boolean>;
+    /** Of the last temporary password, once that has been replaced. It never signs in. */
+    formerTemporaryHash: string | null;
+    passwordResetAt: Instant | null;
     language: Language | null;
   };
   sessions: { tokenHash: string; userId: string; lastUsedAt: Instant; deviceToken: string | null };
-  signInAttempts: { username: string; address: string; firstAt: Instant; count: number };
+  signInAttempts: {
+    kind: 'signIn' | 'amongNamesakes' | 'afterReset' | 'passwordChange';
+    username: string | null;
+    userId: string | null;
+    address: string | null;
+    firstAt: Instant;
+    count: number;
+  };
   workspaces: WorkspacesTable;
   members: MembersTable;
   /** Actions that have taken effect, so that a repeat gets the same answer. */

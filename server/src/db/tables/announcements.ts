@@ -9,8 +9,9 @@ export interface AnnouncementTables {
     body: string;
     createdBy: string | null;
     createdAt: Instant;
+    withdrawnAt: Instant | null;
   };
-  /** Everyone whom it was sent to, and anyone who joined later and opened it. Never its author. */
+  /** Everyone whom it was sent to, and anyone who joined too late for that but opened it. Never its author. */
   announcementRecipients: {
     announcementId: string;
     memberId: string;

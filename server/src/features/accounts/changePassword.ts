@@ -3,9 +3,9 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import type { Services } from '../../services';
 import { runOnce, type ActionKey } from '../actions/runOnce';
 import type { Session } from './identify';
-import { passwordMatches } from './passwords';
+import { LAST_TEMPORARY_HASH, passwordMatches } from './passwords';
 import { endSessions } from './sessions';
-import { forgiveAttempt, takeAttempt } from './signInAttempts';
+import { forgiveAttempt, takeAttempt, type Attempt } from './signInAttempts';
 
 async function replacePassword(
   services: Services,
@@ -26,7 +26,11 @@ async function replacePassword(
 
   await trx
     .updateTable('users')
-    .set({ passwordHash: await services.hashPassword(newPassword), passwordIsTemporary: false })
+    .set({
+      passwordHash: await services.hashPassword(newPassword),
+      passwordIsTemporary: false,
+      formerTemporaryHash: LAST_TEMPORARY_HASH,
+    })
     .where('id', '=', userId)
     .execute();
   await endSessions(services, (eb) => eb('userId', '=', userId).and('tokenHash', '!=', tokenHash));
@@ -43,8 +47,7 @@ export async function changePassword(
   const { userId } = session;
   const now = services.clock.now();
 
-  // Counted for the person, from any address: whoever guesses here already holds their phone.
-  const attempt = { username: userId, address: 'changing their password' };
+  const attempt: Attempt = { kind: 'passwordChange', userId };
   if (!(await takeAttempt(db, attempt, now))) throw new Refusal('too_many_guesses');
   await runOnce(db, { userId, now }, key, async (trx) => {
     await replacePassword({ ...services, db: trx }, session, change);

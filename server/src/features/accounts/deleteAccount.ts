@@ -42,6 +42,11 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
     if (managedAlone) throw new Refusal('only_manager', { values: { name: managedAlone.name } });
 
     for (const member of members) await leaveWorkspace(trx, member, services.clock.now());
+    await trx
+      .updateTable('workspaces')
+      .set({ createdBy: null })
+      .where('createdBy', '=', userId)
+      .execute();
     await endSessions({ ...services, db: trx }, (eb) => eb('userId', '=', userId));
     await trx
       .updateTable('users')

@@ -5,25 +5,30 @@ import { compareNames } from '@tikir/core/text/letters';
 import type { Database } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Services } from '../../services';
+import { ownerOver } from '../workspaces/ownerOver';
 import type { Session } from './identify';
 
-/** The workspaces in which the user is an active member, by name. */
-export async function listMemberships(db: Database, userId: string): Promise<Membership[]> {
+/** The user's place in each of their workspaces, active or not, by the workspace's name. */
+async function listPlaces(db: Database, userId: string): Promise<Membership[]> {
   const members = await db.selectFrom('members').selectAll().where('userId', '=', userId).execute();
-  const active = members.filter((member) => member.active);
-  const isDisabledStaff = active.length === 0 && members.some((member) => member.username);
-  if (isDisabledStaff) throw new Refusal('account_disabled');
-
-  const ids = active.map((member) => member.workspaceId);
+  const ids = members.map((member) => member.workspaceId);
   const workspaces = byId(
     await db.selectFrom('workspaces').selectAll().where('id', '=', anyOf(ids)).execute(),
   );
-  return active
+  const isStaff = members.some((member) => member.username);
+  if (isStaff && !members.some((member) => member.active)) throw new Refusal('account_disabled');
+
+  return members
     .flatMap((member) => {
       const workspace = workspaces.get(member.workspaceId);
       return workspace ? [{ workspace, member }] : [];
     })
     .sort((a, b) => compareNames(a.workspace.name, b.workspace.name));
+}
+
+/** The workspaces in which the user is an active member, by name. */
+export async function listMemberships(db: Database, userId: string): Promise<Membership[]> {
+  return (await listPlaces(db, userId)).filter(({ member }) => member.active);
 }
 
 export async function readAccount({ db, push }: Services, session: Session): Promise<Account> {
@@ -34,9 +39,14 @@ export async function readAccount({ db, push }: Services, session: Session): Pro
     .where('tokenHash', '=', session.tokenHash)
     .executeTakeFirstOrThrow(() => new Refusal('not_signed_in'));
   const registration = deviceToken ? 'registered' : 'available';
+  const places = await listPlaces(db, session.userId);
+  const isStaffManager = places.some(({ member }) => member.username && member.role === 'manager');
+  const owner = isStaffManager ? await ownerOver(db, session.userId).executeTakeFirst() : undefined;
   return {
     ...user,
-    memberships: await listMemberships(db, session.userId),
+    memberships: places.filter(({ member }) => member.active),
+    deactivatedIn: places.filter(({ member }) => !member.active).map(({ workspace }) => workspace),
+    ownerName: owner && owner.userId !== session.userId ? owner.displayName : null,
     push: push ? registration : 'unavailable',
   };
 }

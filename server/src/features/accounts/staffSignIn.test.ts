@@ -15,18 +15,22 @@ async function guessTogether(times) {
   return (await Promise.allSettled(guesses)).map(({ reason }) => reason.status);
 }
 
-test.each([' deniz.k ', 'DENİZ.K', 'DENIZ.K', 'denız.k', 'deni\u0307z.k'])(
-  'the username typed as "%s" signs Deniz in',
-  async (username) => {
-    const { deniz } = await openCafe();
+test.each([
+  ' deniz.k ',
+  'DENİZ.K',
+  'DENIZ.K',
+  'denız.k',
+  'Deniz. K',
+  '\u200edeniz.k',
+  'deni\u0307z.k',
+])('the username typed as "%s" signs Deniz in', async (username) => {
+  const { deniz } = await openCafe();
 
-    expect(await memberIdOf(signInStaff({ username }))).toBe(deniz.id);
-  },
-);
+  expect(await memberIdOf(signInStaff({ username }))).toBe(deniz.id);
+});
 
 test.each([
   ['a wrong password', { password: 'not-the-password' }],
-  ['the password with a space after it', { password: `${STAFF_PASSWORD} ` }],
   ['the password in capitals', { password: STAFF_PASSWORD.toUpperCase() }],
   ['an unknown username', { username: 'nobody' }],
 ])('%s gets the one answer that gives nothing away', async (_case, details) => {

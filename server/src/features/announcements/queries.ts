@@ -16,11 +16,9 @@ type Joined = Tables & {
   own: Nullable<Tables['announcementRecipients']>;
 };
 
-/** The workspace's announcements as the caller may see them, newest first. */
-export function selectAnnouncements(
-  db: Database,
-  { member, workspace }: Caller,
-): SelectQueryBuilder<Joined, 'announcements' | 'author' | 'own', Announcement> {
+type Announcements = SelectQueryBuilder<Joined, 'announcements' | 'author' | 'own', Announcement>;
+
+export function selectEvenWithdrawn(db: Database, { member, workspace }: Caller): Announcements {
   return db
     .selectFrom('announcements')
     .leftJoin('members as author', 'author.id', 'announcements.createdBy')
@@ -41,4 +39,9 @@ export function selectAnnouncements(
     )
     .where('announcements.workspaceId', '=', workspace.id)
     .orderBy('announcements.sequence', 'desc');
+}
+
+/** The workspace's announcements as the caller may see them, newest first. */
+export function selectAnnouncements(db: Database, caller: Caller): Announcements {
+  return selectEvenWithdrawn(db, caller).where('announcements.withdrawnAt', 'is', null);
 }

@@ -13,6 +13,7 @@ import { findAnnouncement } from './findAnnouncement';
 import { listAnnouncements, listUnreadAnnouncements } from './listAnnouncements';
 import { markAnnouncementRead } from './markAnnouncementRead';
 import { postAnnouncement } from './postAnnouncement';
+import { withdrawAnnouncement } from './withdrawAnnouncement';
 
 export function announcementRoutes(api: Api, services: Services): void {
   const { db } = services;
@@ -45,6 +46,12 @@ export function announcementRoutes(api: Api, services: Services): void {
     config: { access: 'member' },
     schema: { params: idParamsSchema, response: { 200: announcementDetailsSchema } },
     handler: ({ caller, params }) => findAnnouncement(db, caller, params.id),
+  });
+
+  api.delete('/announcements/:id', {
+    config: { access: 'manager' },
+    schema: { params: idParamsSchema, response: { 200: announcementSchema } },
+    handler: ({ caller, params }) => withdrawAnnouncement(db, caller, params.id),
   });
 
   api.post('/announcements/:id/read', {

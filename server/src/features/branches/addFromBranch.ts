@@ -1,19 +1,20 @@
 import type { BranchAddition } from '@tikir/core/contract/branches';
 import type { Member } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { Database } from '../../db/database';
 import { refuseOn } from '../../db/errors';
+import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
-import { CAN_SIGN_IN, insertMember, workspacesManagedBy } from '../members/queries';
+import { admitMember } from '../members/admitMember';
+import { CAN_SIGN_IN, workspacesManagedBy } from '../members/queries';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 
 /** Gives someone from another of the manager's workspaces a place in this one, under one login. */
 export function addFromBranch(
-  db: Database,
+  services: Services,
   caller: Caller,
   input: BranchAddition,
 ): Promise<Member> {
-  return reviseWorkspace(db, caller, async (trx, { workspace }) => {
+  return reviseWorkspace(services.db, caller, async (trx, current) => {
     const person = await trx
       .selectFrom('members')
       .innerJoin('users', 'users.id', 'members.userId')
@@ -29,8 +30,7 @@ export function addFromBranch(
     if (person.passwordIsTemporary) throw new Refusal('their_password_first');
     if (input.username && !person.username) throw new Refusal('owner_has_no_password');
 
-    return insertMember(trx, {
-      workspaceId: workspace.id,
+    return admitMember({ ...services, db: trx }, current, {
       userId: person.userId,
       displayName: person.displayName,
       username: input.username ?? person.username,

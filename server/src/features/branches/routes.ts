@@ -8,7 +8,9 @@ import type { Services } from '../../services';
 import { addFromBranch } from './addFromBranch';
 import { listBranchPeople } from './listBranchPeople';
 
-export function branchRoutes(api: Api, { db }: Services): void {
+export function branchRoutes(api: Api, services: Services): void {
+  const { db } = services;
+
   api.get('/branches/people', {
     config: { access: 'manager' },
     schema: { response: { 200: listOf(branchPersonSchema) } },
@@ -19,6 +21,8 @@ export function branchRoutes(api: Api, { db }: Services): void {
     config: { access: 'manager' },
     schema: { body: branchAdditionSchema, response: { 200: memberSchema } },
     handler: (request) =>
-      createOnce(db, request, (trx) => addFromBranch(trx, request.caller, request.body)),
+      createOnce(db, request, (trx) =>
+        addFromBranch({ ...services, db: trx }, request.caller, request.body),
+      ),
   });
 }

@@ -6,8 +6,9 @@ import type { LibraryList } from '@tikir/core/library/types';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { insertTask } from '../tasks/createTask';
+import { updateTask } from '../tasks/updateTask';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
-import { libraryKeyOf, readAddedTasks, tasksFrom } from './addedTasks';
+import { libraryKeyOf, readOwnTasks, tasksFrom } from './addedTasks';
 
 function findList(id: string): LibraryList {
   const list = businessTypes.flatMap(({ lists }) => lists).find((one) => one.id === id);
@@ -15,7 +16,7 @@ function findList(id: string): LibraryList {
   return list;
 }
 
-/** Makes an unassigned task of each item that the workspace lacks, and returns those. */
+/** Gives the workspace an unassigned task for each item that it lacks, and returns those. */
 export async function addTemplate(
   db: Database,
   caller: Caller,
@@ -28,13 +29,15 @@ export async function addTemplate(
   const dueDate = input.dueDate ?? `${caller.today.slice(0, 4)}-12-31`;
 
   return reviseWorkspace(db, caller, async (trx, current) => {
-    const added = await readAddedTasks(trx, current);
-    const missing = list.items.filter((item) => !added.has(libraryKeyOf(list, item)));
+    const present = tasksFrom(list, await readOwnTasks(trx, current));
     // They join the rest of their list, which may be under its name in the other language.
-    const listName = tasksFrom(list, added)[0]?.list ?? list.name[locale];
+    const listName = [...present.values()][0]?.list ?? list.name[locale];
 
     const tasks: Task[] = [];
-    for (const item of missing) {
+    for (const task of present.values()) {
+      if (task.needsNewDate) tasks.push(await updateTask(trx, caller, task.id, { dueDate }));
+    }
+    for (const item of list.items.filter((one) => !present.has(one))) {
       const task = await insertTask(trx, current, {
         ...item,
         title: item.title[locale],

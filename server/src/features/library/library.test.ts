@@ -39,10 +39,14 @@ test('a list added with no body is in the workspace’s language', async () => {
 test('every list becomes the tasks that its preview shows, in order', async () => {
   const { owner } = await openCafe();
 
-  for (const { id, name, completion, items } of await owner.list('/templates?locale=tr')) {
+  for (const { id } of await owner.list('/templates')) {
+    const previews = await owner.list('/templates?locale=tr');
+    const { name, completion, items } = previews.find((one) => one.id === id);
     const tasks = await add(owner, id, { locale: 'tr', dueDate: '2027-12-31' });
 
-    const shown = items.map(({ added, ...item }) => ({ ...item, list: name, completion }));
+    const shown = items
+      .filter(({ added }) => !added)
+      .map(({ added, ...item }) => ({ ...item, list: name, completion }));
     expect(tasks, id).toMatchObject(shown);
   }
   expect((await owner.list('/tasks')).length).toBeGreaterThan(300);

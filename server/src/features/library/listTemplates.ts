@@ -1,9 +1,35 @@
 import type { Template } from '@tikir/core/contract/library';
 import { businessTypes } from '@tikir/core/library/catalogue';
+import type { BusinessType, LibraryList } from '@tikir/core/library/types';
 import type { Language } from '@tikir/core/text/phrases';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
-import { libraryKeyOf, readAddedTasks, tasksFrom } from './addedTasks';
+import { readOwnTasks, tasksFrom, type OwnTask } from './addedTasks';
+
+function toTemplate(
+  type: BusinessType,
+  list: LibraryList,
+  tasks: OwnTask[],
+  locale: Language,
+): Template {
+  const added = new Map([...tasksFrom(list, tasks)].filter(([, task]) => !task.needsNewDate));
+  return {
+    id: list.id,
+    businessType: type.id,
+    businessTypeName: type.name[locale],
+    locale,
+    name: list.name[locale],
+    completion: list.completion,
+    items: list.items.map((item) => ({
+      ...item,
+      title: item.title[locale],
+      added: added.has(item),
+    })),
+    unassignedTaskIds: [...added.values()]
+      .filter(({ isAssigned }) => !isAssigned)
+      .map(({ id }) => id),
+  };
+}
 
 /** Every ready-made list, with what the workspace already has of it. */
 export async function listTemplates(
@@ -11,23 +37,8 @@ export async function listTemplates(
   caller: Caller,
   locale: Language = caller.workspace.language,
 ): Promise<Template[]> {
-  const added = await readAddedTasks(db, caller);
+  const tasks = await readOwnTasks(db, caller);
   return businessTypes.flatMap((type) =>
-    type.lists.map((list) => ({
-      id: list.id,
-      businessType: type.id,
-      businessTypeName: type.name[locale],
-      locale,
-      name: list.name[locale],
-      completion: list.completion,
-      items: list.items.map((item) => ({
-        ...item,
-        title: item.title[locale],
-        added: added.has(libraryKeyOf(list, item)),
-      })),
-      unassignedTaskIds: tasksFrom(list, added)
-        .filter(({ isAssigned }) => !isAssigned)
-        .map(({ id }) => id),
-    })),
+    type.lists.map((list) => toTemplate(type, list, tasks, locale)),
   );
 }

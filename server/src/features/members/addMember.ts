@@ -1,24 +1,23 @@
 import type { Member, NewMember } from '@tikir/core/contract/members';
-import type { Caller } from '../accounts/identify';
 import type { Services } from '../../services';
+import type { Caller } from '../accounts/identify';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
-import { insertMember } from './queries';
+import { admitMember } from './admitMember';
 
 export async function addMember(
-  { db, hashPassword }: Services,
+  services: Services,
   caller: Caller,
   input: NewMember,
 ): Promise<Member> {
   const { displayName, username, role = 'employee' } = input;
-  const passwordHash = await hashPassword(input.password);
-  return reviseWorkspace(db, caller, async (trx, { workspace }) => {
+  const passwordHash = await services.hashPassword(input.password);
+  return reviseWorkspace(services.db, caller, async (trx, current) => {
     const user = await trx
       .insertInto('users')
       .values({ passwordHash, passwordIsTemporary: true })
       .returning('id')
       .executeTakeFirstOrThrow();
-    return insertMember(trx, {
-      workspaceId: workspace.id,
+    return admitMember({ ...services, db: trx }, current, {
       userId: user.id,
       displayName,
       username,

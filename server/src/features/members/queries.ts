@@ -1,7 +1,6 @@
 import { Refusal } from '@tikir/core/contract/refusal';
-import { LIMITS } from '@tikir/core/limits';
 import { compareNames } from '@tikir/core/text/letters';
-import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import { refuseOn } from '../../db/errors';
 import type { Tables } from '../../db/tables';
@@ -54,23 +53,4 @@ export function findMember(db: Database, workspaceId: string, id: string): Promi
     .where('workspaceId', '=', workspaceId)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-}
-
-/** Call it inside `reviseWorkspace`, so that two additions can't both take the last place. */
-export async function insertMember(
-  trx: Database,
-  member: Insertable<Tables['members']>,
-): Promise<MemberRow> {
-  const { count } = await trx
-    .selectFrom('members')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('workspaceId', '=', member.workspaceId)
-    .executeTakeFirstOrThrow();
-  if (count >= LIMITS.members) throw new Refusal('too_many_members');
-  return trx
-    .insertInto('members')
-    .values(member)
-    .returningAll()
-    .executeTakeFirstOrThrow()
-    .catch(refuseTakenUsername);
 }

@@ -2,6 +2,7 @@ import type { Member } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
 import type { Services } from '../../services';
+import { LAST_TEMPORARY_HASH } from '../accounts/passwords';
 import { endSessions } from '../accounts/sessions';
 import { forgetChats } from '../telegram/linking';
 import { workspacesManagedBy } from './queries';
@@ -15,12 +16,13 @@ async function managesEveryWorkspaceOf(
     .selectFrom('members')
     .select('id')
     .where('userId', '=', person.userId)
+    .where('active', '=', true)
     .where('workspaceId', 'not in', workspacesManagedBy(db, manager.userId))
     .execute();
   return beyondReach.length === 0;
 }
 
-/** Gives a person a new temporary password, and signs them out everywhere, Telegram too. */
+/** Gives a person a new temporary password, lifts their lockout, and signs them out, Telegram too. */
 export async function resetPassword(
   services: Services,
   manager: Member,
@@ -41,9 +43,15 @@ export async function resetPassword(
   }
   await services.db
     .updateTable('users')
-    .set({ passwordHash, passwordIsTemporary: true })
+    .set({
+      passwordHash,
+      passwordIsTemporary: true,
+      formerTemporaryHash: LAST_TEMPORARY_HASH,
+      passwordResetAt: services.clock.now(),
+    })
     .where('id', '=', person.userId)
     .execute();
+  await services.db.deleteFrom('signInAttempts').where('userId', '=', person.userId).execute();
   await forgetChats(services.db, 'userId', person.userId);
   await endSessions(services, (eb) => eb('userId', '=', person.userId));
 }

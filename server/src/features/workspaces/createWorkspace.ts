@@ -7,12 +7,16 @@ import {
   type NewWorkspace,
   type Workspace,
 } from '@tikir/core/contract/workspaces';
+import { LIMITS } from '@tikir/core/limits';
 import { ringsAt } from '@tikir/core/reminders/ringing';
 import { translator } from '@tikir/core/text/translate';
+import type { Database } from '../../db/database';
 import type { Services } from '../../services';
 import type { Session } from '../accounts/identify';
 import { readAccount } from '../accounts/readAccount';
 import { runOnce, type ActionKey } from '../actions/runOnce';
+import { refuseTakenUsername } from '../members/queries';
+import { ownerOver, type Founder } from './ownerOver';
 
 // Without the letters and digits that people mistake for each other.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPRSTUVYZ23456789';
@@ -31,6 +35,30 @@ function checkMayCreate(account: Account): void {
   if (account.passwordIsTemporary) throw new Refusal('own_password_first');
 }
 
+async function checkRoomForAnother(trx: Database, creatorId: string): Promise<void> {
+  // Locked, so that two calls at once can't both take the last place.
+  await trx.selectFrom('users').select('id').where('id', '=', creatorId).forNoKeyUpdate().execute();
+  const { count } = await trx
+    .selectFrom('workspaces')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('createdBy', '=', creatorId)
+    .executeTakeFirstOrThrow();
+  if (count >= LIMITS.workspacesOfOwner) throw new Refusal('too_many_workspaces');
+}
+
+/** The caller, under the names that they have in their other workspaces. */
+function asFounder({ userId, name, memberships }: Account, input: NewWorkspace): Founder {
+  const elsewhere = memberships[0]?.member;
+  return {
+    userId,
+    displayName:
+      elsewhere?.displayName ??
+      name ??
+      translator(input.language)(input.forClients ? 'team.coach' : 'team.manager'),
+    username: elsewhere?.username ?? null,
+  };
+}
+
 export async function createWorkspace(
   services: Services,
   session: Session,
@@ -44,15 +72,22 @@ export async function createWorkspace(
   const settings = { ...WORKSPACE_DEFAULTS, ...input };
   const today = todayAt(settings, now);
   const summaryHasPassed = ringsAt(settings, today, settings.summaryTime) <= now;
-  const elsewhere = account.memberships[0]?.member;
+  const maker = asFounder(account, input);
 
   return runOnce(services.db, { userId: account.userId, now }, key, async (trx) => {
+    // Locked, so that the owner can't delete their account meanwhile.
+    const owner = account.provider
+      ? undefined
+      : await ownerOver(trx, maker.userId).forNoKeyUpdate('users').executeTakeFirst();
+    const creator = owner ?? maker;
+    await checkRoomForAnother(trx, creator.userId);
+
     const workspace = await trx
       .insertInto('workspaces')
       .values({
         ...settings,
         code: newCode(),
-        createdBy: account.userId,
+        createdBy: creator.userId,
         createdAt: now,
         openedDay: today,
         summaryDay: summaryHasPassed ? today : null,
@@ -60,17 +95,14 @@ export async function createWorkspace(
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await trx
-      .insertInto('members')
-      .values({
-        workspaceId: workspace.id,
-        userId: account.userId,
-        displayName:
-          elsewhere?.displayName ?? account.name ?? translator(input.language)('team.manager'),
-        username: elsewhere?.username,
-        role: 'manager',
-      })
-      .execute();
+    const managers = creator.userId === maker.userId ? [maker] : [creator, maker];
+    for (const manager of managers) {
+      await trx
+        .insertInto('members')
+        .values({ ...manager, workspaceId: workspace.id, role: 'manager' })
+        .execute()
+        .catch(refuseTakenUsername);
+    }
     return workspace;
   });
 }

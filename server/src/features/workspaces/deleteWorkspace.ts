@@ -1,4 +1,10 @@
-import { workspaceDeletionSchema, type WorkspaceDeletion } from '@tikir/core/contract/workspaces';
+import type { Member } from '@tikir/core/contract/members';
+import { Refusal } from '@tikir/core/contract/refusal';
+import {
+  mayDeleteWorkspace,
+  workspaceDeletionSchema,
+  type WorkspaceDeletion,
+} from '@tikir/core/contract/workspaces';
 import pTimeout from 'p-timeout';
 import type { Services } from '../../services';
 import { dropUnusedLogins } from '../accounts/dropUnusedLogins';
@@ -23,12 +29,13 @@ async function unregisterPhones({ push, log }: Services, phones: MemberPhone[]):
 /** Deletes a workspace, all that it holds, and the staff logins that belonged to it alone. */
 export async function deleteWorkspace(
   services: Services,
-  workspaceId: string,
+  { workspaceId, userId }: Member,
   confirmation: WorkspaceDeletion,
 ): Promise<void> {
   const phones = await services.db.transaction().execute(async (trx) => {
-    const { name } = await lockChecklists(trx, workspaceId);
-    workspaceDeletionSchema(name).parse(confirmation);
+    const workspace = await lockChecklists(trx, workspaceId);
+    if (!mayDeleteWorkspace(workspace, userId)) throw new Refusal('creator_deletes');
+    workspaceDeletionSchema(workspace.name).parse(confirmation);
 
     const people = await trx
       .selectFrom('members')

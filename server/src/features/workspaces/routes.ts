@@ -62,7 +62,7 @@ export function workspaceRoutes(api: Api, services: Services): void {
     schema: { params: idParamsSchema, body: typedNameSchema, response: { 200: emptyReplySchema } },
     handler: async ({ caller, params, body }) => {
       if (params.id !== caller.workspace.id) throw new Refusal('workspace_not_found');
-      await deleteWorkspace(services, caller.workspace.id, body);
+      await deleteWorkspace(services, caller.member, body);
       return {};
     },
   });

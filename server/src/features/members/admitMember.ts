@@ -1,0 +1,37 @@
+import { Refusal } from '@tikir/core/contract/refusal';
+import { LIMITS } from '@tikir/core/limits';
+import type { Insertable } from 'kysely';
+import type { Tables } from '../../db/tables';
+import type { MemberRow } from '../../db/tables/accounts';
+import type { Services } from '../../services';
+import type { WorkspaceNow } from '../accounts/identify';
+import { sendRecentAnnouncements } from '../announcements/sendAnnouncement';
+import { refuseTakenUsername } from './queries';
+
+/**
+ * Gives a login a place in the workspace. Call it inside `reviseWorkspace`, with its transaction as
+ * `services.db`, so that two additions can't both take the last place.
+ */
+export async function admitMember(
+  services: Services,
+  current: WorkspaceNow,
+  person: Omit<Insertable<Tables['members']>, 'workspaceId'>,
+): Promise<MemberRow> {
+  const trx = services.db;
+  const workspaceId = current.workspace.id;
+  const { count } = await trx
+    .selectFrom('members')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('workspaceId', '=', workspaceId)
+    .executeTakeFirstOrThrow();
+  if (count >= LIMITS.members) throw new Refusal('too_many_members');
+
+  const member = await trx
+    .insertInto('members')
+    .values({ ...person, workspaceId })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(refuseTakenUsername);
+  await sendRecentAnnouncements(services, current, member.id);
+  return member;
+}
