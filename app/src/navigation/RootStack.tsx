@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, type ReactNode } from 'react';
 import { WorkspaceContext } from '../contexts/workspace';
 import { useAppSelector, useT } from '../hooks/useStore';
+import { useWordsFor } from '../hooks/useWordsFor';
 import { DeleteAccountScreen } from '../screens/accounts/DeleteAccountScreen';
 import { StaffSignInScreen } from '../screens/accounts/StaffSignInScreen';
 import { WelcomeScreen } from '../screens/accounts/WelcomeScreen';
@@ -17,6 +18,7 @@ const Stack = createNativeStackNavigator<Routes>();
 /** Holds only the screens that the person may see now: signed out, choosing a workspace, or in one. */
 export function RootStack(): ReactNode {
   const t = useT();
+  const forClients = useWordsFor({ forClients: true });
   const open = useContext(WorkspaceContext);
   const isSignedIn = useAppSelector(({ session }) => session.signIn !== null);
   const stacked = Object.entries(STACKED_SCREENS).filter(
@@ -34,7 +36,9 @@ export function RootStack(): ReactNode {
           <Stack.Screen
             name="StaffSignIn"
             component={StaffSignInScreen}
-            options={{ title: t('accounts.staffSignIn') }}
+            options={({ route }) => ({
+              title: (route.params?.for === 'clients' ? forClients : t)('accounts.staffSignIn'),
+            })}
           />
         </Stack.Group>
       )}

@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../components/common/Avatar';
 import { Icon } from '../components/common/Icon';
-import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { InboxButton } from '../components/reminders/InboxButton';
+import { LostWorkspaces } from '../components/workspaces/LostWorkspaces';
 import { SwitcherSheet } from '../components/workspaces/SwitcherSheet';
+import { WorkspaceName } from '../components/workspaces/WorkspaceName';
 import { useWorkspace } from '../contexts/workspace';
 import { useT } from '../hooks/useStore';
-import { LARGEST_HEADER_TEXT, TOUCH_SIZE } from '../theme/themes';
+import { GUTTER, TOUCH_SIZE } from '../theme/themes';
 import { HeaderBar } from './HeaderBar';
 
 export function WorkspaceHeader(): ReactNode {
@@ -17,30 +18,27 @@ export function WorkspaceHeader(): ReactNode {
   const { name } = useWorkspace().workspace;
   const [isSwitching, setIsSwitching] = useState(false);
   return (
-    <HeaderBar>
-      <Touchable
-        aria-label={`${name}, ${t('accounts.switchWorkspace')}`}
-        onPress={() => setIsSwitching(true)}
-        style={styles.switcher}
-      >
-        <Avatar of="workspace" name={name} />
-        <Text
-          variant="row"
-          numberOfLines={1}
-          maxFontSizeMultiplier={LARGEST_HEADER_TEXT}
-          style={styles.name}
+    <>
+      <HeaderBar>
+        <Touchable
+          aria-label={`${name}, ${t('accounts.switchWorkspace')}`}
+          onPress={() => setIsSwitching(true)}
+          style={styles.switcher}
         >
-          {name}
-        </Text>
-        <Icon of={ChevronDown} />
-      </Touchable>
-      <InboxButton />
-      {isSwitching && <SwitcherSheet onClose={() => setIsSwitching(false)} />}
-    </HeaderBar>
+          <Avatar of="workspace" name={name} />
+          <WorkspaceName />
+          <Icon of={ChevronDown} />
+        </Touchable>
+        <InboxButton />
+        {isSwitching && <SwitcherSheet onClose={() => setIsSwitching(false)} />}
+      </HeaderBar>
+      <LostWorkspaces style={styles.news} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  news: { paddingHorizontal: GUTTER, paddingTop: 12 },
   switcher: {
     flex: 1,
     flexDirection: 'row',
@@ -49,5 +47,4 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     marginLeft: 12,
   },
-  name: { marginLeft: 8, fontSize: 20, fontWeight: '700' },
 });

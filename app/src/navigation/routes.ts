@@ -12,10 +12,13 @@ import { taskScreens, type TaskRoutes } from '../screens/tasks/routes';
 import { teamScreens, type TeamRoutes } from '../screens/team/routes';
 import { workspaceScreens, type WorkspaceRoutes } from '../screens/workspaces/routes';
 import type { ScreenEntry } from './screenTable';
+import type { SignInParams } from './signInLink';
 
 export type TabRoutes = Record<'Home' | 'Tasks' | 'Time' | 'Team' | 'Leave' | 'More', undefined>;
 
-type EntranceRoutes = Record<'Welcome' | 'StaffSignIn' | 'Workspaces', undefined>;
+type EntranceRoutes = Record<'Welcome' | 'Workspaces', undefined> & {
+  StaffSignIn: SignInParams | undefined;
+};
 
 export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & EntranceRoutes &
   AccountRoutes &

@@ -1,5 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { mayCreateWorkspace, type Account } from '@tikir/core/contract/accounts';
+import isEqual from 'fast-deep-equal';
+import { lostWorkspacesAfter, type LostWorkspace } from './lostWorkspaces';
 import { signedOut } from './session';
 import { withSameParts } from './withSameParts';
 
@@ -10,6 +12,8 @@ interface AccountState {
   alertsPutOff: boolean;
   /** The same, when asked to replace a temporary password. */
   passwordPutOff: boolean;
+  /** Kept until they have read of it. A copy that the first release stored has none. */
+  lost?: LostWorkspace[];
 }
 
 const initialState: AccountState = {
@@ -27,6 +31,8 @@ export const accountSlice = createSlice({
   initialState,
   reducers: {
     accountRead(account, { payload }: PayloadAction<Account>) {
+      const lost = lostWorkspacesAfter(account.lost ?? [], account.details, payload);
+      if (!isEqual(lost, account.lost ?? [])) account.lost = lost;
       account.details = withSameParts(account.details, payload);
       const [only, another] = payload.memberships;
       if (only && !another) account.workspaceId = only.workspace.id;
@@ -37,6 +43,9 @@ export const accountSlice = createSlice({
     workspaceDeleted({ details }, { payload }: PayloadAction<string>) {
       if (!details) return;
       details.memberships = details.memberships.filter(({ workspace }) => workspace.id !== payload);
+    },
+    lossRead(account, { payload }: PayloadAction<string>) {
+      account.lost = account.lost?.filter(({ id }) => id !== payload);
     },
     alertsPutOff(account) {
       account.alertsPutOff = true;
@@ -51,6 +60,12 @@ export const accountSlice = createSlice({
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
-export const { accountRead, workspaceChosen, workspaceDeleted, alertsPutOff, passwordPutOff } =
-  accountSlice.actions;
+export const {
+  accountRead,
+  workspaceChosen,
+  workspaceDeleted,
+  lossRead,
+  alertsPutOff,
+  passwordPutOff,
+} = accountSlice.actions;
 export const { selectMayCreateWorkspace } = accountSlice.selectors;

@@ -31,4 +31,8 @@ export function selectLanguage({ account, phone, session }: RootState): Language
   return account.details?.language ?? phone.language ?? session.phoneLanguage;
 }
 
-export const selectTranslate = createSelector([selectLanguage], translator);
+function selectForClients(state: RootState): boolean {
+  return selectMembership(state)?.workspace.forClients ?? false;
+}
+
+export const selectTranslate = createSelector([selectLanguage, selectForClients], translator);

@@ -16,6 +16,8 @@ export interface RefusalDetails {
   values?: TextValues;
   /** The input that caused it, so that a form can show the message there. */
   field?: string;
+  /** Words it for a coach's workspace, where the caller was not let into one. */
+  forClients?: boolean;
 }
 
 /** A "no" that the user can understand, as opposed to a fault of ours. */

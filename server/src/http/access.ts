@@ -40,8 +40,10 @@ async function admit(
 
   if (!workspaceId) throw new Refusal('workspace_missing');
   if (!member || !workspace) throw new Refusal('workspace_not_found');
-  if (!member.active) throw new Refusal('account_disabled');
-  if (access === 'manager' && member.role !== 'manager') throw new Refusal('managers_only');
+  const { forClients } = workspace;
+  if (!member.active) throw new Refusal('account_disabled', { forClients });
+  if (access === 'manager' && member.role !== 'manager')
+    throw new Refusal('managers_only', { forClients });
   const today = await ensureTodayIsOpen(db, workspace, now);
   request.caller = { member, workspace, now, today };
 }

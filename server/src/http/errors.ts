@@ -1,16 +1,16 @@
 import { fieldErrors } from '@tikir/core/contract/fieldErrors';
 import { Refusal } from '@tikir/core/contract/refusal';
-import { LANGUAGES } from '@tikir/core/text/phrases';
-import { translator, type Translate } from '@tikir/core/text/translate';
+import { LANGUAGES, type Language } from '@tikir/core/text/phrases';
+import { translator } from '@tikir/core/text/translate';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 import { ZodError } from 'zod';
 import { isConnectionError, isMissingParent } from '../db/errors';
 import type { Api } from './api';
 
-function readersLanguage(request: FastifyRequest): Translate {
+function readersLanguage(request: FastifyRequest): Language {
   const preferred = new Negotiator(request).language(['en', 'tr']);
-  return translator(LANGUAGES.find((language) => language === preferred) ?? 'en');
+  return LANGUAGES.find((language) => language === preferred) ?? 'en';
 }
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
@@ -26,7 +26,9 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const t = readersLanguage(request);
+  const details = error instanceof Refusal ? error.details : {};
+  const forClients = details.forClients ?? request.caller?.workspace.forClients;
+  const t = translator(readersLanguage(request), forClients);
   if (error instanceof ZodError) {
     const fields = fieldErrors(error, t);
     const message = [t('refusals.bad_input'), ...new Set(Object.values(fields))].join(' ');

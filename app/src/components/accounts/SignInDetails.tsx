@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useDevice } from '../../contexts/device';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
+import { signInPath } from '../../navigation/signInLink';
 import { shareText } from '../../services/device/shareText';
 import { showFailure } from '../../services/notices';
 import { Banner } from '../common/Banner';
@@ -30,18 +31,27 @@ export function SignInDetails({ member, password, outcome }: Props): ReactNode {
   const navigation = useNavigation();
   const { workspace } = useWorkspace();
   const { serverUrl } = useDevice();
+  const path = signInPath({
+    ...(workspace.forClients && { for: 'clients' }),
+    username: member.username ?? '',
+    code: workspace.code,
+  });
   const details: [TextKey, string | null | undefined][] = [
     ['accounts.username', member.username],
     ['team.temporaryPassword', password],
     ['accounts.workspaceCode', workspace.code],
-    ['team.webAddress', serverUrl],
+    ['team.signInLink', `${serverUrl}/${path}`],
   ];
   const known = details.filter(([, value]) => value);
 
   const share = (): void => {
     // The message is for the staff, who may not read the app in their manager's language.
-    const write = translator(workspace.language);
-    const names = { name: member.displayName, workspace: workspace.name };
+    const write = translator(workspace.language, workspace.forClients);
+    const names = {
+      name: member.displayName,
+      workspace: workspace.name,
+      button: write('accounts.staffSignIn'),
+    };
     const lines = known.map(([label, value]) => `${write(label)}: ${value}`);
     shareText(t, [write('team.detailsGreeting', names), '', ...lines].join('\n')).catch(
       showFailure,

@@ -7,6 +7,9 @@ export interface Option<Value> {
   value: Value;
   label: string;
   spokenLabel?: string;
+  /** In a picker's sheet: a second line, and more words by which its search finds it. */
+  help?: string;
+  keywords?: string;
 }
 
 export interface ChoiceProps<Value> extends FieldProps {

@@ -6,6 +6,7 @@ import { useT } from '../../hooks/useStore';
 import { GUTTER } from '../../theme/themes';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
+import { Column } from '../common/Layout';
 import { NoMatches } from '../common/NoMatches';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
@@ -47,19 +48,24 @@ export function PickerSheet<Value>({
         </View>
       )}
       <FlatList
-        data={options.filter(({ label }) => matchesSearch(label, search))}
+        data={options.filter(({ label, keywords = '' }) =>
+          matchesSearch(`${label} ${keywords}`, search),
+        )}
         keyExtractor={({ value }) => String(value)}
         keyboardShouldPersistTaps="handled"
         style={isLong && styles.long}
         ListEmptyComponent={<NoMatches />}
-        renderItem={({ item: { value, label } }) => (
+        renderItem={({ item: { value, label, help } }) => (
           <Touchable
             role={many ? 'checkbox' : 'radio'}
             aria-checked={chosen.includes(value)}
             onPress={() => onPick(value)}
             style={styles.option}
           >
-            <Text>{label}</Text>
+            <Column gap={0} fill>
+              <Text>{label}</Text>
+              {help ? <Text variant="quiet">{help}</Text> : null}
+            </Column>
             {chosen.includes(value) && <Icon of={Check} tone="primary" />}
           </Touchable>
         )}

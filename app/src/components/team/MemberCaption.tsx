@@ -16,8 +16,11 @@ export function MemberCaption({
   const { workspace } = useWorkspace();
   const help = [roleName(t, workspace, role), username].filter(Boolean).join(' · ');
   return (
-    <Caption picture={<Avatar name={displayName} />} title={displayName} help={help}>
-      {!active && <Badge label={t('team.deactivated')} />}
-    </Caption>
+    <Caption
+      picture={<Avatar name={displayName} />}
+      title={displayName}
+      help={help}
+      badge={!active && <Badge label={t('team.deactivated')} />}
+    />
   );
 }

@@ -1,12 +1,12 @@
 import { ROLES, type Role } from '@tikir/core/contract/members';
 import { roleName } from '@tikir/core/text/roleName';
+import Lock from 'lucide-react-native/icons/lock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { ChoiceField } from '../fields/ChoiceField';
-import { PasswordField } from '../fields/PasswordField';
 import { TextField } from '../fields/TextField';
 
 export function NameField(binding: Binding<string>): ReactNode {
@@ -22,13 +22,18 @@ export function NameField(binding: Binding<string>): ReactNode {
   );
 }
 
+/** Shown openly, and kept out of the manager's own saved passwords: it is for handing over. */
 export function TemporaryPasswordField(binding: Binding<string>): ReactNode {
   const t = useT();
   return (
-    <PasswordField
+    <TextField
       label={t('team.temporaryPassword')}
-      help={t('team.passwordHelp')}
-      autoComplete="new-password"
+      help={t('team.temporaryPasswordHelp')}
+      icon={Lock}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="off"
+      selectTextOnFocus
       {...binding}
     />
   );

@@ -1,7 +1,8 @@
 import { workspaceDeletionSchema, type Workspace } from '@tikir/core/contract/workspaces';
 import type { ReactNode } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useWordsFor } from '../../hooks/useWordsFor';
 import { useDeleteWorkspaceMutation } from '../../services/api/workspaces';
 import { showNotice } from '../../services/notices';
 import { workspaceDeleted } from '../../store/account';
@@ -15,8 +16,9 @@ interface Props {
   onClose: () => void;
 }
 
-export function DeleteWorkspaceSheet({ workspace: { id, name }, onClose }: Props): ReactNode {
-  const t = useT();
+export function DeleteWorkspaceSheet({ workspace, onClose }: Props): ReactNode {
+  const { id, name } = workspace;
+  const t = useWordsFor(workspace);
   const dispatch = useAppDispatch();
   const [deleteWorkspace] = useDeleteWorkspaceMutation();
   const takesOwnLogin = useAppSelector(

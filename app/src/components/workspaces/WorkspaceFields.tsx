@@ -1,6 +1,4 @@
-import { timeZoneNames } from '@tikir/core/calendar/workingDay';
 import type { NewWorkspace } from '@tikir/core/contract/workspaces';
-import Globe from 'lucide-react-native/icons/globe';
 import Store from 'lucide-react-native/icons/store';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
@@ -9,15 +7,14 @@ import { useT } from '../../hooks/useStore';
 import { LanguageChips } from '../accounts/LanguageChips';
 import { ChoiceField } from '../fields/ChoiceField';
 import { Field } from '../fields/Field';
-import { PickerField } from '../fields/PickerField';
 import { TextField } from '../fields/TextField';
+import { TimeZoneField } from './TimeZoneField';
 
 export type WorkspaceValues = Required<NewWorkspace>;
 
 /** What a workspace is made with. */
 export function WorkspaceFields({ form }: { form: SchemaForm<WorkspaceValues> }): ReactNode {
   const t = useT();
-  const zones = timeZoneNames().map((value) => ({ value, label: value.replaceAll('_', ' ') }));
   const grace = form.field('lateGraceMin');
   const { forClients } = form.values;
   return (
@@ -38,12 +35,7 @@ export function WorkspaceFields({ form }: { form: SchemaForm<WorkspaceValues> })
         ]}
         {...form.field('forClients')}
       />
-      <PickerField
-        label={t('accounts.timeZone')}
-        icon={Globe}
-        options={zones}
-        {...form.field('timeZone')}
-      />
+      <TimeZoneField {...form.field('timeZone')} />
       <Field label={t('accounts.language')} help={t('accounts.workspaceLanguageHelp')}>
         <LanguageChips {...form.field('language')} />
       </Field>

@@ -6,6 +6,7 @@ import { Card } from '../../components/common/Card';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { MemberCaption } from '../../components/team/MemberCaption';
 import { TemporaryPasswordField } from '../../components/team/PersonFields';
+import { suggestPassword } from '../../components/team/suggestPassword';
 import { WithMember } from '../../components/team/WithMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
@@ -15,9 +16,10 @@ function ResetForm({ member }: { member: Member }): ReactNode {
   const t = useT();
   const [changeMember] = useChangeMemberMutation();
   const [given, setGiven] = useState<string>();
+  const [suggested] = useState(suggestPassword);
   const form = useSchemaForm({
     schema: passwordResetSchema,
-    initial: { password: '' },
+    initial: { password: suggested },
     save: async ({ password }) => {
       await changeMember({ id: member.id, password }).unwrap();
       setGiven(password);

@@ -1,8 +1,12 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { staffSignInSchema } from '@tikir/core/contract/accounts';
 import Hash from 'lucide-react-native/icons/hash';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { OpenInAppButton } from '../../components/accounts/OpenInAppButton';
 import { UsernameField } from '../../components/accounts/UsernameField';
+import { IconButton } from '../../components/common/IconButton';
 import { Column } from '../../components/common/Layout';
 import { Mark } from '../../components/common/Mark';
 import { Text } from '../../components/common/Text';
@@ -10,24 +14,36 @@ import { PasswordField } from '../../components/fields/PasswordField';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useWordsFor } from '../../hooks/useWordsFor';
+import type { Routes } from '../../navigation/routes';
+import { signInPath, type SignInParams } from '../../navigation/signInLink';
 import type { CallError } from '../../services/api/callServer';
 import { signInAsStaff } from '../../store/signIn';
 
-export function StaffSignInScreen(): ReactNode {
-  const t = useT();
+function SignInForm({ params }: { params: SignInParams }): ReactNode {
+  const t = useWordsFor({ forClients: params.for === 'clients' });
   const dispatch = useAppDispatch();
   const rememberedCode = useAppSelector(({ phone }) => phone.workspaceCode);
-  const [needsCode, setNeedsCode] = useState(rememberedCode !== null);
+  const knownCode = params.code ?? rememberedCode ?? '';
+  const [needsCode, setNeedsCode] = useState(knownCode !== '');
+  const [refusedCode, setRefusedCode] = useState<string>();
+
   const form = useSchemaForm({
     schema: staffSignInSchema,
-    initial: { username: '', password: '', workspaceCode: rememberedCode ?? '' },
-    save: (input) =>
+    initial: { username: params.username ?? '', password: '', workspaceCode: knownCode },
+    save: (input): Promise<void> =>
       dispatch(signInAsStaff(input)).catch((error: CallError) => {
-        if (error.code === 'workspace_required') setNeedsCode(true);
-        throw error;
+        setRefusedCode(error.code === 'wrong_credentials' ? form.values.workspaceCode : undefined);
+        if (error.code !== 'workspace_required' && error.code !== 'unknown_code') throw error;
+        setNeedsCode(true);
+        // Worded here, since the server can't yet tell a client from staff.
+        throw { ...error, fields: { workspaceCode: t(`refusals.${error.code}`) } };
       }),
   });
+  const code = form.field('workspaceCode');
+  const hasCode = code.value !== '';
+  const doubt = hasCode && code.value === refusedCode ? t('accounts.codeMayBeWrong') : undefined;
 
   return (
     <FormScreen form={{ ...form, hasUnsavedChanges: false }} submitLabel={t('accounts.signIn')}>
@@ -53,11 +69,29 @@ export function StaffSignInScreen(): ReactNode {
           autoCapitalize="characters"
           autoCorrect={false}
           onSubmitEditing={form.submit}
-          {...form.field('workspaceCode')}
+          button={
+            hasCode && (
+              <IconButton
+                icon={X}
+                label={t('accounts.clearCode')}
+                onPress={() => code.onChange('')}
+              />
+            )
+          }
+          {...code}
+          error={code.error ?? doubt}
         />
       )}
+      {params.code !== undefined && <OpenInAppButton params={params} />}
     </FormScreen>
   );
+}
+
+export function StaffSignInScreen({
+  route: { params = {} },
+}: NativeStackScreenProps<Routes, 'StaffSignIn'>): ReactNode {
+  // A link that is opened while the form shows replaces what was typed.
+  return <SignInForm key={signInPath(params)} params={params} />;
 }
 
 const styles = StyleSheet.create({ intro: { alignItems: 'center' } });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -11,12 +12,14 @@ import { Column } from '../../components/common/Layout';
 import { Mark } from '../../components/common/Mark';
 import { Text } from '../../components/common/Text';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
+import { useWordsFor } from '../../hooks/useWordsFor';
 import { languageChosen } from '../../store/phone';
 import { selectLanguage } from '../../store/selectors';
 import { GUTTER } from '../../theme/themes';
 
 export function WelcomeScreen(): ReactNode {
   const t = useT();
+  const forClients = useWordsFor({ forClients: true });
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const language = useAppSelector(selectLanguage);
@@ -45,6 +48,12 @@ export function WelcomeScreen(): ReactNode {
             label={t('accounts.staffSignIn')}
             icon={UserRound}
             onPress={() => navigation.navigate('StaffSignIn')}
+          />
+          <Button
+            label={forClients('accounts.staffSignIn')}
+            icon={HeartHandshake}
+            look="soft"
+            onPress={() => navigation.navigate('StaffSignIn', { for: 'clients' })}
           />
         </Column>
         <OwnerSignIn />

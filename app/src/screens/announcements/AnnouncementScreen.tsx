@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Byline } from '../../components/announcements/Byline';
 import { ReadProgress } from '../../components/announcements/ReadProgress';
 import { RecipientRow } from '../../components/announcements/RecipientRow';
+import { WithdrawButton } from '../../components/announcements/WithdrawButton';
 import { Card } from '../../components/common/Card';
 import { Gone } from '../../components/common/Gone';
 import { Column } from '../../components/common/Layout';
@@ -21,7 +22,7 @@ import {
 
 export function AnnouncementScreen({ id }: { id: string }): ReactNode {
   const t = useT();
-  const { member } = useWorkspace();
+  const { member, isManager } = useWorkspace();
   const query = useAnnouncementQuery(id, useLive());
   const [markRead] = useMarkAnnouncementReadMutation();
   const { currentData, fulfilledTimeStamp: refreshedAt } = query;
@@ -50,6 +51,7 @@ export function AnnouncementScreen({ id }: { id: string }): ReactNode {
   return (
     <ListScreen
       header={header}
+      footer={isManager && <WithdrawButton id={id} />}
       items={[...readers, ...nonReaders]}
       keyOf={({ memberId }) => memberId}
       render={(person) => (

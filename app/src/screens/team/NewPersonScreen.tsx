@@ -1,3 +1,4 @@
+import { suggestUsername } from '@tikir/core/accounts/usernames';
 import { newMemberSchema, type Member, type Role } from '@tikir/core/contract/members';
 import { useState, type ReactNode } from 'react';
 import { SignInDetails } from '../../components/accounts/SignInDetails';
@@ -5,23 +6,40 @@ import { UsernameField } from '../../components/accounts/UsernameField';
 import { AddFromBranchRow } from '../../components/branches/AddFromBranchRow';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { NameField, RoleField, TemporaryPasswordField } from '../../components/team/PersonFields';
+import { suggestPassword } from '../../components/team/suggestPassword';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useAddMemberMutation } from '../../services/api/members';
+import { useAddMemberMutation, useMembersQuery } from '../../services/api/members';
 
 export function NewPersonScreen(): ReactNode {
   const t = useT();
   const [addMember] = useAddMemberMutation();
+  const members = useMembersQuery().currentData?.items ?? [];
+  const [password] = useState(suggestPassword);
+  const [suggestedUsername, setSuggestedUsername] = useState('');
   // Shown in the form's place, since a route of its own would put the password in an address.
   const [added, setAdded] = useState<{ member: Member; password: string }>();
   const form = useSchemaForm({
     schema: newMemberSchema,
-    initial: { displayName: '', username: '', password: '', role: 'employee' as Role },
+    initial: { displayName: '', username: '', password, role: 'employee' as Role },
     save: async (input, { actionId }) => {
       const member = await addMember({ ...input, actionId }).unwrap();
       setAdded({ member, password: input.password });
     },
   });
+
+  const name = form.field('displayName');
+  const username = form.field('username');
+
+  const changeName = (typed: string): void => {
+    name.onChange(typed);
+    const choseTheirOwn = username.value !== '' && username.value !== suggestedUsername;
+    if (choseTheirOwn) return;
+    const taken = members.map((member) => member.username);
+    const suggestion = suggestUsername(typed, taken);
+    setSuggestedUsername(suggestion);
+    username.onChange(suggestion);
+  };
 
   if (added) {
     return (
@@ -31,8 +49,8 @@ export function NewPersonScreen(): ReactNode {
   return (
     <FormScreen form={form}>
       <AddFromBranchRow />
-      <NameField {...form.field('displayName')} />
-      <UsernameField help={t('team.usernameHelp')} {...form.field('username')} />
+      <NameField {...name} onChange={changeName} />
+      <UsernameField help={t('team.usernameHelp')} {...username} />
       <TemporaryPasswordField {...form.field('password')} />
       <RoleField {...form.field('role')} />
     </FormScreen>

@@ -63,7 +63,7 @@ test('a new person’s details are shared with their password and the workspace 
     'Username: mert.i',
     'Temporary password: first-day-1',
     `Workspace code: ${workspace.code}`,
-    `In a browser: ${phone.network.url}`,
+    `Sign-in link: ${phone.network.url}/app/sign-in?username=mert.i&code=${workspace.code}`,
   ]);
 });
 

@@ -1,7 +1,9 @@
 import { findTimeZone } from '@tikir/core/calendar/workingDay';
 import { newWorkspaceSchema, WORKSPACE_DEFAULTS } from '@tikir/core/contract/workspaces';
 import { getCalendars } from 'expo-localization';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { Banner } from '../../components/common/Banner';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { WorkspaceFields } from '../../components/workspaces/WorkspaceFields';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -15,6 +17,7 @@ export function NewWorkspaceScreen(): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const language = useAppSelector(selectLanguage);
+  const ownerName = useAppSelector(({ account }) => account.details?.ownerName);
   const [createWorkspace] = useCreateWorkspaceMutation();
   const timeZone = findTimeZone(getCalendars()[0].timeZone ?? '') ?? 'Europe/Istanbul';
   const form = useSchemaForm({
@@ -28,6 +31,11 @@ export function NewWorkspaceScreen(): ReactNode {
   });
   return (
     <FormScreen form={form} submitLabel={t('accounts.createWorkspace')}>
+      <Banner
+        tone="primary"
+        icon={Info}
+        text={ownerName && t('accounts.ownerJoins', { name: ownerName })}
+      />
       <WorkspaceFields form={form} />
     </FormScreen>
   );

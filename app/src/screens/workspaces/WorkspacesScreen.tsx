@@ -8,6 +8,7 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Waiting } from '../../components/common/Waiting';
 import { Screen } from '../../components/frames/Screen';
+import { LostWorkspaces } from '../../components/workspaces/LostWorkspaces';
 import { WorkspaceCards } from '../../components/workspaces/WorkspaceCards';
 import { useAppSelector, useT } from '../../hooks/useStore';
 import { useStored } from '../../hooks/useStored';
@@ -29,6 +30,7 @@ export function WorkspacesScreen(): ReactNode {
   );
   return (
     <Screen footer={create}>
+      <LostWorkspaces />
       {query.currentData ? <WorkspaceCards /> : <Waiting query={query} />}
       {hasNone && (
         <EmptyState

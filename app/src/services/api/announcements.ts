@@ -5,13 +5,14 @@ import type {
   UnreadAnnouncements,
 } from '@tikir/core/contract/announcements';
 import type { List } from '@tikir/core/contract/common';
-import { api, BY_CURSOR, creating, EVERY_READ, reading, type Creation } from './api';
+import { api, BY_CURSOR, creating, EVERY_READ, reading, writing, type Creation } from './api';
 
 export const {
   useAnnouncementsInfiniteQuery,
   useUnreadAnnouncementsQuery,
   useAnnouncementQuery,
   usePostAnnouncementMutation,
+  useWithdrawAnnouncementMutation,
   useMarkAnnouncementReadMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -28,6 +29,9 @@ export const {
     ),
     postAnnouncement: build.mutation<AnnouncementDetails, Creation<NewAnnouncement>>(
       creating('/announcements'),
+    ),
+    withdrawAnnouncement: build.mutation<Announcement, string>(
+      writing((id) => ({ method: 'DELETE', url: `/announcements/${id}` })),
     ),
     markAnnouncementRead: build.mutation<AnnouncementDetails, string>({
       query: (id) => ({ method: 'POST', url: `/announcements/${id}/read` }),

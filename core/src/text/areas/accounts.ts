@@ -25,6 +25,12 @@ export const accounts = {
     en: 'It is in the sign-in details from your manager.',
     tr: 'Yöneticinizin gönderdiği giriş bilgilerinde yazar.',
   },
+  clearCode: { en: 'Clear the code', tr: 'Kodu sil' },
+  codeMayBeWrong: {
+    en: 'This code may belong to another workspace. Check it, or clear it and try again.',
+    tr: 'Bu kod başka bir işyerine ait olabilir. Kontrol edin ya da silip yeniden deneyin.',
+  },
+  openInApp: { en: 'Have the app? Open it', tr: 'Uygulama yüklüyse orada aç' },
   signIn: { en: 'Sign in', tr: 'Giriş yap' },
   signOut: { en: 'Sign out', tr: 'Çıkış yap' },
   signOutTitle: { en: 'Sign out?', tr: 'Çıkış yapılsın mı?' },
@@ -59,7 +65,7 @@ export const accounts = {
   ownPassword: { en: 'Choose your own password', tr: 'Kendi şifrenizi belirleyin' },
   ownPasswordHelp: {
     en: 'Your manager knows the one you have now.',
-    tr: 'Şimdiki şifrenizi yöneticiniz de biliyor.',
+    tr: 'Yöneticiniz şimdiki şifrenizi biliyor.',
   },
   workspaces: { en: 'Your workspaces', tr: 'İşyerleriniz' },
   switchWorkspace: { en: 'Switch workspace', tr: 'İşyeri değiştir' },
@@ -70,6 +76,15 @@ export const accounts = {
   },
   newWorkspace: { en: 'New workspace', tr: 'Yeni işyeri' },
   createWorkspace: { en: 'Create workspace', tr: 'İşyerini oluştur' },
+  ownerJoins: {
+    en: '%{name} will own this workspace and manage it with you.',
+    tr: 'Bu işyerinin sahibi %{name} olacak; onu birlikte yöneteceksiniz.',
+  },
+  deactivatedIn: {
+    en: '%{name}: your account there was disabled by your manager.',
+    tr: '%{name}: oradaki hesabınız yöneticiniz tarafından devre dışı bırakıldı.',
+  },
+  workspaceWasDeleted: { en: '%{name} has been deleted.', tr: '%{name} silindi.' },
   workspaceSettings: { en: 'Workspace settings', tr: 'İşyeri ayarları' },
   workspaceSettingsHelp: {
     en: 'Name, summary time, day start',

@@ -11,11 +11,19 @@ export const announcements = {
   },
   length: { en: '%{length} of %{limit} characters', tr: '%{length}/%{limit} karakter' },
   sendHelp: {
-    en: "It goes to everyone in %{workspace} and can't be changed afterwards.",
-    tr: '%{workspace} ekibindeki herkese gider, sonradan değiştirilemez.',
+    en: 'It goes to everyone in %{workspace}. You can withdraw it, but not change it.',
+    tr: '%{workspace} ekibindeki herkese gider. Geri çekilebilir, ama değiştirilemez.',
   },
   send: { en: 'Send to everyone', tr: 'Herkese gönder' },
   sent: { en: 'Announcement sent', tr: 'Duyuru gönderildi' },
+  withdraw: { en: 'Withdraw', tr: 'Geri çek' },
+  withdrawTitle: { en: 'Withdraw this announcement?', tr: 'Duyuru geri çekilsin mi?' },
+  withdrawHelp: {
+    en: "It leaves everyone's Home, list and inbox. Some may have seen it already.",
+    tr: 'Herkesin ana sayfasından, listesinden ve gelen kutusundan kalkar. Şimdiye kadar görenler olabilir.',
+  },
+  withdrawYes: { en: 'Yes, withdraw', tr: 'Evet, geri çek' },
+  withdrawn: { en: 'Announcement withdrawn', tr: 'Duyuru geri çekildi' },
   empty: { en: 'No announcements yet', tr: 'Henüz duyuru yok' },
   emptyManagerHelp: {
     en: 'Tell everyone at once, and see who has read it.',

@@ -3,7 +3,7 @@ import type { Phrases, Refusals } from '../phrases';
 export const team = {
   manager: { en: 'Manager', tr: 'Yönetici' },
   employee: { en: 'Employee', tr: 'Çalışan' },
-  coach: { en: 'Coach', tr: 'Danışman' },
+  coach: { en: 'Coach', tr: 'Koç' },
   client: { en: 'Client', tr: 'Danışan' },
   managerHelp: {
     en: "Sets tasks, and sees everyone's records.",
@@ -26,12 +26,16 @@ export const team = {
   },
   temporaryPassword: { en: 'Temporary password', tr: 'Geçici şifre' },
   passwordHelp: { en: 'At least 8 characters.', tr: 'En az 8 karakter.' },
+  temporaryPasswordHelp: {
+    en: 'Keep the suggestion, or type your own of at least 8 characters.',
+    tr: 'Önerileni kullanın ya da en az 8 karakterlik bir şifre yazın.',
+  },
   role: { en: 'Role', tr: 'Rol' },
   deactivate: { en: 'Deactivate', tr: 'Devre dışı bırak' },
   deactivateTitle: { en: 'Deactivate %{name}?', tr: '%{name} devre dışı bırakılsın mı?' },
   deactivateHelp: {
-    en: "They won't be able to sign in, and get no more tasks. Their history is kept.",
-    tr: 'Artık giriş yapamaz ve görev almaz. Geçmiş kayıtları saklanır.',
+    en: 'They can no longer open this workspace, and get no more of its tasks. Their history is kept.',
+    tr: 'Artık bu işyerine giremez ve burada görev almaz. Geçmiş kayıtları saklanır.',
   },
   deactivateYes: { en: 'Yes, deactivate', tr: 'Evet, devre dışı bırak' },
   reactivate: { en: 'Reactivate', tr: 'Yeniden etkinleştir' },
@@ -40,10 +44,10 @@ export const team = {
   shareDetails: { en: 'Share sign-in details', tr: 'Giriş bilgilerini paylaş' },
   detailsHelp: { en: 'Username and workspace code', tr: 'Kullanıcı adı ve işyeri kodu' },
   detailsGreeting: {
-    en: 'Hello %{name}. Here are your Tıkır sign-in details for %{workspace}. Open the app and tap “Staff sign-in”.',
-    tr: 'Merhaba %{name}. %{workspace} için Tıkır giriş bilgileriniz aşağıda. Uygulamayı açıp “Personel girişi” düğmesine dokunun.',
+    en: 'Hello %{name}. Here are your Tıkır sign-in details for %{workspace}. Open the link, or tap “%{button}” in the app.',
+    tr: 'Merhaba %{name}. %{workspace} için Tıkır giriş bilgileriniz aşağıda. Bağlantıyı açın ya da uygulamada “%{button}” düğmesine dokunun.',
   },
-  webAddress: { en: 'In a browser', tr: 'Tarayıcıdan giriş' },
+  signInLink: { en: 'Sign-in link', tr: 'Giriş bağlantısı' },
   passwordShownOnce: {
     en: "Share these now: the password won't be shown again.",
     tr: 'Bilgileri şimdi paylaşın; şifre bir daha gösterilmez.',

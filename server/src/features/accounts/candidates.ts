@@ -14,6 +14,7 @@ export interface Candidate {
   formerTemporaryHash: string | null;
   passwordResetAt: Instant | null;
   active: boolean;
+  forClients: boolean;
 }
 
 // In any workspace: a phone may remember the code of a branch that its person has since left.
@@ -26,6 +27,7 @@ export async function findCandidates(db: Database, input: StaffSignIn): Promise<
     .innerJoin('workspaces', 'workspaces.id', 'members.workspaceId')
     .select(['users.id', 'passwordHash', 'formerTemporaryHash', 'passwordResetAt'])
     .select(IS_ACTIVE.as('active'))
+    .select(sql<boolean>`every(workspaces.for_clients)`.as('forClients'))
     .where('members.username', '=', input.username)
     .where('users.passwordHash', 'is not', null)
     .$narrowType<{ passwordHash: NotNull }>()

@@ -16,7 +16,10 @@ async function listPlaces(db: Database, userId: string): Promise<Membership[]> {
     await db.selectFrom('workspaces').selectAll().where('id', '=', anyOf(ids)).execute(),
   );
   const isStaff = members.some((member) => member.username);
-  if (isStaff && !members.some((member) => member.active)) throw new Refusal('account_disabled');
+  if (isStaff && !members.some((member) => member.active)) {
+    const forClients = [...workspaces.values()].every((workspace) => workspace.forClients);
+    throw new Refusal('account_disabled', { forClients });
+  }
 
   return members
     .flatMap((member) => {

@@ -85,6 +85,6 @@ export async function signInStaff(
     if (!mayTryThem || matching.length + formerlyMatching.length > 1)
       throw new Refusal('workspace_required');
   }
-  if (!account.active) throw new Refusal('account_disabled');
+  if (!account.active) throw new Refusal('account_disabled', { forClients: account.forClients });
   return startUnlessReset(db, account, now);
 }

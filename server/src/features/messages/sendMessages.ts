@@ -59,7 +59,7 @@ export async function sendMessages(
     memberId,
     kind,
     instanceIds,
-    ...write(translator(reader.language ?? workspace.language)),
+    ...write(translator(reader.language ?? workspace.language, workspace.forClients)),
     day: today,
     createdAt: now,
     expiresAt: dayEnd(workspace, addDays(today, isAboutTheDay(kind) ? 0 : DAYS_WORTH_SENDING)),
