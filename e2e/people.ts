@@ -4,7 +4,7 @@ import { button, field, tab } from './fixtures';
 export const TEMPORARY_PASSWORD = 'first-day-1';
 
 export async function addPerson(page: Page, name: string, username: string) {
-  await tab(page, 'Team').click();
+  await tab(page, 'Team').or(tab(page, 'Clients')).click();
   await button(page, 'Add a person').click();
   await field(page, 'Name').fill(name);
   await field(page, 'Username').fill(username);

@@ -82,6 +82,7 @@ function messageCalls(workspace: BusyWorkspace): Record<string, Call> {
     'GET /announcements': { querystring: { cursor: announcement.id } },
     'POST /announcements': { body: { body: 'We open at ten' } },
     'GET /announcements/:id': { params: { id: announcement.id } },
+    'DELETE /announcements/:id': { params: { id: announcement.id } },
     'POST /announcements/:id/read': { params: { id: announcement.id } },
   };
 }

@@ -9,6 +9,7 @@ import { shifts } from './migrations/005-shifts';
 import { announcements } from './migrations/006-announcements';
 import { clients } from './migrations/007-clients';
 import { actions } from './migrations/008-actions';
+import { passwordsAndWithdrawals } from './migrations/009-accounts';
 import { hours } from './migrations/010-hours';
 
 function migration(statements: string): Migration {
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-announcements': migration(announcements),
   '007-clients': migration(clients),
   '008-actions': migration(actions),
+  '009-accounts': migration(passwordsAndWithdrawals),
   '010-hours': migration(hours),
 };
 

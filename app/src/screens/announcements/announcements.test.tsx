@@ -124,3 +124,14 @@ test('text that is too long is kept, with the limit beside it', async () => {
   await screen.findByText('Use at most 2000 characters.');
   expect(screen.getByLabelText(QUESTION)).toHaveDisplayValue(text);
 });
+
+test('a manager withdraws one, and is back at a list without it', async () => {
+  const { owner } = await cafeWithNews();
+  await openList(owner);
+  await tap(/Sunday/);
+
+  await tap('Withdraw');
+  await tap('Yes, withdraw');
+
+  expect(await screen.findByText('No announcements yet')).toBeOnTheScreen();
+});

@@ -35,8 +35,8 @@ export const fields = {
     tr: '00:00 ile 06:00 arasında bir saat seçin.',
   },
   username: {
-    en: 'Use 3 to 30 of a–z, 0–9, dot and underscore. No spaces, and none of ç, ğ, ö, ş, ü.',
-    tr: '3–30 karakter kullanın: a–z, 0–9, nokta ve alt çizgi. Boşluk ve ç, ğ, ö, ş, ü olmasın.',
+    en: 'Use 3 to 30 of a–z, 0–9, dot and underscore.',
+    tr: '3–30 karakter kullanın: a–z, 0–9, nokta ve alt çizgi.',
   },
   assignees: { en: 'Choose at least one person.', tr: 'En az bir kişi seçin.' },
   weekday: { en: 'Choose a day of the week.', tr: 'Haftanın bir gününü seçin.' },

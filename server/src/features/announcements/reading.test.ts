@@ -94,8 +94,9 @@ test('opening it clears its own inbox message and no other', async () => {
   expect(await ece.get('/inbox/unread')).toEqual({ count: 2 });
 });
 
-test('someone who joins later can look it up, but is not expected to', async () => {
-  const { owner, path } = await cafeWithAnnouncement();
+test('someone who joins over a week later can look it up, but is not expected to', async () => {
+  const { owner, clock, path } = await cafeWithAnnouncement();
+  await clock.moveTo('2027-03-16 08:00');
 
   const mert = await owner.addStaff(MERT);
 
@@ -103,8 +104,9 @@ test('someone who joins later can look it up, but is not expected to', async () 
   expect(await owner.get(path)).toMatchObject({ audienceCount: 2 });
 });
 
-test('someone who joins later and opens it is counted', async () => {
-  const { owner, path } = await cafeWithAnnouncement();
+test('someone who joins over a week later and opens it is counted', async () => {
+  const { owner, clock, path } = await cafeWithAnnouncement();
+  await clock.moveTo('2027-03-16 08:00');
   const mert = await owner.addStaff(MERT);
 
   await mert.post(`${path}/read`);

@@ -13,7 +13,7 @@ test('a username is stored trimmed and in lower case, with İ, I and ı as i', a
   expect(await add(owner, ' İLKAY.Irmak_ı ')).toMatchObject({ username: 'ilkay.irmak_i' });
 });
 
-test.each(['ab', 'a'.repeat(31), 'deniz k', 'ayşe', 'deniz@cafe'])(
+test.each(['ab', 'a'.repeat(31), 'deniz@k', 'мария', 'deniz@cafe'])(
   'the username "%s" is refused, with what is allowed',
   async (username) => {
     const { owner } = await openCafe();

@@ -4,6 +4,7 @@ import type { Database } from '../../db/database';
 import type { WorkspaceRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
+import { sendRecentAnnouncements } from '../announcements/sendAnnouncement';
 import { followMemberHours } from '../shifts/stopClocks';
 import { followMemberActivity } from '../tasks/followMemberActivity';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
@@ -59,6 +60,8 @@ export async function updateMember(
       .catch(refuseTakenUsername);
     if (active !== before.active) await followMemberHours(trx, current, member);
     if (active !== before.active) await followMemberActivity(trx, current, member);
+    if (active && !before.active)
+      await sendRecentAnnouncements({ ...services, db: trx }, current, id);
     if (passwordHash)
       await resetPassword({ ...services, db: trx }, caller.member, member, passwordHash);
     return member;

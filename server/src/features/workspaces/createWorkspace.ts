@@ -7,7 +7,6 @@ import {
   type NewWorkspace,
   type Workspace,
 } from '@tikir/core/contract/workspaces';
-import { LIMITS } from '@tikir/core/limits';
 import { ringsAt } from '@tikir/core/reminders/ringing';
 import { translator } from '@tikir/core/text/translate';
 import type { Database } from '../../db/database';
@@ -21,6 +20,7 @@ import { ownerOver, type Founder } from './ownerOver';
 // Without the letters and digits that people mistake for each other.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPRSTUVYZ23456789';
 const CODE_LENGTH = 8;
+const MOST_OF_ONE_OWNER = 1000;
 
 function newCode(): string {
   return Array.from(
@@ -43,7 +43,7 @@ async function checkRoomForAnother(trx: Database, creatorId: string): Promise<vo
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('createdBy', '=', creatorId)
     .executeTakeFirstOrThrow();
-  if (count >= LIMITS.workspacesOfOwner) throw new Refusal('too_many_workspaces');
+  if (count >= MOST_OF_ONE_OWNER) throw new Refusal('too_many_workspaces');
 }
 
 /** The caller, under the names that they have in their other workspaces. */
