@@ -1,5 +1,6 @@
 import { at, cafeWithTask, openCafe } from '@tikir/dev/testing/cafe';
 import { openApp, pick, screen, tap, waitFor } from '@tikir/dev/testing/phone';
+import { work } from '@tikir/dev/testing/shifts';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -186,6 +187,18 @@ describe('Share PDF', () => {
 
     expect(await sharedText()).toContain('Everyone Done 1');
     expect(await screen.findByLabelText('Done: 1')).toBeVisible();
+  });
+
+  test('of the time report has the hours worked since the screen was opened', async () => {
+    const cafe = await openCafe();
+    await work(cafe, '09:00', '10:00');
+    await openReports(cafe.owner);
+    await tap('Time report');
+    await screen.findByLabelText('Worked: 1 h');
+
+    await work(cafe, '11:00', '13:00');
+
+    expect(await sharedText()).toContain('Everyone Worked 3 h');
   });
 
   test('says that it is working, and takes no second tap meanwhile', async () => {

@@ -1,5 +1,6 @@
 import { openCafe } from '@tikir/dev/testing/cafe';
-import { openApp, pick, screen, tap, type, untilGone } from '@tikir/dev/testing/phone';
+import { openApp, pick, screen, tap, type, untilGone, waitFor } from '@tikir/dev/testing/phone';
+import { schedule } from '@tikir/dev/testing/shifts';
 
 const MORNING = { start: '08:00', end: '16:00' };
 
@@ -112,6 +113,7 @@ test('the shared card holds the people whom a search hides', async () => {
 
   await tap('Share card');
 
+  await waitFor(() => expect(sharePdf).toHaveBeenCalled());
   expect(sharePdf).toHaveBeenCalledWith(
     expect.objectContaining({ html: expect.stringContaining('Deniz') }),
   );
@@ -124,4 +126,40 @@ test('a card that cannot be shared says so', async () => {
   await tap('Share card');
 
   expect(await screen.findByText(/The card couldn't be shared/)).toBeOnTheScreen();
+});
+
+test('the shared card has what another manager planned a moment ago', async () => {
+  const cafe = await openCafe();
+  const sharePdf = jest.fn(async () => {});
+  await openSchedule(cafe.owner, { sharePdf });
+  await screen.findByText('Share card');
+  await schedule(cafe, '11:15', '19:15');
+
+  await tap('Share card');
+
+  await waitFor(() => expect(sharePdf.mock.lastCall[0].html).toContain('11:15–19:15'));
+});
+
+test('a day’s heading gives everyone the day off', async () => {
+  await openSchedule((await cafeWithMonday()).owner);
+
+  await tap('Monday 8 March: Day off for everyone');
+  await tap('Day off for everyone');
+
+  expect(await screen.findAllByLabelText(/, Monday 8 March: Day off$/)).toHaveLength(3);
+});
+
+test('with no signal, an employee still sees their own week', async () => {
+  const cafe = await openCafe();
+  await schedule(cafe, '11:15', '19:15', '2027-03-12');
+  const phone = await openApp({ as: cafe.deniz });
+  await waitFor(() => expect(phone.storage.items.get('tikir.copy.hours')).toContain('11:15'));
+  phone.loseSignal();
+  await phone.restart();
+
+  await tap(/^More/);
+  await tap(/^Schedule/);
+
+  expect(await screen.findByText(/as this phone last saw it/)).toBeOnTheScreen();
+  expect(screen.getByText('11:15–19:15')).toBeOnTheScreen();
 });
