@@ -1,3 +1,4 @@
+import ServerOff from 'lucide-react-native/icons/server-off';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -5,13 +6,14 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { KeystoreFailure } from './components/accounts/KeystoreFailure';
+import { CannotStart } from './components/common/CannotStart';
 import { Notices } from './components/common/Notices';
-import { DeviceContext } from './contexts/device';
+import { DeviceContext, useDevice } from './contexts/device';
 import { ThemeProvider } from './contexts/ThemeProvider';
 import { useKeepAlertsPlanned } from './hooks/useKeepAlertsPlanned';
 import { useKeepFresh } from './hooks/useKeepFresh';
 import { usePageLanguage } from './hooks/usePageLanguage';
-import { useAppDispatch, useAppSelector } from './hooks/useStore';
+import { useAppDispatch, useAppSelector, useT } from './hooks/useStore';
 import { Navigation } from './navigation/Navigation';
 import type { Device } from './services/device/device';
 import { restore } from './store/copies';
@@ -27,18 +29,32 @@ function Upkeep(): ReactNode {
   return null;
 }
 
+function Screens(): ReactNode {
+  const t = useT();
+  const { serverUrl } = useDevice();
+  const restored = useAppSelector(({ session }) => session.restored);
+  const keystoreFailed = useAppSelector(({ session }) => session.keystoreFailed);
+
+  if (!restored) return keystoreFailed && <KeystoreFailure />;
+  if (!/^https?:\/\//i.test(serverUrl)) {
+    return (
+      <CannotStart icon={ServerOff} title={t('device.noServer')} help={t('device.noServerHelp')} />
+    );
+  }
+  return <Navigation />;
+}
+
 function Shell(): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const restored = useAppSelector(({ session }) => session.restored);
-  const keystoreFailed = useAppSelector(({ session }) => session.keystoreFailed);
   const userId = useAppSelector(({ session }) => session.signIn?.userId);
   useEffect(() => void dispatch(restore()), [dispatch]);
 
   return (
     <View style={styles.window}>
       <View style={styles.column}>
-        {restored ? <Navigation /> : keystoreFailed && <KeystoreFailure />}
+        <Screens />
       </View>
       {restored && <Upkeep />}
       {/* The key takes one person's last notice away before the next signs in. */}

@@ -1,8 +1,7 @@
 import type { Provider } from '@tikir/core/contract/accounts';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon as BrandIcon } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { useDevice } from '../../contexts/device';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { useSignInOptionsQuery } from '../../services/api/accounts';
@@ -12,29 +11,33 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
-import { useBoxStyles } from '../fields/Field';
+import { ProviderButton } from './ProviderButton';
 
 /** A button for each provider that both the server and this build have been set up for. */
 export function OwnerSignIn(): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const theme = useTheme();
-  const { box } = useBoxStyles();
   const flows = useDevice().providers;
   const { data, error, refetch } = useSignInOptionsQuery();
-  const [busyWith, setBusyWith] = useState<Provider | null>(null);
+  const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
 
+  // Whoever set the provider up can look the code up. Most are a wrong client id or signing key.
+  const explain = ({ code, message }: Error & { code?: string }): void =>
+    setFailure(
+      `${t('accounts.providerFailed')} ${t('device.errorCode', { code: code ?? message })}`,
+    );
+
   const signIn = async (provider: Provider): Promise<void> => {
-    setBusyWith(provider);
+    setIsBusy(true);
     setFailure(undefined);
-    const proof = await flows[provider]?.().catch(() => setFailure(t('accounts.providerFailed')));
+    const proof = await flows[provider]?.().catch(explain);
     if (proof)
       await dispatch(signInAsOwner(provider, proof)).catch(({ message }: Error) =>
         setFailure(message),
       );
-    setBusyWith(null);
+    setIsBusy(false);
   };
 
   if (error && !data) {
@@ -53,25 +56,14 @@ export function OwnerSignIn(): ReactNode {
       </Text>
       <Banner text={failure} />
       {offered.map((provider) => (
-        <Touchable
+        <ProviderButton
           key={provider}
-          aria-label={t(`accounts.${provider}`)}
-          disabled={busyWith !== null}
+          provider={provider}
+          disabled={isBusy}
           onPress={() => signIn(provider)}
-          style={[box, styles.button]}
-        >
-          <Column aria-hidden>
-            {busyWith === provider ? (
-              <ActivityIndicator color={theme.text} />
-            ) : (
-              <BrandIcon source={provider} size={22} color={theme.text} />
-            )}
-          </Column>
-          <Text variant="row">{t(`accounts.${provider}`)}</Text>
-        </Touchable>
+        />
       ))}
+      {isBusy && <ActivityIndicator color={theme.quiet} aria-label={t('common.loading')} />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ button: { justifyContent: 'center' } });

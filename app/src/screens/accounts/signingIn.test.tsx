@@ -107,17 +107,20 @@ test('a provider that this build is not set up for is not offered', async () => 
 
   await openApp({ providers: { apple: async () => null } });
 
-  expect(await screen.findByText('Continue with Apple')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Continue with Apple')).toBeOnTheScreen();
   expect(screen.queryByText('Continue with Google')).toBeNull();
 });
 
-test('a provider’s failure is put in plain words', async () => {
+test('a provider’s failure is put in plain words, with its code', async () => {
   await emptyServer();
-  await openApp({ providers: { google: () => Promise.reject(new Error('DEVELOPER_ERROR')) } });
+  const failure = Object.assign(new Error('DEVELOPER_ERROR'), { code: '10' });
+  await openApp({ providers: { google: () => Promise.reject(failure) } });
 
   await tap('Continue with Google');
 
-  expect(await screen.findByText("Signing in didn't work. Please try again.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Signing in didn't work. Please try again. Error code: 10"),
+  ).toBeOnTheScreen();
 });
 
 test('changing the language changes the screens and the reminders', async () => {

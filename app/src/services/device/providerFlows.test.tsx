@@ -37,12 +37,10 @@ function flowsOn(platform, settings = SETTINGS) {
   jest.resetModules();
   Object.assign(process.env, settings);
   if (platform !== 'web') {
-    jest.dontMock('./serverUrl');
     jest.requireActual('react-native').Platform.OS = platform;
     return jest.requireActual('./providerFlows').providerFlows;
   }
   window.isSecureContext = true;
-  jest.doMock('./serverUrl', () => ({ serverUrl: SERVER }));
   return jest.requireActual('./providerFlows.web').providerFlows;
 }
 
@@ -168,13 +166,13 @@ describe.each([
   });
 
   test.each([
-    ['another request’s state', { id_token: 'a.b.c', state: 'another' }],
-    ['an error', { error: 'invalid_request' }],
-    ['no token', {}],
-  ])('fails when it answers with %s', async (_case, fields) => {
+    ['another request’s state', { id_token: 'a.b.c', state: 'another' }, 'state_mismatch'],
+    ['an error', { error: 'invalid_request' }, 'invalid_request'],
+    ['no token', {}, 'no_token'],
+  ])('fails when it answers with %s', async (_case, fields, code) => {
     pageAnswers(fields);
 
-    await expect(signIn()).rejects.toThrow('no identity token');
+    await expect(signIn()).rejects.toMatchObject({ code });
   });
 
   test('gives nothing when the person declines there', async () => {

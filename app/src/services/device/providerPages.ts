@@ -49,7 +49,8 @@ async function signInOn(page: Page, nonce: Nonce): Promise<ProviderSignIn | null
   const answer = request.parseReturnUrl(visit.url);
   if (answer.type === 'error' && BACKED_OUT.includes(answer.error?.code ?? '')) return null;
   if (answer.type !== 'success' || !answer.params.id_token) {
-    throw new Error('The answer holds no identity token for this request');
+    const code = answer.type === 'error' ? answer.error?.code : 'no_token';
+    throw Object.assign(new Error('The answer holds no identity token for this request'), { code });
   }
   return { identityToken: answer.params.id_token, nonce: nonce.secret, name: answer.params.name };
 }
@@ -85,7 +86,7 @@ export function applePageFlow(servicesId: string, platform: WebSignInPlatform): 
     responseType: 'code id_token',
     scopes: ['name'],
     extraParams: { response_mode: 'form_post' },
-    redirectUri: serverUrl.replace(/\/$/, '') + appleReturnPath(platform),
+    redirectUri: serverUrl + appleReturnPath(platform),
     returnUrl: RETURN_URLS[platform],
   });
 }

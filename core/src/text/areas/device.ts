@@ -16,4 +16,11 @@ export const device = {
     en: 'Saving battery can silence reminders. Tap Battery there, and choose Unrestricted.',
     tr: 'Pil tasarrufu hatırlatmaları susturabilir. Açılan sayfada Pil bölümünden Kısıtlamasız seçin.',
   },
+  noServer: { en: 'This app has no server address', tr: 'Bu uygulamanın sunucu adresi yok' },
+  noServerHelp: {
+    en: 'Tell whoever gave it to you. It must be built again, with EXPO_PUBLIC_SERVER_URL set to an https:// address.',
+    tr: 'Uygulamayı size veren kişiye haber verin. EXPO_PUBLIC_SERVER_URL ayarına https:// ile başlayan bir adres yazılıp yeniden derlenmesi gerekiyor.',
+  },
+  errorCode: { en: 'Error code: %{code}', tr: 'Hata kodu: %{code}' },
+  privacyPolicy: { en: 'Privacy policy', tr: 'Gizlilik politikası' },
 } satisfies Phrases;
