@@ -7,6 +7,6 @@ export const fakeIdentity: IdentityGateway = {
   async verify(_provider, { identityToken }) {
     const name = OWNERS.get(identityToken);
     if (!name) throw new Refusal('identity_rejected');
-    return { subject: identityToken, name };
+    return { subject: identityToken, name, clientId: 'app.tikir.dev' };
   },
 };

@@ -4,6 +4,7 @@ import { createServer } from './createServer';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { hashPassword } from './features/accounts/passwords';
+import { createAppleGateway, type AppleGateway } from './gateways/apple';
 import { createIdentityGateway } from './gateways/identity';
 import { createTelegramGateway, type TelegramGateway } from './gateways/telegram';
 import { startJobs } from './jobs/startJobs';
@@ -25,6 +26,12 @@ function telegramFrom(settings: Settings): TelegramGateway | undefined {
   return createTelegramGateway({ token, botUsername, webhookSecret, publicUrl });
 }
 
+function appleFrom(settings: Settings): AppleGateway | undefined {
+  const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_PRIVATE_KEY: privateKey } = settings;
+  if (!teamId || !keyId || !privateKey) return undefined;
+  return createAppleGateway({ teamId, keyId, privateKey });
+}
+
 async function start(): Promise<Stop> {
   const settings = readSettings(process.env);
   await migrate(settings.DATABASE_URL);
@@ -39,8 +46,12 @@ async function start(): Promise<Stop> {
       apple: settings.APPLE_CLIENT_IDS,
     }),
     hashPassword,
+    apple: appleFrom(settings),
     telegram: telegramFrom(settings),
   };
+  if (settings.APPLE_CLIENT_IDS.length > 0 && !services.apple) {
+    log.warn('APPLE_PRIVATE_KEY is not set, so deleting an account cannot revoke its Apple token');
+  }
   const server = await createServer(services, {
     webAppFolder: WEB_APP_FOLDER,
     trustedProxies: settings.TRUSTED_PROXIES,

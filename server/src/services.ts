@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { AppleGateway } from './gateways/apple';
 import type { IdentityGateway } from './gateways/identity';
 import type { PushGateway } from './gateways/push';
 import type { TelegramGateway } from './gateways/telegram';
@@ -12,6 +13,7 @@ export interface Services {
   log: Logger;
   identity: IdentityGateway;
   hashPassword(password: string): Promise<string>;
+  apple?: AppleGateway;
   push?: PushGateway;
   telegram?: TelegramGateway;
 }

@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 const commaSeparated = z
@@ -9,6 +10,17 @@ const commaSeparated = z
       .map((part) => part.trim())
       .filter(Boolean),
   );
+
+const privateKey = z.string().transform((text, context) => {
+  try {
+    return createPrivateKey(text.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue({ code: 'custom', message: 'Give the whole text of the .p8 file.' });
+    return z.NEVER;
+  }
+});
+
+const APPLE_KEY = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const;
 
 const settingsSchema = z
   .object({
@@ -22,6 +34,9 @@ const settingsSchema = z
     TRUSTED_PROXIES: commaSeparated,
     GOOGLE_CLIENT_IDS: commaSeparated,
     APPLE_CLIENT_IDS: commaSeparated,
+    APPLE_TEAM_ID: z.string().trim().optional(),
+    APPLE_KEY_ID: z.string().trim().optional(),
+    APPLE_PRIVATE_KEY: privateKey.optional(),
     TELEGRAM_BOT_TOKEN: z.string().optional(),
     TELEGRAM_BOT_USERNAME: z
       .string()
@@ -31,6 +46,12 @@ const settingsSchema = z
       .string()
       .regex(/^[\w-]{16,256}$/, 'Use 16 to 256 letters, digits, _ or -.')
       .optional(),
+  })
+  .superRefine((settings, context) => {
+    if (!APPLE_KEY.some((name) => settings[name])) return;
+    for (const missing of APPLE_KEY.filter((name) => !settings[name])) {
+      context.addIssue({ code: 'custom', path: [missing], message: "Apple's key needs it." });
+    }
   })
   .superRefine((settings, context) => {
     if (!settings.TELEGRAM_BOT_TOKEN) return;

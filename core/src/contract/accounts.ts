@@ -22,6 +22,10 @@ export const providerSignInSchema = z.object({
   identityToken: requiredText(8192),
   name: optionalLine(LIMITS.nameLength),
   nonce: optionalText(200),
+  /** Apple's. The server trades it for the token that deleting the account revokes. */
+  authorizationCode: optionalText(1000),
+  /** The address to which Apple's web page sent that code. */
+  redirectUri: optionalText(1000),
 });
 export type ProviderSignIn = z.infer<typeof providerSignInSchema>;
 

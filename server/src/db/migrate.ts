@@ -11,6 +11,7 @@ import { clients } from './migrations/007-clients';
 import { actions } from './migrations/008-actions';
 import { passwordsAndWithdrawals } from './migrations/009-accounts';
 import { hours } from './migrations/010-hours';
+import { apple } from './migrations/011-apple';
 
 function migration(statements: string): Migration {
   return {
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-actions': migration(actions),
   '009-accounts': migration(passwordsAndWithdrawals),
   '010-hours': migration(hours),
+  '011-apple': migration(apple),
 };
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */

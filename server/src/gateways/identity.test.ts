@@ -41,13 +41,17 @@ const verify = async (token, { provider = 'google', nonce = undefined, ...option
 test('a Google token gives its subject and name, and never its e-mail address', async () => {
   const identity = await verify(sign({ name: 'Ayşe Yılmaz', email: 'ayse@example.com' }));
 
-  expect(identity).toEqual({ subject: '1234', name: 'Ayşe Yılmaz' });
+  expect(identity).toEqual({ subject: '1234', name: 'Ayşe Yılmaz', clientId: 'web-client' });
 });
 
 test('an Apple token gives its subject', async () => {
   const token = sign({ iss: 'https://appleid.apple.com', aud: 'app.tikir' });
 
-  expect(await verify(token, { provider: 'apple' })).toEqual({ subject: '1234', name: null });
+  expect(await verify(token, { provider: 'apple' })).toEqual({
+    subject: '1234',
+    name: null,
+    clientId: 'app.tikir',
+  });
 });
 
 test.each([

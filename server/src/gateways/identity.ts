@@ -8,6 +8,8 @@ import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 interface Identity {
   subject: string;
   name: string | null;
+  /** Which of our client ids the token was issued to. */
+  clientId: string;
 }
 
 export interface IdentityGateway {
@@ -66,7 +68,8 @@ export function createIdentityGateway(
         currentDate: new Date(now),
       }).catch(refuse);
       if (!payload.sub || !nonceHolds(payload.nonce, nonce)) throw new Refusal('identity_rejected');
-      return { subject: payload.sub, name: typeof payload.name === 'string' ? payload.name : null };
+      const name = typeof payload.name === 'string' ? payload.name : null;
+      return { subject: payload.sub, name, clientId: String(payload.aud) };
     },
   };
 }

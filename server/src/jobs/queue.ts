@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
 
 /** Our own rows say what is due. A job only asks some process to look, so losing one is harmless. */
-export type JobName = 'workspace' | 'push' | 'telegram' | 'cleanUp';
+export type JobName = 'workspace' | 'push' | 'telegram' | 'revokeApple' | 'cleanUp';
 
 /** A call that queues a job, or renews the same one if it is still waiting. */
 export function addJob(

@@ -1,3 +1,4 @@
+import { revokeAppleTokens } from '../features/accounts/appleTokens';
 import { sendPushes } from '../features/messages/sendPushes';
 import { ringDueReminders } from '../features/reminders/ringDueReminders';
 import { ensureTodayIsOpen } from '../features/tasks/openDays';
@@ -23,6 +24,7 @@ const JOBS: Record<JobName, (services: Services, workspaceId: string) => Promise
   workspace: runWorkspace,
   push: sendPushes,
   telegram: sendTelegramRound,
+  revokeApple: revokeAppleTokens,
   cleanUp,
 };
 

@@ -16,7 +16,9 @@ export function dueWork(now: Instant): RawBuilder<DueWork> {
     select 'workspace', workspace_id from snoozes where due_at <= ${now}
     union
     select channel, case when channel = 'push' then workspace_id end
-    from deliveries where due_at <= ${now}`;
+    from deliveries where due_at <= ${now}
+    union
+    select 'revokeApple', null from apple_tokens where revoke_at <= ${now}`;
 }
 
 /** Queues a job for all due work. It is one query, however many workspaces there are. */

@@ -83,14 +83,19 @@ describe.each(['ios', 'android'])('Google’s library on %s', (platform) => {
 });
 
 describe('Apple’s library on iOS', () => {
-  test('gives its token, the name, and the nonce that it was asked with', async () => {
+  test('gives its token and code, the name, and the nonce that it was asked with', async () => {
     const fullName = { givenName: 'Ayşe', familyName: 'Yılmaz' };
-    mockApple.signInAsync.mockResolvedValue({ identityToken: 'a.b.c', fullName });
+    mockApple.signInAsync.mockResolvedValue({
+      identityToken: 'a.b.c',
+      authorizationCode: 'single-use',
+      fullName,
+    });
 
     const proof = await flowsOn('ios').apple();
 
     expect(proof).toEqual({
       identityToken: 'a.b.c',
+      authorizationCode: 'single-use',
       name: 'Ayşe Yılmaz',
       nonce: expect.any(String),
     });
@@ -134,6 +139,17 @@ test.each([
     response_mode: 'form_post',
     redirect_uri: `${SERVER}/auth/apple/return/${platform}`,
     returnUrl,
+  });
+});
+
+test('the code from Apple’s page comes with the address that it was sent to', async () => {
+  pageAnswers({ id_token: 'a.b.c', code: 'single-use' });
+
+  const proof = await flowsOn('android').apple();
+
+  expect(proof).toMatchObject({
+    authorizationCode: 'single-use',
+    redirectUri: lastVisit().redirect_uri,
   });
 });
 

@@ -23,9 +23,12 @@ async function signInWithApple(): Promise<ProviderSignIn | null> {
   const nonce = randomUUID();
   const requestedScopes = [Apple.AppleAuthenticationScope.FULL_NAME];
   try {
-    const { identityToken, fullName } = await Apple.signInAsync({ nonce, requestedScopes });
+    const { identityToken, authorizationCode, fullName } = await Apple.signInAsync({
+      nonce,
+      requestedScopes,
+    });
     const name = fullName && Apple.formatFullName(fullName);
-    return identityToken ? { identityToken, nonce, name } : null;
+    return identityToken ? { identityToken, authorizationCode, nonce, name } : null;
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
     throw error;

@@ -38,7 +38,7 @@ async function signInOn(page: Page, nonce: Nonce): Promise<ProviderSignIn | null
   const request = new AuthRequest({
     ...page,
     state: randomUUID(),
-    // The identity token comes with the answer, so there is no code to exchange.
+    // The identity token comes with the answer, so the app exchanges no code.
     usePKCE: false,
     extraParams: { ...page.extraParams, nonce: nonce.hashed },
   });
@@ -52,7 +52,14 @@ async function signInOn(page: Page, nonce: Nonce): Promise<ProviderSignIn | null
     const code = answer.type === 'error' ? answer.error?.code : 'no_token';
     throw Object.assign(new Error('The answer holds no identity token for this request'), { code });
   }
-  return { identityToken: answer.params.id_token, nonce: nonce.secret, name: answer.params.name };
+  const { id_token: identityToken, code: authorizationCode, name } = answer.params;
+  return {
+    identityToken,
+    name,
+    nonce: nonce.secret,
+    authorizationCode,
+    redirectUri: page.redirectUri,
+  };
 }
 
 function flowOn(page: Page): Flow {

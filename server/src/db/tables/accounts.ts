@@ -50,6 +50,15 @@ export interface AccountTables {
     passwordResetAt: Instant | null;
     language: Language | null;
   };
+  appleTokens: {
+    id: Generated<string>;
+    /** Null once the account is deleted. The token is then due to be revoked at `revokeAt`. */
+    userId: string | null;
+    clientId: string;
+    token: string;
+    revokeAt: Instant | null;
+    attempts: Generated<number>;
+  };
   sessions: { tokenHash: string; userId: string; lastUsedAt: Instant; deviceToken: string | null };
   signInAttempts: {
     kind: 'signIn' | 'amongNamesakes' | 'afterReset' | 'passwordChange';

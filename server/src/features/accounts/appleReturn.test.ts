@@ -28,13 +28,19 @@ test.each([
   });
 });
 
-test('the person’s name is passed on, and nothing else that Apple sent', async () => {
+test('the code and the person’s name are passed on, and their e-mail address is not', async () => {
   const user = { name: { firstName: 'Ayşe', lastName: 'Yılmaz' }, email: 'ayse@example.com' };
   const fields = { id_token: 'a.b.c', code: 'single-use', user: JSON.stringify(user) };
 
   const { answer } = await returnFromApple('web', fields);
 
-  expect(answer).toEqual({ state: 'abc', id_token: 'a.b.c', name: 'Ayşe Yılmaz', error: '' });
+  expect(answer).toEqual({
+    state: 'abc',
+    id_token: 'a.b.c',
+    code: 'single-use',
+    name: 'Ayşe Yılmaz',
+    error: '',
+  });
 });
 
 test('a name that can’t be read does not stop the sign-in', async () => {

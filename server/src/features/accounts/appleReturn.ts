@@ -7,6 +7,7 @@ import type { Api } from '../../http/api';
 const answerSchema = z.object({
   state: z.string().max(200),
   id_token: z.string().max(8192).default(''),
+  code: z.string().max(1000).default(''),
   error: z.string().max(200).default(''),
   /** JSON with the person's name, sent at their first sign-in only. */
   user: z.string().default(''),

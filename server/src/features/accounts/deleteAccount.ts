@@ -8,6 +8,7 @@ import { forgetChats } from '../telegram/linking';
 import { listManagedAlone } from '../workspaces/listManagedAlone';
 import { lockChecklists } from '../workspaces/locks';
 import { startRevision } from '../workspaces/reviseWorkspace';
+import { giveUpAppleTokens } from './appleTokens';
 import { dropUnusedLogins } from './dropUnusedLogins';
 import { endSessions } from './sessions';
 
@@ -47,6 +48,7 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
       .set({ createdBy: null })
       .where('createdBy', '=', userId)
       .execute();
+    await giveUpAppleTokens({ ...services, db: trx }, userId);
     await endSessions({ ...services, db: trx }, (eb) => eb('userId', '=', userId));
     await trx
       .updateTable('users')

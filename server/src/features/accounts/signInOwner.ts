@@ -1,16 +1,18 @@
 import type { Provider, ProviderSignIn, SignInReply } from '@tikir/core/contract/accounts';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
+import { keepAppleToken } from './appleTokens';
 import { startSession } from './sessions';
 
 /** Signs an owner in with Google or Apple, and creates their account the first time. */
 export async function signInOwner(
-  { db, clock, identity }: Services,
+  services: Services,
   provider: Provider,
   input: ProviderSignIn,
 ): Promise<SignInReply> {
+  const { db, clock, identity } = services;
   const now = clock.now();
-  const { subject, name } = await identity.verify(provider, input, now);
+  const { subject, name, clientId } = await identity.verify(provider, input, now);
   const user = await db
     .insertInto('users')
     .values({ provider, subject, name: input.name ?? name })
@@ -22,5 +24,6 @@ export async function signInOwner(
     )
     .returning('id')
     .executeTakeFirstOrThrow();
+  if (provider === 'apple') await keepAppleToken(services, { userId: user.id, clientId }, input);
   return startSession(db, user.id, now);
 }
