@@ -1,5 +1,5 @@
-import appleLogo from '@iconify-icons/logos/apple';
-import googleLogo from '@iconify-icons/logos/google-icon';
+import appleLogo from '@iconify/icons-logos/apple';
+import googleLogo from '@iconify/icons-logos/google-icon';
 import type { Provider } from '@tikir/core/contract/accounts';
 import {
   AppleAuthenticationButton,
