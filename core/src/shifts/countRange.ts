@@ -6,6 +6,12 @@ import type { LeaveType } from '../contract/leave';
 import type { TimeFigures } from '../contract/timeReport';
 import { countDay, totalOf, type CountedShift } from './countDay';
 import { slotSpan, type DayHours } from './slots';
+import { minuteOf } from './times';
+
+/** Scheduled hours to which no shift belongs, with the ended shifts of the days around them. */
+export interface UnclaimedHours extends DayHours {
+  nearby: { clockIn: Instant; clockOut: Instant }[];
+}
 
 /** One person's records within a range of days. */
 export interface TimeRecords {
@@ -13,13 +19,22 @@ export interface TimeRecords {
   shifts: CountedShift[];
   /** Approved, and cut to the range. */
   leave: TimeFigures['leave'];
-  /** Scheduled hours to which no shift belongs. */
-  unworked: DayHours[];
+  unclaimed: UnclaimedHours[];
+}
+
+/** Whether the hours have passed, and no other day's shift ran on through the middle of them. */
+function wereMissed(hours: UnclaimedHours, calendar: Calendar, now: Instant): boolean {
+  const { start, end } = slotSpan(calendar, hours);
+  const middle = (minuteOf(start) + minuteOf(end)) / 2;
+  const wereWorked = hours.nearby.some(
+    ({ clockIn, clockOut }) => minuteOf(clockIn) <= middle && middle <= minuteOf(clockOut),
+  );
+  return end <= now && !wereWorked;
 }
 
 /** One person's figures, for their own page and for the report alike. */
 export function countRange(
-  { shifts, leave, unworked }: TimeRecords,
+  { shifts, leave, unclaimed }: TimeRecords,
   calendar: Calendar,
   now: Instant,
 ): TimeFigures {
@@ -28,9 +43,9 @@ export function countRange(
     .sort((a, b) => ascending(a.date, b.date));
   const daysOf = (type: LeaveType): number =>
     sumOf(leave, (one) => (one.type === type ? daysBetween(one.from, one.to) + 1 : 0));
-  const absences = unworked
+  const absences = unclaimed
     .filter((hours) => !leave.some(({ from, to }) => from <= hours.date && hours.date <= to))
-    .filter((hours) => slotSpan(calendar, hours).end <= now)
+    .filter((hours) => wereMissed(hours, calendar, now))
     .map(({ date, start, end }) => ({ date, start, end }));
   return {
     ...totalOf(days),

@@ -1,8 +1,7 @@
 import type { Day } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
 import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
-import type { TimeRecords } from '@tikir/core/shifts/countRange';
-import type { DayHours } from '@tikir/core/shifts/slots';
+import type { TimeRecords, UnclaimedHours } from '@tikir/core/shifts/countRange';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
@@ -30,24 +29,28 @@ function readLeave(
 }
 
 // Not plain joins: on days newer than its statistics, PostgreSQL may compare every shift with every slot.
-async function readUnworked(
+async function readUnclaimed(
   db: Database,
   { workspace, today }: Caller,
   { from, to, memberId }: TimeReportQuery,
-): Promise<(DayHours & Whose)[]> {
+): Promise<(UnclaimedHours & Whose)[]> {
   const isTheirs = memberId ? sql`member_id = ${memberId}` : sql`true`;
   const isAsked = sql`workspace_id = ${workspace.id} and ${isTheirs}
     and date between ${from} and ${to < today ? to : today}`;
-  const { rows } = await sql<DayHours & Whose>`
-    select member_id, date, start, "end"
+  const { rows } = await sql<UnclaimedHours & Whose>`
+    select member_id, date, start, "end", array(
+      select json_build_object('clockIn', clock_in, 'clockOut', clock_out) from shifts
+      where member_id = unclaimed.member_id and clock_out is not null
+        and date between unclaimed.date - 1 and unclaimed.date + 1
+    ) as nearby
     from (
       select member_id, date from schedule_slots where ${isAsked} and not day_off and not lapsed
       except
       select member_id, date from shifts where ${isAsked}
-    ) as unworked,
+    ) as unclaimed,
     lateral (
       select start, "end" from schedule_slots
-      where member_id = unworked.member_id and date = unworked.date
+      where member_id = unclaimed.member_id and date = unclaimed.date
       limit 1
     ) as hours
     order by date`.execute(db);
@@ -60,11 +63,11 @@ export async function readTimeOff(
   caller: Caller,
   asked: TimeReportQuery,
 ): Promise<(memberId: string) => Omit<TimeRecords, 'shifts'>> {
-  const [leave, unworked] = await Promise.all([
+  const [leave, unclaimed] = await Promise.all([
     readLeave(db, caller, asked),
-    readUnworked(db, caller, asked),
+    readUnclaimed(db, caller, asked),
   ]);
   const leaveOf = groupBy(leave, ({ memberId }) => memberId);
-  const unworkedOf = groupBy(unworked, ({ memberId }) => memberId);
-  return (id) => ({ leave: leaveOf.get(id) ?? [], unworked: unworkedOf.get(id) ?? [] });
+  const unclaimedOf = groupBy(unclaimed, ({ memberId }) => memberId);
+  return (id) => ({ leave: leaveOf.get(id) ?? [], unclaimed: unclaimedOf.get(id) ?? [] });
 }

@@ -134,6 +134,16 @@ test('a scheduled day is an absence once its hours have passed with no shift and
   expect(await reportOf(cafe)).toMatchObject({ absentDays: 1, absences: [{ date: '2027-03-07' }] });
 });
 
+test('hours worked as the second half of a double shift are no absence', async () => {
+  const cafe = await openCafe();
+  await schedule(cafe, '16:00', '00:00');
+  await schedule(cafe, '00:00', '06:00', '2027-03-09');
+
+  await work(cafe, '16:00', '2027-03-09 06:00');
+
+  expect(await reportOf(cafe)).toMatchObject({ absentDays: 0 });
+});
+
 test('the days on which someone was deactivated are no absence', async () => {
   const cafe = await openCafe();
   for (const day of ['07', '08', '09']) await schedule(cafe, '09:00', '17:00', `2027-03-${day}`);
