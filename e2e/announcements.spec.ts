@@ -3,6 +3,8 @@ import { button, expect, lookAt, openAs, test, text } from './fixtures';
 
 const NEWS = 'We open at 10:00 on Sunday.\n\nPlease bring your <b>new</b> apron.';
 
+test.use({ pollsQuickly: true });
+
 test('one of two employees opens an announcement, and the manager sees read 1/2 and who', async ({
   page,
   newDevice,
@@ -34,7 +36,7 @@ test('one of two employees opens an announcement, and the manager sees read 1/2 
   });
 
   await test.step('the owner sees who has and has not read it', async () => {
-    await expect(text(page, 'Read 1/2')).toBeVisible({ timeout: 10_000 });
+    await expect(text(page, 'Read 1/2')).toBeVisible();
     await lookAt(page, 'announcements');
     await text(page, 'Read 1/2').click();
     await expect(text(page, /^(Read by|Not read yet|Deniz|Ece)$/)).toHaveText([

@@ -10,6 +10,8 @@ async function tick(page, title) {
 const historyOf = async (person, title) =>
   (await person.get(`/instances/${(await person.instance(title)).id}`)).history;
 
+test.use({ pollsQuickly: true });
+
 test('ticks made offline in two tabs each arrive once, though one tab is closed', async ({
   page,
   context,

@@ -1,6 +1,21 @@
 import { emptyServer, openCafe, Person, serverUrl } from '@tikir/dev/testing/cafe';
-import { forgetToEnd, reportOf, schedule } from '@tikir/dev/testing/shifts';
+import { forgetToEnd, reportOf, schedule, tapAt } from '@tikir/dev/testing/shifts';
 import { button, expect, lookAt, openAs, tab, test, text } from './fixtures';
+
+test.use({ pollsQuickly: true });
+
+async function cafeWithNineToFive() {
+  const cafe = await openCafe({ now: '2027-03-08 09:12' });
+  await schedule(cafe, '09:00', '17:00');
+  return cafe;
+}
+
+async function workFromTwelvePast(cafe) {
+  await tapAt(cafe, '09:12', 'clock-in');
+  await tapAt(cafe, '12:00', 'break/start');
+  await tapAt(cafe, '12:10', 'break/end');
+  await tapAt(cafe, '17:00', 'clock-out');
+}
 
 test('a new workspace shows the empty board', async ({ page }) => {
   await emptyServer();
@@ -10,58 +25,73 @@ test('a new workspace shows the empty board', async ({ page }) => {
   await expect(text(page, 'Nobody is here yet')).toBeVisible();
 });
 
-test('a late start, a break and an end reach the board, and the manager corrects the start', async ({
+test('Start runs the timer, and the board shows it by itself', async ({
   page: owner,
   newDevice,
 }) => {
-  const cafe = await openCafe({ now: '2027-03-08 09:12' });
-  await schedule(cafe, '09:00', '17:00');
+  const cafe = await cafeWithNineToFive();
   const deniz = await newDevice();
   await openAs(owner, cafe.owner);
   await openAs(deniz, cafe.deniz);
+  await lookAt(deniz, 'clock-start');
 
-  const tapAt = async (time, name) => {
+  await button(deniz, 'Start').click();
+
+  await expect(deniz.getByRole('timer')).toHaveText(/^00:00:\d[1-9]$/);
+  await lookAt(deniz, 'clock-working');
+  await expect(text(owner, 'Working (1)')).toBeVisible();
+});
+
+test('ten minutes of break are left out of the hours', async ({ page }) => {
+  const cafe = await cafeWithNineToFive();
+  await tapAt(cafe, '09:12', 'clock-in');
+  await openAs(page, cafe.deniz);
+  const pressAt = async (time, name) => {
     await cafe.clock.moveTo(`2027-03-08 ${time}`);
-    await deniz.reload();
-    const sent = deniz.waitForResponse(/\/shifts\/(clock|break)/);
-    await button(deniz, name).click();
+    await page.reload();
+    const sent = page.waitForResponse(/\/shifts\/(clock|break)/);
+    await button(page, name).click();
     await sent;
   };
 
-  await test.step('Deniz starts, and the board shows it by itself', async () => {
-    await lookAt(deniz, 'clock-start');
-    await tapAt('09:12', 'Start');
-    await expect(deniz.getByRole('timer')).toHaveText(/^00:00:\d[1-9]$/);
-    await lookAt(deniz, 'clock-working');
-    await expect(text(owner, 'Working (1)')).toBeVisible();
-  });
+  await pressAt('12:00', 'Break');
+  await lookAt(page, 'clock-break');
+  await pressAt('12:10', 'End break');
+  await pressAt('17:00', 'End');
 
-  await test.step('ten minutes of break are left out of the hours', async () => {
-    await tapAt('12:00', 'Break');
-    await lookAt(deniz, 'clock-break');
-    await tapAt('12:10', 'End break');
-    await tapAt('17:00', 'End');
-    await expect(text(deniz, '09:12–17:00 · 7 h 38 min')).toBeVisible();
-    await expect(text(owner, 'Finished (1)')).toBeVisible();
-    await text(owner, '7 h 38 min').scrollIntoViewIfNeeded();
-    await lookAt(owner, 'board');
-  });
+  await expect(text(page, '09:12–17:00 · 7 h 38 min')).toBeVisible();
+});
 
-  await test.step('the corrected start is not late, and the original is kept', async () => {
-    await text(owner, '12 min late').click();
-    await text(owner, '09:12–17:00 · 10 min break').waitFor();
-    await lookAt(owner, 'timesheet');
-    await text(owner, '09:12–17:00 · 10 min break').click();
-    await button(owner, 'Correct the shift').click();
-    await owner.getByLabel('Start time').fill('09:05');
-    await owner.getByRole('textbox', { name: 'Reason' }).fill('The phone was flat');
-    await lookAt(owner, 'shift-editor');
-    await button(owner, 'Save').click();
-    await expect(text(owner, 'Before: 8 March 09:12–17:00')).toBeVisible();
-    await button(owner, 'Back').click();
-    await expect(text(owner, '09:05–17:00')).toBeVisible();
-    await expect(text(owner, '12 min late')).toHaveCount(0);
-  });
+test('a finished shift reaches the board by itself, with its hours', async ({ page }) => {
+  const cafe = await cafeWithNineToFive();
+  await openAs(page, cafe.owner);
+
+  await workFromTwelvePast(cafe);
+
+  await expect(text(page, 'Finished (1)')).toBeVisible();
+  await text(page, '7 h 38 min').scrollIntoViewIfNeeded();
+  await lookAt(page, 'board');
+});
+
+test('a corrected start is not late, and the original is kept', async ({ page }) => {
+  const cafe = await cafeWithNineToFive();
+  await workFromTwelvePast(cafe);
+  await openAs(page, cafe.owner);
+  await text(page, '12 min late').click();
+  await text(page, '09:12–17:00 · 10 min break').waitFor();
+  await lookAt(page, 'timesheet');
+  await text(page, '09:12–17:00 · 10 min break').click();
+
+  await button(page, 'Correct the shift').click();
+  await page.getByLabel('Start time').fill('09:05');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('The phone was flat');
+  await lookAt(page, 'shift-editor');
+  await button(page, 'Save').click();
+
+  await expect(text(page, 'Before: 8 March 09:12–17:00')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(text(page, '09:05–17:00')).toBeVisible();
+  await expect(text(page, '12 min late')).toHaveCount(0);
 });
 
 test('with no network, a forgotten shift is ended, a new one started and a task ticked', async ({

@@ -2,7 +2,7 @@ import { openCafe, STAFF_PASSWORD } from '@tikir/dev/testing/cafe';
 import { reportOf } from '@tikir/dev/testing/shifts';
 import { button, expect, field, lookAt, test, text } from './fixtures';
 
-test.use({ locale: 'tr-TR', viewport: { width: 320, height: 640 } });
+test.use({ locale: 'tr-TR', viewport: { width: 320, height: 640 }, pollsQuickly: true });
 
 test('an employee’s day in Turkish, with the signal coming and going', async ({
   page,

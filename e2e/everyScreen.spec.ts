@@ -10,16 +10,16 @@ const LOOKS = [
     viewport: { width: 320, height: 640 },
   },
   {
-    name: '390-en-light',
-    language: 'en',
-    colorScheme: 'light',
-    viewport: { width: 390, height: 844 },
-  },
-  {
     name: 'desktop-tr-light',
     language: 'tr',
     colorScheme: 'light',
     viewport: { width: 1280, height: 800 },
+  },
+  {
+    name: '390-en-light',
+    language: 'en',
+    colorScheme: 'light',
+    viewport: { width: 390, height: 844 },
   },
 ];
 
@@ -51,30 +51,50 @@ async function busyCafe() {
     team team/new ${person} ${person}/edit ${person}/password ${person}/sign-in
     branches/people leave-requests schedule reports announcements/new announcements/${announcement.id}
     inbox summary reminders/log more settings workspaces/new delete-account`;
-  return [
-    { role: 'employee', person: staff.deniz, paths: employeePaths.split(/\s+/) },
-    { role: 'manager', person: owner, paths: managerPaths.split(/\s+/) },
-  ];
+  return {
+    employee: { person: staff.deniz, paths: employeePaths.split(/\s+/) },
+    manager: { person: owner, paths: managerPaths.split(/\s+/) },
+  };
 }
 
-for (const { name, language, ...look } of LOOKS) {
-  test.describe(name, () => {
-    test.use(look);
+async function changeWindow(page, { viewport, colorScheme }) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  // The page hears of both in the next frame, and has drawn them by the one after.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
 
-    test('every screen opens at its address, and axe finds nothing serious', async ({ page }) => {
-      test.setTimeout(600_000);
-      for (const { role, person, paths } of await busyCafe()) {
-        await person.patch('/me', { language });
-        await openAs(page, person);
-        for (const path of paths) {
-          await page.goto(`/app/${path}`, { waitUntil: 'networkidle' });
-          await expect.soft(page).toHaveURL(`/app/${path}`, { timeout: 1000 });
-          await lookAt(
-            page,
-            `${name}/${role}-${path.replace(/[\da-f-]{36}/, 'one').replace(/\W/g, '-')}`,
-          );
-        }
+async function changeLanguage(page, person, { language }) {
+  const html = page.locator('html');
+  if ((await html.getAttribute('lang')) === language) return;
+  await person.patch('/me', { language });
+  // Coming to the front makes the app read its account again.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(html).toHaveAttribute('lang', language);
+}
+
+const fileNameOf = (path) => path.replace(/[\da-f-]{36}/, 'one').replace(/\W/g, '-');
+
+for (const role of ['manager', 'employee']) {
+  test(`every ${role} screen opens at its address, and axe finds nothing serious`, async ({
+    page,
+  }) => {
+    test.setTimeout(900_000);
+    const { person, paths } = (await busyCafe())[role];
+    await openAs(page, person);
+
+    for (const path of paths) {
+      await person.patch('/me', { language: LOOKS[0].language });
+      await page.goto(`/app/${path}`, { waitUntil: 'networkidle' });
+      await expect.soft(page).toHaveURL(`/app/${path}`);
+      for (const look of LOOKS) {
+        await changeLanguage(page, person, look);
+        await changeWindow(page, look);
+        await lookAt(page, `${look.name}/${role}-${fileNameOf(path)}`);
       }
-    });
+    }
   });
 }

@@ -21,6 +21,13 @@ function watchConsole(context: BrowserContext) {
   return complaints;
 }
 
+/** Readies a context as one person's device, and returns its list of complaints. */
+async function prepare(context: BrowserContext, pollsQuickly: boolean) {
+  await context.addInitScript(clickAtHumanPace);
+  if (pollsQuickly) await context.addInitScript('testPollMs = 1000');
+  return watchConsole(context);
+}
+
 /** Each worker has a dev server that serves the web export. A test fails on a dirty console. */
 export const test = base.extend({
   server: [
@@ -33,19 +40,19 @@ export const test = base.extend({
     { scope: 'worker', auto: true },
   ],
   baseURL: ({ server }, provide) => provide(server.url),
-  context: async ({ context }, provide) => {
-    const complaints = watchConsole(context);
-    await context.addInitScript(clickAtHumanPace);
+  /** For tests that would otherwise wait out the app's poll for another person's change. */
+  pollsQuickly: [false, { option: true }],
+  context: async ({ context, pollsQuickly }, provide) => {
+    const complaints = await prepare(context, pollsQuickly);
     await provide(context);
     expect(complaints).toEqual([]);
   },
   /** Opens a page that shares no storage with the test's own. */
-  newDevice: async ({ browser }, provide) => {
+  newDevice: async ({ browser, pollsQuickly }, provide) => {
     const devices = [];
     await provide(async () => {
       const context = await browser.newContext();
-      devices.push({ context, complaints: watchConsole(context) });
-      await context.addInitScript(clickAtHumanPace);
+      devices.push({ context, complaints: await prepare(context, pollsQuickly) });
       return context.newPage();
     });
     for (const { context } of devices) await context.close();

@@ -1,4 +1,4 @@
-import { eachDay } from '@tikir/core/calendar/days';
+import { addDays, eachDay } from '@tikir/core/calendar/days';
 import { shiftPlanCard } from '@tikir/core/schedule/shiftPlanCard';
 import { translator } from '@tikir/core/text/translate';
 import { openCafe } from '@tikir/dev/testing/cafe';
@@ -19,47 +19,81 @@ function weekOf(names) {
   return { ...WEEK, people: names.map((name) => ({ memberId: name, displayName: name, cells })) };
 }
 
-test('a manager plans a week, copies it and shares it, and an employee sees their part', async ({
-  page,
-}) => {
-  const { owner, deniz, ece } = await openCafe();
-  const leave = await ece.post('/leave', { type: 'annual', from: '2027-03-17', to: '2027-03-18' });
-  await owner.post(`/leave/${leave.id}/approve`);
+/** Deniz works the night from that Monday, and has the Tuesday off. */
+async function planNight({ owner, deniz }, monday) {
+  await owner.put(`/schedule/${deniz.id}/${monday}`, { start: '22:00', end: '06:00' });
+  await owner.put(`/schedule/${deniz.id}/${addDays(monday, 1)}`, { dayOff: true });
+}
+
+/** Ece is away on 17 and 18 March. */
+async function cafeWithLeave() {
+  const cafe = await openCafe();
+  const days = { from: '2027-03-17', to: '2027-03-18' };
+  const leave = await cafe.ece.post('/leave', { type: 'annual', ...days });
+  await cafe.owner.post(`/leave/${leave.id}/approve`);
+  return cafe;
+}
+
+test('a manager plans a night shift', async ({ page }) => {
+  const { owner } = await openCafe();
   await openAs(page, owner, 'schedule');
 
-  await test.step('a night shift and a day off', async () => {
-    await button(page, 'Deniz, Monday 8 March: Not planned').click();
-    await page.getByLabel('Start', { exact: true }).fill('22:00');
-    await page.getByLabel('End', { exact: true }).fill('06:00');
-    await lookAt(page, 'schedule-cell');
-    await button(page, 'Save').click();
-    await button(page, 'Deniz, Tuesday 9 March: Not planned').click();
-    await page.getByRole('radio', { name: 'Day off' }).click();
-    await button(page, 'Save').click();
-    await expect(button(page, 'Deniz, Tuesday 9 March: Day off')).toBeVisible();
-  });
+  await button(page, 'Deniz, Monday 8 March: Not planned').click();
+  await page.getByLabel('Start', { exact: true }).fill('22:00');
+  await page.getByLabel('End', { exact: true }).fill('06:00');
+  await lookAt(page, 'schedule-cell');
+  await button(page, 'Save').click();
 
-  await test.step('the next week is copied from it', async () => {
-    await button(page, 'Next week').click();
-    await expect(page.getByLabel('Ece, Wednesday 17 March: On leave')).toBeVisible();
-    await button(page, 'Copy last week').click();
-    await expect(button(page, 'Deniz, Monday 15 March: 22:00–06:00')).toBeVisible();
-    await lookAt(page, 'schedule');
-  });
+  await expect(button(page, 'Deniz, Monday 8 March: 22:00–06:00')).toBeVisible();
+});
 
-  await test.step('the card shows that week', async () => {
-    await button(page, 'Share card').click();
-    const [card] = await printPdf(page, 'Share card', 'shift-plan');
-    expect(card).toContain('Kadıköy Branch · 15–21 March 2027');
-    expect(card).toContain('Deniz 22:00–06:00 Day off');
-    expect(card).toContain('Ece – – On leave On leave');
-  });
+test('a manager gives a day off', async ({ page }) => {
+  const { owner } = await openCafe();
+  await openAs(page, owner, 'schedule');
 
-  await test.step('the employee sees their own days', async () => {
-    await openAs(page, deniz, 'schedule');
-    await expect(text(page, '22:00–06:00')).toBeVisible();
-    await lookAt(page, 'schedule-own');
-  });
+  await button(page, 'Deniz, Tuesday 9 March: Not planned').click();
+  await page.getByRole('radio', { name: 'Day off' }).click();
+  await button(page, 'Save').click();
+
+  await expect(button(page, 'Deniz, Tuesday 9 March: Day off')).toBeVisible();
+});
+
+test('a week is copied from the last', async ({ page }) => {
+  const cafe = await cafeWithLeave();
+  await planNight(cafe, '2027-03-08');
+  await openAs(page, cafe.owner, 'schedule');
+  await button(page, 'Next week').click();
+  await expect(page.getByLabel('Ece, Wednesday 17 March: On leave')).toBeVisible();
+
+  await button(page, 'Copy last week').click();
+
+  await expect(button(page, 'Deniz, Monday 15 March: 22:00–06:00')).toBeVisible();
+  await lookAt(page, 'schedule');
+});
+
+test('the card shows the week that is on the screen', async ({ page }) => {
+  const cafe = await cafeWithLeave();
+  await planNight(cafe, '2027-03-15');
+  await openAs(page, cafe.owner, 'schedule');
+  await button(page, 'Next week').click();
+  await button(page, 'Deniz, Monday 15 March: 22:00–06:00').waitFor();
+
+  await button(page, 'Share card').click();
+  const [card] = await printPdf(page, 'Share card', 'shift-plan');
+
+  expect(card).toContain('Kadıköy Branch · 15–21 March 2027');
+  expect(card).toContain('Deniz 22:00–06:00 Day off');
+  expect(card).toContain('Ece – – On leave On leave');
+});
+
+test('an employee sees their own days', async ({ page }) => {
+  const cafe = await openCafe();
+  await planNight(cafe, '2027-03-08');
+
+  await openAs(page, cafe.deniz, 'schedule');
+
+  await expect(text(page, '22:00–06:00')).toBeVisible();
+  await lookAt(page, 'schedule-own');
 });
 
 for (const count of [30, 60, 1000]) {

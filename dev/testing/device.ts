@@ -64,6 +64,7 @@ export async function createTestDevice({ as, clockErrorMin = 0, ...given }: Devi
       serverUrl: network.url,
       language: 'en',
       now: () => addMinutes(trueTime.now(), clockErrorMin),
+      pollMs: 7000,
       storage: storage.storageFor(run),
       isStorageShared: false,
       secrets: secrets.storageFor(run),

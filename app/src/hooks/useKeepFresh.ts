@@ -7,7 +7,6 @@ import { catchUp } from '../store/catchUp';
 import { keepTime } from '../store/clock';
 import { sendQueue } from '../store/queue/sendQueue';
 import { refreshToday } from '../store/refresh';
-import { POLL_MS } from './useLive';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const LONGEST_BACK_OFF_MS = 60_000;
@@ -15,7 +14,7 @@ const LONGEST_BACK_OFF_MS = 60_000;
 /** Sends the queue and refreshes the stored lists whenever that may be worth doing. */
 export function useKeepFresh(): void {
   const dispatch = useAppDispatch();
-  const { serverUrl } = useDevice();
+  const { serverUrl, pollMs } = useDevice();
   const signIn = useAppSelector(({ session }) => session.signIn);
   const stalls = useAppSelector(({ queue }) => queue.stalls);
 
@@ -42,17 +41,17 @@ export function useKeepFresh(): void {
 
   useEffect(() => {
     // With nothing stalled, this finds what another browser tab left unsent when it was closed.
-    const everyMs = stalls === 0 ? POLL_MS : Math.min(500 * 2 ** stalls, LONGEST_BACK_OFF_MS);
+    const everyMs = stalls === 0 ? pollMs : Math.min(500 * 2 ** stalls, LONGEST_BACK_OFF_MS);
     const timer = setInterval(() => void dispatch(sendQueue()), everyMs);
     return () => clearInterval(timer);
-  }, [dispatch, stalls]);
+  }, [dispatch, pollMs, stalls]);
 
   useEffect(() => {
     const timer = setInterval(() => {
       if (AppState.currentState === 'background') return;
       dispatch(keepTime());
       void dispatch(refreshToday());
-    }, POLL_MS);
+    }, pollMs);
     return () => clearInterval(timer);
-  }, [dispatch]);
+  }, [dispatch, pollMs]);
 }

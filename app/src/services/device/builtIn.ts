@@ -10,6 +10,8 @@ import { systemAlerts } from './systemAlerts';
 export const builtIn: Omit<Device, 'serverUrl' | 'providers' | 'pushToken'> = {
   language: getLocales()[0].languageCode === 'tr' ? 'tr' : 'en',
   now: () => new Date().toISOString(),
+  // Often enough that a colleague's tick shows within 10 seconds, the call included.
+  pollMs: 7000,
   storage: AsyncStorage,
   isStorageShared: Platform.OS === 'web',
   secrets,

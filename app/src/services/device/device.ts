@@ -24,6 +24,8 @@ export interface Device {
   language: Language;
   /** The phone's own clock, right or wrong. */
   now(): Instant;
+  /** How long the app waits between askings for what others have changed. */
+  pollMs: number;
   storage: Storage;
   /** Whether other running copies of the app write to `storage` too, as a browser's tabs do. */
   isStorageShared: boolean;
