@@ -4,6 +4,15 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const UNCOMPILED =
   '.*react-native.*|expo.*|@expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux|react-error-boundary';
 
+const babel = (platform, presetOptions) => [
+  'babel-jest',
+  {
+    presets: [['babel-preset-expo', presetOptions]],
+    plugins: ['react-native-paper/babel'],
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
+  },
+];
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -12,12 +21,15 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['./dev/testing/phone/setUp.ts'],
   transform: {
-    '\\.m?[jt]sx?$': [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
-    ],
+    // Jest has no UI thread to send the library's own worklets to, and they are slow to compile.
+    '/react-native-reanimated/.+\\.js$': babel(platform, { worklets: false, reanimated: false }),
+    '\\.m?[jt]sx?$': babel(platform, {}),
   },
-  transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED})/)`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED})/)`,
+    '/node_modules/@testing-library/',
+    '/lib/commonjs/.+\\.js$',
+  ],
 });
 
 export default {

@@ -5,12 +5,13 @@ import { startDevServer, type DevServer } from './startDevServer';
 
 /** Makes the database if it is missing, migrates it, starts the server and seeds the demo café. */
 export async function startFromEnvironment(defaultHost: string): Promise<DevServer> {
-  const { HOST, PORT, SEED, PUSH, JOBS, LOG_LEVEL, WEB_APP_FOLDER } = process.env;
+  const { HOST, PORT, SEED, PUSH, JOBS, CONNECTIONS, LOG_LEVEL, WEB_APP_FOLDER } = process.env;
   await createDatabaseIfMissing(DATABASE_URL);
   await migrate(DATABASE_URL);
 
   const server = await startDevServer({
     databaseUrl: DATABASE_URL,
+    connections: CONNECTIONS ? Number(CONNECTIONS) : undefined,
     host: HOST || defaultHost,
     port: Number(PORT || 3000),
     logLevel: LOG_LEVEL || 'warn',

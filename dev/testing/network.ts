@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
+import { Client } from '../client/client';
 
 export const TROUBLES = ['down', 'losesReply', 'serverError', 'wifiLogin'] as const;
 export type Condition = 'fine' | 'holdsReply' | (typeof TROUBLES)[number];
@@ -36,10 +37,16 @@ export async function startNetwork(serverUrl: string) {
     request.pipe(onward.on('error', () => reply.destroy()));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${proxy.address().port}`;
 
   return {
-    url: `http://127.0.0.1:${proxy.address().port}`,
+    url,
     heldReplies,
+    /** They have arrived once a call made after them has been answered. */
+    async deliverHeldReplies() {
+      for (const deliver of heldReplies.splice(0)) deliver();
+      await new Client(url).get('/health');
+    },
     /** One condition for every call, or a function that chooses one for each. */
     set(condition: Condition | typeof conditionFor) {
       conditionFor = typeof condition === 'string' ? () => condition : condition;

@@ -12,6 +12,9 @@ export async function spawnDevServer(environment: Record<string, string>) {
       PORT: '0',
       SEED: 'false',
       PUSH: 'false',
+      JOBS: 'false',
+      // All stages of `npm test` share PostgreSQL's default 100.
+      CONNECTIONS: '5',
       LOG_LEVEL: 'error',
       ...environment,
     },

@@ -14,13 +14,16 @@ export async function type(label: Words, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+// Compares the count, because Jest takes seconds to print an element into each try's failure.
+const untilNone = (find: () => unknown[]) => waitFor(() => expect(find().length).toBe(0));
+
 export async function untilGone(text: Words) {
-  await waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  await untilNone(() => screen.queryAllByText(text));
 }
 
 /** Waits until no pending mark shows. */
 export async function untilSent() {
-  await waitFor(() => expect(screen.queryAllByLabelText('Waiting to send')).toHaveLength(0));
+  await untilNone(() => screen.queryAllByLabelText('Waiting to send'));
 }
 
 /** Opens the system's picker from the field with that label, and picks `2027-03-08` or `22:00`. */

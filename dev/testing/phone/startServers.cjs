@@ -7,7 +7,7 @@ module.exports = async ({ maxWorkers }) => {
     '../serverProcess.ts',
     pathToFileURL(module.filename).href,
   );
-  const starting = Array.from({ length: maxWorkers }, () => spawnScratchServer({ JOBS: 'false' }));
+  const starting = Array.from({ length: maxWorkers }, () => spawnScratchServer());
   globalThis.testServers = await Promise.all(starting);
   process.env.TEST_SERVER_URLS = globalThis.testServers.map(({ url }) => url).join(' ');
 };

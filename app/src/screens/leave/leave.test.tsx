@@ -158,7 +158,7 @@ test("the card on the manager's Home goes when no request waits", async () => {
   await deniz.post(`/leave/${request.id}/cancel`);
   await phone.comeBack();
 
-  await waitFor(() => expect(screen.queryAllByText(/leave request.* waiting/)).toHaveLength(0));
+  await untilGone(/leave request.* waiting/);
 });
 
 test("a manager's own leave is listed apart from the team's", async () => {

@@ -33,7 +33,7 @@ test('a new owner sees the empty board and is asked for a first task', async () 
 
 test('the board shows a finished person by itself, with hours and open tasks', async () => {
   const cafe = await cafeWithTask();
-  await openApp({ as: cafe.owner });
+  await openApp({ as: cafe.owner, pollMs: 500 });
   await screen.findByText('Not started (2)');
 
   await work(cafe, '09:00', '16:30');

@@ -1,6 +1,15 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { cafeWithTask, openCafe } from '@tikir/dev/testing/cafe';
-import { openApp, row, screen, tap, tick, type, untilSent } from '@tikir/dev/testing/phone';
+import {
+  act,
+  fireEvent,
+  openApp,
+  row,
+  screen,
+  tap,
+  tick,
+  type,
+  untilSent,
+} from '@tikir/dev/testing/phone';
 import * as Haptics from 'expo-haptics';
 import { TextInput } from 'react-native';
 
@@ -79,10 +88,13 @@ test.each([true, false])(
   async (noteRequired) => {
     const { deniz } = await cafeWithTask({ noteRequired });
     await openApp({ as: deniz });
+    const task = await row('Close the till');
+    jest.useFakeTimers();
 
-    await tap('Close the till');
+    fireEvent.press(task);
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    jest.useRealTimers();
 
-    await sleep(500);
     const { autoFocus } = screen.getByLabelText(/^Add a note/).props;
     expect(autoFocus || TextInput.prototype.focus.mock.calls.length > 0).toBe(noteRequired);
   },
@@ -153,7 +165,7 @@ test('whoever ticked can change the note', async () => {
 
 test("a colleague's tick appears by itself, with their name", async () => {
   const { deniz, ece } = await cafeWithTask();
-  await openApp({ as: deniz });
+  await openApp({ as: deniz, pollMs: 500 });
 
   await ece.tick();
 
