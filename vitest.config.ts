@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Each worker's server holds up to 17 of PostgreSQL's default 100 connections.
+    // Each worker's server holds up to 11 of the 100 connections that all stages share.
     maxWorkers: 3,
     projects: [
       { test: { name: 'rules', include: ['core/src/**/*.test.ts'], testTimeout: 30_000 } },

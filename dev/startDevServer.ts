@@ -14,7 +14,8 @@ import { createFakePush } from './fakePush';
 import { startFakeTelegram } from './fakeTelegram';
 import { quickHash } from './quickHash';
 
-interface DevServerOptions extends DatabaseOptions, Partial<Pick<StandIns, 'clock' | 'push'>> {
+export interface DevServerOptions
+  extends DatabaseOptions, Partial<Pick<StandIns, 'clock' | 'push'>> {
   /** A database that has been migrated. */
   databaseUrl: string;
   host?: string;

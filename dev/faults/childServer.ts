@@ -6,7 +6,7 @@ import { runUntilSignalled } from '@tikir/server/runUntilSignalled';
 import { DATABASE_URL } from '../databases';
 import { createFakePush, type FakePush } from '../fakePush';
 import { startDevServer } from '../startDevServer';
-import type { Report } from './serverProcess';
+import type { Report, Timeouts } from './serverProcess';
 import { createSteppedClock } from './steppedClock';
 
 // The entry of a server whose parent sets its clock, and keeps what it sends after it has died.
@@ -26,6 +26,7 @@ const push: FakePush = {
   },
 };
 
+const timeouts: Timeouts = JSON.parse(process.argv[2] ?? '{}');
 const clock = createSteppedClock();
 process.on('message', (offsetMs: number) => {
   clock.set(toInstant(Date.now() + offsetMs));
@@ -37,6 +38,7 @@ await once(process, 'message');
 await runUntilSignalled(async () => {
   await migrate(DATABASE_URL);
   const { url, stop } = await startDevServer({
+    ...timeouts,
     databaseUrl: DATABASE_URL,
     connections: 5,
     logLevel: 'debug',

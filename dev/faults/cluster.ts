@@ -3,7 +3,7 @@ import pg from 'pg';
 import { at } from '../client/controls';
 import { createDatabaseIfMissing, dropDatabase, scratchDatabaseUrl } from '../databases';
 import { startFakeTelegram } from '../fakeTelegram';
-import { LONGEST_WAIT_MS, ServerProcess } from './serverProcess';
+import { LONGEST_WAIT_MS, ServerProcess, type Timeouts } from './serverProcess';
 
 // Setting a clock takes a moment, which must not leave it in the minute before.
 const INTO_THE_MINUTE_MS = 500;
@@ -15,9 +15,11 @@ export class Cluster {
   /** Those that have ended too. */
   readonly processes: ServerProcess[] = [];
   private clockOffsetMs = 0;
+  private timeouts: Timeouts = {};
 
-  static async open(time: string): Promise<Cluster> {
+  static async open(time: string, timeouts: Timeouts = {}): Promise<Cluster> {
     const cluster = new Cluster();
+    cluster.timeouts = timeouts;
     await createDatabaseIfMissing(cluster.databaseUrl);
     await cluster.db.connect();
     await cluster.setClocks(time);
@@ -29,7 +31,7 @@ export class Cluster {
   }
 
   async load(databaseUrl = this.databaseUrl): Promise<ServerProcess> {
-    const server = new ServerProcess(databaseUrl, await startFakeTelegram());
+    const server = new ServerProcess(databaseUrl, await startFakeTelegram(), this.timeouts);
     this.processes.push(server);
     return server;
   }

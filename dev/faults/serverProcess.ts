@@ -6,11 +6,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { JobName } from '@tikir/server/jobs/queue';
 import type { SentPush } from '../fakePush';
 import type { FakeTelegram } from '../fakeTelegram';
+import type { DevServerOptions } from '../startDevServer';
 
 // What a supervisor commonly allows a process for stopping.
 const GRACE_MS = 30_000;
 export const LONGEST_WAIT_MS = 90_000;
 const ERROR_LEVEL = 50;
+
+/** Shorter ones, for a test that would otherwise wait out a release's. */
+export type Timeouts = Pick<DevServerOptions, 'timeouts' | 'telegramTimeoutSeconds'>;
 
 /** A line of the child's log, or a message to its parent. */
 export interface Report {
@@ -32,9 +36,9 @@ export class ServerProcess {
   private readonly closed: Promise<unknown>;
   private readonly events = new EventEmitter();
 
-  constructor(databaseUrl: string, telegram: FakeTelegram) {
+  constructor(databaseUrl: string, telegram: FakeTelegram, timeouts: Timeouts) {
     this.telegram = telegram;
-    this.child = fork(new URL('./childServer.ts', import.meta.url), {
+    this.child = fork(new URL('./childServer.ts', import.meta.url), [JSON.stringify(timeouts)], {
       execArgv: ['--import', 'tsx'],
       env: { ...process.env, DATABASE_URL: databaseUrl, TELEGRAM_API_ROOT: telegram.apiRoot },
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],

@@ -4,8 +4,8 @@ import { liveCafe, ONE_ON_EACH_CHANNEL } from '../testing/liveCafe';
 import { countSent } from './branch';
 
 /** The café at 17:00, once Telegram has met Deniz's reminder with the trouble. */
-async function troubleAtFive(trouble) {
-  const cafe = await liveCafe();
+async function troubleAtFive(trouble, options = {}) {
+  const cafe = await liveCafe(options);
   cafe.first.telegram.troubles.set(cafe.deniz.chatId, trouble);
   await cafe.cluster.sweepAt('2027-03-08 17:00');
   await expect.poll(() => cafe.first.telegram.failedCalls).toHaveLength(1);
@@ -19,7 +19,9 @@ const failures = (server) =>
 test.each(['hang', 429, 500])(
   'after a %s for one chat, every other message has gone and that one goes later',
   async (trouble) => {
-    const { cluster, deniz, ece, remindersTo } = await troubleAtFive(trouble);
+    const { cluster, deniz, ece, remindersTo } = await troubleAtFive(trouble, {
+      telegramTimeoutSeconds: 3,
+    });
     await expect.poll(() => remindersTo(ece)).toEqual(ONE_ON_EACH_CHANNEL);
     await expect.poll(() => remindersTo(deniz)).toEqual({ inbox: 1, push: 1, telegram: 0 });
     const retries = "select from deliveries where state = 'waiting'";

@@ -30,7 +30,9 @@ test('a message that a killed server was sending goes from another within two mi
 });
 
 test('a server that is cut off while it makes reminders loses its locks to another', async () => {
-  const { cluster, proxy, first, deniz, remindersTo } = await liveCafe();
+  const { cluster, proxy, first, deniz, remindersTo } = await liveCafe({
+    timeouts: { abandonedTransactionMs: 3000 },
+  });
   const lock = await holdLock(cluster.databaseUrl, 'lock table reminder_log in share mode');
   await cluster.sweepAt('2027-03-08 17:00');
   await lock.untilSomeoneWaits();

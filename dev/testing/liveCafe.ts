@@ -9,8 +9,8 @@ export const ONE_ON_EACH_CHANNEL = { inbox: 1, push: 1, telegram: 1 };
  * The café on real server processes, whose own jobs do the work. Deniz and Ece have linked Telegram
  * and have "Close the till" at 17:00. The first server reaches the database through `proxy`.
  */
-export async function liveCafe({ servers = 1 } = {}) {
-  const cluster = await Cluster.open('2027-03-08 08:00');
+export async function liveCafe({ servers = 1, ...timeouts } = {}) {
+  const cluster = await Cluster.open('2027-03-08 08:00', timeouts);
   const proxy = await startDatabaseProxy(cluster.databaseUrl);
   onTestFinished(async () => {
     await cluster.close();

@@ -1,21 +1,34 @@
-import { cafeWithTask } from '@tikir/dev/testing/cafe';
+import { startDevServer } from '@tikir/dev/startDevServer';
+import { cafeWithTask, Person } from '@tikir/dev/testing/cafe';
 import { holdLock } from '@tikir/dev/testing/holdLock';
 import { databaseUrl, testServer } from '@tikir/dev/testing/testServer';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from './database';
 
 test('a slow query is not mistaken for a cut connection', async () => {
-  const { rows } = await sql`select 'done' as work from pg_sleep(5)`.execute(
-    testServer.services.db,
-  );
+  const timeouts = { betweenPingsMs: 100, pingMs: 1500 };
+  const db = openDatabase(databaseUrl, testServer.services.log, { timeouts });
+  onTestFinished(() => db.destroy());
+
+  const { rows } = await sql`select 'done' as work from pg_sleep(2)`.execute(db);
 
   expect(rows).toEqual([{ work: 'done' }]);
 });
 
 test('a call that cannot get its lock answers 503 instead of keeping a connection', async () => {
   const { deniz } = await cafeWithTask();
-  testServer.api.log.level = 'silent';
+  const impatient = await startDevServer({
+    databaseUrl,
+    clock: testServer.clock,
+    withJobs: false,
+    logLevel: 'silent',
+    timeouts: { lockMs: 200 },
+  });
+  onTestFinished(impatient.stop);
   await holdLock(databaseUrl, 'select from instances for update');
 
-  await expect(deniz.tick()).rejects.toMatchObject({ status: 503, code: 'unavailable' });
+  const ticking = new Person(impatient.url, deniz.token, deniz.workspace, deniz.id).tick();
+
+  await expect(ticking).rejects.toMatchObject({ status: 503, code: 'unavailable' });
 });

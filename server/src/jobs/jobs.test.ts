@@ -3,7 +3,8 @@ import { cafeWithTask, openRival, TelegramChat } from '@tikir/dev/testing/cafe';
 import { holdLock } from '@tikir/dev/testing/holdLock';
 import { copyRow, query } from '@tikir/dev/testing/rows';
 import { databaseUrl, testServer } from '@tikir/dev/testing/testServer';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { openDatabase } from '../db/database';
 import { sweep } from './sweep';
 
 const AT_FIVE = { reminderTime: '17:00' };
@@ -60,8 +61,10 @@ test('a workspace whose job fails delays no other, and is reminded once mended',
 test('a workspace that stays locked delays no other, and keeps no worker', async () => {
   const { workspace, rival } = await cafeAndRival();
   await holdLock(databaseUrl, 'select from workspaces where id = $1 for update', [workspace.id]);
+  const db = openDatabase(databaseUrl, testServer.services.log, { timeouts: { lockMs: 500 } });
+  onTestFinished(() => db.destroy());
 
-  const jobs = startBackgroundJobs('2027-03-08 17:00');
+  const jobs = startBackgroundJobs('2027-03-08 17:00', { db });
 
   await expect.poll(() => rival.inbox('reminder')).toHaveLength(1);
   await expect.poll(() => jobs.logged('job failed')).toMatchObject([{ workspaceId: workspace.id }]);
