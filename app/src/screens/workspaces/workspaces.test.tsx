@@ -1,6 +1,6 @@
 import { addManager, openTwoBranches, shareDeniz } from '@tikir/dev/testing/accounts';
 import { openCafe } from '@tikir/dev/testing/cafe';
-import { openApp, row, screen, tap, tick, type, waitFor } from '@tikir/dev/testing/phone';
+import { act, openApp, row, screen, tap, tick, type, waitFor } from '@tikir/dev/testing/phone';
 
 const anywhere = { includeHiddenElements: true };
 const header = (name) => screen.findByRole('button', { name: `${name}, Switch workspace` });
@@ -65,9 +65,9 @@ test('a reply about the last branch that comes after the switch is dropped', asy
   await tap(/^Team/);
   await screen.findByText('Just you so far');
 
-  for (const deliver of phone.network.heldReplies) deliver();
+  await act(phone.network.deliverHeldReplies);
 
-  await expect(screen.findByText(/deniz\.k/, anywhere, { timeout: 1000 })).rejects.toThrow();
+  expect(screen.queryAllByText(/deniz\.k/, anywhere)).toEqual([]);
 });
 
 test('a notice about the last branch’s task goes with the switch', async () => {
