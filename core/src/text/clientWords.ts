@@ -77,7 +77,7 @@ const PLACE_OR_WORD = /%\{\w+\}|\p{L}+/gu;
 
 function swapWords(text: string, language: Language): string {
   return text.replace(PLACE_OR_WORD, (word) => {
-    const lowerCase = word.toLocaleLowerCase(language);
+    const lowerCase = word.replace('İ', 'i').toLowerCase();
     const swapped = CLIENT_WORDS[language][lowerCase];
     if (!swapped) return word;
     return word === lowerCase ? swapped : swapped.charAt(0).toUpperCase() + swapped.slice(1);

@@ -71,7 +71,7 @@ export function SignInDetails({ member, password, outcome }: Props): ReactNode {
         {known.map(([label, value]) => (
           <Column key={label} gap={0}>
             <Text variant="quiet">{t(label)}</Text>
-            <Text variant="row" selectable>
+            <Text variant={label === 'team.signInLink' ? 'label' : 'row'} selectable>
               {value}
             </Text>
           </Column>

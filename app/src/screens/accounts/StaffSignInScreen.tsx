@@ -53,6 +53,7 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
           {t('accounts.staffHelp')}
         </Text>
       </Column>
+      {params.code !== undefined && <OpenInAppButton params={params} />}
       <UsernameField autoComplete="username" {...form.field('username')} />
       <PasswordField
         label={t('accounts.password')}
@@ -82,7 +83,6 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
           error={code.error ?? doubt}
         />
       )}
-      {params.code !== undefined && <OpenInAppButton params={params} />}
     </FormScreen>
   );
 }
