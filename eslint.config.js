@@ -27,7 +27,7 @@ function mayNotImport(workspace, others) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results']),
   expo,
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,7 +1,7 @@
 import { at, openCafe, Person, serverUrl } from '@tikir/dev/testing/cafe';
 import { phoneOf } from '@tikir/dev/testing/headlessApp';
 import { schedule } from '@tikir/dev/testing/shifts';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { workspaceChosen } from '../account';
 import { enqueue } from '../queue/enqueue';
 import { sendQueue } from '../queue/sendQueue';
@@ -27,7 +27,7 @@ test.each([
     await tapClock(app, 'clock-in');
     phone.network.set((path) => (path === '/shifts/latest' ? 'holdsReply' : 'fine'));
     const refreshing = app.dispatch(refreshShift(workspace.id));
-    await vi.waitFor(() => expect(phone.network.heldReplies).not.toEqual([]));
+    await expect.poll(() => phone.network.heldReplies).not.toEqual([]);
     for (const kind of taps) await tapClock(app, kind);
 
     phone.network.heldReplies.forEach((pass) => pass());
