@@ -1,4 +1,4 @@
-import { cafeWithTask, emptyServer, openCafe } from '@tikir/dev/testing/cafe';
+import { cafeWithTask, emptyServer } from '@tikir/dev/testing/cafe';
 import { openApp, row, screen, tap, type } from '@tikir/dev/testing/phone';
 
 const FOR_CLIENTS = { forClients: true };
@@ -35,12 +35,13 @@ test('a coach’s Home leads to reports, and to nothing about hours', async () =
   expect(screen.queryAllByText(/^(Who is at work|Time|Schedule|Leave requests)$/)).toEqual([]);
 });
 
-test('a shift that runs when the workspace turns to clients can still be ended', async () => {
-  const { owner, deniz, workspace } = await openCafe();
+test('a shift that ran when the workspace turned to clients leaves no clock on Home', async () => {
+  const { owner, deniz, workspace } = await cafeWithTask();
   await deniz.post('/shifts/clock-in');
   await owner.patch(`/workspaces/${workspace.id}`, FOR_CLIENTS);
 
   await openApp({ as: deniz });
 
-  expect(await screen.findByRole('button', { name: 'End' })).toBeOnTheScreen();
+  await row('Close the till');
+  expect(screen.queryByRole('button', { name: 'End' })).toBeNull();
 });
