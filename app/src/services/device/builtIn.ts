@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { Device } from './device';
 import { secrets } from './secrets';
 import { sharePdf } from './sharePdf';
+import { storage } from './storage';
 import { systemAlerts } from './systemAlerts';
 
 /** The parts of a device that need no settings. */
@@ -12,7 +12,7 @@ export const builtIn: Omit<Device, 'serverUrl' | 'providers' | 'pushToken'> = {
   now: () => new Date().toISOString(),
   // Often enough that a colleague's tick shows within 10 seconds, the call included.
   pollMs: 7000,
-  storage: AsyncStorage,
+  storage,
   isStorageShared: Platform.OS === 'web',
   secrets,
   alerts: systemAlerts,
