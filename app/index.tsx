@@ -4,4 +4,10 @@ import { providerFlows } from './src/services/device/providerFlows';
 import { serverUrl } from './src/services/device/serverUrl';
 import { devicePushToken } from './src/services/device/systemAlerts';
 
-launch({ ...builtIn, serverUrl, providers: providerFlows, pushToken: devicePushToken });
+launch({
+  ...builtIn,
+  serverUrl,
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+  providers: providerFlows,
+  pushToken: devicePushToken,
+});

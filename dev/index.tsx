@@ -9,6 +9,7 @@ import { serverUrl } from './app/serverUrl';
 launch({
   ...builtIn,
   serverUrl,
+  privacyPolicyUrl: 'https://tikir.example/privacy',
   pollMs,
   providers: fakeProviders,
   alerts: isRunningInExpoGo() ? expoGoAlerts() : builtIn.alerts,

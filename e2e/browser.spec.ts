@@ -63,3 +63,17 @@ test('a task can be ticked with the keyboard alone', async ({ page }) => {
 
   await expect.poll(() => deniz.instance()).toMatchObject({ state: 'done', note: '4 °C' });
 });
+
+test('a sheet slides up, and a drag down closes it', async ({ page }) => {
+  const { deniz } = await cafeWithTask();
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openAs(page, deniz);
+  await page.getByRole('checkbox', { name: 'Close the till' }).click();
+
+  await page.getByRole('dialog').getByRole('heading', { name: 'Close the till' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 840, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -22,7 +22,10 @@ jest.mock(
   () => jest.requireActual('./datePicker').nativeModule,
 );
 jest.mock('expo-intent-launcher', () => ({
-  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'exact alarms' },
+  ActivityAction: {
+    APPLICATION_DETAILS_SETTINGS: 'app details',
+    REQUEST_SCHEDULE_EXACT_ALARM: 'exact alarms',
+  },
   startActivityAsync: jest.fn(),
 }));
 jest.mock('expo-notifications', () => jest.requireActual('./notifications').nativeModule);

@@ -11,6 +11,7 @@ import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/Layout';
 import { Mark } from '../../components/common/Mark';
 import { Text } from '../../components/common/Text';
+import { useOpenPrivacyPolicy } from '../../hooks/useOpenPrivacyPolicy';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
 import { useWordsFor } from '../../hooks/useWordsFor';
 import { languageChosen } from '../../store/phone';
@@ -24,6 +25,7 @@ export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
   const language = useAppSelector(selectLanguage);
   const endedBecause = useAppSelector(({ session }) => session.endedBecause);
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   return (
     <SafeAreaView style={styles.fill}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -57,6 +59,9 @@ export function WelcomeScreen(): ReactNode {
           />
         </Column>
         <OwnerSignIn />
+        {openPrivacyPolicy && (
+          <Button look="plain" label={t('device.privacyPolicy')} onPress={openPrivacyPolicy} />
+        )}
       </ScrollView>
     </SafeAreaView>
   );

@@ -1,7 +1,7 @@
-import { emptyServer } from '@tikir/dev/testing/cafe';
-import { openApp, screen, within } from '@tikir/dev/testing/phone';
+import { emptyServer, openCafe } from '@tikir/dev/testing/cafe';
+import { openApp, screen, tap, within } from '@tikir/dev/testing/phone';
 import { AppleAuthenticationButton } from 'expo-apple-authentication';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { Path } from 'react-native-svg';
 
 test.each(['', 'tikir.example'])(
@@ -30,4 +30,25 @@ test('Apple’s button is the system’s own on iOS, and has Apple’s logo on A
 
   const artwork = Platform.OS === 'ios' ? AppleAuthenticationButton : Path;
   expect(button.UNSAFE_getAllByType(artwork)).toHaveLength(1);
+});
+
+const privacyPolicyUrl = 'https://tikir.example/privacy';
+beforeEach(() => Linking.openURL.mockResolvedValue(true));
+
+test('Welcome links to the privacy policy', async () => {
+  await openApp({ privacyPolicyUrl });
+
+  await tap('Privacy policy');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(privacyPolicyUrl);
+});
+
+test('More links to the privacy policy', async () => {
+  const { deniz } = await openCafe();
+  await openApp({ as: deniz, privacyPolicyUrl });
+  await tap('More');
+
+  await tap('Privacy policy');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(privacyPolicyUrl);
 });

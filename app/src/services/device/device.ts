@@ -20,6 +20,7 @@ export type ProviderFlows = Partial<Record<Provider, () => Promise<ProviderSignI
 /** What the app needs from outside itself. An entry point hands it in. */
 export interface Device {
   serverUrl: string;
+  privacyPolicyUrl?: string;
   /** The language of the phone's own settings. */
   language: Language;
   /** The phone's own clock, right or wrong. */
