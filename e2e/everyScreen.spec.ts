@@ -49,7 +49,7 @@ async function busyCafe() {
   const managerPaths = `home tasks all-tasks all-tasks/new all-tasks/${task.id} library library/${template.businessType}
     board/working time time/${staff.mert.id} shifts/to-review shifts/new ${shift} ${shift}/correct
     team team/new ${person} ${person}/edit ${person}/password ${person}/sign-in
-    branches/people leave-requests schedule reports announcements/new announcements/${announcement.id}
+    branches/people leave-requests leave-requests/new schedule reports announcements/new announcements/${announcement.id}
     inbox summary reminders/log more settings workspaces/new delete-account`;
   return {
     employee: { person: staff.deniz, paths: employeePaths.split(/\s+/) },

@@ -187,3 +187,41 @@ test("the phone's own reminders skip approved leave and days off", async () => {
 
   await waitFor(() => expect(nextTwo()).toEqual([at('2027-03-11 17:00'), at('2027-03-13 17:00')]));
 });
+
+test('a manager records leave for someone who phones in sick', async () => {
+  const { owner, deniz } = await openCafe();
+  await openApp({ as: owner });
+  await tap(/^More/);
+  await tap(/^Leave requests/);
+
+  await tap('Record leave');
+  await tap(/^Person: /);
+  await tap('Deniz', 'radio');
+  await tap('Save');
+
+  await screen.findByText(/^Leave recorded/);
+  expect(await deniz.list('/leave')).toMatchObject([
+    { type: 'sick', from: '2027-03-08', state: 'approved' },
+  ]);
+});
+
+test('cancelling leave that has begun says which days stay, and keeps them', async () => {
+  const { owner, deniz } = await openCafe();
+  await owner.post('/leave', {
+    memberId: deniz.id,
+    type: 'annual',
+    from: '2027-03-02',
+    to: '2027-03-12',
+  });
+  await openApp({ as: owner });
+  await tap(/^More/);
+  await tap(/^Leave requests/);
+  await tap('Approved');
+
+  await tap(/^Cancel leave/);
+  await screen.findByText('Stays leave: 2–7 March');
+  await type('Reason', 'Back early');
+  await tap('Cancel leave');
+
+  expect(await screen.findByText('2–7 March')).toBeOnTheScreen();
+});
