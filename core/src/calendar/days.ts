@@ -22,6 +22,10 @@ export function laterDay(first: Day, second: Day): Day {
   return first > second ? first : second;
 }
 
+export function earlierDay(first: Day, second: Day): Day {
+  return first < second ? first : second;
+}
+
 /** 1 is Monday and 7 is Sunday. */
 export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay() || 7;

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { addDays, laterDay, type Day } from './days';
+import { addDays, type Day } from './days';
 import { MINUTE_MS, toInstant, type Instant } from './instants';
 
 /** A time on a wall clock, `HH:mm`. */
@@ -9,8 +9,13 @@ export type Time = string;
 export interface Calendar {
   timeZone: string;
   dayStartsAt: Time;
-  /** The working day on which the zone or the day start last changed. */
-  calendarChangedOn?: Day | null;
+}
+
+/** One moment in a workspace. */
+export interface Moment {
+  workspace: Calendar;
+  now: Instant;
+  today: Day;
 }
 
 export function timeZoneNames(): string[] {
@@ -56,10 +61,4 @@ export function dayEnd(calendar: Calendar, day: Day): Instant {
 export function workingDayAt(calendar: Calendar, instant: Instant): Day {
   const { date } = wallClockAt(calendar, instant);
   return instant < dayStart(calendar, date) ? addDays(date, -1) : date;
-}
-
-/** The current working day. A new zone or day start never takes it back to a day that has ended. */
-export function todayAt(calendar: Calendar, now: Instant): Day {
-  const day = workingDayAt(calendar, now);
-  return laterDay(day, calendar.calendarChangedOn ?? day);
 }

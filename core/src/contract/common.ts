@@ -48,6 +48,7 @@ export function optionalLine(limit: number): OptionalText {
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
+export const pageQuerySchema = z.object({ cursor: idSchema.optional() });
 export const languageSchema = z.enum(LANGUAGES);
 
 const isoDate = z.iso.date();

@@ -4,8 +4,11 @@ import { instanceSchema } from './instances';
 
 export const messageKindSchema = z.enum([
   'reminder',
+  'followUp',
   'summary',
   'sentBack',
+  'problem',
+  'reply',
   'leaveRequested',
   'leaveDecided',
   'hours',
@@ -22,6 +25,8 @@ export const messageSchema = z.object({
   instanceIds: z.array(z.string()),
   createdAt: z.string(),
   readAt: z.string().nullable(),
+  /** The manager who pressed "Remind now". */
+  senderName: z.string().nullable(),
 });
 export type Message = z.infer<typeof messageSchema>;
 
@@ -29,6 +34,8 @@ export type Message = z.infer<typeof messageSchema>;
 export const alertSubjectSchema = z.object({
   kind: messageKindSchema,
   workspaceId: idSchema,
+  /** Whom it is for. An alert that was scheduled by the first release doesn't say. */
+  memberId: idSchema.optional(),
   instanceIds: z.array(idSchema),
 });
 export type AlertSubject = z.infer<typeof alertSubjectSchema>;

@@ -1,8 +1,18 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { SILENCES } from '../reminders/ringing';
 import { daySchema, deviceTimesSchema, idSchema, instantSchema } from './common';
 import { messageKindSchema } from './messages';
+
+/** Why a reminder that fell due was not sent. */
+const SILENCES = [
+  'deactivated',
+  'away',
+  'finished',
+  'set_too_late',
+  'clocked_out',
+  'outage',
+] as const;
+export type Silence = (typeof SILENCES)[number];
 
 export const snoozeInputSchema = deviceTimesSchema.extend({
   instanceIds: z.array(idSchema).min(1).max(LIMITS.tasks),
@@ -14,35 +24,13 @@ export type Snoozed = z.infer<typeof snoozedSchema>;
 
 export const remindNowSchema = z.object({ memberId: idSchema });
 
-export const summarySchema = z.object({
-  dueCount: z.number(),
-  /** A task that one person is enough for counts once, however many have it open. */
-  openCount: z.number(),
-  /** Who is here and has due or overdue tasks open, most first. */
-  people: z.array(
-    z.object({
-      memberId: z.string(),
-      displayName: z.string(),
-      open: z.array(z.object({ id: z.string(), title: z.string() })),
-    }),
-  ),
-  /** Titles of the tasks whose assignees are all away. */
-  uncovered: z.array(z.string()),
-  unable: z.array(
-    z.object({
-      id: z.string(),
-      title: z.string(),
-      displayName: z.string(),
-      note: z.string().nullable(),
-    }),
-  ),
-});
-export type Summary = z.infer<typeof summarySchema>;
-
 /** A phone's word on what it has scheduled. `coversUntil` is null when it may not ring at all. */
 export const phonePlanReportSchema = z.object({
   revision: z.int32().min(0),
   coversUntil: instantSchema.nullable(),
+  alerts: z.array(z.object({ at: instantSchema, instanceIds: z.array(idSchema) })).optional(),
+  /** Whether its person has refused notifications in the phone's own settings. */
+  turnedOff: z.boolean().optional(),
 });
 export type PhonePlanReport = z.infer<typeof phonePlanReportSchema>;
 
@@ -101,6 +89,8 @@ export const deliveryLogEntrySchema = z.object({
   /** Why no message was made. Null when one was. */
   silence: z.enum(SILENCES).nullable(),
   setOnPhone: z.boolean(),
+  /** Whether the person had turned alerts off, in the app or on their phone. */
+  alertsOff: z.boolean(),
   readAt: z.string().nullable(),
   deliveries: z.array(deliverySchema),
 });

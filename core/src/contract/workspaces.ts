@@ -61,7 +61,7 @@ export const workspaceSchema = z.object({
   lateGraceMin: z.number(),
   summaryTime: z.string(),
   dayStartsAt: z.string(),
-  calendarChangedOn: z.string().nullable(),
+
   /** Its creator's user id. Null once they have deleted their account. */
   createdBy: z.string().nullable(),
   createdAt: z.string(),

@@ -61,10 +61,10 @@ test('monthly tasks fall on a day from 1 to 31', () => {
   expect(monthly.filter(({ monthDay }) => monthDay < 1 || monthDay > 31)).toEqual([]);
 });
 
-test('a task that records a reading requires a note', () => {
+test('a task that records something asks for a note or a reading', () => {
   const readings = items.filter(({ title }) => /^(Note|Count|Weigh|Measure) /.test(title.en));
   expect(readings).not.toEqual([]);
-  expect(readings.filter((item) => !item.noteRequired)).toEqual([]);
+  expect(readings.filter((item) => !item.noteRequired && !item.reading)).toEqual([]);
 });
 
 test('each client completes a coaching list for themselves', () => {

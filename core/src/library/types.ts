@@ -1,3 +1,5 @@
+import type { Reading } from '../contract/tasks';
+
 export type Wording = { en: string; tr: string };
 
 /** Monday is 1 and Sunday is 7. */
@@ -6,8 +8,10 @@ type IsoWeekday = 1 | 2 | 3 | 4 | 5 | 6 | 7;
 export type LibraryItem = {
   /** Added tasks are traced back by the English title, so rewording it makes a new item. */
   title: Wording;
-  /** Set on tasks that record something, such as a temperature or a count. */
+  /** Set on tasks that record something in words. */
   noteRequired?: boolean;
+  /** Its range is a usual one, for the manager to change. */
+  reading?: Reading;
 } & (
   | { frequency: 'once' }
   | { frequency: 'daily' }

@@ -1,6 +1,6 @@
 import { minutesBetween, type Instant } from '../calendar/instants';
 import type { Delivery, DeliveryLogEntry } from '../contract/reminders';
-import type { Translate } from '../text/translate';
+import type { TextKey, Translate } from '../text/translate';
 
 /** The sweep runs each minute, so anything within two is on time. */
 const LATE_AFTER_MIN = 2;
@@ -11,12 +11,27 @@ export interface DeliveryLine {
   verdict: 'good' | 'bad' | 'neither';
 }
 
+/** The phrases that speak of the person, and what each becomes when they read their own log. */
+const TO_ONESELF: Partial<Record<TextKey, TextKey>> = {
+  'deliveryLog.phone': 'deliveryLog.yourPhone',
+  'deliveryLog.setOnPhone': 'deliveryLog.setOnYourPhone',
+  'deliveryLog.notSetOnPhone': 'deliveryLog.notSetOnYourPhone',
+  'deliveryLog.turned_off': 'deliveryLog.youTurnedOff',
+  'deliveryLog.away': 'deliveryLog.youWereAway',
+  'deliveryLog.deactivated': 'deliveryLog.youWereDeactivated',
+  'deliveryLog.clocked_out': 'deliveryLog.youClockedOut',
+  'deliveryLog.blocked': 'deliveryLog.youBlocked',
+};
+
 /** What became of one reminder on each channel, in plain words. `when` writes an instant. */
 export function explainDelivery(
-  t: Translate,
+  translate: Translate,
   entry: DeliveryLogEntry,
   when: (instant: Instant) => string,
+  readerId?: string,
 ): DeliveryLine[] {
+  const t: Translate = (key, values) =>
+    translate(entry.memberId === readerId ? (TO_ONESELF[key] ?? key) : key, values);
   if (entry.silence) {
     return [
       {
@@ -50,17 +65,20 @@ export function explainDelivery(
   const opened = entry.readAt
     ? t('deliveryLog.opened', { time: when(entry.readAt) })
     : t('deliveryLog.notOpened');
+  const whyNotOnPhone = entry.alertsOff ? 'deliveryLog.turned_off' : 'deliveryLog.notSetOnPhone';
+  const phone: DeliveryLine = {
+    channel: t('deliveryLog.phone'),
+    words: t(entry.setOnPhone ? 'deliveryLog.setOnPhone' : whyNotOnPhone),
+    verdict: entry.setOnPhone ? 'good' : 'neither',
+  };
   return [
     {
       channel: t('deliveryLog.inbox'),
       words: `${sent(entry.createdAt)}; ${opened}`,
       verdict: 'good',
     },
-    {
-      channel: t('deliveryLog.phone'),
-      words: t(entry.setOnPhone ? 'deliveryLog.setOnPhone' : 'deliveryLog.notSetOnPhone'),
-      verdict: entry.setOnPhone ? 'good' : 'neither',
-    },
+    // A phone tells the server only of the reminders that it has planned.
+    ...(entry.kind === 'reminder' ? [phone] : []),
     ...entry.deliveries.map((delivery) => ({
       channel: t(`deliveryLog.${delivery.channel}`),
       ...outcome(delivery),

@@ -1,11 +1,14 @@
 import { addDays, eachDay, type Day } from '../calendar/days';
 import type { Instant } from '../calendar/instants';
-import { dayEnd, todayAt, workingDayAt } from '../calendar/workingDay';
+import { ringsAt } from '../calendar/ringsAt';
+import { dayEnd, workingDayAt } from '../calendar/workingDay';
 import { ascending, byId, groupBy, unique } from '../collections';
 import type { Agenda, AssignedTask } from '../contract/agenda';
 import type { Instance } from '../contract/instances';
+import type { PhonePlanReport } from '../contract/reminders';
+import { LIMITS } from '../limits';
 import { instancesOn } from '../tasks/instancesOn';
-import { isAwayOn, ringsAt, whySilent } from './ringing';
+import { ringVerdict, roundsOf, snoozeSilence } from './ringing';
 
 /** iOS keeps 64 waiting notifications and silently drops the rest. */
 const MOST_ALERTS = 60;
@@ -18,6 +21,8 @@ export interface Alert {
   at: Instant;
   agenda: Agenda;
   instances: Instance[];
+  /** More than one where the summaries of several workspaces share an alert. */
+  workspaceCount: number;
 }
 
 export interface PhonePlan {
@@ -27,47 +32,47 @@ export interface PhonePlan {
 }
 
 function ringTimes(agenda: Agenda, task: AssignedTask, instance: Instance, day: Day): Instant[] {
+  const { workspace, rungTimes } = agenda;
+  const timed = roundsOf(workspace, task, day)
+    .filter(({ name }) => day !== agenda.day || !rungTimes.includes(name))
+    .filter((round) => ringVerdict(workspace, instance, agenda, round) === 'rings')
+    .map(({ at }) => at);
   const snoozed = agenda.snoozes
-    .filter((snooze) => snooze.instanceId === instance.id)
-    .map((snooze) => snooze.dueAt)
-    .filter((dueAt) => workingDayAt(agenda.workspace, dueAt) === day);
-  if (!task.reminderTime || instance.dueDate > day) return snoozed;
-  if (day === agenda.day && agenda.rungTimes.includes(task.reminderTime)) return snoozed;
-  return unique([ringsAt(agenda.workspace, day, task.reminderTime), ...snoozed]);
+    .filter(({ instanceId }) => instanceId === instance.id && !snoozeSilence(instance, agenda, day))
+    .map(({ dueAt }) => dueAt)
+    .filter((dueAt) => workingDayAt(workspace, dueAt) === day);
+  return unique([...timed, ...snoozed]);
 }
 
 function remindersOn(agenda: Agenda, day: Day): Alert[] {
   const tasks = byId(agenda.tasks);
-  const away = isAwayOn(agenda.away, day);
   const rings = instancesOn(agenda, day).flatMap((instance) => {
     const task = tasks.get(instance.taskDefId);
-    if (!task) return [];
-    const facts = {
-      state: instance.state,
-      remindFrom: task.remindFrom,
-      active: agenda.member.active,
-      away,
-    };
-    return ringTimes(agenda, task, instance, day)
-      .filter((at) => whySilent(facts, at) === null)
-      .map((at) => ({ at, instance }));
+    return task ? ringTimes(agenda, task, instance, day).map((at) => ({ at, instance })) : [];
   });
   return [...groupBy(rings, (ring) => ring.at)].map(([at, together]) => ({
     kind: 'reminder',
     at,
     agenda,
     instances: together.map((ring) => ring.instance),
+    workspaceCount: 1,
   }));
 }
 
 function summaryOn(agenda: Agenda, day: Day): Alert[] {
   if (!agenda.summaryDays.includes(day)) return [];
   const at = ringsAt(agenda.workspace, day, agenda.workspace.summaryTime);
-  return [{ kind: 'summary', at, agenda, instances: [] }];
+  return [{ kind: 'summary', at, agenda, instances: [], workspaceCount: 1 }];
+}
+
+/** Summaries of the same minute share one alert. A reminder keeps its own, for its buttons' sake. */
+function sharingSummaries(alerts: Alert[]): Alert[] {
+  const groups = groupBy(alerts, (alert) => (alert.kind === 'summary' ? alert.at : alert));
+  return [...groups.values()].map((group) => ({ ...group[0], workspaceCount: group.length }));
 }
 
 function planOne(agenda: Agenda, now: Instant): PhonePlan {
-  const today = todayAt(agenda.workspace, now);
+  const today = workingDayAt(agenda.workspace, now);
   const lastDay = addDays(today, PLAN_DAYS);
   const alerts: Alert[] = [];
   for (const day of eachDay(today, lastDay)) {
@@ -81,8 +86,27 @@ function planOne(agenda: Agenda, now: Instant): PhonePlan {
 /** The next alerts that a phone should ring by itself, across all of its person's workspaces. */
 export function planAlerts(agendas: Agenda[], now: Instant): PhonePlan {
   const plans = agendas.map((agenda) => planOne(agenda, now));
-  const all = plans.flatMap((plan) => plan.alerts).sort((a, b) => ascending(a.at, b.at));
+  const all = sharingSummaries(plans.flatMap((plan) => plan.alerts)).sort((a, b) =>
+    ascending(a.at, b.at),
+  );
   const firstLeftOut = all.slice(MOST_ALERTS, MOST_ALERTS + 1).map((alert) => alert.at);
   const [coversUntil = now] = [...firstLeftOut, ...plans.map((plan) => plan.coversUntil)].sort();
   return { alerts: all.slice(0, MOST_ALERTS), coversUntil };
+}
+
+/** What a phone tells one workspace's server of its plan. With no plan, it rings nothing. */
+export function planReportOf(
+  { workspace, revision }: Agenda,
+  plan: PhonePlan | null,
+): PhonePlanReport {
+  const reminders =
+    plan?.alerts.filter(
+      ({ kind, agenda }) => kind === 'reminder' && agenda.workspace.id === workspace.id,
+    ) ?? [];
+  // As many as fit one request. A day's worth always does.
+  let room = 2 * LIMITS.tasks;
+  const alerts = reminders
+    .filter(({ instances }) => (room -= instances.length) >= 0)
+    .map(({ at, instances }) => ({ at, instanceIds: instances.map(({ id }) => id) }));
+  return { revision, coversUntil: plan?.coversUntil ?? null, alerts };
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { translator } from '../text/translate';
-import { reminderText, summaryText } from './wording';
+import { summaryText } from './summaryText';
+import { reminderText } from './wording';
 
 const t = translator('en');
 const TELEGRAM_LIMIT = 4096;
@@ -10,15 +11,36 @@ test('a summary that would run to 6,000 characters keeps its totals and fits one
   const people = many(200, (index) => ({
     memberId: '',
     displayName: `Someone with a long name ${index}`,
-    open: [{}, {}],
+    openCount: 2,
   }));
-  const unable = many(50, () => ({ title: 'T'.repeat(120), displayName: 'N'.repeat(80) }));
-  const summary = { openCount: 400, people, uncovered: many(50, () => 'T'.repeat(120)), unable };
+  const title120 = 'T'.repeat(120);
+  const tasks = many(50, (index) => ({
+    title: title120,
+    list: `${index}`.repeat(40),
+    why: 'needsPeople',
+    dueDate: '2027-03-01',
+    names: many(3, () => 'N'.repeat(80)),
+    peopleCount: 9,
+  }));
+  const problems = many(50, () => ({
+    title: title120,
+    displayName: 'N'.repeat(80),
+    note: '😀'.repeat(500),
+    value: null,
+  }));
+  const summary = {
+    openCount: 400,
+    people,
+    unowned: tasks,
+    late: tasks,
+    problems,
+    problemCount: 50,
+  };
 
-  const { title, body } = summaryText(t, 'W'.repeat(80), summary);
+  const { title, body } = summaryText(t, { name: 'W'.repeat(80) }, summary, '2027-03-08');
 
   expect(`${title}\n${body}`.length).toBeLessThanOrEqual(TELEGRAM_LIMIT);
-  expect(body).toMatch(/^400 tasks are open for 200 people\.\n.*\nand 127 more\n/s);
+  expect(body).toMatch(/\n400 tasks are open for 200 people\.\n.*\nand \d+ more$/s);
 });
 
 test('a reminder of 2,000 tasks fits one Telegram message', () => {

@@ -1,5 +1,11 @@
-import type { Summary } from '../contract/reminders';
+import { groupBy } from '../collections';
+import type { Instance } from '../contract/instances';
+import type { Workspace } from '../contract/workspaces';
+import { describeAnswer } from '../tasks/describeReading';
+import { formatList } from '../text/format';
+import { compareNames } from '../text/letters';
 import type { Translate } from '../text/translate';
+import { bullet, fitLines } from './fitLines';
 
 export interface MessageText {
   title: string;
@@ -8,29 +14,28 @@ export interface MessageText {
 
 // With its title, any body stays within Telegram's 4,096 characters.
 const LIST_CHARACTERS = 2400;
-const SIDE_LIST_CHARACTERS = 600;
-
-/** As many whole lines as fit, then "and N more". */
-function fitLines(t: Translate, lines: string[], characters: number): string[] {
-  let used = 0;
-  const kept = lines.filter((line) => {
-    used += line.length + 1;
-    return used <= characters;
-  });
-  const count = lines.length - kept.length;
-  return count === 0 ? kept : [...kept, t('messages.andMore', { count })];
-}
-
-function bulleted(items: string[]): string[] {
-  return items.map((item) => `• ${item}`);
-}
 
 function taskLines(t: Translate, titles: string[]): string {
-  return fitLines(t, titles.length === 1 ? titles : bulleted(titles), LIST_CHARACTERS).join('\n');
+  return fitLines(t, titles.length === 1 ? titles : titles.map(bullet), LIST_CHARACTERS).join('\n');
 }
 
-export function reminderText(t: Translate, workspace: string, titles: string[]): MessageText {
-  const title = t('messages.reminderTitle', { workspace, count: titles.length });
+/** "Deniz and Ece", or "Deniz, Ece, Mert and 5 more" when only the first of them are named. */
+export function namesText(t: Translate, names: string[], peopleCount: number): string {
+  const count = peopleCount - names.length;
+  return formatList(t, count > 0 ? [...names, t('common.more', { count })] : names);
+}
+
+/** `name` is the manager's, when they pressed "Remind now". */
+export function reminderText(
+  t: Translate,
+  workspace: string,
+  titles: string[],
+  name?: string | null,
+): MessageText {
+  const count = titles.length;
+  const title = name
+    ? t('messages.remindedByTitle', { workspace, count, name })
+    : t('messages.reminderTitle', { workspace, count });
   return { title, body: taskLines(t, titles) };
 }
 
@@ -40,34 +45,40 @@ export function phoneReminderText(t: Translate, workspace: string, titles: strin
   return { title, body: taskLines(t, titles) };
 }
 
+/** One open instance. It has no name when its person is not there to do it. */
+export interface StillOpen {
+  id: string;
+  taskDefId: string;
+  title: string;
+  name: string | null;
+}
+
+/** For a manager: the tasks that a reminder did not get done, and who has them. */
+export function followUpText(t: Translate, workspace: string, open: StillOpen[]): MessageText {
+  const lines = [...groupBy(open, ({ taskDefId }) => taskDefId).values()].map((copies) => {
+    const names = copies.flatMap(({ name }) => name ?? []).sort(compareNames);
+    return `${copies[0].title}: ${formatList(t, names, 3) || t('messages.nobodyHere')}`;
+  });
+  return {
+    title: t('messages.followUpTitle', { workspace, count: lines.length }),
+    body: taskLines(t, lines),
+  };
+}
+
 export function testReminderText(t: Translate, workspace: string): MessageText {
   return { title: t('messages.testTitle', { workspace }), body: t('messages.testBody') };
 }
 
-function sideList(t: Translate, heading: string, items: string[]): string[] {
-  return items.length === 0 ? [] : [heading, ...fitLines(t, bulleted(items), SIDE_LIST_CHARACTERS)];
-}
-
-export function summaryHeadline(
+/** Something that a person wrote on a task. A client's words stay in the app. */
+export function wordsText(
   t: Translate,
-  { openCount: count, people, uncovered, unable }: Summary,
-): string {
-  if (count === 0)
-    return t(uncovered.length + unable.length === 0 ? 'messages.allDone' : 'messages.noneOpen');
-  return t('messages.openTotals', {
-    count,
-    people: t('messages.people', { count: people.length }),
-  });
-}
-
-export function summaryText(t: Translate, workspace: string, summary: Summary): MessageText {
-  const counts = summary.people.map((person) => `${person.displayName}: ${person.open.length}`);
-  const unable = summary.unable.map((task) => `${task.title} (${task.displayName})`);
-  const lines = [
-    summaryHeadline(t, summary),
-    ...fitLines(t, bulleted(counts), LIST_CHARACTERS),
-    ...sideList(t, `${t('messages.uncovered')}:`, summary.uncovered),
-    ...sideList(t, `${t('tasks.unable')}:`, unable),
-  ];
-  return { title: t('messages.summaryTitle', { workspace }), body: lines.join('\n') };
+  kind: 'sentBack' | 'problem' | 'reply',
+  workspace: Pick<Workspace, 'name' | 'forClients'>,
+  words: Pick<Instance, 'title' | 'note' | 'value' | 'reading'> & { name: string },
+): MessageText {
+  const said = words.value === null ? words.note : describeAnswer(t, words);
+  return {
+    title: t(`messages.${kind}Title`, { workspace: workspace.name, name: words.name }),
+    body: `${words.title}\n${workspace.forClients ? t('messages.readInApp') : said}`,
+  };
 }

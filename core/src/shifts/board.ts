@@ -7,7 +7,7 @@ import { countDay, type CountedShift } from './countDay';
 import { hasOverrun, isNear, slotSpan, type DayHours } from './slots';
 import { minutesOf, openBreakOf } from './times';
 
-type Standing = Omit<BoardEntry, 'memberId' | 'displayName' | 'openTasks' | 'dayOff'>;
+type ClockStanding = Omit<BoardEntry, 'memberId' | 'displayName' | 'openTasks' | 'dayOff'>;
 
 interface Present {
   workspace: Calendar;
@@ -54,7 +54,10 @@ export function boardStatus(
   return hasWorked ? 'finished' : 'notStarted';
 }
 
-export function standingOf({ onLeave, schedule, shifts }: PersonToday, present: Present): Standing {
+export function clockStandingOf(
+  { onLeave, schedule, shifts }: PersonToday,
+  present: Present,
+): ClockStanding {
   const { today, now } = present;
   const last = shifts.at(-1);
   const open = shifts.find(({ clockOut }) => clockOut === null);

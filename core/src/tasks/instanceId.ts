@@ -2,8 +2,9 @@
 //
 //   pppppptt-tttt-8ttt-8ttt-mmmmmmmmmmmm     p: period, t: task, m: member
 //
-// So a phone knows tomorrow's ids with no network, one period's instances of a task lie side by
-// side in the primary key, and new rows go to the end of that index however long the history is.
+// So a phone knows tomorrow's ids with no network, and new rows go to the end of the primary key
+// however long the history is. The layout is only for making ids: to learn anything of an instance,
+// ask its fields.
 
 /** The task and the member each give the last, wholly random, group of their own id. */
 export const ID_TAIL_LENGTH = 12;
@@ -21,14 +22,4 @@ export function instanceIdPrefix(taskDefId: string, periodKey: string): string {
 
 export function instanceId(taskDefId: string, memberId: string, periodKey: string): string {
   return instanceIdPrefix(taskDefId, periodKey) + memberId.slice(-ID_TAIL_LENGTH);
-}
-
-export function belongsTo(id: string, memberId: string): boolean {
-  return id.endsWith(memberId.slice(-ID_TAIL_LENGTH));
-}
-
-/** The lowest and highest id that an instance of the same task and period can have. */
-export function siblingIdRange(id: string): { first: string; last: string } {
-  const prefix = id.slice(0, -ID_TAIL_LENGTH);
-  return { first: prefix + '0'.repeat(ID_TAIL_LENGTH), last: prefix + 'f'.repeat(ID_TAIL_LENGTH) };
 }

@@ -1,34 +1,31 @@
-import type { Day } from '../calendar/days';
+import { laterDay, type Day } from '../calendar/days';
 import type { Agenda, AssignedTask } from '../contract/agenda';
 import type { Instance } from '../contract/instances';
-import { instanceId } from './instanceId';
-import { UNTOUCHED } from './outcome';
+import type { Definition } from '../contract/tasks';
+import { newInstance } from './newInstance';
 import { periodOn } from './periods';
+import { isListedOn } from './standing';
 
-function expectedInstance(task: AssignedTask, memberId: string, day: Day): Instance | null {
-  const period = periodOn(task, day);
-  // A one-off task's instance exists from when it is saved, so there is never one to foresee.
-  if (!period || period.dueDate < task.firstDue || task.frequency === 'once') return null;
-  return {
-    id: instanceId(task.id, memberId, period.periodKey),
-    taskDefId: task.id,
-    memberId,
-    title: task.title,
-    frequency: task.frequency,
-    completion: task.completion,
-    ...period,
-    ...UNTOUCHED,
-    sentLater: false,
-    version: 0,
-  };
+/** As much of an agenda as says what one person has to do. */
+export interface Worklist extends Pick<Agenda, 'instances' | 'day'> {
+  member: { id: string };
+  tasks: (Definition & Pick<AssignedTask, 'firstDue'>)[];
 }
 
-/** A person's instances on a day: those that the server sent, and those that it will have made. */
-export function instancesOn(agenda: Agenda, day: Day): Instance[] {
-  const known = agenda.instances.filter((instance) => instance.periodEnd >= day);
-  const knownIds = new Set(known.map((instance) => instance.id));
-  const expected = agenda.tasks.flatMap(
-    (task) => expectedInstance(task, agenda.member.id, day) ?? [],
-  );
-  return [...known, ...expected.filter((instance) => !knownIds.has(instance.id))];
+/** A person's list on a day: the instances that the server sent, and those that it will have made. */
+export function instancesOn(
+  { instances, tasks, member, day: readOn }: Worklist,
+  day: Day,
+): Instance[] {
+  const knownIds = new Set(instances.map(({ id }) => id));
+  const foreseen = tasks.flatMap((task) => {
+    const period = periodOn(task, day);
+    // A one-off task's instance exists from when it is saved, so there is never one to foresee.
+    if (!period || period.dueDate < task.firstDue || task.frequency === 'once') return [];
+    return newInstance(task, member.id, period);
+  });
+  return [
+    ...instances.filter((instance) => isListedOn(instance, laterDay(day, readOn))),
+    ...foreseen.filter(({ id }) => !knownIds.has(id)),
+  ];
 }

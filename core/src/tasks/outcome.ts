@@ -1,21 +1,40 @@
+import type { Day } from '../calendar/days';
 import type { Instant } from '../calendar/instants';
+import { workingDayAt } from '../calendar/workingDay';
+import type { Membership } from '../contract/accounts';
 import type { Instance, TaskActionKind } from '../contract/instances';
 import type { Member } from '../contract/members';
-import type { RefusalCode } from '../contract/refusal';
+import { isOutOfRange } from './readings';
 
-/** The part of an instance that people's actions change. */
+/** The part of an instance that an answer sets. */
 export type Outcome = Pick<
   Instance,
-  'state' | 'note' | 'doneAt' | 'doneBy' | 'doneByName' | 'doneFor' | 'sentBackReason'
+  | 'state'
+  | 'note'
+  | 'value'
+  | 'outOfRange'
+  | 'answeredOn'
+  | 'unableAt'
+  | 'doneAt'
+  | 'doneBy'
+  | 'doneByName'
+  | 'doneFor'
+  | 'sentLater'
+  | 'sentBackReason'
 >;
 
 export const UNTOUCHED: Outcome = {
   state: 'open',
   note: null,
+  value: null,
+  outOfRange: false,
+  answeredOn: null,
+  unableAt: null,
   doneAt: null,
   doneBy: null,
   doneByName: null,
   doneFor: null,
+  sentLater: false,
   sentBackReason: null,
 };
 
@@ -23,7 +42,11 @@ export interface TaskAction {
   kind: TaskActionKind;
   actor: Pick<Member, 'id' | 'displayName' | 'role'>;
   note: string | null;
+  value: number | null;
+  /** When it was made, and on which working day. */
   at: Instant;
+  day: Day;
+  sentLater: boolean;
 }
 
 /** Whether someone has answered it, one way or the other. */
@@ -38,62 +61,65 @@ export function isAnsweredBy(instance: Instance, memberId: string): boolean {
     : instance.doneBy === memberId;
 }
 
+/** Whether it only shows a tick that was made for a colleague. */
+export function isDoneByColleague({ state, doneFor, memberId }: Instance): boolean {
+  return state === 'done' && doneFor !== memberId;
+}
+
 export function outcomeOf(instance: Instance): Outcome {
-  const { state, note, doneAt, doneBy, doneByName, doneFor, sentBackReason } = instance;
-  return { state, note, doneAt, doneBy, doneByName, doneFor, sentBackReason };
+  const names = Object.keys(UNTOUCHED) as (keyof Outcome)[];
+  return Object.fromEntries(names.map((name) => [name, instance[name]])) as Outcome;
 }
 
-/** Why the instance's present state rules the action out, or null if it doesn't. */
-export function conflictWith(instance: Instance, { kind, actor }: TaskAction): RefusalCode | null {
-  const isDone = instance.state === 'done';
-  const isOwnAnswer = isAnsweredBy(instance, actor.id);
+/** What an allowed action makes of an instance. */
+export function outcomeAfter(instance: Instance, action: TaskAction): Outcome {
+  const { actor, note, at, day, sentLater } = action;
+  const value = action.value ?? instance.value;
+  const reading = { value, outOfRange: isOutOfRange(instance.reading, value) };
+  const answer = { ...UNTOUCHED, note, answeredOn: day, sentLater };
+  const unanswered: Outcome = { ...UNTOUCHED, state: day > instance.periodEnd ? 'missed' : 'open' };
 
-  switch (kind) {
-    case 'complete':
-    case 'unable':
-      return isDone ? 'already_done' : null;
-    case 'note':
-      if (isOwnAnswer) return null;
-      return isDone ? 'already_done' : 'not_finished';
-    case 'undo':
-      return isAnswered(instance) && !isOwnAnswer ? 'not_your_tick' : null;
-    case 'send-back':
-      return isAnswered(instance) ? null : 'not_finished';
-  }
-}
-
-/** Why the action can't go without a note, or null if it has one or needs none. */
-export function missingNote(
-  instance: Pick<Instance, 'state'> & { noteRequired: boolean },
-  { kind, note }: Pick<TaskAction, 'kind' | 'note'>,
-): RefusalCode | null {
-  if (note || kind === 'undo') return null;
-  const isReason =
-    kind === 'unable' || kind === 'send-back' || (kind === 'note' && instance.state === 'unable');
-  if (isReason) return 'reason_required';
-  return instance.noteRequired ? 'note_required' : null;
-}
-
-/** What an allowed action makes of an instance. The server stores it; the phone shows it early. */
-export function outcomeAfter(instance: Instance, { kind, actor, note, at }: TaskAction): Outcome {
-  switch (kind) {
+  switch (action.kind) {
     case 'complete':
       return {
-        ...UNTOUCHED,
+        ...answer,
+        ...reading,
         state: 'done',
-        note,
         doneAt: at,
         doneBy: actor.id,
         doneByName: actor.displayName,
         doneFor: instance.memberId,
       };
     case 'unable':
-      return { ...UNTOUCHED, state: 'unable', note };
+      return { ...answer, state: 'unable', unableAt: at };
     case 'note':
-      return { ...outcomeOf(instance), note };
+      return { ...outcomeOf(instance), note, ...(instance.state === 'done' && reading) };
     case 'undo':
-      return isAnswered(instance) ? UNTOUCHED : outcomeOf(instance);
+      return { ...unanswered, sentBackReason: instance.lastSendBack?.reason ?? null };
     case 'send-back':
-      return { ...UNTOUCHED, sentBackReason: note };
+      return { ...unanswered, sentBackReason: note };
+    case 'reply':
+      return outcomeOf(instance);
   }
+}
+
+/** An action as its maker's phone knows it. */
+export function actionBy(
+  { workspace, member }: Membership,
+  {
+    kind,
+    note,
+    value = null,
+    at,
+  }: Pick<TaskAction, 'kind' | 'note' | 'at'> & { value?: number | null },
+): TaskAction {
+  return {
+    kind,
+    note,
+    value,
+    at,
+    actor: member,
+    day: workingDayAt(workspace, at),
+    sentLater: false,
+  };
 }

@@ -1,6 +1,5 @@
 import {
   addDays,
-  eachDay,
   endOfMonth,
   startOfMonth,
   startOfWeek,
@@ -10,6 +9,7 @@ import {
 } from '../calendar/days';
 import type { Instance } from '../contract/instances';
 import type { Recurrence } from '../contract/tasks';
+import { LIMITS } from '../limits';
 
 export interface Period {
   periodKey: string;
@@ -19,7 +19,12 @@ export interface Period {
 
 export const LONGEST_PERIOD_DAYS = 31;
 
-/** The task's period that holds `day`, or null when the task doesn't run then. */
+/** The last day on which an unanswered one-off is still asked for. */
+export function lastOverdueDay(dueDate: Day): Day {
+  return addDays(dueDate, LIMITS.overdueDays);
+}
+
+/** The task's period that is asked for on `day`, or null when the task doesn't run then. */
 export function periodOn(task: Recurrence, day: Day): Period | null {
   switch (task.frequency) {
     case 'daily':
@@ -42,18 +47,14 @@ export function periodOn(task: Recurrence, day: Day): Period | null {
       };
     }
     case 'once':
-      if (!task.dueDate || day > task.dueDate) return null;
+      if (!task.dueDate || day > lastOverdueDay(task.dueDate)) return null;
       return { periodKey: task.dueDate, dueDate: task.dueDate, periodEnd: task.dueDate };
   }
 }
 
-/** The first due day from `today` on. Null for a one-off task whose day has passed. */
-export function nextDueDate(task: Recurrence, today: Day): Day | null {
-  for (const day of eachDay(today, addDays(today, LONGEST_PERIOD_DAYS))) {
-    const period = periodOn(task, day);
-    if (period && period.dueDate >= today) return period.dueDate;
-  }
-  return null;
+/** The first day that belongs to a later period of the task than today's. */
+export function dayAfterPeriod(task: Recurrence, today: Day): Day {
+  return addDays(periodOn(task, today)?.periodEnd ?? today, 1);
 }
 
 /** The day on which an instance opens. Null for a one-off, which is open from when it is saved. */
@@ -83,4 +84,8 @@ export function tidyRecurrence(task: Recurrence): Required<Recurrence> {
     monthDay: frequency === 'monthly' ? monthDay : null,
     dueDate: frequency === 'once' ? dueDate : null,
   };
+}
+
+export function hasSameRecurrence(first: Recurrence, second: Recurrence): boolean {
+  return JSON.stringify(tidyRecurrence(first)) === JSON.stringify(tidyRecurrence(second));
 }

@@ -1,4 +1,4 @@
-import { accounts, accountRefusals } from './areas/accounts';
+import { accountRefusals, accounts } from './areas/accounts';
 import { announcements } from './areas/announcements';
 import { branches, branchRefusals } from './areas/branches';
 import { common, commonRefusals } from './areas/common';
@@ -9,13 +9,15 @@ import { fields } from './areas/fields';
 import { home } from './areas/home';
 import { leave, leaveRefusals } from './areas/leave';
 import { library } from './areas/library';
+import { lists } from './areas/lists';
 import { messages } from './areas/messages';
+import { noteRefusals, notes } from './areas/notes';
 import { queue } from './areas/queue';
-import { reminders, reminderRefusals } from './areas/reminders';
-import { reports, reportRefusals } from './areas/reports';
+import { reminderRefusals, reminders } from './areas/reminders';
+import { reportRefusals, reports } from './areas/reports';
 import { schedule } from './areas/schedule';
-import { shifts, shiftRefusals } from './areas/shifts';
-import { tasks, taskRefusals } from './areas/tasks';
+import { shiftRefusals, shifts } from './areas/shifts';
+import { taskRefusals, tasks } from './areas/tasks';
 import { team, teamRefusals } from './areas/team';
 import { telegram, telegramRefusals } from './areas/telegram';
 
@@ -24,6 +26,7 @@ export const refusals = {
   ...branchRefusals,
   ...commonRefusals,
   ...leaveRefusals,
+  ...noteRefusals,
   ...reminderRefusals,
   ...reportRefusals,
   ...shiftRefusals,
@@ -44,7 +47,9 @@ export const catalogue = {
   home,
   leave,
   library,
+  lists,
   messages,
+  notes,
   queue,
   refusals,
   reminders,

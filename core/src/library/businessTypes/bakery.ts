@@ -12,7 +12,7 @@ export const bakery: BusinessType = {
         {
           title: { en: 'Note the cold room temperature', tr: 'Soğuk odanın sıcaklığını yaz' },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: '°C', min: 0, max: 5 },
         },
         { title: { en: 'Heat the ovens', tr: 'Fırınları yak' }, frequency: 'daily' },
         {
@@ -33,7 +33,7 @@ export const bakery: BusinessType = {
         {
           title: { en: 'Weigh a loaf from the first batch', tr: 'İlk çıkan ekmeğin gramajını yaz' },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: 'g' },
         },
         {
           title: { en: 'Wash the mixer and trays', tr: 'Hamur kazanını ve tavaları yıka' },

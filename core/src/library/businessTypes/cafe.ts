@@ -20,7 +20,7 @@ export const cafe: BusinessType = {
         {
           title: { en: 'Note the milk fridge temperature', tr: 'Süt dolabının sıcaklığını yaz' },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: '°C', min: 0, max: 5 },
         },
         {
           title: {

@@ -69,7 +69,7 @@ export const clinic: BusinessType = {
             tr: 'İlaç buzdolabının sıcaklığını yaz',
           },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: '°C', min: 2, max: 8 },
         },
         {
           title: { en: 'Note the autoclave test result', tr: 'Otoklav testinin sonucunu yaz' },

@@ -53,7 +53,7 @@ export const dietitian: BusinessType = {
           title: { en: 'Weigh yourself in the morning', tr: 'Sabah tartıl, kilonu yaz' },
           frequency: 'weekly',
           weekday: 1,
-          noteRequired: true,
+          reading: { unit: 'kg' },
         },
         {
           title: { en: 'Try a new recipe from your plan', tr: 'Listenden yeni bir tarif dene' },

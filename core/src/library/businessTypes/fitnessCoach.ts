@@ -80,7 +80,7 @@ export const fitnessCoach: BusinessType = {
           title: { en: 'Weigh yourself', tr: 'Tartıl, kilonu yaz' },
           frequency: 'weekly',
           weekday: 1,
-          noteRequired: true,
+          reading: { unit: 'kg' },
         },
         {
           title: {

@@ -22,12 +22,14 @@ export const grocery: BusinessType = {
           noteRequired: true,
         },
         {
-          title: {
-            en: 'Note fridge and freezer temperatures',
-            tr: 'Dolap ve dondurucu sıcaklıklarını yaz',
-          },
+          title: { en: 'Note the fridge temperature', tr: 'Buzdolabının sıcaklığını yaz' },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: '°C', min: 0, max: 5 },
+        },
+        {
+          title: { en: 'Note the freezer temperature', tr: 'Dondurucunun sıcaklığını yaz' },
+          frequency: 'daily',
+          reading: { unit: '°C', max: -18 },
         },
         {
           title: { en: 'Sort and put out fruit and vegetables', tr: 'Meyve sebzeyi ayıklayıp diz' },

@@ -123,12 +123,14 @@ export const hotel: BusinessType = {
           frequency: 'daily',
         },
         {
-          title: {
-            en: 'Note the hot and cold buffet temperatures',
-            tr: 'Sıcak ve soğuk büfenin derecesini yaz',
-          },
+          title: { en: 'Note the hot buffet temperature', tr: 'Sıcak büfenin derecesini yaz' },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: '°C', min: 63 },
+        },
+        {
+          title: { en: 'Note the cold buffet temperature', tr: 'Soğuk büfenin derecesini yaz' },
+          frequency: 'daily',
+          reading: { unit: '°C', min: 0, max: 5 },
         },
         {
           title: { en: 'Clear the buffet and wipe the tables', tr: 'Büfeyi topla, masaları sil' },

@@ -15,15 +15,17 @@ export const pharmacy: BusinessType = {
             tr: 'Buzdolabının sabah sıcaklığını yaz',
           },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: '°C', min: 2, max: 8 },
         },
         {
-          title: {
-            en: 'Note the room temperature and humidity',
-            tr: 'Ortam sıcaklığını ve nemi yaz',
-          },
+          title: { en: 'Note the room temperature', tr: 'Oda sıcaklığını yaz' },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: '°C', min: 15, max: 25 },
+        },
+        {
+          title: { en: 'Note the room humidity', tr: 'Odanın nem oranını yaz' },
+          frequency: 'daily',
+          reading: { unit: '%', max: 60 },
         },
         {
           title: { en: 'Check that Medula is working', tr: 'Medula çalışıyor mu bak' },
@@ -117,7 +119,7 @@ export const pharmacy: BusinessType = {
             tr: 'Buzdolabının akşam sıcaklığını yaz',
           },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: '°C', min: 2, max: 8 },
         },
         {
           title: {

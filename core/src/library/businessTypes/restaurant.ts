@@ -10,12 +10,14 @@ export const restaurant: BusinessType = {
       completion: 'anyone',
       items: [
         {
-          title: {
-            en: 'Note fridge and freezer temperatures',
-            tr: 'Dolap ve dondurucu sıcaklıklarını yaz',
-          },
+          title: { en: 'Note the fridge temperature', tr: 'Buzdolabının sıcaklığını yaz' },
           frequency: 'daily',
-          noteRequired: true,
+          reading: { unit: '°C', min: 0, max: 5 },
+        },
+        {
+          title: { en: 'Note the freezer temperature', tr: 'Dondurucunun sıcaklığını yaz' },
+          frequency: 'daily',
+          reading: { unit: '°C', max: -18 },
         },
         {
           title: {

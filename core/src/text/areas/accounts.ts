@@ -112,6 +112,28 @@ export const accounts = {
   tr: { en: 'Türkçe', tr: 'Türkçe' },
   en: { en: 'English', tr: 'English' },
   lateGrace: { en: 'Minutes allowed before a start is late', tr: 'Geç kalma payı (dakika)' },
+  closesAt: {
+    en: 'When do you close? (optional)',
+    tr: 'Saat kaçta kapanıyorsunuz? (isteğe bağlı)',
+  },
+  closesAtHelp: {
+    en: 'It matters most if you close after midnight.',
+    tr: 'En çok gece yarısından sonra kapanıyorsanız önemlidir.',
+  },
+  closingMeans: {
+    en: 'Tasks start afresh at %{dayStartsAt}, and your summary comes at %{summaryTime}.',
+    tr: 'Görevlerin yenilenme saati %{dayStartsAt}, özetinizin saati %{summaryTime} olur.',
+  },
+  movesTodayTitle: { en: "Change today's date?", tr: 'Bugünün tarihi değişsin mi?' },
+  movesTodayOn: {
+    en: "With these settings it is already %{day}. Today's unfinished daily tasks will count as missed.",
+    tr: 'Bu ayarlarla tarih %{day} olur. Bugünün bitmemiş günlük görevleri kaçırılmış sayılır.',
+  },
+  movesTodayBack: {
+    en: "With these settings it is still %{day}. That day's unfinished tasks will open again.",
+    tr: 'Bu ayarlarla tarih hâlâ %{day}. O günün bitmemiş görevleri yeniden açılır.',
+  },
+  movesTodayYes: { en: 'Change the date', tr: 'Tarihi değiştir' },
   summaryTime: { en: 'Summary time', tr: 'Özet saati' },
   summaryTimeHelp: {
     en: 'Managers then get one message saying whose tasks are still open.',

@@ -25,8 +25,8 @@ export const deliveryLog = {
   notOpened: { en: 'not opened yet', tr: 'henüz açılmadı' },
   setOnPhone: { en: 'set on their phone', tr: 'telefonuna kuruldu' },
   notSetOnPhone: {
-    en: "their phone hasn't said that it set this",
-    tr: 'telefonu bunu kurduğunu bildirmedi',
+    en: "their phone doesn't have this reminder",
+    tr: 'bu hatırlatma telefonunda kurulu değil',
   },
   waiting: { en: 'on its way', tr: 'gönderiliyor' },
   retrying: { en: '%{reason}; we will try again', tr: '%{reason}; yeniden denenecek' },
@@ -39,6 +39,11 @@ export const deliveryLog = {
     en: 'it was set after this time had passed',
     tr: 'bu saat geçtikten sonra ayarlandı',
   },
+  clocked_out: { en: 'they had ended their shift', tr: 'mesaisini bitirmişti' },
+  outage: {
+    en: 'the server was down until that day ended',
+    tr: 'sunucu o gün bitene kadar çalışmıyordu',
+  },
   not_configured: { en: 'not set up on this server', tr: 'bu sunucuda kurulu değil' },
   not_linked: { en: 'not linked', tr: 'bağlı değil' },
   turned_off: { en: 'they turned alerts off', tr: 'bildirimleri kapatmış' },
@@ -50,4 +55,15 @@ export const deliveryLog = {
   },
   rejected: { en: 'the service refused the message', tr: 'servis mesajı kabul etmedi' },
   expired: { en: "it couldn't be sent in time", tr: 'zamanında gönderilemedi' },
+  yourPhone: { en: 'Your phone', tr: 'Telefonunuz' },
+  setOnYourPhone: { en: 'set on your phone', tr: 'telefonunuzda kuruldu' },
+  notSetOnYourPhone: {
+    en: "your phone doesn't have this reminder",
+    tr: 'bu hatırlatma telefonunuzda kurulu değil',
+  },
+  youTurnedOff: { en: 'you turned alerts off', tr: 'bildirimleri kapattınız' },
+  youWereAway: { en: 'you were on leave or had a day off', tr: 'izinliydiniz' },
+  youWereDeactivated: { en: 'your account was deactivated', tr: 'hesabınız kapalıydı' },
+  youClockedOut: { en: 'you had ended your shift', tr: 'mesainizi bitirmiştiniz' },
+  youBlocked: { en: 'you blocked the bot', tr: 'botu engellediniz' },
 } satisfies Phrases;

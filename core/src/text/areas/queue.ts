@@ -6,6 +6,17 @@ export const queue = {
     en: 'No connection. Ticks and clock taps are kept and sent later.',
     tr: 'Bağlantı yok. Görev ve mesai kayıtlarınız internet gelince gönderilir.',
   },
+  offlineWaiting: {
+    en: {
+      one: 'No connection. 1 thing is waiting to be sent.',
+      other: 'No connection. %{count} things are waiting to be sent.',
+    },
+    tr: 'Bağlantı yok. %{count} işlem gönderilmeyi bekliyor.',
+  },
+  waiting: {
+    en: { one: '1 thing is waiting to be sent.', other: '%{count} things are waiting to be sent.' },
+    tr: '%{count} işlem gönderilmeyi bekliyor.',
+  },
   notSent: { en: 'Not sent', tr: 'Gönderilemeyenler' },
   notSentCount: {
     en: { one: '1 thing was not sent', other: '%{count} things were not sent' },
@@ -27,6 +38,16 @@ export const queue = {
   },
   beaten: { en: '%{title}: %{message}', tr: '%{title}: %{message}' },
   noteKept: { en: 'Your note is kept in its history.', tr: 'Notunuz görevin geçmişinde saklandı.' },
+  noteNotLost: { en: 'Your note is kept.', tr: 'Notunuz saklandı.' },
+  sentBackSince: {
+    en: 'It was sent back after you answered, so it is open again.',
+    tr: 'Siz yanıtladıktan sonra geri gönderildi, yeniden açık.',
+  },
+  answeredSince: {
+    en: 'It was answered again after you sent it back, and that answer stands.',
+    tr: 'Siz geri gönderdikten sonra yeniden yanıtlandı; o yanıt geçerli.',
+  },
+  reply: { en: 'Reply: %{title}', tr: 'Yanıt: %{title}' },
   complete: { en: 'Tick: %{title}', tr: 'İşaretleme: %{title}' },
   unable: { en: "Couldn't do: %{title}", tr: 'Yapılamadı: %{title}' },
   note: { en: 'Note: %{title}', tr: 'Not: %{title}' },

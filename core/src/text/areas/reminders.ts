@@ -15,6 +15,9 @@ export const reminders = {
     en: 'Reminders and news from work will show here.',
     tr: 'Hatırlatmalar ve işle ilgili haberler burada görünür.',
   },
+  reminderFrom: { en: 'Reminder from %{name}', tr: '%{name} hatırlatıyor' },
+  followUp: { en: 'Not done after the reminder', tr: 'Hatırlatmadan sonra da yapılmayanlar' },
+  followUpSettled: { en: 'Answered after all', tr: 'Sonradan yanıtlandı' },
   showAll: { en: 'Show all %{count}', tr: 'Hepsini göster (%{count})' },
   gone: { en: 'Nothing left to do here', tr: 'Burada yapılacak bir şey kalmadı' },
   goneHelp: {
@@ -80,6 +83,21 @@ export const reminderRefusals = {
     tr: '%{name} için az önce hatırlatma gitti. 10 dakikada bir gönderilebilir.',
   },
   person_away: { status: 409, en: '%{name} is away today.', tr: '%{name} bugün izinli.' },
+  person_clocked_out: {
+    status: 409,
+    en: '%{name} has ended their shift.',
+    tr: '%{name} mesaisini bitirdi.',
+  },
+  day_ends_first: {
+    status: 409,
+    en: "The day ends in less than 30 minutes, so we can't remind you again.",
+    tr: 'Gün 30 dakika dolmadan bitiyor, bu yüzden yeniden hatırlatamayız.',
+  },
+  too_many_test_reminders: {
+    status: 429,
+    en: 'You can have at most 20 test reminders a day.',
+    tr: 'Günde en fazla 20 deneme hatırlatması gönderebilirsiniz.',
+  },
   nothing_open: {
     status: 409,
     en: '%{name} has no open tasks.',

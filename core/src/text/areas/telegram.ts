@@ -69,6 +69,39 @@ export const telegram = {
     en: '✓ %{title}\nDone, with your note.',
     tr: '✓ %{title}\nNotunuzla birlikte işaretlendi.',
   },
+  doneWithReading: { en: '✓ %{title}\nDone: %{words}', tr: '✓ %{title}\nYapıldı: %{words}' },
+  doneOutOfRange: {
+    en: '⚠ %{title}\nDone: %{words}\nThat is out of range, so it shows as a problem.',
+    tr: '⚠ %{title}\nYapıldı: %{words}\nSınırların dışında olduğu için sorun olarak görünecek.',
+  },
+  alreadyTicked: { en: 'Already done: you ticked it.', tr: 'Zaten yapıldı: siz işaretlediniz.' },
+  replySaved: {
+    en: "%{title}\nAdded to the task's history as a reply.",
+    tr: '%{title}\nGörevin geçmişine yanıt olarak eklendi.',
+  },
+  noteUsed: { en: 'That note has been saved already.', tr: 'Bu not zaten kaydedildi.' },
+  askForReading: {
+    en: '%{title}\nReply with the number (%{unit}) to finish. A note can follow it.',
+    tr: '%{title}\nBitirmek için sayıyı (%{unit}) yazarak yanıtlayın. Ardına not ekleyebilirsiniz.',
+  },
+  onlyText: {
+    en: "Tıkır takes only typed text, so that wasn't saved. Please write it.",
+    tr: 'Tıkır yalnızca yazı alır, bu yüzden gönderdiğiniz kaydedilmedi. Lütfen yazın.',
+  },
+  editsIgnored: {
+    en: 'Editing a message here changes nothing in Tıkır. Send a new reply, or change the note in the app.',
+    tr: 'Mesajı burada düzenlemek Tıkır’da bir şeyi değiştirmez. Yeni bir yanıt gönderin ya da notu uygulamada değiştirin.',
+  },
+  invitation: { en: 'Get news on Telegram', tr: 'Haberleri Telegram’dan alın' },
+  invitationHelp: {
+    en: 'Replies and other news then reach you with Tıkır closed.',
+    tr: 'Yanıtlar ve diğer haberler Tıkır kapalıyken de size ulaşır.',
+  },
+  invitationInBrowser: {
+    en: "A browser can't ring. On Telegram, reminders reach you with Tıkır closed.",
+    tr: 'Tarayıcı çalamaz. Telegram’da hatırlatmalar Tıkır kapalıyken de size ulaşır.',
+  },
+  setUp: { en: 'Set up Telegram', tr: 'Telegram’ı bağla' },
   noteSaved: { en: '%{title}\nYour note is saved.', tr: '%{title}\nNotunuz kaydedildi.' },
   askForNote: {
     en: '%{title}\nThis task needs a note. Reply with it to finish.',

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { idSchema } from './common';
+import { readingSchema } from './tasks';
+
+/** An answer that came with a note, a reason or a problem. */
+export const noteSchema = z.object({
+  /** The instance's id. For an employee it is always their own copy's. */
+  id: z.string(),
+  /** Tells one note from another, in the order of their arrival. */
+  sequence: z.number(),
+  taskDefId: z.string(),
+  title: z.string(),
+  periodEnd: z.string(),
+  /** Whose task it was. */
+  memberId: z.string(),
+  authorId: z.string(),
+  authorName: z.string(),
+  note: z.string().nullable(),
+  value: z.number().nullable(),
+  reading: readingSchema.nullable(),
+  /** "Couldn't do it", or a reading out of range. */
+  isProblem: z.boolean(),
+  at: z.string(),
+});
+export type Note = z.infer<typeof noteSchema>;
+
+export const notesQuerySchema = z.object({
+  memberId: idSchema.optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,13}-\d{1,15}$/)
+    .optional(),
+});
+export type NotesQuery = z.infer<typeof notesQuerySchema>;
+
+/** Other people's notes of the last 24 hours that the caller has not seen. */
+export const unseenNotesSchema = z.object({ count: z.number(), newest: noteSchema.nullable() });
+export type UnseenNotes = z.infer<typeof unseenNotesSchema>;
+
+export const seenNotesSchema = z.object({ upToSequence: z.int().min(0) });
+export type SeenNotes = z.infer<typeof seenNotesSchema>;
