@@ -1,5 +1,5 @@
 import type { Account } from '@tikir/core/contract/accounts';
-import type { Instance } from '@tikir/core/contract/instances';
+import type { Instance, TaskActionInput, TaskActionKind } from '@tikir/core/contract/instances';
 import type { NewMember } from '@tikir/core/contract/members';
 import type { InboxMessage, MessageKind } from '@tikir/core/contract/messages';
 import type { NewTask, Task } from '@tikir/core/contract/tasks';
@@ -85,6 +85,11 @@ export class Person extends Client {
 
   async tick(title = 'Close the till', note?: string): Promise<Instance> {
     return this.post(`/instances/${(await this.instance(title)).id}/complete`, { note });
+  }
+
+  /** Any other action on one of today's tasks, such as `unable` or `reply`. */
+  async act(kind: TaskActionKind, body: TaskActionInput, title?: string): Promise<Instance> {
+    return this.post(`/instances/${(await this.instance(title)).id}/${kind}`, body);
   }
 
   async inbox(kind?: MessageKind): Promise<InboxMessage[]> {

@@ -38,6 +38,15 @@ export class TelegramChat {
     });
   }
 
+  /** A photo, a voice note or anything else that is not typed. */
+  async sendOther(content: object): Promise<void> {
+    await this.send({ message: { ...this.envelope(10_000 + this.updates), ...content } });
+  }
+
+  async editLast(text: string): Promise<void> {
+    await this.send({ edited_message: { ...this.envelope(10_000 + this.updates - 1), text } });
+  }
+
   async press(message: BotMessage, label: string): Promise<void> {
     const buttons = message.reply_markup?.inline_keyboard?.flat() ?? [];
     const button = buttons.find(({ text }) => text.includes(label));
@@ -48,7 +57,13 @@ export class TelegramChat {
   async pressData(data: string, message?: BotMessage): Promise<void> {
     const press = { id: String(this.updates), from: { id: this.id }, data };
     await this.send({
-      callback_query: { ...press, message: message && this.envelope(message.message_id) },
+      callback_query: {
+        ...press,
+        message: message && {
+          ...this.envelope(message.message_id),
+          reply_markup: message.reply_markup,
+        },
+      },
     });
   }
 

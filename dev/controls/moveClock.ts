@@ -1,7 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addDays } from '@tikir/core/calendar/days';
 import { addSeconds, type Instant } from '@tikir/core/calendar/instants';
-import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { runJob } from '@tikir/server/jobs/runJob';
 import { dueWork, type DueWork } from '@tikir/server/jobs/sweep';
 import type { Services } from '@tikir/server/services';
@@ -43,24 +41,6 @@ async function finishSending(services: Services): Promise<void> {
   }
 }
 
-/** Real time never goes back, so the server has no way to forget days. This does it by hand. */
-async function forgetTheFuture({ db }: Services, now: Instant): Promise<void> {
-  for (const workspace of await db.selectFrom('workspaces').selectAll().execute()) {
-    const today = workingDayAt(workspace, now);
-    if (workspace.openedDay <= today) continue;
-    await db
-      .deleteFrom('instances')
-      .where('workspaceId', '=', workspace.id)
-      .where('periodEnd', '>=', today)
-      .execute();
-    await db
-      .updateTable('workspaces')
-      .set({ openedDay: addDays(today, -1), calendarChangedOn: null, summaryDay: null, dueAt: now })
-      .where('id', '=', workspace.id)
-      .execute();
-  }
-}
-
 /** Sets the clock, then runs the work that is due and the first attempts to send. */
 export async function moveClock(
   services: Services,
@@ -72,7 +52,6 @@ export async function moveClock(
     if (now < clock.now())
       await services.db.updateTable('telegramPace').set({ nextRoundAt: now }).execute();
     clock.set(now);
-    await forgetTheFuture(services, now);
   }
   await runDue(services, ({ name }) => name === 'workspace');
   await finishSending(services);

@@ -35,7 +35,7 @@ function accountCalls({ word, owner, employee, inBranch }: BusyWorkspace): Recor
   };
 }
 
-function taskCalls({ employee, task, open, done }: BusyWorkspace): Record<string, Call> {
+function taskCalls({ owner, employee, task, open, done }: BusyWorkspace): Record<string, Call> {
   const assigneeIds = [employee.id];
   const page = { memberId: employee.id, cursor: open.id };
   const actOn = ({ id, taskDefId, periodKey }: typeof open) => ({
@@ -46,18 +46,28 @@ function taskCalls({ employee, task, open, done }: BusyWorkspace): Record<string
     'POST /tasks': {
       body: { title: 'Sweep', frequency: 'once', dueDate: '2027-03-09', assigneeIds },
     },
+    'POST /tasks/batch': { body: { tasks: [{ title: 'Sweep', frequency: 'daily', assigneeIds }] } },
+    'POST /tasks/copy': { body: { taskIds: [task.id] } },
+    'POST /tasks/outlook': { body: { id: task.id, assigneeIds } },
+    'POST /members/:id/tasks': { params: { id: owner.id }, body: { fromMemberId: employee.id } },
     'PATCH /tasks': { body: { taskIds: [task.id], assigneeIds, reminderTime: '10:00' } },
     'PUT /tasks/order': { body: { taskIds: [done.taskDefId, task.id] } },
     'PATCH /tasks/:id': { params: { id: task.id }, body: { title: 'Sweep', assigneeIds } },
     'DELETE /tasks/:id': { params: { id: task.id } },
     'GET /tasks/today': { querystring: page },
-    'GET /instances': { querystring: { ...MARCH, ...page } },
+    'GET /tasks/team': { querystring: { cursor: task.id } },
+    'GET /instances': { querystring: { ...MARCH, ...page, taskDefId: task.id } },
     'GET /instances/:id': { params: { id: done.id } },
     'POST /instances/:id/complete': actOn(open),
     'POST /instances/:id/unable': actOn(open),
     'POST /instances/:id/note': actOn(done),
     'POST /instances/:id/undo': actOn(done),
     'POST /instances/:id/send-back': actOn(done),
+    'POST /instances/:id/reply': actOn(done),
+    'POST /instances/:id/opened': { params: { id: done.id } },
+    'GET /notes': { querystring: { memberId: employee.id } },
+    'POST /notes/seen': { body: { upToSequence: 1 } },
+    'GET /overview/clients': { querystring: { cursor: employee.id } },
     'POST /templates/:id/add': { params: { id: 'cafe-opening' } },
     'GET /reports/tasks': { querystring: { ...MARCH, memberId: employee.id } },
     'GET /reports/tasks/itemised': { querystring: { ...MARCH, memberId: employee.id } },
@@ -73,7 +83,13 @@ function messageCalls(workspace: BusyWorkspace): Record<string, Call> {
     'PUT /push/setting': { body: { pushEnabled: false } },
     'POST /reminders/snooze': { body: { ...DEVICE_TIMES, instanceIds: [open.id] } },
     'POST /reminders/now': { body: { memberId: employee.id } },
-    'PUT /reminders/phone-plan': { body: { revision: 1, coversUntil: at('2027-03-10 08:00') } },
+    'PUT /reminders/phone-plan': {
+      body: {
+        revision: 1,
+        coversUntil: at('2027-03-10 08:00'),
+        alerts: [{ at: at('2027-03-08 17:00'), instanceIds: [open.id] }],
+      },
+    },
     'GET /reminders/log': { querystring: { memberId: employee.id, cursor: logEntry.id } },
     'POST /telegram/webhook': {
       headers: { 'x-telegram-bot-api-secret-token': 'dev-webhook-secret' },

@@ -14,8 +14,10 @@ export async function run(phone) {
   return {
     dispatch,
     select: (selector) => selector(getState()),
-    act: ({ id, title }, kind, note = null) =>
-      dispatch(enqueue(selectMembership(getState()).member, { kind, instanceId: id, title, note })),
+    act: ({ id, title }, kind, note = null, value = null) =>
+      dispatch(
+        enqueue(selectMembership(getState()).member, { kind, instanceId: id, title, note, value }),
+      ),
   };
 }
 

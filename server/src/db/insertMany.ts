@@ -1,6 +1,8 @@
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database } from './database';
 import type { Tables } from './tables';
+
+type Field<Table extends keyof Tables> = keyof Insertable<Tables[Table]> & string;
 
 function inSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
@@ -11,19 +13,38 @@ export async function insertMany<Table extends keyof Tables>(
   db: Database,
   table: Table,
   rows: Insertable<Tables[Table]>[],
+  onConflict: RawBuilder<unknown> = sql``,
 ): Promise<void> {
-  const fields = Object.keys(rows[0] ?? {}) as (keyof Insertable<Tables[Table]> & string)[];
+  const fields = Object.keys(rows[0] ?? {}) as Field<Table>[];
   if (fields.length === 0) return;
-
   const names = fields.map((field) => [field, inSnakeCase(field)] as const);
   const records = rows.map((row) =>
     Object.fromEntries(names.map(([field, column]) => [column, row[field]])),
   );
-  const columns = sql.join(fields.map((field) => sql.ref(field)));
+  const columns = sql.raw(names.map(([, column]) => `"${column}"`).join());
   await sql`
     insert into ${sql.table(table)} (${columns})
     select ${columns}
-    from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`.execute(
+    from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
+    ${onConflict}`.execute(db);
+}
+
+/** The same, but a row whose key is taken replaces the stored one, except in the fields to `keep`. */
+export function upsertMany<Table extends keyof Tables>(
+  db: Database,
+  table: Table,
+  rows: Insertable<Tables[Table]>[],
+  { key, keep = [] }: { key: Field<Table>[]; keep?: Field<Table>[] },
+): Promise<void> {
+  const unchanged: string[] = [...key, ...keep];
+  const changes = Object.keys(rows[0] ?? {})
+    .filter((field) => !unchanged.includes(field))
+    .map(inSnakeCase)
+    .map((column) => `"${column}" = excluded."${column}"`);
+  return insertMany(
     db,
+    table,
+    rows,
+    sql.raw(`on conflict (${key.map(inSnakeCase).join()}) do update set ${changes.join()}`),
   );
 }

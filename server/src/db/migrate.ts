@@ -12,6 +12,8 @@ import { actions } from './migrations/008-actions';
 import { passwordsAndWithdrawals } from './migrations/009-accounts';
 import { hours } from './migrations/010-hours';
 import { apple } from './migrations/011-apple';
+import { deeperTasks } from './migrations/012-tasks';
+import { deeperReminders } from './migrations/013-reminders';
 
 function migration(statements: string): Migration {
   return {
@@ -34,6 +36,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '009-accounts': migration(passwordsAndWithdrawals),
   '010-hours': migration(hours),
   '011-apple': migration(apple),
+  '012-tasks': migration(deeperTasks),
+  '013-reminders': migration(deeperReminders),
 };
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */

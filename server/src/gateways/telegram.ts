@@ -1,7 +1,8 @@
 import { Api } from 'grammy';
 
 export const TELEGRAM_WEBHOOK_PATH = '/telegram/webhook';
-const TIMEOUT_SECONDS = 8;
+// Telegram may have taken a message that it is slow to answer for, and giving up would send it twice.
+const TIMEOUT_SECONDS = 35;
 
 export interface TelegramGateway {
   api: Api;
@@ -34,7 +35,7 @@ export function createTelegramGateway(settings: TelegramSettings): TelegramGatew
     registerWebhook: async () => {
       await api.setWebhook(new URL(TELEGRAM_WEBHOOK_PATH, publicUrl).href, {
         secret_token: webhookSecret,
-        allowed_updates: ['message', 'callback_query'],
+        allowed_updates: ['message', 'edited_message', 'callback_query'],
       });
     },
   };

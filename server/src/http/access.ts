@@ -2,7 +2,7 @@ import { idSchema } from '@tikir/core/contract/common';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { FastifyRequest, RouteOptions } from 'fastify';
 import { identify, type Caller, type Session } from '../features/accounts/identify';
-import { ensureTodayIsOpen } from '../features/tasks/openDays';
+import { withTodayOpen } from '../features/days/openDays';
 import type { Services } from '../services';
 import type { Api } from './api';
 
@@ -44,8 +44,7 @@ async function admit(
   if (!member.active) throw new Refusal('account_disabled', { forClients });
   if (access === 'manager' && member.role !== 'manager')
     throw new Refusal('managers_only', { forClients });
-  const today = await ensureTodayIsOpen(db, workspace, now);
-  request.caller = { member, workspace, now, today };
+  request.caller = { member, ...(await withTodayOpen(db, workspace, now)) };
 }
 
 /** From here on, a route must say who may call it, and is guarded accordingly. */

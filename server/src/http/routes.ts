@@ -1,4 +1,5 @@
 import { accountRoutes } from '../features/accounts/routes';
+import { agendaRoutes } from '../features/agendas/routes';
 import { announcementRoutes } from '../features/announcements/routes';
 import { branchRoutes } from '../features/branches/routes';
 import { healthRoutes } from '../features/health/routes';
@@ -7,10 +8,13 @@ import { leaveRoutes } from '../features/leave/routes';
 import { libraryRoutes } from '../features/library/routes';
 import { memberRoutes } from '../features/members/routes';
 import { messageRoutes } from '../features/messages/routes';
+import { newsRoutes } from '../features/news/routes';
+import { noteRoutes } from '../features/notes/routes';
 import { reminderRoutes } from '../features/reminders/routes';
 import { reportRoutes } from '../features/reports/routes';
 import { scheduleRoutes } from '../features/schedule/routes';
 import { shiftRoutes } from '../features/shifts/routes';
+import { summaryRoutes } from '../features/summary/routes';
 import { taskRoutes } from '../features/tasks/routes';
 import { telegramRoutes } from '../features/telegram/routes';
 import { workspaceRoutes } from '../features/workspaces/routes';
@@ -19,6 +23,7 @@ import type { Api } from './api';
 
 const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] = [
   accountRoutes,
+  agendaRoutes,
   announcementRoutes,
   branchRoutes,
   healthRoutes,
@@ -27,10 +32,13 @@ const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] = [
   libraryRoutes,
   memberRoutes,
   messageRoutes,
+  newsRoutes,
+  noteRoutes,
   reminderRoutes,
   reportRoutes,
   scheduleRoutes,
   shiftRoutes,
+  summaryRoutes,
   taskRoutes,
   telegramRoutes,
   workspaceRoutes,

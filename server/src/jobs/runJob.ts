@@ -1,7 +1,7 @@
 import { revokeAppleTokens } from '../features/accounts/appleTokens';
+import { withTodayOpen } from '../features/days/openDays';
 import { sendPushes } from '../features/messages/sendPushes';
 import { ringDueReminders } from '../features/reminders/ringDueReminders';
-import { ensureTodayIsOpen } from '../features/tasks/openDays';
 import { sendTelegramRound } from '../features/telegram/sendTelegramRound';
 import type { Services } from '../services';
 import { cleanUp } from './cleanUp';
@@ -16,7 +16,7 @@ async function runWorkspace(services: Services, workspaceId: string): Promise<vo
     .where('id', '=', workspaceId)
     .executeTakeFirst();
   if (!workspace) return;
-  await ensureTodayIsOpen(services.db, workspace, now);
+  await withTodayOpen(services.db, workspace, now);
   await ringDueReminders(services, workspaceId, now);
 }
 

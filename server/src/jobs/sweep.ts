@@ -1,5 +1,6 @@
-import type { Instant } from '@tikir/core/calendar/instants';
+import { addMinutes, type Instant } from '@tikir/core/calendar/instants';
 import { sql, type RawBuilder } from 'kysely';
+import { CLOCK_SLACK_MIN } from '../features/days/openDays';
 import type { Services } from '../services';
 import { addJob, type JobName } from './queue';
 
@@ -11,7 +12,9 @@ export interface DueWork {
 /** Everything that is due and unfinished, in all workspaces. */
 export function dueWork(now: Instant): RawBuilder<DueWork> {
   return sql<DueWork>`
-    select 'workspace' as name, id as workspace_id from workspaces where due_at <= ${now}
+    select 'workspace' as name, id as workspace_id from workspaces
+    -- One that was last looked at in the future was looked at by a clock that has been put back.
+    where due_at <= ${now} or swept_at > ${addMinutes(now, CLOCK_SLACK_MIN)}
     union
     select 'workspace', workspace_id from snoozes where due_at <= ${now}
     union

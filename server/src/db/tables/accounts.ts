@@ -13,13 +13,16 @@ interface WorkspacesTable extends Omit<Workspace, 'id'> {
   revision: Generated<number>;
   /** The last working day whose instances were made. */
   openedDay: Day;
-  /** The reminder times that have been dealt with on that day. */
+  /** The names of the rounds of reminders that have been dealt with on that day. */
   rungTimes: Generated<Time[]>;
   /** The last day whose summary has been dealt with. */
   summaryDay: Day | null;
   /** When the sweep should next look at this workspace. */
   dueAt: Instant;
+  /** When it last did. */
+  sweptAt: Instant | null;
 }
+
 export type WorkspaceRow = Selectable<WorkspacesTable>;
 
 interface MembersTable {
@@ -34,6 +37,10 @@ interface MembersTable {
   telegramBlocked: Generated<boolean>;
   pushEnabled: Generated<boolean>;
   remindedNowAt: Instant | null;
+  /** The last day on which they ticked a task, or said that they couldn't. */
+  lastAnsweredOn: Day | null;
+  /** The sequence number of the last note that they have seen. */
+  notesSeen: Generated<number>;
 }
 export type MemberRow = Selectable<MembersTable>;
 

@@ -83,7 +83,9 @@ describe.each([
     await clock.moveTo('2027-03-08 18:00');
 
     expect(await owner.inbox('summary')).toMatchObject([
-      { body: '1 task is open for 1 person.\n• Ece: 1\nNobody is here to do:\n• Order milk' },
+      {
+        body: 'Nobody has these:\n• Order milk (Its people are away today)\n\n1 task is open for 1 person.\n• Ece: 1',
+      },
     ]);
   });
 

@@ -3,6 +3,7 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
 import type { Caller } from '../accounts/identify';
+import { spreadToEveryone } from '../news/spreadNews';
 import { shareChecklists } from '../workspaces/locks';
 import { selectEvenWithdrawn } from './queries';
 
@@ -30,6 +31,7 @@ export function withdrawAnnouncement(
       .select('messageId')
       .where('announcementId', '=', id);
     await trx.deleteFrom('messages').where('id', 'in', messageIds).execute();
+    await spreadToEveryone(trx, caller, 'inbox');
     return announcement;
   });
 }

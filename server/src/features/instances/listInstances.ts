@@ -2,11 +2,13 @@ import { addDays } from '@tikir/core/calendar/days';
 import type { List } from '@tikir/core/contract/common';
 import type { Instance, InstanceQuery, Today, TodayQuery } from '@tikir/core/contract/instances';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
+import { asSeenBy } from '@tikir/core/tasks/privacy';
 import type { Database } from '../../db/database';
-import { prepared, type Given } from '../../db/prepared';
 import { pageOf, wholeList } from '../../db/pages';
+import { prepared, type Given } from '../../db/prepared';
 import type { Caller } from '../accounts/identify';
 import { whoseRows } from '../members/scope';
+import { isListed } from './conditions';
 import { selectInstances, type InstanceQueryBuilder } from './queries';
 
 const PAGE_SIZE = 5000;
@@ -20,24 +22,30 @@ async function readPage(
   let query = all.orderBy('id').limit(PAGE_SIZE + 1);
   if (memberId) query = query.where('memberId', '=', memberId);
   if (asked.cursor) query = query.where('id', '>', asked.cursor);
-  return pageOf(await query.execute(), PAGE_SIZE);
+  const instances = await query.execute();
+  return pageOf(
+    instances.map((instance) => asSeenBy(caller, instance)),
+    PAGE_SIZE,
+  );
 }
 
 const selectPersonToday = prepared(
   (db, given: Given<Record<'workspaceId' | 'memberId' | 'today', string>>) =>
     selectInstances(db, given('workspaceId'))
       .where('memberId', '=', given('memberId'))
-      .where('periodEnd', '>=', given('today'))
+      .where(isListed(given('today')))
       .orderBy('id'),
 );
 
 /** One person's instances of the current periods. They always fit one page. */
-export function listPersonToday(
+async function listPersonToday(
   db: Database,
-  { workspace, today }: Caller,
+  caller: Caller,
   memberId: string,
 ): Promise<Instance[]> {
-  return selectPersonToday(db, { workspaceId: workspace.id, memberId, today });
+  const { workspace, today } = caller;
+  const instances = await selectPersonToday(db, { workspaceId: workspace.id, memberId, today });
+  return instances.map((instance) => asSeenBy(caller, instance));
 }
 
 /** The instances of the current periods. */
@@ -45,7 +53,7 @@ export async function listToday(db: Database, caller: Caller, asked: TodayQuery)
   const { id, revision } = caller.workspace;
   const memberId = whoseRows(caller, asked.memberId);
   if (memberId) return { ...wholeList(await listPersonToday(db, caller, memberId)), revision };
-  const current = selectInstances(db, id).where('periodEnd', '>=', caller.today);
+  const current = selectInstances(db, id).where(isListed(caller.today));
   return { ...(await readPage(current, caller, asked)), revision };
 }
 
@@ -55,9 +63,13 @@ export function listInstances(
   caller: Caller,
   asked: InstanceQuery,
 ): Promise<List<Instance>> {
+  const { state, taskDefId } = asked;
   const due = selectInstances(db, caller.workspace.id)
+    .where((eb) => eb.and({ state, taskDefId }))
+    // What another shift missed is not this person's miss.
+    .where((eb) => eb('answerable', '=', true).or('state', 'not in', ['missed', 'excused']))
     .where((eb) => eb.between('dueDate', asked.from, asked.to))
     // Implied by the due day, and stated because the index is on the period's end.
     .where((eb) => eb.between('periodEnd', asked.from, addDays(asked.to, LONGEST_PERIOD_DAYS)));
-  return readPage(asked.state ? due.where('state', '=', asked.state) : due, caller, asked);
+  return readPage(due, caller, asked);
 }

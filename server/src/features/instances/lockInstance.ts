@@ -1,44 +1,65 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { Instance } from '@tikir/core/contract/instances';
-import { siblingIdRange } from '@tikir/core/tasks/instanceId';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
+import type { Tables } from '../../db/tables';
 import { INSTANCE_COLUMNS } from './queries';
 
-export interface LockedInstance extends Instance {
+export interface LockedInstance {
+  instance: Instance;
+  /** The instance, and with "one person is enough", its colleagues' copies. */
+  group: Instance[];
+  task: Selectable<Tables['taskDefs']>;
   endsAt: Instant;
-  withdrawnAt: Instant | null;
-  noteRequired: boolean;
+  stepCount: number;
+  hadProblem: boolean;
 }
 
-const lockGroup = prepared(
-  (db, given: Given<Record<'workspaceId' | 'id' | 'first' | 'last', string>>) => {
-    const noteRequired = sql<boolean>`(select note_required from task_defs where id = task_def_id)`;
-    const isShared = sql<boolean>`completion = 'anyone'
-    and (select completion from instances where id = ${given('id')}) = 'anyone'`;
-    return (
-      db
-        .selectFrom('instances')
-        .select([...INSTANCE_COLUMNS, 'endsAt', 'withdrawnAt', noteRequired.as('noteRequired')])
-        .where((eb) => eb.between('id', given('first'), given('last')))
-        // Not `=`, which would tempt the planner to walk the workspace's whole history.
-        .where('workspaceId', 'is not distinct from', given('workspaceId'))
-        .where((eb) => eb.or([eb('id', '=', given('id')), isShared]))
-        .orderBy('id')
-        .forNoKeyUpdate()
-    );
-  },
-);
+const lockGroup = prepared((db, given: Given<Record<'workspaceId' | 'id', string>>) => {
+  const groupIds = sql<string>`any(array(
+    select coalesce(copy.id, named.id) from instances as named
+    left join instances as copy
+      on named.completion = 'anyone' and copy.completion = 'anyone'
+      and (copy.task_def_id, copy.period_end, copy.period_key)
+        = (named.task_def_id, named.period_end, named.period_key)
+    where named.id = ${given('id')} and named.workspace_id = ${given('workspaceId')}))`;
+  const task = sql<LockedInstance['task'] | null>`(
+    select to_json(task_defs) from task_defs
+    where task_defs.id = task_def_id and instances.id = ${given('id')})`;
+  const problems = sql<
+    boolean[]
+  >`array(select is_problem from instance_steps where instance_id = instances.id)`;
+  return db
+    .selectFrom('instances')
+    .select([...INSTANCE_COLUMNS, 'endsAt', task.as('task'), problems.as('stepProblems')])
+    .where('id', '=', groupIds)
+    .orderBy('id')
+    .forNoKeyUpdate();
+});
 
-/**
- * Locks the instance, and with a "one person is enough" instance, its colleagues' too.
- * They are locked in one order, so ticks that arrive together take turns.
- */
-export function lockInstanceGroup(
+/** Locks an instance and its group. They are locked in one order, so ticks that arrive together take turns. */
+export async function lockInstance(
   trx: Database,
   workspaceId: string,
   id: string,
-): Promise<LockedInstance[]> {
-  return lockGroup(trx, { workspaceId, id, ...siblingIdRange(id) });
+): Promise<LockedInstance | null> {
+  const rows = await lockGroup(trx, { workspaceId, id });
+  const copies = rows.map(({ endsAt, task, stepProblems, ...instance }) => ({
+    instance,
+    endsAt,
+    task,
+    stepProblems,
+  }));
+  const named = copies.find(({ instance }) => instance.id === id);
+  if (!named?.task) return null;
+  const { instance, task, endsAt, stepProblems } = named;
+  return {
+    instance,
+    group: copies.map((copy) => copy.instance),
+    task,
+    endsAt,
+    stepCount: stepProblems.length,
+    hadProblem: stepProblems.includes(true),
+  };
 }

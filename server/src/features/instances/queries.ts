@@ -14,27 +14,40 @@ export const INSTANCE_COLUMNS = [
   'periodKey',
   'periodEnd',
   'dueDate',
+  'overdueUntil',
+  'withdrawnAt',
+  'reminderTime',
+  'remindFrom',
+  'followsShift',
+  'onDuty',
+  'reading',
   'state',
   'note',
+  'value',
+  'outOfRange',
+  'answeredOn',
+  'unableAt',
   'doneAt',
   'doneBy',
   'doneFor',
   'sentLater',
   'sentBackReason',
+  'lastSendBack',
+  'asides',
   'version',
   sql<string | null>`(select display_name from members where members.id = done_by)`.as(
     'doneByName',
   ),
 ] as const;
 
-export type InstanceQueryBuilder = SelectQueryBuilder<Tables, 'visibleInstances', Instance>;
+export type InstanceQueryBuilder = SelectQueryBuilder<Tables, 'instances', Instance>;
 
 export function selectInstances(
   db: Database,
   workspaceId: string | Expression<string>,
 ): InstanceQueryBuilder {
   return db
-    .selectFrom('visibleInstances')
+    .selectFrom('visibleInstances as instances')
     .select(INSTANCE_COLUMNS)
     .where('workspaceId', '=', workspaceId);
 }

@@ -1,11 +1,12 @@
 import { addDays } from '@tikir/core/calendar/days';
 import type { HistoryStep, Instance, InstanceDetail } from '@tikir/core/contract/instances';
 import { Refusal } from '@tikir/core/contract/refusal';
-import { siblingIdRange } from '@tikir/core/tasks/instanceId';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
+import { asSeenBy, isKeptFromOthers } from '@tikir/core/tasks/privacy';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
-import { selectInstances } from './queries';
+import { INSTANCE_COLUMNS, selectInstances } from './queries';
 
 const EARLIER_PERIODS = 7;
 
@@ -14,9 +15,9 @@ export function mayOpen({ member }: Caller, instance: Instance): boolean {
 }
 
 /** People who share a "one person is enough" period share its history. Anyone else's is their own. */
-function readHistory(db: Database, { id, completion }: Instance): Promise<HistoryStep[]> {
-  const { first, last } = completion === 'anyone' ? siblingIdRange(id) : { first: id, last: id };
-  return db
+function readHistory(db: Database, caller: Caller, instance: Instance): Promise<HistoryStep[]> {
+  const { id, taskDefId, periodKey, periodEnd, completion } = instance;
+  const steps = db
     .selectFrom('instanceSteps as steps')
     .innerJoin('instances', 'instances.id', 'steps.instanceId')
     .innerJoin('members', 'members.id', 'steps.memberId')
@@ -25,13 +26,17 @@ function readHistory(db: Database, { id, completion }: Instance): Promise<Histor
       'steps.memberId',
       'members.displayName as memberName',
       'steps.note',
+      'steps.value',
+      'steps.isProblem',
       'steps.at',
       'steps.arrivedAt',
     ])
-    .where((eb) => eb.between('steps.instanceId', first, last))
-    .where('instances.completion', '=', completion)
-    .orderBy('steps.sequence')
-    .execute();
+    .orderBy('steps.sequence');
+
+  const own = steps.where('instances.id', '=', id);
+  if (completion === 'everyone') return own.execute();
+  if (isKeptFromOthers(caller)) return own.where('steps.memberId', '=', caller.member.id).execute();
+  return steps.where((eb) => eb.and({ taskDefId, periodKey, periodEnd, completion })).execute();
 }
 
 function readEarlier(db: Database, workspaceId: string, instance: Instance): Promise<Instance[]> {
@@ -50,13 +55,39 @@ export async function readInstance(
   caller: Caller,
   id: string,
 ): Promise<InstanceDetail> {
-  const instance = await selectInstances(db, caller.workspace.id)
-    .where('id', '=', id)
+  const workspaceId = caller.workspace.id;
+  const instance = await db
+    .selectFrom('instances')
+    .select(INSTANCE_COLUMNS)
+    .where((eb) => eb.and({ id, workspaceId }))
     .executeTakeFirst();
   if (!instance || !mayOpen(caller, instance)) throw new Refusal('not_found');
+
   const [history, earlier] = await Promise.all([
-    readHistory(db, instance),
-    readEarlier(db, caller.workspace.id, instance),
+    readHistory(db, caller, instance),
+    readEarlier(db, workspaceId, instance),
   ]);
-  return { ...instance, history, earlier };
+  // A withdrawn instance is hidden, but what was written on it can still be read.
+  if (instance.withdrawnAt && instance.state === 'open' && history.length === 0)
+    throw new Refusal('not_found');
+  return {
+    ...asSeenBy(caller, instance),
+    history,
+    earlier: earlier.map((one) => asSeenBy(caller, one)),
+  };
+}
+
+/** Takes an instance's problem off this manager's Home. */
+export async function markOpened(db: Database, caller: Caller, id: string): Promise<void> {
+  const { workspace, member, now } = caller;
+  await selectInstances(db, workspace.id)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  await db
+    .updateTable('messages')
+    .set({ openedAt: now, readAt: sql`coalesce(read_at, ${now})` })
+    .where((eb) => eb.and({ memberId: member.id, kind: 'problem' }))
+    .where('openedAt', 'is', null)
+    .where(sql<boolean>`${id} = any(instance_ids)`)
+    .execute();
 }

@@ -1,5 +1,9 @@
-import { agendaSchema } from '@tikir/core/contract/agenda';
-import { idParamsSchema, listOf } from '@tikir/core/contract/common';
+import {
+  emptyReplySchema,
+  idParamsSchema,
+  listOf,
+  pageQuerySchema,
+} from '@tikir/core/contract/common';
 import {
   instanceDetailSchema,
   instanceQuerySchema,
@@ -14,22 +18,22 @@ import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { actOnInstance } from './actOnInstance';
 import { listInstances, listToday } from './listInstances';
-import { readAgenda } from './readAgenda';
-import { readInstance } from './readInstance';
+import { listTeamToday } from './listTeamToday';
+import { markOpened, readInstance } from './readInstance';
 
 export function instanceRoutes(api: Api, services: Services): void {
   const { db } = services;
-
-  api.get('/agenda', {
-    config: { access: 'member' },
-    schema: { response: { 200: agendaSchema } },
-    handler: ({ caller }) => readAgenda(db, caller),
-  });
 
   api.get('/tasks/today', {
     config: { access: 'member' },
     schema: { querystring: todayQuerySchema, response: { 200: todaySchema } },
     handler: ({ caller, query }) => listToday(db, caller, query),
+  });
+
+  api.get('/tasks/team', {
+    config: { access: 'manager' },
+    schema: { querystring: pageQuerySchema, response: { 200: listOf(instanceSchema) } },
+    handler: ({ caller, query }) => listTeamToday(db, caller, query.cursor),
   });
 
   api.get('/instances', {
@@ -42,6 +46,15 @@ export function instanceRoutes(api: Api, services: Services): void {
     config: { access: 'member' },
     schema: { params: idParamsSchema, response: { 200: instanceDetailSchema } },
     handler: ({ caller, params }) => readInstance(db, caller, params.id),
+  });
+
+  api.post('/instances/:id/opened', {
+    config: { access: 'manager' },
+    schema: { params: idParamsSchema, response: { 200: emptyReplySchema } },
+    handler: async ({ caller, params }) => {
+      await markOpened(db, caller, params.id);
+      return {};
+    },
   });
 
   for (const kind of TASK_ACTIONS) {

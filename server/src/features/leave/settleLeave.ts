@@ -2,9 +2,11 @@ import { addDays, type Day } from '@tikir/core/calendar/days';
 import type { Decline, Leave, LeaveState, TakeBack } from '@tikir/core/contract/leave';
 import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
+import { inTransaction } from '../../db/inTransaction';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
-import { followAbsences } from '../tasks/closePeriods';
+import { followAbsences } from '../instances/settleInstances';
+import { spreadNews } from '../news/spreadNews';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { REQUESTER_NAME } from './queries';
 import { tellOfLeave } from './tellOfLeave';
@@ -108,9 +110,13 @@ export function takeLeaveBack(
   });
 }
 
-export function cancelLeave(db: Database, { member }: Caller, id: string): Promise<Leave> {
-  const reach = { id, memberId: member.id };
-  return db
-    .transaction()
-    .execute((trx) => settle(trx, reach, { mustBe: 'pending', state: 'cancelled' }));
+export function cancelLeave(db: Database, caller: Caller, id: string): Promise<Leave> {
+  return inTransaction(db, async (trx) => {
+    await spreadNews(trx, caller);
+    return settle(
+      trx,
+      { id, memberId: caller.member.id },
+      { mustBe: 'pending', state: 'cancelled' },
+    );
+  });
 }

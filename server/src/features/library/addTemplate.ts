@@ -5,7 +5,7 @@ import { businessTypes } from '@tikir/core/library/catalogue';
 import type { LibraryList } from '@tikir/core/library/types';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
-import { insertTask } from '../tasks/createTask';
+import { insertTasks } from '../tasks/createTask';
 import { updateTask } from '../tasks/updateTask';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { libraryKeyOf, readOwnTasks, tasksFrom } from './addedTasks';
@@ -37,18 +37,15 @@ export async function addTemplate(
     for (const task of present.values()) {
       if (task.needsNewDate) tasks.push(await updateTask(trx, caller, task.id, { dueDate }));
     }
-    for (const item of list.items.filter((one) => !present.has(one))) {
-      const task = await insertTask(trx, current, {
-        ...item,
-        title: item.title[locale],
-        dueDate,
-        assigneeIds: [],
-        completion: list.completion,
-        list: listName,
-        libraryKey: libraryKeyOf(list, item),
-      });
-      tasks.push(task);
-    }
-    return tasks;
+    const missing = list.items.filter((item) => !present.has(item));
+    const inputs = missing.map((item) => ({
+      ...item,
+      title: item.title[locale],
+      dueDate,
+      completion: current.workspace.forClients ? 'everyone' : list.completion,
+      list: listName,
+      libraryKey: libraryKeyOf(list, item),
+    }));
+    return [...tasks, ...(await insertTasks(trx, current, inputs))];
   });
 }

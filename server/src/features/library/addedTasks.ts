@@ -1,14 +1,13 @@
 import { addDays } from '@tikir/core/calendar/days';
 import { unique } from '@tikir/core/collections';
 import type { LibraryItem, LibraryList, Wording } from '@tikir/core/library/types';
+import { LIMITS } from '@tikir/core/limits';
 import { foldCase } from '@tikir/core/text/letters';
 import { LANGUAGES } from '@tikir/core/text/phrases';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { liveTasks } from '../tasks/queries';
-
-const DAYS_A_ONE_OFF_STAYS_OWED = 30;
 
 export interface OwnTask {
   id: string;
@@ -33,7 +32,7 @@ export function readOwnTasks(db: Database, { workspace, today }: WorkspaceNow): 
   const isStillOwed = sql<boolean>`exists (
     select from visible_instances
     where task_def_id = task_defs.id and due_date = task_defs.due_date
-      and due_date >= ${addDays(today, -DAYS_A_ONE_OFF_STAYS_OWED)}
+      and due_date >= ${addDays(today, -LIMITS.overdueDays)}
       and state not in ('done', 'unable'))`;
   return liveTasks(db, workspace.id)
     .select(['id', 'title', 'list', 'libraryKey', isAssigned.as('isAssigned')])

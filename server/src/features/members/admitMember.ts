@@ -6,6 +6,7 @@ import type { MemberRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
 import type { WorkspaceNow } from '../accounts/identify';
 import { sendRecentAnnouncements } from '../announcements/sendAnnouncement';
+import { followMemberActivity } from '../tasks/followMemberActivity';
 import { refuseTakenUsername } from './queries';
 
 /**
@@ -33,5 +34,6 @@ export async function admitMember(
     .executeTakeFirstOrThrow()
     .catch(refuseTakenUsername);
   await sendRecentAnnouncements(services, current, member.id);
+  await followMemberActivity(trx, current, member);
   return member;
 }

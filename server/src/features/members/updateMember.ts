@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Member, MemberChanges } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Database } from '../../db/database';
@@ -59,7 +60,7 @@ export async function updateMember(
       .execute()
       .catch(refuseTakenUsername);
     if (active !== before.active) await followMemberHours(trx, current, member);
-    if (active !== before.active) await followMemberActivity(trx, current, member);
+    if (!isDeepStrictEqual(member, before)) await followMemberActivity(trx, current, member);
     if (active && !before.active)
       await sendRecentAnnouncements({ ...services, db: trx }, current, id);
     if (passwordHash)

@@ -8,7 +8,7 @@ import type { Tables } from '../../db/tables';
 import type { Services } from '../../services';
 
 // Longer than any gateway's time-out. After it, a delivery whose process died is tried again.
-const CLAIM_SECONDS = 45;
+export const CLAIM_SECONDS = 45;
 
 export interface Attempt extends Pick<Delivery, 'state' | 'reason'> {
   messageId: string;

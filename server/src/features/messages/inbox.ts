@@ -1,6 +1,7 @@
 import { byId, unique } from '@tikir/core/collections';
 import type { List } from '@tikir/core/contract/common';
 import type { InboxMessage, ReadMessages, Unread } from '@tikir/core/contract/messages';
+import { asSeenBy } from '@tikir/core/tasks/privacy';
 import type { Database } from '../../db/database';
 import { pageOf } from '../../db/pages';
 import { anyOf } from '../../db/sql';
@@ -12,9 +13,10 @@ const PAGE_SIZE = 50;
 /** The caller's messages, newest first. */
 export async function listInbox(
   db: Database,
-  { member, workspace }: Caller,
+  caller: Caller,
   cursor: string | undefined,
 ): Promise<List<InboxMessage>> {
+  const { member, workspace } = caller;
   const own = db.selectFrom('messages').where('memberId', '=', member.id);
   let query = own
     .selectAll()
@@ -37,7 +39,9 @@ export async function listInbox(
   );
   const withTasks = items.map((message) => ({
     ...message,
-    instances: message.instanceIds.flatMap((id) => instances.get(id) ?? []),
+    instances: message.instanceIds
+      .flatMap((id) => instances.get(id) ?? [])
+      .map((instance) => asSeenBy(caller, instance)),
   }));
   return { items: withTasks, next };
 }

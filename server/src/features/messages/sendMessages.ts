@@ -11,12 +11,14 @@ import { anyOf } from '../../db/sql';
 import { queueJob } from '../../jobs/queue';
 import type { Services } from '../../services';
 import type { WorkspaceNow } from '../accounts/identify';
+import { spreadNews } from '../news/spreadNews';
 import { whyClosed } from './channels';
 
 export interface Draft {
   memberId: string;
   kind: MessageKind;
   instanceIds?: string[];
+  senderName?: string;
   /** Called with the reader's language. Name the workspace in it. */
   write: (t: Translate) => MessageText;
 }
@@ -25,7 +27,7 @@ export interface Draft {
 const DAYS_WORTH_SENDING = 3;
 
 function isAboutTheDay(kind: MessageKind): boolean {
-  return kind === 'reminder' || kind === 'summary';
+  return kind === 'reminder' || kind === 'followUp' || kind === 'summary';
 }
 
 /**
@@ -54,18 +56,22 @@ export async function sendMessages(
   });
   if (addressed.length === 0) return new Map();
 
-  const messages = addressed.map(({ id, memberId, kind, instanceIds = [], write, reader }) => ({
-    id,
-    memberId,
-    kind,
-    instanceIds,
-    ...write(translator(reader.language ?? workspace.language, workspace.forClients)),
-    day: today,
-    createdAt: now,
-    expiresAt: dayEnd(workspace, addDays(today, isAboutTheDay(kind) ? 0 : DAYS_WORTH_SENDING)),
-  }));
+  const messages = addressed.map(
+    ({ id, memberId, kind, instanceIds = [], senderName, write, reader }) => ({
+      id,
+      memberId,
+      kind,
+      instanceIds,
+      senderName,
+      ...write(translator(reader.language ?? workspace.language, workspace.forClients)),
+      day: today,
+      createdAt: now,
+      expiresAt: dayEnd(workspace, addDays(today, isAboutTheDay(kind) ? 0 : DAYS_WORTH_SENDING)),
+    }),
+  );
+  const channels = CHANNELS.filter((channel) => services[channel]);
   const deliveries = addressed.flatMap(({ id, memberId, reader }) =>
-    CHANNELS.map((channel) => {
+    channels.map((channel) => {
       const reason = whyClosed(services, channel, reader);
       const state = reason ? ('skipped' as const) : ('waiting' as const);
       return {
@@ -81,6 +87,7 @@ export async function sendMessages(
   );
   await insertMany(db, 'messages', messages);
   await insertMany(db, 'deliveries', deliveries);
+  await spreadNews(db, { workspace, now }, [...readers.keys()], 'inbox');
 
   const waiting = new Set(deliveries.filter(({ dueAt }) => dueAt).map(({ channel }) => channel));
   if (waiting.has('push')) await queueJob(db, 'push', { workspaceId: workspace.id });

@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 import type { Services } from '../../services';
 import { claimDeliveries, dueDeliveries, recordAttempts, type Attempt } from './deliveries';
-import { prepareDeliveries, type Outgoing } from './prepareDeliveries';
+import { asksForTasks, prepareDeliveries, type Outgoing } from './prepareDeliveries';
 import { PUSH_TIMEOUT } from './pushDevices';
 
 const BATCH_SIZE = 200;
@@ -11,7 +11,10 @@ const RETRY_SECONDS = 20;
 async function attemptPush({ push, log }: Services, message: Outgoing): Promise<Attempt> {
   const { messageId, memberId, workspaceId, kind, title, body } = message;
   if (!push) return { messageId, state: 'skipped', reason: 'not_configured' };
-  const data = { kind, messageId, workspaceId, instanceIds: message.stillOpen.map(({ id }) => id) };
+  const instanceIds = asksForTasks(message)
+    ? message.stillOpen.map(({ id }) => id)
+    : message.instanceIds;
+  const data = { kind, messageId, workspaceId, memberId, instanceIds };
   try {
     await pTimeout(push.send(memberId, title, body, data), PUSH_TIMEOUT);
     // The gateway is asked either way, but with no phone registered the log must not say "sent".

@@ -1,7 +1,8 @@
 import { wallClockAt } from '@tikir/core/calendar/workingDay';
 import { explainDelivery } from '@tikir/core/reminders/explainDelivery';
+import { planAlerts, planReportOf } from '@tikir/core/reminders/phonePlan';
 import { translator } from '@tikir/core/text/translate';
-import { at, cafeWithTask, TelegramChat } from '@tikir/dev/testing/cafe';
+import { cafeWithTask, TelegramChat, trueTime } from '@tikir/dev/testing/cafe';
 import { testServer } from '@tikir/dev/testing/testServer';
 import { expect, test } from 'vitest';
 
@@ -19,8 +20,11 @@ async function logOf(person) {
 }
 
 async function planOnPhone(person) {
-  const { revision } = await person.get('/agenda');
-  await person.put('/reminders/phone-plan', { revision, coversUntil: at('2027-04-01 00:00') });
+  const agenda = await person.get('/agenda');
+  await person.put(
+    '/reminders/phone-plan',
+    planReportOf(agenda, planAlerts([agenda], trueTime.now())),
+  );
 }
 
 const reachOf = async (owner, person) =>
@@ -33,7 +37,7 @@ test('the log claims no channel that the person does not have', async () => {
 
   expect(await logOf(deniz)).toEqual({
     'In the app': 'sent at 17:00; not opened yet',
-    Phone: "their phone hasn't said that it set this",
+    Phone: "their phone doesn't have this reminder",
     Push: 'skipped: no phone is registered',
     Telegram: 'skipped: not linked',
   });
@@ -98,7 +102,7 @@ test('"set on their phone" needs the phone to have said so after the last change
 
   expect([(await logOf(deniz)).Phone, (await logOf(ece)).Phone]).toEqual([
     'set on their phone',
-    "their phone hasn't said that it set this",
+    "their phone doesn't have this reminder",
   ]);
 });
 
@@ -126,4 +130,72 @@ test('a phone that has signed out no longer counts as a way to reach its person'
   await deniz.post('/auth/sign-out');
 
   expect(await reachOf(owner, deniz)).toMatchObject({ phone: false, push: false, telegram: false });
+});
+
+test.each([
+  [
+    'during leave that is then taken back',
+    ({ owner, deniz }) =>
+      owner.post('/leave', {
+        memberId: deniz.id,
+        type: 'sick',
+        from: '2027-03-08',
+        to: '2027-03-08',
+      }),
+    ({ owner }, { id }) => owner.post(`/leave/${id}/take-back`, { reason: 'Better' }),
+  ],
+  [
+    'after a tick that is then sent back',
+    ({ deniz }) => deniz.tick(),
+    ({ owner }, { id }) => owner.post(`/instances/${id}/send-back`, { note: 'Again' }),
+  ],
+])('a phone that planned %s does not have the reminder', async (_name, silence, reverse) => {
+  const cafe = await cafeWithTask(AT_FIVE);
+  const made = await silence(cafe);
+  await planOnPhone(cafe.deniz);
+  await reverse(cafe, made);
+
+  await cafe.clock.moveTo('2027-03-08 17:00');
+
+  expect(await logOf(cafe.deniz)).toMatchObject({
+    Phone: "their phone doesn't have this reminder",
+  });
+});
+
+test.each([
+  ['in the app', '/push/setting', { pushEnabled: false }],
+  ['on the phone', '/reminders/phone-plan', { revision: 1, coversUntil: null, turnedOff: true }],
+])('alerts turned off %s are logged as that, with no line for push', async (_name, path, body) => {
+  const { deniz, clock } = await cafeWithTask(AT_FIVE);
+  await deniz.put(path, body);
+
+  await clock.moveTo('2027-03-08 17:00');
+
+  expect(await logOf(deniz)).toEqual({
+    'In the app': expect.any(String),
+    Phone: 'they turned alerts off',
+    Telegram: expect.any(String),
+  });
+});
+
+test('a reminder that the server slept through until the next day is logged as not sent', async () => {
+  const { deniz, clock } = await cafeWithTask(AT_FIVE);
+
+  await clock.moveTo('2027-03-09 00:10');
+
+  expect(await deniz.list('/reminders/log?date=2027-03-08')).toMatchObject([
+    { titles: ['Close the till'], silence: 'outage' },
+  ]);
+});
+
+test('one’s own log says “you”', async () => {
+  const { owner, deniz, clock } = await cafeWithTask(AT_FIVE);
+  await owner.put(`/schedule/${deniz.id}/2027-03-08`, { dayOff: true });
+  await clock.moveTo('2027-03-08 17:00');
+
+  const [entry] = await deniz.list('/reminders/log');
+
+  expect(explainDelivery(translator('en'), entry, String, deniz.id)).toMatchObject([
+    { words: 'you were on leave or had a day off' },
+  ]);
 });

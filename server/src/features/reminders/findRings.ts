@@ -1,84 +1,139 @@
 import type { Instant } from '@tikir/core/calendar/instants';
+import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import { dayStart, type Time } from '@tikir/core/calendar/workingDay';
-import { ringsAt, whySilent, type ReminderFacts } from '@tikir/core/reminders/ringing';
+import { groupBy, unique } from '@tikir/core/collections';
+import type { Attendance } from '@tikir/core/contract/agenda';
+import type { Instance } from '@tikir/core/contract/instances';
+import type { Member } from '@tikir/core/contract/members';
+import type { Task } from '@tikir/core/contract/tasks';
+import {
+  isCalledFor,
+  ringVerdict,
+  roundsOf,
+  snoozeSilence,
+  type RingFacts,
+  type Round,
+} from '@tikir/core/reminders/ringing';
+import { hasClockedOut } from '@tikir/core/tasks/duty';
+import { isAnswered } from '@tikir/core/tasks/outcome';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database';
-import { isAway } from '../absences/isAway';
+import { readAttendance } from '../absences/readAttendance';
 import type { WorkspaceNow } from '../accounts/identify';
-import type { Ring } from './sendReminders';
+import { IS_UNANSWERED, isDue, isListed, lastsUntil } from '../instances/conditions';
+import { liveTasks } from '../tasks/queries';
 
-interface Candidate extends ReminderFacts {
-  id: string;
-  memberId: string;
-  title: string;
-  reminderTime: Time | null;
-  /** How far ahead the person's phone has scheduled, if it knows of this reminder. */
-  phoneCoversUntil: Instant | null;
+/** An instance whose time to ring has come. */
+export interface Ring extends Candidate {
+  dueAt: Instant;
+  /** The round that it belongs to, unless it was asked for. */
+  round?: Round;
+  verdict: ReturnType<typeof ringVerdict>;
+  /** In a round: whether anyone has answered the task, so that it is not left with nobody. */
+  isAnsweredBySomeone?: boolean;
 }
 
-function findCandidates(
+interface Candidate
+  extends
+    RingFacts,
+    Pick<Instance, 'id' | 'taskDefId' | 'memberId' | 'title' | 'onDuty'>,
+    Pick<Task, 'reminderTime' | 'followUpMin'>,
+    Pick<Member, 'displayName' | 'active'> {
+  followUpFrom: Instant | null;
+}
+
+interface Found {
+  candidates: Candidate[];
+  attendanceOf: (memberId: string) => Attendance;
+}
+
+async function findCandidates(
   db: Database,
   { workspace, today }: WorkspaceNow,
   which: Expression<SqlBool>,
-): Promise<Candidate[]> {
-  const phoneCoversUntil = sql<Instant | null>`(
-    select max(covers_until) from phone_plans
-    where phone_plans.member_id = members.id and revision >= reminder_revision)`;
-  return (
-    db
-      .selectFrom('instances')
-      .innerJoin('taskDefs', 'taskDefs.id', 'instances.taskDefId')
-      .innerJoin('members', 'members.id', 'instances.memberId')
-      .innerJoin('assignments', (join) =>
-        join
-          .onRef('assignments.taskDefId', '=', 'taskDefs.id')
-          .onRef('assignments.memberId', '=', 'members.id'),
-      )
-      .select([
-        'instances.id',
-        'instances.memberId',
-        'instances.title',
-        'state',
-        'reminderTime',
-        'remindFrom',
-        'active',
-        isAway('members.id', today).as('away'),
-        phoneCoversUntil.as('phoneCoversUntil'),
-      ])
-      .where('instances.workspaceId', '=', workspace.id)
-      .where('taskDefs.workspaceId', '=', workspace.id)
-      .where('periodEnd', '>=', today)
-      // A deactivated person's instances are withdrawn, and the log should still say why they were silent.
-      .where((eb) => eb.or([eb('withdrawnAt', 'is', null), eb('active', '=', false)]))
-      .where(which)
-      .orderBy('taskDefs.position')
-      .execute()
-  );
+): Promise<Found> {
+  const candidates = await db
+    .selectFrom('instances')
+    .innerJoin('taskDefs', 'taskDefs.id', 'instances.taskDefId')
+    .innerJoin('members', 'members.id', 'instances.memberId')
+    .select([
+      'instances.id',
+      'taskDefId',
+      'memberId',
+      'instances.title',
+      'state',
+      'instances.dueDate',
+      'remindFrom',
+      'followsShift',
+      'onDuty',
+      'taskDefs.reminderTime',
+      'followUpMin',
+      'displayName',
+      'active',
+      sql<Instant | null>`switched_on ->> 'followUp'`.as('followUpFrom'),
+    ])
+    .where('instances.workspaceId', '=', workspace.id)
+    .where('taskDefs.workspaceId', '=', workspace.id)
+    .where(lastsUntil(today))
+    // A deactivated person's instances are withdrawn, and the log should still say why they were silent.
+    .where(
+      sql<boolean>`case when active then withdrawn_at is null and ${isListed(today)} else withdrawn_on = ${today} end`,
+    )
+    .where(which)
+    .orderBy('taskDefs.position')
+    .execute();
+  const memberIds = unique(candidates.map(({ memberId }) => memberId));
+  return {
+    candidates,
+    attendanceOf: await readAttendance(db, memberIds, { from: today, to: today }),
+  };
 }
 
-/** The due and overdue instances of the tasks that have one of these reminder times. */
+/** Every round of the workspace's day, each once. */
+export async function readRounds(
+  db: Database,
+  { workspace, today }: WorkspaceNow,
+): Promise<Round[]> {
+  const timings = await liveTasks(db, workspace.id)
+    .select(['reminderTime', 'followUpMin'])
+    .distinct()
+    .execute();
+  const rounds = timings.flatMap((timing) => roundsOf(workspace, timing, today));
+  return [...new Map(rounds.map((round) => [round.name, round])).values()];
+}
+
 export async function findTimedRings(
   db: Database,
   current: WorkspaceNow,
-  times: Time[],
+  rounds: Round[],
 ): Promise<Ring[]> {
-  if (times.length === 0) return [];
+  if (rounds.length === 0) return [];
   const { workspace, today } = current;
-  const candidates = await findCandidates(
+  const roundsAt = groupBy(rounds, ({ reminderTime }): Time | null => reminderTime);
+  const { candidates, attendanceOf } = await findCandidates(
     db,
     current,
-    sql`reminder_time = any(${times}) and instances.due_date <= ${today}`,
+    sql`task_defs.reminder_time = any(${[...roundsAt.keys()]}) and instances.due_date <= ${today}`,
   );
-  return times.flatMap((time) => {
-    const dueAt = ringsAt(workspace, today, time);
-    return candidates
-      .filter((candidate) => candidate.reminderTime === time)
-      .map((candidate) => ({
+
+  const answeredTasks = new Set(candidates.filter(isAnswered).map(({ taskDefId }) => taskDefId));
+  return candidates.flatMap((candidate) => {
+    const { memberId, reminderTime, followUpMin, followUpFrom, active } = candidate;
+    const isOwn = (round: Round): boolean =>
+      !round.followUpMin ||
+      (round.followUpMin === followUpMin &&
+        round.at >= (followUpFrom ?? round.at) &&
+        isCalledFor(candidate, round));
+    return (roundsAt.get(reminderTime) ?? []).filter(isOwn).map((round): Ring => {
+      const verdict = ringVerdict(workspace, candidate, attendanceOf(memberId), round);
+      return {
         ...candidate,
-        dueAt,
-        silence: whySilent(candidate, dueAt),
-        setOnPhone: dueAt < (candidate.phoneCoversUntil ?? ''),
-      }));
+        round,
+        dueAt: round.at,
+        isAnsweredBySomeone: answeredTasks.has(candidate.taskDefId),
+        verdict: active || verdict === 'off_shift' ? verdict : 'deactivated',
+      };
+    });
   });
 }
 
@@ -95,16 +150,15 @@ export async function takeSnoozedRings(trx: Database, current: WorkspaceNow): Pr
   if (todays.length === 0) return [];
 
   const dueAts = new Map(todays.map((snooze) => [snooze.instanceId, snooze.dueAt]));
-  const candidates = await findCandidates(
+  const { candidates, attendanceOf } = await findCandidates(
     trx,
     current,
-    sql`instances.id = any(${[...dueAts.keys()]})`,
+    sql`instances.id = any(${[...dueAts.keys()]}) and active`,
   );
   return candidates.map((candidate) => ({
     ...candidate,
     dueAt: dueAts.get(candidate.id) ?? now,
-    silence: whySilent(candidate, now),
-    setOnPhone: false,
+    verdict: snoozeSilence(candidate, attendanceOf(candidate.memberId), today) ?? 'rings',
   }));
 }
 
@@ -114,16 +168,20 @@ export async function findOpenRings(
   current: WorkspaceNow,
   memberId: string,
 ): Promise<Ring[]> {
-  const { now, today } = current;
-  const candidates = await findCandidates(
+  const { workspace, now, today } = current;
+  const { candidates, attendanceOf } = await findCandidates(
     db,
     current,
-    sql`members.id = ${memberId} and state = 'open' and instances.due_date <= ${today}`,
+    sql`member_id = ${memberId} and active and on_duty and ${IS_UNANSWERED} and ${isDue(today)}`,
   );
-  return candidates.map((candidate) => ({
-    ...candidate,
-    dueAt: now,
-    silence: whySilent({ ...candidate, remindFrom: now }, now),
-    setOnPhone: false,
-  }));
+  return candidates.map((candidate) => {
+    const { followsShift, reminderTime } = candidate;
+    const attendance = attendanceOf(memberId);
+    const hasLeft =
+      followsShift &&
+      reminderTime &&
+      hasClockedOut(workspace, attendance, ringsAt(workspace, today, reminderTime), now);
+    const silence = hasLeft ? 'clocked_out' : snoozeSilence(candidate, attendance, today);
+    return { ...candidate, dueAt: now, verdict: silence ?? 'rings' };
+  });
 }

@@ -1,33 +1,62 @@
-import type { PhonePlanReport, Reach } from '@tikir/core/contract/reminders';
+import { byId, unique } from '@tikir/core/collections';
+import type { DeliveryLogEntry, PhonePlanReport, Reach } from '@tikir/core/contract/reminders';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/database';
+import { anyOf } from '../../db/sql';
 import type { Services } from '../../services';
 import type { Caller, Session } from '../accounts/identify';
 import { whyClosed } from '../messages/channels';
 import { HAS_DEVICE } from '../messages/pushDevices';
+import type { Ring } from './findRings';
 
 /** Keeps a phone's word on what it has scheduled, for as long as that phone stays signed in. */
 export async function savePhonePlan(
   db: Database,
   { member, now }: Caller,
   { tokenHash }: Session,
-  { revision, coversUntil }: PhonePlanReport,
+  { revision, coversUntil, alerts = [], turnedOff = false }: PhonePlanReport,
 ): Promise<void> {
-  if (!coversUntil) {
-    await db
-      .deleteFrom('phonePlans')
-      .where('memberId', '=', member.id)
-      .where('tokenHash', '=', tokenHash)
-      .execute();
-    return;
-  }
-  const plan = { revision, coversUntil, plannedAt: now };
+  const plan = { revision, coversUntil, turnedOff, alerts: JSON.stringify(alerts), plannedAt: now };
   await db
     .insertInto('phonePlans')
     .values({ ...plan, memberId: member.id, tokenHash })
     .onConflict((conflict) => conflict.columns(['memberId', 'tokenHash']).doUpdateSet(plan))
     .execute();
+}
+
+type OnPhone = (
+  memberId: string,
+  rings: Ring[],
+) => Pick<DeliveryLogEntry, 'setOnPhone' | 'alertsOff'>;
+
+/** Says, of a person's rings, whether one of their phones had planned just those. */
+export async function readPhonePlans(db: Database, all: Ring[]): Promise<OnPhone> {
+  const people = await db
+    .selectFrom('members')
+    .select([
+      'id',
+      sql<boolean>`not push_enabled or coalesce((
+        select bool_and(turned_off) from phone_plans where member_id = members.id), false)`.as(
+        'alertsOff',
+      ),
+      sql<NonNullable<PhonePlanReport['alerts']>>`array(
+        select alert from phone_plans, jsonb_array_elements(alerts) as alert
+        where member_id = members.id and alert ->> 'at' = any(${unique(all.map(({ dueAt }) => dueAt))}))`.as(
+        'alerts',
+      ),
+    ])
+    .where('id', '=', anyOf(unique(all.map(({ memberId }) => memberId))))
+    .execute()
+    .then(byId);
+
+  return (memberId, rings) => {
+    const { alerts = [], alertsOff = false } = people.get(memberId) ?? {};
+    const planned = new Set(
+      alerts.flatMap(({ at, instanceIds }) => instanceIds.map((id) => `${at} ${id}`)),
+    );
+    return { alertsOff, setOnPhone: rings.every(({ dueAt, id }) => planned.has(`${dueAt} ${id}`)) };
+  };
 }
 
 /** How a reminder would reach each active person. */

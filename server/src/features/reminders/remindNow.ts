@@ -1,13 +1,18 @@
 import { addMinutes } from '@tikir/core/calendar/instants';
-import { Refusal } from '@tikir/core/contract/refusal';
+import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { findMember } from '../members/queries';
 import { lockWorkspaceRow } from '../workspaces/locks';
-import { findOpenRings } from './findRings';
+import { findOpenRings, type Ring } from './findRings';
 import { sendReminders } from './sendReminders';
 
 const ONCE_IN_MIN = 10;
+
+function whyNothingRings(verdicts: Set<Ring['verdict']>): RefusalCode {
+  if (verdicts.has('away')) return 'person_away';
+  return verdicts.has('clocked_out') ? 'person_clocked_out' : 'nothing_open';
+}
 
 export function remindNow(services: Services, caller: Caller, memberId: string): Promise<void> {
   const { workspace, now } = caller;
@@ -21,14 +26,14 @@ export function remindNow(services: Services, caller: Caller, memberId: string):
     }
 
     const rings = await findOpenRings(trx, caller, memberId);
-    if (rings.some((ring) => ring.silence === 'away')) throw new Refusal('person_away', { values });
-    if (rings.every((ring) => ring.silence)) throw new Refusal('nothing_open', { values });
+    const verdicts = new Set(rings.map(({ verdict }) => verdict));
+    if (!verdicts.has('rings')) throw new Refusal(whyNothingRings(verdicts), { values });
 
     await trx
       .updateTable('members')
       .set({ remindedNowAt: now })
       .where('id', '=', memberId)
       .execute();
-    await sendReminders({ ...services, db: trx }, caller, rings);
+    await sendReminders({ ...services, db: trx }, caller, rings, caller.member.displayName);
   });
 }

@@ -7,7 +7,6 @@ import {
   remindNowSchema,
   snoozedSchema,
   snoozeInputSchema,
-  summarySchema,
 } from '@tikir/core/contract/reminders';
 import { wholeList } from '../../db/pages';
 import { actionKeyOf } from '../../http/actionKey';
@@ -19,7 +18,6 @@ import { listReach, savePhonePlan } from './phonePlans';
 import { remindNow } from './remindNow';
 import { sendTestReminder } from './sendTestReminder';
 import { snooze } from './snooze';
-import { readSummary } from './summary';
 
 export function reminderRoutes(api: Api, services: Services): void {
   const { db } = services;
@@ -64,12 +62,6 @@ export function reminderRoutes(api: Api, services: Services): void {
     config: { access: 'manager' },
     schema: { response: { 200: listOf(reachSchema) } },
     handler: async ({ caller }) => wholeList(await listReach(services, caller)),
-  });
-
-  api.get('/reminders/summary', {
-    config: { access: 'manager' },
-    schema: { response: { 200: summarySchema } },
-    handler: ({ caller }) => readSummary(db, caller),
   });
 
   api.get('/reminders/log', {

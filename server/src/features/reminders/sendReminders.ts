@@ -1,21 +1,49 @@
 import type { Instant } from '@tikir/core/calendar/instants';
-import { ascending, byId, groupBy } from '@tikir/core/collections';
-import type { Silence } from '@tikir/core/reminders/ringing';
+import { ascending, byId, groupBy, unique } from '@tikir/core/collections';
 import { reminderText } from '@tikir/core/reminders/wording';
+import type { Insertable } from 'kysely';
+import type { Database } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
+import type { Tables } from '../../db/tables';
 import type { Services } from '../../services';
 import type { WorkspaceNow } from '../accounts/identify';
 import { sendMessages, type Draft } from '../messages/sendMessages';
+import { findTimedRings, readRounds, type Ring } from './findRings';
+import { readPhonePlans } from './phonePlans';
 
-/** One instance whose time to ring has come. */
-export interface Ring {
-  id: string;
-  memberId: string;
-  title: string;
-  dueAt: Instant;
-  silence: Silence | null;
-  /** Whether the person's phone said that it had scheduled this itself. */
-  setOnPhone: boolean;
+type LogEntry = Insertable<Tables['reminderLog']>;
+
+/** One line of the log: a person's rings that had the same verdict. */
+interface Group {
+  rings: Ring[];
+  instanceIds: string[];
+  entry: LogEntry;
+}
+
+function groupRings({ workspace, now, today }: WorkspaceNow, all: Ring[]): Group[] {
+  const inOrder = all.toSorted((a, b) => ascending(a.dueAt, b.dueAt));
+  return [
+    ...groupBy(inOrder, ({ memberId, verdict }) => `${memberId} ${verdict}`).values(),
+  ].flatMap((rings) => {
+    const { memberId, dueAt, verdict } = rings[0];
+    if (verdict === 'not_due' || verdict === 'off_shift') return [];
+    const tasks = [...byId(rings).values()];
+    const entry: LogEntry = {
+      workspaceId: workspace.id,
+      memberId,
+      kind: 'reminder',
+      day: today,
+      dueAt,
+      createdAt: now,
+      titles: tasks.map(({ title }) => title),
+      rounds: unique(rings.flatMap(({ round }) => round?.name ?? [])),
+      silence: verdict === 'rings' ? null : verdict,
+      setOnPhone: false,
+      alertsOff: false,
+      messageId: null,
+    };
+    return { rings, instanceIds: tasks.map(({ id }) => id), entry };
+  });
 }
 
 /** Makes one message of each person's rings, and logs those and the ones that stayed silent. */
@@ -23,42 +51,71 @@ export async function sendReminders(
   services: Services,
   current: WorkspaceNow,
   rings: Ring[],
+  senderName?: string,
 ): Promise<void> {
-  if (rings.length === 0) return;
-  const { workspace, now, today } = current;
-  const inOrder = rings.toSorted((a, b) => ascending(a.dueAt, b.dueAt));
-  const groups = [...groupBy(inOrder, (ring) => `${ring.memberId} ${ring.silence}`).values()];
-  const entries = groups.map((group) => {
-    const tasks = [...byId(group).values()];
-    const { memberId, dueAt, silence } = group[0];
-    const setOnPhone = !silence && group.every((ring) => ring.setOnPhone);
-    return {
-      memberId,
-      dueAt,
-      silence,
-      setOnPhone,
-      ids: tasks.map(({ id }) => id),
-      titles: tasks.map(({ title }) => title),
-    };
-  });
+  const groups = groupRings(current, rings);
+  if (groups.length === 0) return;
+  const rung = groups.filter(({ entry }) => !entry.silence);
 
-  const drafts = entries
-    .filter(({ silence }) => !silence)
-    .map(({ memberId, ids, titles }): Draft => ({
-      memberId,
-      kind: 'reminder',
-      instanceIds: ids,
-      write: (t) => reminderText(t, workspace.name, titles),
-    }));
+  const drafts = rung.map(({ entry, instanceIds }): Draft => ({
+    memberId: entry.memberId,
+    kind: 'reminder',
+    instanceIds,
+    senderName,
+    write: (t) => reminderText(t, current.workspace.name, entry.titles, senderName),
+  }));
   const messageIds = await sendMessages(services, current, drafts);
 
-  const log = entries.map(({ ids: _ids, ...entry }) => ({
-    ...entry,
-    workspaceId: workspace.id,
-    kind: 'reminder' as const,
-    day: today,
-    createdAt: now,
-    messageId: entry.silence ? null : (messageIds.get(entry.memberId) ?? null),
-  }));
+  const onPhone = await readPhonePlans(
+    services.db,
+    rung.flatMap((group) => group.rings),
+  );
+  const log = groups.map(({ entry, rings: own }) =>
+    entry.silence
+      ? entry
+      : { ...entry, ...onPhone(entry.memberId, own), messageId: messageIds.get(entry.memberId) },
+  );
   await insertMany(services.db, 'reminderLog', log);
+}
+
+/** Logs, as not sent, the reminders of a day that ended before the server got to them. */
+export async function logUnsentRounds(trx: Database, thatDay: WorkspaceNow): Promise<void> {
+  const { workspace, today } = thatDay;
+  const rung = today === workspace.openedDay ? workspace.rungTimes : [];
+  const rounds = (await readRounds(trx, thatDay)).filter(({ name }) => !rung.includes(name));
+  const groups = groupRings(thatDay, await findTimedRings(trx, thatDay, rounds));
+  await insertMany(
+    trx,
+    'reminderLog',
+    groups.map(({ entry }) => ({ ...entry, silence: entry.silence ?? 'outage' })),
+  );
+}
+
+/** Sends each of the managers the same message, and logs it. */
+export async function sendToManagers(
+  services: Services,
+  current: WorkspaceNow,
+  managerIds: string[],
+  { dueAt, titles = [], ...draft }: Omit<Draft, 'memberId'> & { dueAt: Instant; titles?: string[] },
+): Promise<void> {
+  const { workspace, now, today } = current;
+  const messageIds = await sendMessages(
+    services,
+    current,
+    managerIds.map((memberId) => ({ ...draft, memberId })),
+  );
+  const entry = {
+    workspaceId: workspace.id,
+    kind: draft.kind,
+    day: today,
+    dueAt,
+    createdAt: now,
+    titles,
+    setOnPhone: false,
+  };
+  await insertMany(
+    services.db,
+    'reminderLog',
+    [...messageIds].map(([memberId, messageId]) => ({ ...entry, memberId, messageId })),
+  );
 }

@@ -1,15 +1,29 @@
+import { Refusal } from '@tikir/core/contract/refusal';
+import { LIMITS } from '@tikir/core/limits';
+import { testReminderText } from '@tikir/core/reminders/wording';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
-import { sendMessages, type Draft } from '../messages/sendMessages';
-import { testReminderText } from '@tikir/core/reminders/wording';
+import { sendMessages } from '../messages/sendMessages';
 
-export async function sendTestReminder(services: Services, caller: Caller): Promise<void> {
-  const draft: Draft = {
-    memberId: caller.member.id,
-    kind: 'test',
-    write: (t) => testReminderText(t, caller.workspace.name),
-  };
-  await services.db
-    .transaction()
-    .execute((trx) => sendMessages({ ...services, db: trx }, caller, [draft]));
+export function sendTestReminder(services: Services, caller: Caller): Promise<void> {
+  const { workspace, member, today } = caller;
+  return services.db.transaction().execute(async (trx) => {
+    // Locked, so that calls that arrive together can't all take the last place.
+    await trx
+      .selectFrom('members')
+      .where('id', '=', member.id)
+      .select('id')
+      .forNoKeyUpdate()
+      .execute();
+    const sent = await trx
+      .selectFrom('messages')
+      .select('id')
+      .where((eb) => eb.and({ memberId: member.id, kind: 'test', day: today }))
+      .execute();
+    if (sent.length >= LIMITS.testRemindersPerDay) throw new Refusal('too_many_test_reminders');
+
+    await sendMessages({ ...services, db: trx }, caller, [
+      { memberId: member.id, kind: 'test', write: (t) => testReminderText(t, workspace.name) },
+    ]);
+  });
 }

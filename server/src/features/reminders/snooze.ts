@@ -6,6 +6,7 @@ import { snoozeEnd } from '@tikir/core/reminders/ringing';
 import type { Database } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Caller } from '../accounts/identify';
+import { spreadNews } from '../news/spreadNews';
 
 /** Adds one reminder for the caller. Snoozing a task again moves its reminder rather than doubling it. */
 export async function snooze(
@@ -22,7 +23,8 @@ export async function snooze(
     .execute();
   if (own.length !== instanceIds.length) throw new Refusal('not_found');
 
-  const dueAt = snoozeEnd(actionTime(input, now));
+  const dueAt = snoozeEnd(workspace, actionTime(input, now));
+  if (!dueAt) throw new Refusal('day_ends_first');
   await trx
     .insertInto('snoozes')
     .values(
@@ -35,5 +37,6 @@ export async function snooze(
     )
     .onConflict((conflict) => conflict.column('instanceId').doUpdateSet({ dueAt }))
     .execute();
+  await spreadNews(trx, { workspace, now }, [member.id]);
   return { instanceIds, dueAt };
 }

@@ -80,6 +80,26 @@ test('the summary names what could not be done', async () => {
   await clock.moveTo('2027-03-08 18:00');
 
   expect(await summaries(owner)).toEqual([
-    expect.stringContaining("Couldn't do it:\n• Close the till (Deniz)"),
+    expect.stringContaining('Problems:\n• Close the till (Deniz): “No key”'),
+  ]);
+});
+
+test('the summary names problems, tasks with nobody and late tasks by list, and then counts', async () => {
+  const { owner, deniz, ece, clock } = await cafeWithTask({
+    list: 'Closing',
+    reminderTime: '17:00',
+  });
+  await owner.addTask([deniz], { title: 'Grinder' });
+  await owner.addTask([], { title: 'Toilets', audience: 'onShift', reminderTime: '12:00' });
+  await owner.addTask([ece], { title: 'Mop', list: 'Closing', reminderTime: '22:00' });
+  await deniz.act('unable', { note: 'Burning smell' }, 'Grinder');
+
+  await clock.moveTo('2027-03-08 18:00');
+
+  expect((await owner.inbox('summary'))[0].body.split('\n\n')).toEqual([
+    'Problems:\n• Grinder (Deniz): “Burning smell”',
+    'Nobody has these:\n• Toilets (Nobody is on shift at 12:00)',
+    'Late:\nClosing\n• Close the till (since 17:00 · Deniz and Ece)',
+    '2 tasks are open for 2 people.\n• Ece: 2\n• Deniz: 1',
   ]);
 });

@@ -71,7 +71,7 @@ test('someone who could not do a shared task has not missed it', async () => {
   await clock.moveTo(TUESDAY);
 
   expect(await mondayOf(owner)).toEqual({
-    totals: { missed: 1 },
+    totals: { unable: 1 },
     Deniz: { unable: 1 },
     Ece: { missed: 1 },
   });

@@ -1,4 +1,5 @@
 import { ascending, groupBy } from '@tikir/core/collections';
+import type { InstanceState } from '@tikir/core/contract/instances';
 import type {
   ItemisedTaskReport,
   TaskCounts,
@@ -6,14 +7,17 @@ import type {
   TaskReportLine,
   TaskReportQuery,
 } from '@tikir/core/contract/taskReport';
-import type { Completion } from '@tikir/core/contract/tasks';
 import { checkTaskLines } from '@tikir/core/reports/lineLimit';
 import { compareNames } from '@tikir/core/text/letters';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { findMember, listMembers } from '../members/queries';
-import { countSharedTasks, type Count } from './countSharedTasks';
-import { countedAmong, dueInstances, type Instances } from './queries';
+import { countedAmong, dueInstances, totalledAmong, type Instances } from './queries';
+
+interface Count {
+  state: InstanceState;
+  count: number;
+}
 
 function addUp(counts: Count[] = []): TaskCounts {
   const sums = { done: 0, unable: 0, missed: 0, excused: 0, open: 0 };
@@ -29,12 +33,10 @@ async function countTasks(
   const members = asked.memberId
     ? [await findMember(db, workspaceId, asked.memberId)]
     : await listMembers(db, workspaceId);
-  const due = dueInstances(workspaceId, asked);
-  const shared = await countSharedTasks(db, due);
-  const counted = countedAmong(due, shared.doneAfterExcusing);
-  const { rows } = await sql<Count & { memberId: string; completion: Completion }>`
-    select member_id, completion, state, count(*)
-    from ${counted} group by member_id, completion, state`.execute(db);
+  const due = dueInstances([workspaceId], asked);
+  const counted = countedAmong(due);
+  const { rows } = await sql<Count & { memberId: string }>`
+    select member_id, state, count(*) from ${counted} group by member_id, state`.execute(db);
 
   const countsOf = groupBy(rows, ({ memberId }) => memberId);
   const people = members
@@ -43,10 +45,8 @@ async function countTasks(
         id === asked.memberId || countsOf.has(id) || (active && role === 'employee'),
     )
     .map(({ id, displayName }) => ({ memberId: id, displayName, ...addUp(countsOf.get(id)) }));
-  const ofOnePerson = rows.filter(
-    ({ completion, state }) => completion === 'everyone' || state === 'done',
-  );
-  const totals = addUp(asked.memberId ? rows : [...ofOnePerson, ...shared.undone]);
+  const totalled = sql<Count>`select state, count(*) from ${totalledAmong(due)} group by state`;
+  const totals = addUp(asked.memberId ? rows : (await totalled.execute(db)).rows);
   return { report: { totals, people }, counted };
 }
 

@@ -2,8 +2,8 @@ import { unique } from '@tikir/core/collections';
 import type { DayRange } from '@tikir/core/contract/common';
 import type { Database } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
+import { followAbsences } from '../instances/settleInstances';
 import { rejudgeShifts } from '../shifts/rejudgeShifts';
-import { followAbsences } from '../tasks/closePeriods';
 
 /** After any write to these people's cells on these days: their shifts and tasks follow. */
 export async function followCells(

@@ -3,7 +3,7 @@ import { weekAround } from '@tikir/core/calendar/weeks';
 import { groupBy } from '@tikir/core/collections';
 import type { DayRange } from '@tikir/core/contract/common';
 import type { Cell, Schedule, Slot } from '@tikir/core/contract/schedule';
-import { isAwayOn } from '@tikir/core/reminders/ringing';
+import { isAwayOn } from '@tikir/core/tasks/duty';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { listMembers } from '../members/queries';

@@ -1,3 +1,5 @@
+import { earlierDay } from '@tikir/core/calendar/days';
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type {
   NewShift,
@@ -15,8 +17,10 @@ import { inTransaction } from '../../db/inTransaction';
 import type { ShiftRow } from '../../db/tables/shifts';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
+import { followShifts } from '../instances/settleInstances';
 import { findMember } from '../members/queries';
 import { sendMessages } from '../messages/sendMessages';
+import { spreadNews } from '../news/spreadNews';
 import { lockChecklists } from '../workspaces/locks';
 import { toShift, toVoidedShift } from './queries';
 import { insertShift, moveToVoided, updateShift } from './saveShift';
@@ -33,12 +37,14 @@ interface Changed {
 /** Managers' changes take turns, because two that overlap could otherwise deadlock. */
 function inTurn(
   db: Database,
-  { workspace }: Caller,
+  caller: Caller,
   change: (trx: Database) => Promise<Shift>,
 ): Promise<Shift> {
   return inTransaction(db, async (trx) => {
-    await lockChecklists(trx, workspace.id);
-    return change(trx).catch(refuseOverlap);
+    await lockChecklists(trx, caller.workspace.id);
+    const shift = await change(trx).catch(refuseOverlap);
+    await spreadNews(trx, caller, [shift.memberId]);
+    return shift;
   });
 }
 
@@ -78,6 +84,8 @@ function onRecord(
         at: now,
       })
       .execute();
+    const wasOn = before ? workingDayAt(workspace, before.clockIn) : shift.date;
+    await followShifts(trx, caller, memberId, earlierDay(wasOn, shift.date));
     if (memberId !== manager.id) {
       await sendMessages({ ...services, db: trx }, caller, [
         { memberId, kind: 'hours', write: (t) => shiftChangeText(t, workspace.name, changed) },

@@ -2,12 +2,13 @@ import { addDays } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
 import type { BoardEntry } from '@tikir/core/contract/board';
 import type { Role } from '@tikir/core/contract/members';
-import { standingOf } from '@tikir/core/shifts/board';
+import { clockStandingOf } from '@tikir/core/shifts/board';
 import { compareNames } from '@tikir/core/text/letters';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { selectHours } from '../schedule/selectHours';
+import { countOpenTasks } from '../summary/queries';
 import { selectCountedShifts } from './countedShifts';
 
 interface Person extends Pick<BoardEntry, 'memberId' | 'displayName' | 'dayOff'> {
@@ -34,26 +35,10 @@ function readPeople(db: Database, { workspace, today }: WorkspaceNow): Promise<P
     .execute();
 }
 
-async function countOpenTasks(
-  db: Database,
-  { workspace, today }: WorkspaceNow,
-): Promise<Map<string, number>> {
-  const counts = await db
-    .selectFrom('visibleInstances')
-    .select((eb) => ['memberId', eb.fn.countAll<number>().as('count')])
-    .where('workspaceId', '=', workspace.id)
-    .where('periodEnd', '>=', today)
-    .where('dueDate', '<=', today)
-    .where('state', '=', 'open')
-    .groupBy('memberId')
-    .execute();
-  return new Map(counts.map(({ memberId, count }) => [memberId, count]));
-}
-
 /** By name: every active employee, and a manager who is scheduled, on leave or has clocked in. */
 export async function readBoard(db: Database, current: WorkspaceNow): Promise<BoardEntry[]> {
   const { workspace, today } = current;
-  const [people, openTasks, shifts, hours] = await Promise.all([
+  const [people, withTasks, shifts, hours] = await Promise.all([
     readPeople(db, current),
     countOpenTasks(db, current),
     selectCountedShifts(db, current)
@@ -65,6 +50,7 @@ export async function readBoard(db: Database, current: WorkspaceNow): Promise<Bo
       .where((eb) => eb.between('date', today, addDays(today, 1)))
       .execute(),
   ]);
+  const openTasks = new Map(withTasks.map(({ memberId, openCount }) => [memberId, openCount]));
   const shiftsOf = groupBy(shifts, (shift) => shift.memberId);
   const scheduleOf = groupBy(hours, (slot) => slot.memberId);
 
@@ -77,8 +63,8 @@ export async function readBoard(db: Database, current: WorkspaceNow): Promise<Bo
       };
       return {
         ...person,
-        ...standingOf(theirDay, current),
-        openTasks: onLeave || person.dayOff ? 0 : (openTasks.get(person.memberId) ?? 0),
+        ...clockStandingOf(theirDay, current),
+        openTasks: openTasks.get(person.memberId) ?? 0,
       };
     })
     .filter(

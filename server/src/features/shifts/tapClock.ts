@@ -9,6 +9,7 @@ import { prepared, type Given } from '../../db/prepared';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
+import { followShifts } from '../instances/settleInstances';
 import { shareChecklists } from '../workspaces/locks';
 import { applyTap } from './applyTap';
 import { fitBehind, mayLoseTime, passToManagers } from './lateTaps';
@@ -46,8 +47,8 @@ async function saveTap(
   if (closed && wasSentLater(tap.at, now)) return passOn(closed);
   if (closed) throw new Refusal(closed);
 
-  // A new shift has no row to lock, so an edit of its slot at this moment would miss it.
-  if (tap.kind === 'clock-in') await shareChecklists(trx, { workspaceId: workspace.id });
+  // An edit of this person's slot or tasks at this moment takes its turn before or after.
+  await shareChecklists(trx, { workspaceId: workspace.id });
   const [latest = null] = await lockLatestShift(trx, { memberId: member.id });
   const conflict = tapConflict(latest, tap);
   if (!conflict)
@@ -67,11 +68,13 @@ export async function tapClock(
   key: ActionKey | null,
 ): Promise<Shift> {
   const tap = { kind, finishedAt, at: actionTime(deviceTimes, caller.now) };
-  const result = await runOnce(services.db, caller, key, (trx) =>
-    saveTap({ ...services, db: trx }, caller, tap)
+  const result = await runOnce(services.db, caller, key, async (trx) => {
+    const saved = await saveTap({ ...services, db: trx }, caller, tap)
       .catch(refuseSecondShift)
-      .catch(refuseOverlap),
-  );
+      .catch(refuseOverlap);
+    if ('date' in saved) await followShifts(trx, caller, saved.memberId, saved.date);
+    return saved;
+  });
   if ('refusal' in result) throw new Refusal(result.refusal);
   return result;
 }

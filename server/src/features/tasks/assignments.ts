@@ -1,90 +1,70 @@
-import type { Day } from '@tikir/core/calendar/days';
+import { sumOf } from '@tikir/core/collections';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Task } from '@tikir/core/contract/tasks';
-import { nextDueDate } from '@tikir/core/tasks/periods';
+import { LIMITS } from '@tikir/core/limits';
+import type { TaskEdit } from '@tikir/core/tasks/instancesAfterEdit';
+import { hasSameRecurrence } from '@tikir/core/tasks/periods';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { anyOf } from '../../db/sql';
+import { upsertMany } from '../../db/insertMany';
 import type { WorkspaceNow } from '../accounts/identify';
+import { liveTasks } from './queries';
 
-/** Someone who gets a task today owes nothing that fell due earlier. */
-function firstDueFrom(task: Task, today: Day): Day {
-  return nextDueDate(task, today) ?? today;
+function pairsOf(task: Task | null): number {
+  return task && !task.archived ? task.assigneeIds.length : 0;
 }
 
-async function checkAreActiveMembers(
+/** A workspace that is past the limit already can still make any edit that adds no pairs. */
+export async function checkPairs(
   trx: Database,
   workspaceId: string,
-  ids: string[],
+  edits: TaskEdit[],
 ): Promise<void> {
-  const members = await trx
-    .selectFrom('members')
-    .select('id')
-    .where('workspaceId', '=', workspaceId)
-    .where('id', '=', anyOf(ids))
-    .where('active', '=', true)
-    .execute();
-  if (members.length !== ids.length)
-    throw new Refusal('unknown_assignee', { field: 'assigneeIds' });
+  const added = sumOf(edits, ({ before, after }) => pairsOf(after) - pairsOf(before));
+  if (added <= 0) return;
+  const { count } = await liveTasks(trx, workspaceId)
+    .innerJoin('liveAssignments', 'taskDefId', 'taskDefs.id')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  if (count + added > LIMITS.assignments) throw new Refusal('too_many_assignments');
 }
 
-/** Gives the task to these of its assignees as of now, whether or not they had it before. */
-export async function startAssignments(
+function ringsDifferently(before: Task, after: Task): boolean {
+  const fields = ['reminderTime', 'followUpMin', 'audience'] as const;
+  return (
+    fields.some((field) => before[field] !== after[field]) || !hasSameRecurrence(before, after)
+  );
+}
+
+export async function saveAssignments(
   trx: Database,
-  { workspace, now, today }: WorkspaceNow,
-  task: Task,
-  memberIds: string[],
+  { workspace }: WorkspaceNow,
+  edits: TaskEdit[],
 ): Promise<void> {
-  if (memberIds.length === 0) return;
-  await checkAreActiveMembers(trx, workspace.id, memberIds);
-  const start = {
-    removed: false,
-    firstDue: firstDueFrom(task, today),
-    remindFrom: now,
-    reminderRevision: workspace.revision,
-  };
-  await trx
-    .insertInto('assignments')
-    .values(
-      memberIds.map((memberId) => ({
-        ...start,
-        taskDefId: task.id,
-        memberId,
-        position: task.assigneeIds.indexOf(memberId),
-      })),
-    )
-    .onConflict((conflict) =>
-      conflict
-        .columns(['taskDefId', 'memberId'])
-        .doUpdateSet({ ...start, position: sql`excluded.position` }),
-    )
-    .execute();
-}
+  const renewed = edits.flatMap(({ before, after }) => {
+    const unchanged = new Set(before && !ringsDifferently(before, after) ? before.assigneeIds : []);
+    const live = {
+      taskDefId: after.id,
+      removed: false,
+      paused: false,
+      reminderRevision: workspace.revision,
+    };
+    return after.assigneeIds.flatMap((memberId, position) =>
+      unchanged.has(memberId) ? [] : { ...live, memberId, position },
+    );
+  });
+  await upsertMany(trx, 'assignments', renewed, { key: ['taskDefId', 'memberId'] });
 
-function hasSameRecurrence(a: Task, b: Task): boolean {
-  const fields = ['frequency', 'weekday', 'monthDay', 'dueDate', 'weekdays'] as const;
-  return fields.every((field) => String(a[field]) === String(b[field]));
-}
-
-/** Brings the task's assignments in line with an edit. */
-export async function updateAssignments(
-  trx: Database,
-  current: WorkspaceNow,
-  before: Task,
-  task: Task,
-): Promise<void> {
-  const { workspace, now, today } = current;
-  const retimed = { remindFrom: now, reminderRevision: workspace.revision };
-  const rescheduled = { ...retimed, firstDue: firstDueFrom(task, today) };
-  await trx
-    .updateTable('assignments')
-    .set({
-      removed: sql`member_id <> all(${task.assigneeIds})`,
-      ...(task.reminderTime !== before.reminderTime && retimed),
-      ...(!hasSameRecurrence(task, before) && rescheduled),
-    })
-    .where('taskDefId', '=', task.id)
-    .execute();
-  const added = task.assigneeIds.filter((id) => !before.assigneeIds.includes(id));
-  await startAssignments(trx, current, task, added);
+  const ended = edits.flatMap(({ before, after }) => {
+    const people = new Set(after.assigneeIds);
+    return (before?.assigneeIds ?? [])
+      .filter((id) => !people.has(id))
+      .map((memberId) => ({ task: after.id, member: memberId }));
+  });
+  if (ended.length === 0) return;
+  await sql`
+    update assignments set removed = active, paused = not active
+    from json_to_recordset(${JSON.stringify(ended)}) as ended (task uuid, member uuid)
+    join members on members.id = member
+    where task_def_id = task and member_id = member`.execute(trx);
 }

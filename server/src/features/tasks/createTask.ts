@@ -1,53 +1,78 @@
-import type { Day } from '@tikir/core/calendar/days';
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { NewTask, Task } from '@tikir/core/contract/tasks';
+import type { NewTask, Task, TaskChanges } from '@tikir/core/contract/tasks';
+import type { Workspace } from '@tikir/core/contract/workspaces';
 import { LIMITS } from '@tikir/core/limits';
+import { changedTask } from '@tikir/core/tasks/changedTask';
 import { tidyRecurrence } from '@tikir/core/tasks/periods';
 import type { Database } from '../../db/database';
 import type { Caller, WorkspaceNow } from '../accounts/identify';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
-import { startAssignments } from './assignments';
-import { generateInstances } from './generateInstances';
-import { liveTasks, spellListName } from './queries';
+import { isFinished, liveTasks, type StoredTask } from './queries';
+import { readSetting } from './readSetting';
+import { saveEdits } from './saveEdits';
 
-export function checkNotPast(dueDate: Day | null, today: Day): void {
-  if (dueDate && dueDate < today) throw new Refusal('date_in_past', { field: 'dueDate' });
+export type TaskInput = TaskChanges &
+  Pick<Task, 'title' | 'frequency'> & { libraryKey?: string | null };
+
+/** What a new task has wherever its maker says nothing. */
+export function blankTask({ id: workspaceId, forClients }: Workspace, position = 0): StoredTask {
+  return {
+    id: randomUUID(),
+    workspaceId,
+    title: '',
+    note: null,
+    ...tidyRecurrence({ frequency: 'daily' }),
+    reminderTime: null,
+    followUpMin: null,
+    audience: 'people',
+    assigneeIds: [],
+    completion: forClients ? 'everyone' : 'anyone',
+    noteRequired: false,
+    reading: null,
+    list: null,
+    position,
+    archived: false,
+    switchedOn: {},
+    libraryKey: null,
+  };
 }
 
-/** Call it inside `reviseWorkspace`. A task with no assignees makes no instances. */
-export async function insertTask(
+/** Call it inside `reviseWorkspace`. A task that names no people makes no instances. */
+export async function insertTasks(
   trx: Database,
   current: WorkspaceNow,
-  { assigneeIds, ...input }: NewTask & { libraryKey?: string },
-): Promise<Task> {
+  inputs: TaskInput[],
+): Promise<Task[]> {
   const { workspace, today } = current;
-  const recurrence = tidyRecurrence(input);
-  checkNotPast(recurrence.dueDate, today);
   const { count, lastPosition } = await liveTasks(trx, workspace.id)
     .select((eb) => [
-      eb.fn.countAll<number>().as('count'),
+      eb.fn
+        .countAll<number>()
+        .filterWhere(eb.not(isFinished(today)))
+        .as('count'),
       eb.fn.max<number | null>('position').as('lastPosition'),
     ])
     .executeTakeFirstOrThrow();
-  if (count >= LIMITS.tasks) throw new Refusal('too_many_tasks');
+  if (count + inputs.length > LIMITS.tasks) throw new Refusal('too_many_tasks');
 
-  const definition = await trx
-    .insertInto('taskDefs')
-    .values({
-      ...input,
-      ...recurrence,
-      workspaceId: workspace.id,
-      list: await spellListName(trx, workspace.id, input),
-      position: (lastPosition ?? 0) + 1,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  const task = { ...definition, assigneeIds };
-  await startAssignments(trx, current, task, assigneeIds);
-  await generateInstances(trx, workspace, [task], today);
-  return task;
+  const setting = await readSetting(trx, current);
+  const tasks = inputs.map((input, place) =>
+    changedTask(blankTask(workspace, (lastPosition ?? 0) + place + 1), input, setting),
+  );
+  await saveEdits(
+    trx,
+    current,
+    tasks.map((after) => ({ before: null, after })),
+  );
+  return tasks;
 }
 
-export function createTask(db: Database, caller: Caller, input: NewTask): Promise<Task> {
-  return reviseWorkspace(db, caller, (trx, current) => insertTask(trx, current, input));
+export function createTasks(db: Database, caller: Caller, inputs: TaskInput[]): Promise<Task[]> {
+  return reviseWorkspace(db, caller, (trx, current) => insertTasks(trx, current, inputs));
+}
+
+export async function createTask(db: Database, caller: Caller, input: NewTask): Promise<Task> {
+  const [task] = await createTasks(db, caller, [input]);
+  return task as Task;
 }

@@ -1,20 +1,32 @@
+import { toggled } from '@tikir/core/collections';
 import type { Member } from '@tikir/core/contract/members';
+import { isInAudience } from '@tikir/core/tasks/changedTask';
 import type { Database } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
-import { startAssignments } from './assignments';
-import { listTasks } from './queries';
-import { syncInstances } from './syncInstances';
+import { spreadNews } from '../news/spreadNews';
+import { isFinished, selectTasks, taskIdsOf } from './queries';
+import { saveEdits } from './saveEdits';
 
-/** Withdraws a deactivated person's tasks, or starts a reactivated person's afresh. */
+/** Gives or takes a person's tasks when they join, leave, come back or get another role. */
 export async function followMemberActivity(
   trx: Database,
   current: WorkspaceNow,
   member: Member,
 ): Promise<void> {
-  const all = await listTasks(trx, current.workspace.id);
-  const tasks = all.filter((task) => task.assigneeIds.includes(member.id));
-  if (member.active) {
-    for (const task of tasks) await startAssignments(trx, current, task, [member.id]);
-  }
-  await syncInstances(trx, current, tasks);
+  const tasks = await selectTasks(trx, current.workspace.id)
+    .where((eb) =>
+      eb.or([
+        eb('id', 'in', taskIdsOf(trx, member.id)),
+        eb('audience', '!=', 'people').and(eb.not(isFinished(current.today))),
+      ]),
+    )
+    .execute();
+
+  const edits = tasks.flatMap((before) => {
+    const isTheirs = isInAudience(before.audience, member, true);
+    if (isTheirs === before.assigneeIds.includes(member.id)) return [];
+    return { before, after: { ...before, assigneeIds: toggled(before.assigneeIds, member.id) } };
+  });
+  await saveEdits(trx, current, edits);
+  await spreadNews(trx, current, [member.id]);
 }

@@ -1,7 +1,9 @@
-import type { Task, TaskOrder } from '@tikir/core/contract/tasks';
+import { unique } from '@tikir/core/collections';
+import type { ChosenTasks, Task } from '@tikir/core/contract/tasks';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
+import { spreadNews } from '../news/spreadNews';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { findTasks } from './queries';
 
@@ -9,14 +11,19 @@ import { findTasks } from './queries';
 export function reorderTasks(
   db: Database,
   caller: Caller,
-  { taskIds }: TaskOrder,
+  { taskIds }: ChosenTasks,
 ): Promise<Task[]> {
-  return reviseWorkspace(db, caller, async (trx, { workspace }) => {
-    const positions = (await findTasks(trx, workspace.id, taskIds)).map((task) => task.position);
+  return reviseWorkspace(db, caller, async (trx, current) => {
+    const tasks = await findTasks(trx, current.workspace.id, taskIds);
+    const positions = tasks.map((task) => task.position);
     await sql`
       update task_defs set position = wanted.position
       from unnest(${taskIds}::uuid[], ${positions}::int[]) as wanted (id, position)
       where task_defs.id = wanted.id`.execute(trx);
-    return findTasks(trx, workspace.id, taskIds);
+
+    const moved = tasks.filter(({ id }, place) => id !== taskIds[place]);
+    if (moved.length > 0)
+      await spreadNews(trx, current, unique(moved.flatMap(({ assigneeIds }) => assigneeIds)));
+    return findTasks(trx, current.workspace.id, taskIds);
   });
 }

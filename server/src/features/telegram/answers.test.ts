@@ -30,7 +30,7 @@ test('pressing Done again the next day says that it is done, and leaves the new 
 
   await chat.press(reminder, 'Done');
 
-  expect(lastPopUp()).toBe('Already done by Deniz.');
+  expect(lastPopUp()).toBe('Already done: you ticked it.');
   expect(await deniz.instance()).toMatchObject({ periodKey: '2027-03-09', state: 'open' });
 });
 

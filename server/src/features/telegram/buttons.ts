@@ -1,5 +1,6 @@
 import type { Translate } from '@tikir/core/text/translate';
 import { InlineKeyboard } from 'grammy';
+import type { InlineKeyboardMarkup } from 'grammy/types';
 
 type Press = 'done' | 'note' | 'snooze';
 
@@ -41,4 +42,15 @@ export function whichTaskButtons(tasks: Task[]): InlineKeyboard {
   return keyboard(
     tasks.slice(0, MOST_TASK_BUTTONS).map(({ id, title }) => [`✓ ${shorten(title)}`, 'note', id]),
   );
+}
+
+/** A message's buttons without one task's. A snooze is no use once no task is left. */
+export function withoutButtonOf(
+  { inline_keyboard: rows }: InlineKeyboardMarkup,
+  instanceId: string,
+): InlineKeyboard {
+  const dataOf = ([button]: (typeof rows)[number]): string =>
+    button && 'callback_data' in button ? button.callback_data : '';
+  const left = rows.filter((row) => dataOf(row) !== `done:${instanceId}`);
+  return InlineKeyboard.from(left.some((row) => pressOf('done').test(dataOf(row))) ? left : []);
 }

@@ -3,7 +3,7 @@ import { translator, type Translate } from '@tikir/core/text/translate';
 import type { Context } from 'grammy';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
-import { ensureTodayIsOpen } from '../tasks/openDays';
+import { withTodayOpen } from '../days/openDays';
 
 /** One update from a private chat, with the language to answer it in. */
 export interface Chat {
@@ -24,9 +24,13 @@ export async function chatLanguage(
     .innerJoin('users', 'users.id', 'members.userId')
     .innerJoin('workspaces', 'workspaces.id', 'members.workspaceId')
     .select((eb) => eb.fn.coalesce('users.language', 'workspaces.language').as('language'))
+    .select('forClients')
     .where('telegramChatId', '=', chatId)
     .executeTakeFirst();
-  return translator(linked?.language ?? (context.from?.language_code === 'tr' ? 'tr' : 'en'));
+  return translator(
+    linked?.language ?? (context.from?.language_code === 'tr' ? 'tr' : 'en'),
+    linked?.forClients,
+  );
 }
 
 /** Acts as the member only if this chat is the one they linked. A button's data can be forged. */
@@ -50,5 +54,5 @@ export async function callerIn(
     .selectAll()
     .where('id', '=', member.workspaceId)
     .executeTakeFirstOrThrow();
-  return { member, workspace, now, today: await ensureTodayIsOpen(db, workspace, now) };
+  return { member, ...(await withTodayOpen(db, workspace, now)) };
 }

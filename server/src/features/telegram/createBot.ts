@@ -1,13 +1,15 @@
 import { fieldErrors } from '@tikir/core/contract/fieldErrors';
 import { Refusal } from '@tikir/core/contract/refusal';
+import type { TextKey } from '@tikir/core/text/translate';
 import { Bot, type Context } from 'grammy';
 import { ZodError } from 'zod';
 import type { TelegramGateway } from '../../gateways/telegram';
 import type { Services } from '../../services';
-import { pressDone, pressNote, pressSnooze, takeReply } from './answers';
+import { takeReply } from './answers';
 import { pressOf } from './buttons';
 import { callerIn, chatLanguage, type Chat } from './chatCaller';
 import { redeemLink } from './linking';
+import { pressDone, pressNote, pressSnooze } from './presses';
 
 const PRESSES = [
   ['done', pressDone],
@@ -53,6 +55,11 @@ export function createBot(services: Services, telegram: TelegramGateway): Bot {
       context.reply(inWords(chat, error)),
     );
   });
+
+  const answerWith = (text: TextKey) => async (context: Context & { chat: { id: number } }) =>
+    context.reply((await chatWith(context, context.chat.id)).t(text));
+  privateChats.on('message', answerWith('telegram.onlyText'));
+  privateChats.on('edited_message:text', answerWith('telegram.editsIgnored'));
 
   for (const [kind, press] of PRESSES) {
     bot.callbackQuery(pressOf(kind), async (context) => {

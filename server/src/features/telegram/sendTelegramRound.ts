@@ -1,4 +1,4 @@
-import { addSeconds, type Instant } from '@tikir/core/calendar/instants';
+import { addMinutes, addSeconds, type Instant } from '@tikir/core/calendar/instants';
 import type { Database } from '../../db/database';
 import { queueJob } from '../../jobs/queue';
 import type { Services } from '../../services';
@@ -11,13 +11,17 @@ import { sendToTelegram } from './sendToTelegram';
 const ROUND_SIZE = 25;
 const ROUND_MS = 1000;
 const OLDEST_CONSIDERED = 500;
+/** A longer one was set by a clock that has since been put back. */
+const LONGEST_PAUSE_MIN = 60;
 
 /** Starts a round if no process has in the last second. If not, returns how long to wait. */
 async function takeTurn(db: Database, now: Instant): Promise<{ waitMs: number }> {
   const taken = await db
     .updateTable('telegramPace')
     .set({ nextRoundAt: addSeconds(now, ROUND_MS / 1000) })
-    .where('nextRoundAt', '<=', now)
+    .where((eb) =>
+      eb('nextRoundAt', '<=', now).or('nextRoundAt', '>', addMinutes(now, LONGEST_PAUSE_MIN)),
+    )
     .executeTakeFirst();
   if (taken.numUpdatedRows > 0) return { waitMs: 0 };
   const { nextRoundAt } = await db.selectFrom('telegramPace').selectAll().executeTakeFirstOrThrow();

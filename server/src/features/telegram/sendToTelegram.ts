@@ -4,7 +4,7 @@ import { GrammyError } from 'grammy';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
 import type { Attempt } from '../messages/deliveries';
-import type { Outgoing } from '../messages/prepareDeliveries';
+import { asksForTasks, type Outgoing } from '../messages/prepareDeliveries';
 import { reminderButtons } from './buttons';
 import { saveThread } from './threads';
 
@@ -58,7 +58,7 @@ export async function sendToTelegram(services: Services, message: Outgoing): Pro
   const { messageId, memberId, stillOpen, telegramChatId: chatId } = message;
   if (!telegram || !chatId) return { messageId, state: 'skipped', reason: 'not_linked' };
   const buttons =
-    stillOpen.length > 0
+    asksForTasks(message) && stillOpen.length > 0
       ? reminderButtons(translator(message.language), messageId, stillOpen)
       : undefined;
 
@@ -75,13 +75,15 @@ export async function sendToTelegram(services: Services, message: Outgoing): Pro
     return afterFailure(services, message, error);
   }
 
-  if (buttons) {
-    const instanceIds = stillOpen.map(({ id }) => id);
+  const takesReplies = message.kind === 'problem' || message.kind === 'reply';
+  if (buttons || takesReplies) {
+    const instanceIds = buttons ? stillOpen.map(({ id }) => id) : message.instanceIds;
     await saveThread(db, {
       chatId,
       telegramMessageId,
       memberId,
       instanceIds,
+      takesReplies,
       createdAt: clock.now(),
     });
   }

@@ -13,7 +13,9 @@ export async function saveThread(
     .values(thread)
     // Message numbers start again when the server is given another bot.
     .onConflict((conflict) =>
-      conflict.columns(['chatId', 'telegramMessageId']).doUpdateSet({ note: null, ...thread }),
+      conflict
+        .columns(['chatId', 'telegramMessageId'])
+        .doUpdateSet({ note: null, takesReplies: false, ...thread }),
     )
     .execute();
 }

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { todayAt } from '@tikir/core/calendar/workingDay';
+import { ringsAt } from '@tikir/core/calendar/ringsAt';
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { mayCreateWorkspace, type Account } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
 import {
@@ -7,7 +8,6 @@ import {
   type NewWorkspace,
   type Workspace,
 } from '@tikir/core/contract/workspaces';
-import { ringsAt } from '@tikir/core/reminders/ringing';
 import { translator } from '@tikir/core/text/translate';
 import type { Database } from '../../db/database';
 import type { Services } from '../../services';
@@ -70,7 +70,7 @@ export async function createWorkspace(
 
   const now = services.clock.now();
   const settings = { ...WORKSPACE_DEFAULTS, ...input };
-  const today = todayAt(settings, now);
+  const today = workingDayAt(settings, now);
   const summaryHasPassed = ringsAt(settings, today, settings.summaryTime) <= now;
   const maker = asFounder(account, input);
 

@@ -6,6 +6,7 @@ import {
   type WorkspaceDeletion,
 } from '@tikir/core/contract/workspaces';
 import pTimeout from 'p-timeout';
+import { anyOf } from '../../db/sql';
 import type { Services } from '../../services';
 import { dropUnusedLogins } from '../accounts/dropUnusedLogins';
 import { PUSH_TIMEOUT } from '../messages/pushDevices';
@@ -43,6 +44,8 @@ export async function deleteWorkspace(
       .select(['members.id as memberId', 'members.userId', 'deviceToken'])
       .where('workspaceId', '=', workspaceId)
       .execute();
+    const readerIds = [workspaceId, ...people.map(({ memberId }) => memberId)];
+    await trx.deleteFrom('news').where('readerId', '=', anyOf(readerIds)).execute();
     await trx.deleteFrom('workspaces').where('id', '=', workspaceId).execute();
     const userIds = people.map(({ userId }) => userId);
     await dropUnusedLogins(trx, userIds);

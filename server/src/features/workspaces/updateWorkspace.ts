@@ -1,34 +1,16 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Day } from '@tikir/core/calendar/days';
-import { dayEnd } from '@tikir/core/calendar/workingDay';
+import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import type { Workspace, WorkspaceChanges } from '@tikir/core/contract/workspaces';
-import { ringsAt } from '@tikir/core/reminders/ringing';
 import type { Database } from '../../db/database';
 import type { Caller, WorkspaceNow } from '../accounts/identify';
+import { moveToToday } from '../days/openDays';
+import { retimePeriodEnds } from '../days/reopenDay';
+import { settleInstances } from '../instances/settleInstances';
+import { spreadToEveryone } from '../news/spreadNews';
 import { stopClocks } from '../shifts/stopClocks';
+import { makeAllPrivate } from '../tasks/makeAllPrivate';
 import { reviseWorkspace } from './reviseWorkspace';
-
-/** Current periods end by the new calendar, though never in the past. Ended ones are left alone. */
-async function moveCurrentPeriods(
-  trx: Database,
-  { workspace, today, now }: WorkspaceNow,
-): Promise<void> {
-  const periods = await trx
-    .selectFrom('instances')
-    .select('periodEnd')
-    .distinct()
-    .where('workspaceId', '=', workspace.id)
-    .where('periodEnd', '>=', today)
-    .execute();
-  for (const { periodEnd } of periods) {
-    const end = dayEnd(workspace, periodEnd);
-    await trx
-      .updateTable('instances')
-      .set({ endsAt: end > now ? end : now })
-      .where('workspaceId', '=', workspace.id)
-      .where('periodEnd', '=', periodEnd)
-      .execute();
-  }
-}
 
 async function outdatePhonePlans(trx: Database, { workspace }: WorkspaceNow): Promise<void> {
   await trx
@@ -64,6 +46,7 @@ export function updateWorkspace(
 ): Promise<Workspace> {
   return reviseWorkspace(db, caller, async (trx, { workspace: before, now, today }) => {
     const after = { ...before, ...changes };
+    if (isDeepStrictEqual(after, before)) return before;
     const calendarChanged =
       after.timeZone !== before.timeZone || after.dayStartsAt !== before.dayStartsAt;
     const summaryMoved = after.summaryTime !== before.summaryTime;
@@ -75,17 +58,24 @@ export function updateWorkspace(
       .updateTable('workspaces')
       .set({
         ...changes,
-        calendarChangedOn: calendarChanged ? today : before.calendarChangedOn,
+
         summaryDay,
       })
       .where('id', '=', before.id)
       .returningAll()
       .executeTakeFirstOrThrow();
-    if (calendarChanged) {
-      await moveCurrentPeriods(trx, { workspace, now, today });
-      await outdatePhonePlans(trx, { workspace, now, today });
+    const current = { workspace, now, today };
+    if (workspace.forClients && !before.forClients) {
+      await stopClocks(trx, current);
+      await makeAllPrivate(trx, current);
     }
-    if (workspace.forClients && !before.forClients) await stopClocks(trx, caller);
+    if (calendarChanged) {
+      await retimePeriodEnds(trx, current);
+      await outdatePhonePlans(trx, current);
+      await settleInstances(trx, current, today);
+      await moveToToday(trx, workspace, now);
+    }
+    await spreadToEveryone(trx, current);
     return workspace;
   });
 }

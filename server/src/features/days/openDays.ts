@@ -1,0 +1,72 @@
+import { addDays, eachDay, laterDay } from '@tikir/core/calendar/days';
+import { addMinutes, type Instant } from '@tikir/core/calendar/instants';
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
+import { LIMITS } from '@tikir/core/limits';
+import type { Database } from '../../db/database';
+import type { WorkspaceRow } from '../../db/tables/accounts';
+import type { WorkspaceNow } from '../accounts/identify';
+import { settleInstances } from '../instances/settleInstances';
+import { logUnsentRounds } from '../reminders/sendReminders';
+import { liveTasks } from '../tasks/queries';
+import { lockChecklists, lockWorkspaceRow } from '../workspaces/locks';
+import { generateInstances } from './generateInstances';
+import { reopenDay } from './reopenDay';
+
+/** Two servers' clocks may differ by this much without taking a workspace back and forth over midnight. */
+export const CLOCK_SLACK_MIN = 10;
+
+async function openDays(trx: Database, current: WorkspaceNow): Promise<void> {
+  const { workspace, now, today } = current;
+  const tasks = await liveTasks(trx, workspace.id).selectAll().execute();
+  const firstDay = laterDay(addDays(workspace.openedDay, 1), addDays(today, -LIMITS.catchUpDays));
+
+  let lastOpened = workspace.openedDay;
+  for (const day of eachDay(firstDay, today)) {
+    await logUnsentRounds(trx, { ...current, today: lastOpened });
+    await generateInstances(trx, workspace, tasks, { day, lastOpened });
+    lastOpened = day;
+  }
+  await trx
+    .updateTable('workspaces')
+    .set({ openedDay: today, rungTimes: [], dueAt: now })
+    .where('id', '=', workspace.id)
+    .execute();
+  await settleInstances(trx, current, workspace.openedDay);
+}
+
+/** Takes a workspace, whose checklists are locked, to the day that its clock and settings say. */
+export async function moveToToday(
+  trx: Database,
+  workspace: WorkspaceRow,
+  now: Instant,
+): Promise<void> {
+  const current = { workspace, now, today: workingDayAt(workspace, now) };
+  if (current.today > workspace.openedDay) await openDays(trx, current);
+  if (current.today < workspace.openedDay) await reopenDay(trx, current);
+}
+
+function isOnToday(workspace: WorkspaceRow, now: Instant): boolean {
+  const { openedDay } = workspace;
+  return (
+    openedDay === workingDayAt(workspace, now) ||
+    openedDay === workingDayAt(workspace, addMinutes(now, CLOCK_SLACK_MIN))
+  );
+}
+
+/**
+ * The workspace with its working day open: the day's instances made, and the ended periods closed.
+ * The sweep calls it as each day starts, and so does any request that gets there sooner.
+ */
+export async function withTodayOpen(
+  db: Database,
+  workspace: WorkspaceRow,
+  now: Instant,
+): Promise<WorkspaceNow> {
+  if (isOnToday(workspace, now)) return { workspace, now, today: workspace.openedDay };
+  return db.transaction().execute(async (trx) => {
+    const locked = await lockChecklists(trx, workspace.id);
+    if (!isOnToday(locked, now)) await moveToToday(trx, locked, now);
+    const moved = await lockWorkspaceRow(trx, workspace.id);
+    return { workspace: moved, now, today: moved.openedDay };
+  });
+}

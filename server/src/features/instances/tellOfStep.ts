@@ -1,0 +1,90 @@
+import { unique } from '@tikir/core/collections';
+import type { HistoryStep, Instance } from '@tikir/core/contract/instances';
+import { wordsText } from '@tikir/core/reminders/wording';
+import { isAnswered, isDoneByColleague, type TaskAction } from '@tikir/core/tasks/outcome';
+import { reportsProblem } from '@tikir/core/tasks/takeStep';
+import type { Database } from '../../db/database';
+import { anyOf } from '../../db/sql';
+import type { Services } from '../../services';
+import type { Caller } from '../accounts/identify';
+import { activeManagerIds } from '../members/queries';
+import { sendMessages, type Draft } from '../messages/sendMessages';
+import type { LockedInstance } from './lockInstance';
+
+function memberIdsOf(instances: Instance[]): string[] {
+  return instances.map(({ memberId }) => memberId);
+}
+
+function holders(group: Instance[]): string[] {
+  return memberIdsOf(group.filter(({ onDuty, withdrawnAt }) => onDuty && !withdrawnAt));
+}
+
+function answerers(group: Instance[]): string[] {
+  return memberIdsOf(group.filter((copy) => isAnswered(copy) && !isDoneByColleague(copy)));
+}
+
+async function whoHearsReply(
+  db: Database,
+  caller: Caller,
+  instance: Instance,
+  group: Instance[],
+): Promise<string[]> {
+  const repliers = await db
+    .selectFrom('instanceSteps')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select(['memberId', 'role'])
+    .where('instanceId', '=', anyOf(group.map(({ id }) => id)))
+    .where('kind', '=', 'reply')
+    .execute();
+  const hasManager = repliers.some(({ role }) => role === 'manager');
+  const managerIds = hasManager ? [] : await activeManagerIds(db, caller.workspace.id);
+
+  const wasBeaten = instance.asides.some(
+    ({ kind, memberId }) => kind === 'beaten' && memberId === instance.memberId,
+  );
+  const answered = [
+    ...answerers(group),
+    ...(wasBeaten || group.length === 1 ? [instance.memberId] : []),
+  ];
+  const people = answered.length > 0 ? answered : holders(group);
+  return [...people, ...repliers.map(({ memberId }) => memberId), ...managerIds];
+}
+
+/** Tells those whom a send-back, a problem or a reply concerns. `locked` is from before the step. */
+export async function tellOfStep(
+  services: Services,
+  caller: Caller,
+  locked: LockedInstance,
+  { step, action }: { step: HistoryStep['kind']; action: TaskAction },
+): Promise<void> {
+  const { db } = services;
+  const { workspace, member } = caller;
+  const { instance } = locked;
+  const group = workspace.forClients ? [instance] : locked.group;
+
+  const tell = async (
+    kind: 'sentBack' | 'problem' | 'reply',
+    memberIds: string[],
+  ): Promise<void> => {
+    const managerIds = await activeManagerIds(db, workspace.id);
+    // Each message leads to the reader's own copy. Whoever has none, and is no manager, can't see it.
+    const linkFor = new Map([
+      ...managerIds.map((id) => [id, instance.id] as const),
+      ...(kind === 'problem' ? [] : group.map(({ memberId, id }) => [memberId, id] as const)),
+    ]);
+    const words = { ...instance, note: action.note, value: action.value, name: member.displayName };
+    const drafts = unique(memberIds).flatMap((memberId): Draft[] => {
+      const link = linkFor.get(memberId);
+      if (!link || memberId === member.id) return [];
+      return [
+        { memberId, kind, instanceIds: [link], write: (t) => wordsText(t, kind, workspace, words) },
+      ];
+    });
+    await sendMessages(services, caller, drafts);
+  };
+
+  if (step === 'send-back') await tell('sentBack', [...holders(group), ...answerers(group)]);
+  if (step === 'reply') await tell('reply', await whoHearsReply(db, caller, instance, group));
+  if (reportsProblem(instance, action) && !locked.hadProblem)
+    await tell('problem', await activeManagerIds(db, workspace.id));
+}

@@ -1,0 +1,20 @@
+import { listOf } from '@tikir/core/contract/common';
+import { agendaStampSchema, newsSchema } from '@tikir/core/contract/news';
+import { wholeList } from '../../db/pages';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { listAgendaStamps, readNews } from './readNews';
+
+export function newsRoutes(api: Api, { db }: Services): void {
+  api.get('/news', {
+    config: { access: 'member' },
+    schema: { response: { 200: newsSchema } },
+    handler: ({ caller }) => readNews(db, caller),
+  });
+
+  api.get('/news/agendas', {
+    config: { access: 'user' },
+    schema: { response: { 200: listOf(agendaStampSchema) } },
+    handler: async ({ session }) => wholeList(await listAgendaStamps(db, session.userId)),
+  });
+}

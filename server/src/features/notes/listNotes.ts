@@ -1,0 +1,96 @@
+import { addMinutes, MINUTES_IN_DAY, toInstant, type Instant } from '@tikir/core/calendar/instants';
+import type { AssignedTask } from '@tikir/core/contract/agenda';
+import type { List } from '@tikir/core/contract/common';
+import type { Note, NotesQuery, SeenNotes, UnseenNotes } from '@tikir/core/contract/notes';
+import { sql, type NotNull } from 'kysely';
+import type { Database } from '../../db/database';
+import type { Caller } from '../accounts/identify';
+import { whoseRows } from '../members/scope';
+import { selectNotes, selectNotesOf } from './queries';
+
+const PAGE_SIZE = 50;
+/** How far back an employee's list, and a sheet's last note, reach. */
+const SHARED_NOTE_DAYS = 35;
+
+function daysBefore(now: Instant, days: number): Instant {
+  return addMinutes(now, -days * MINUTES_IN_DAY);
+}
+
+function selectVisibleNotes(db: Database, caller: Caller): ReturnType<typeof selectNotes> {
+  const { workspace, member, now } = caller;
+  if (member.role === 'manager') return selectNotes(db, workspace.id);
+  return selectNotesOf(db, caller).where('at', '>=', daysBefore(now, SHARED_NOTE_DAYS));
+}
+
+/** The notes that the caller may see, newest first. */
+export async function listNotes(
+  db: Database,
+  caller: Caller,
+  asked: NotesQuery,
+): Promise<List<Note>> {
+  let query = selectVisibleNotes(db, caller)
+    .orderBy('at', 'desc')
+    .orderBy('sequence', 'desc')
+    .limit(PAGE_SIZE + 1);
+  const memberId = asked.memberId && whoseRows(caller, asked.memberId);
+  if (memberId) query = query.where('forMemberId', '=', memberId);
+  if (asked.cursor) {
+    const [epochMs = 0, sequence] = asked.cursor.split('-').map(Number);
+    query = query.where(sql<boolean>`(at, sequence) < (${toInstant(epochMs)}, ${sequence})`);
+  }
+
+  const notes = await query.execute();
+  const last = notes.length > PAGE_SIZE ? notes[PAGE_SIZE - 1] : undefined;
+  return {
+    items: notes.slice(0, PAGE_SIZE),
+    next: last ? `${Date.parse(last.at)}-${last.sequence}` : null,
+  };
+}
+
+export async function readUnseenNotes(db: Database, caller: Caller): Promise<UnseenNotes> {
+  const { member, now } = caller;
+  const newest = await selectVisibleNotes(db, caller)
+    .select(sql<number>`count(*) over ()`.as('count'))
+    .where('at', '>=', daysBefore(now, 1))
+    .where('sequence', '>', member.notesSeen)
+    .where('steps.memberId', '!=', member.id)
+    .$if(member.role !== 'manager', (query) => query.where('completion', '=', 'anyone'))
+    .orderBy('at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return { count: newest?.count ?? 0, newest: newest ?? null };
+}
+
+export async function markNotesSeen(
+  db: Database,
+  { member }: Caller,
+  { upToSequence }: SeenNotes,
+): Promise<void> {
+  await db
+    .updateTable('members')
+    .set({ notesSeen: sql`greatest(notes_seen, ${upToSequence})` })
+    .where('id', '=', member.id)
+    .execute();
+}
+
+/** The last note on each of the caller's shared tasks, by task id. */
+export async function readLastSharedNotes(
+  db: Database,
+  caller: Caller,
+): Promise<Map<string, AssignedTask['lastNote']>> {
+  const notes = await selectNotesOf(db, caller)
+    .distinctOn('taskDefId')
+    .where('at', '>=', daysBefore(caller.now, SHARED_NOTE_DAYS))
+    .where('completion', '=', 'anyone')
+    .where('steps.note', 'is not', null)
+    .$narrowType<{ note: NotNull }>()
+    .orderBy('taskDefId')
+    .orderBy('at', 'desc')
+    .execute();
+  return new Map(
+    notes.map(({ taskDefId, authorName, note, at }) => [
+      taskDefId,
+      { memberName: authorName, note, at },
+    ]),
+  );
+}
