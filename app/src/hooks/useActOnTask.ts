@@ -1,35 +1,63 @@
 import type { Instance, TaskActionKind } from '@tikir/core/contract/instances';
+import { whyUntimely } from '@tikir/core/tasks/judgeAction';
+import { actionBy, type TaskAction } from '@tikir/core/tasks/outcome';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useWorkspace } from '../contexts/workspace';
 import { showFailure, showNotice } from '../services/notices';
+import { readNow } from '../store/clock';
+import { draftKey, draftTyped } from '../store/drafts';
 import { enqueue } from '../store/queue/enqueue';
 import { useAppDispatch, useT } from './useStore';
 
-type ActOnTask = (instance: Instance, kind: TaskActionKind, note: string | null) => Promise<void>;
+export type Words = Pick<TaskAction, 'note' | 'value'>;
+
+export const NO_WORDS: Words = { note: null, value: null };
+
+type ActOnTask = (instance: Instance, kind: TaskActionKind, words: Words) => Promise<void>;
 
 /** Queues a tick or another task action, with its haptic and its offer to undo. */
 export function useActOnTask(): ActOnTask {
   const t = useT();
   const dispatch = useAppDispatch();
-  const { member } = useWorkspace();
+  const open = useWorkspace();
 
-  const queue: ActOnTask = async ({ id, title, taskDefId, periodKey }, kind, note) => {
-    await dispatch(enqueue(member, { kind, instanceId: id, title, note, taskDefId, periodKey }));
+  const queue: ActOnTask = async ({ id, title, taskDefId, periodKey }, kind, words) => {
+    await dispatch(
+      enqueue(open.member, { kind, instanceId: id, title, ...words, taskDefId, periodKey }),
+    );
     void impactAsync(ImpactFeedbackStyle.Light);
   };
 
-  return async (instance, kind, note) => {
-    await queue(instance, kind, note);
+  return async (instance, kind, words) => {
+    const untimely = whyUntimely(
+      instance,
+      actionBy(open, { kind, ...words, at: dispatch(readNow()) }),
+    );
+    if (untimely) {
+      // Sent all the same, so that its words end in the history or under "Not sent".
+      const hasWords = words.note !== null || words.value !== null;
+      if (hasWords) await queue(instance, kind, words);
+      const why = t(`refusals.${untimely}`);
+      return showNotice({
+        tone: 'warning',
+        text: hasWords ? `${why} ${t('queue.noteNotLost')}` : why,
+      });
+    }
+
+    await queue(instance, kind, words);
+    if (kind === 'reply') showNotice({ text: t('notes.replySaved') });
     if (kind !== 'complete' && kind !== 'unable') return;
+
+    const undo = (): void => {
+      if (words.note) dispatch(draftTyped({ key: draftKey(instance.id, kind), text: words.note }));
+      queue(instance, 'undo', NO_WORDS).catch(showFailure);
+    };
     showNotice({
       tone: kind === 'complete' ? 'success' : 'warning',
       text: t(kind === 'complete' ? 'tasks.doneNotice' : 'tasks.unableNotice', {
         title: instance.title,
       }),
-      action: {
-        label: t('tasks.undo'),
-        onPress: () => void queue(instance, 'undo', null).catch(showFailure),
-      },
+      action: { label: t('tasks.undo'), onPress: undo },
     });
   };
 }

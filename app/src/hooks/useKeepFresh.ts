@@ -5,8 +5,9 @@ import { useDevice } from '../contexts/device';
 import { api } from '../services/api/api';
 import { catchUp } from '../store/catchUp';
 import { keepTime } from '../store/clock';
+import { saveCopies } from '../store/copies';
 import { sendQueue } from '../store/queue/sendQueue';
-import { refreshToday } from '../store/refresh';
+import { checkForNews } from '../store/refresh';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const LONGEST_BACK_OFF_MS = 60_000;
@@ -50,7 +51,9 @@ export function useKeepFresh(): void {
     const timer = setInterval(() => {
       if (AppState.currentState === 'background') return;
       dispatch(keepTime());
-      void dispatch(refreshToday());
+      void dispatch(checkForNews());
+      // Writes nothing, unless an earlier write failed.
+      void dispatch(saveCopies());
     }, pollMs);
     return () => clearInterval(timer);
   }, [dispatch, pollMs]);

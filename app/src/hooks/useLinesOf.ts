@@ -1,22 +1,25 @@
-import { byId } from '@tikir/core/collections';
 import type { Instance } from '@tikir/core/contract/instances';
-import { personLines, type TaskLine } from '../components/tasks/lines';
+import { personLines, teamLines, type TaskLine } from '../components/tasks/lines';
 import { useWorkspace } from '../contexts/workspace';
+import { useMembersQuery } from '../services/api/members';
 import { useTasksQuery } from '../services/api/tasks';
-import { newerOf } from '../store/confirmed';
 import { selectOverlay } from '../store/queue/overlay';
 import { selectAgenda } from '../store/selectors';
+import { useMoment } from './useMoment';
 import { useAppSelector } from './useStore';
 
 /** Makes rows of instances that came with something else: a message, or a person's or task's page. */
 export function useLinesOf(): (instances: Instance[]) => TaskLine[] {
-  const { isManager } = useWorkspace();
-  const agenda = useAppSelector(selectAgenda);
+  const { isManager, member } = useWorkspace();
+  const moment = useMoment();
+  const ownTasks = useAppSelector(selectAgenda)?.tasks;
   const overlay = useAppSelector(selectOverlay);
-  const allTasks = useTasksQuery(undefined, { skip: !isManager }).currentData?.items;
-  const stored = byId(agenda?.instances ?? []);
+  const tasks = useTasksQuery(undefined, { skip: !isManager }).currentData?.items ?? ownTasks ?? [];
+  const members = useMembersQuery(undefined, { skip: !isManager }).currentData?.items ?? [];
 
-  const newest = (instance: Instance): Instance => newerOf(instance, stored.get(instance.id));
-  return (instances) =>
-    personLines(instances.map(newest).map(overlay), allTasks ?? agenda?.tasks ?? []);
+  return (instances) => {
+    const shown = instances.map(overlay);
+    const areOwn = instances.every(({ memberId }) => memberId === member.id);
+    return areOwn ? personLines(shown, tasks, moment) : teamLines(shown, tasks, members, moment);
+  };
 }

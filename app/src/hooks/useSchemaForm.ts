@@ -24,10 +24,13 @@ export interface FormStatus {
   attempts: number;
 }
 
-export interface SchemaForm<Values> extends FormStatus {
+/** What a group of fields needs of its form, which may have more. */
+export interface FormFields<Values> {
   values: Values;
   field<Name extends keyof Values & string>(name: Name): Binding<Values[Name]>;
 }
+
+export interface SchemaForm<Values> extends FormFields<Values>, FormStatus {}
 
 export interface Saving<Input> {
   /** The fields that the user changed. An edit sends only these, so that it undoes nobody else's. */

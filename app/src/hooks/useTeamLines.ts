@@ -1,29 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { isAwayOn } from '@tikir/core/tasks/duty';
+import { isListedOn } from '@tikir/core/tasks/standing';
 import { useMemo } from 'react';
 import { teamLines, type TaskLine } from '../components/tasks/lines';
-import { useWorkspace } from '../contexts/workspace';
-import { useTeamTodayQuery } from '../services/api/instances';
+import { useTeamTodayInfiniteQuery } from '../services/api/instances';
 import { useMembersQuery } from '../services/api/members';
+import { useReachQuery } from '../services/api/reminders';
 import { useTasksQuery } from '../services/api/tasks';
 import { selectOverlay } from '../store/queue/overlay';
 import { allOf, type Loadable } from './loadable';
-import { useLive } from './useLive';
-import { useAppSelector } from './useStore';
+import { useMoment } from './useMoment';
+import { useAppSelector, useT } from './useStore';
 
-/** Everyone's current tasks, for a manager. */
-export function useTeamLines(): Loadable<TaskLine[]> {
-  const { today } = useWorkspace();
+/** Everyone's current tasks, for a manager. A large team's come a page at a time. */
+export function useTeamLines(): Loadable<TaskLine[]> & { readMore?: () => void } {
+  const t = useT();
+  const moment = useMoment();
   const overlay = useAppSelector(selectOverlay);
+  // Out of view it follows no news, and keeps what it last showed.
+  const pages = useTeamTodayInfiniteQuery(undefined, { skip: !useIsFocused() });
   const all = allOf({
-    instances: useTeamTodayQuery(undefined, useLive()),
+    instances: { ...pages, currentData: pages.data },
     tasks: useTasksQuery(),
     members: useMembersQuery(),
+    reach: useReachQuery(),
   });
-  const { instances, tasks, members } = all.currentData ?? {};
+  const { instances, tasks, members, reach } = all.currentData ?? {};
 
   const lines = useMemo(() => {
-    if (!instances || !tasks || !members) return undefined;
-    const current = instances.items.filter(({ periodEnd }) => periodEnd >= today);
-    return teamLines(current.map(overlay), tasks.items, members.items);
-  }, [instances, tasks, members, overlay, today]);
-  return { ...all, currentData: lines };
+    if (!instances || !tasks || !members || !reach) return undefined;
+    const awayIds = new Set(
+      reach.items
+        .filter(({ away }) => isAwayOn(away, moment.today))
+        .map(({ memberId }) => memberId),
+    );
+    const people = members.items.map(({ id, displayName: name }) => ({
+      id,
+      displayName: awayIds.has(id) ? t('tasks.awayName', { name }) : name,
+    }));
+    const listed = instances.pages
+      .flatMap(({ items }) => items.map(overlay))
+      .filter((one) => isListedOn(one, moment.today));
+    return teamLines(listed, tasks.items, people, moment);
+  }, [instances, tasks, members, reach, overlay, moment, t]);
+
+  const { hasNextPage, isFetching, isError, fetchNextPage } = pages;
+  return {
+    ...all,
+    currentData: lines,
+    readMore: hasNextPage && !isFetching && !isError ? () => void fetchNextPage() : undefined,
+  };
 }

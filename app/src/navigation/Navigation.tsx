@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { todayAt } from '@tikir/core/calendar/workingDay';
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo, type ReactNode } from 'react';
 import { WorkspaceContext } from '../contexts/workspace';
@@ -15,7 +15,7 @@ export function Navigation(): ReactNode {
   const theme = useTheme();
   const membership = useAppSelector(selectMembership);
   const today = useAppSelector(
-    ({ session }) => membership && todayAt(membership.workspace, session.minute),
+    ({ session }) => membership && workingDayAt(membership.workspace, session.minute),
   );
   const open = useMemo(
     () =>

@@ -16,6 +16,11 @@ export function openMessage(
         ids: instanceIds.join(','),
         open: forNote ? 'note' : undefined,
       });
+    case 'problem':
+    case 'reply':
+      return navigation.navigate('Task', { id: instanceIds.join() });
+    case 'followUp':
+      return navigation.navigate('Inbox');
     case 'summary':
       return navigation.navigate('Summary');
     case 'leaveRequested':

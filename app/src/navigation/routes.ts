@@ -4,6 +4,7 @@ import { announcementScreens, type AnnouncementRoutes } from '../screens/announc
 import { branchScreens, type BranchRoutes } from '../screens/branches/routes';
 import { leaveScreens, type LeaveRoutes } from '../screens/leave/routes';
 import { libraryScreens, type LibraryRoutes } from '../screens/library/routes';
+import { noteScreens, type NoteRoutes } from '../screens/notes/routes';
 import { reminderScreens, type ReminderRoutes } from '../screens/reminders/routes';
 import { reportScreens, type ReportRoutes } from '../screens/reports/routes';
 import { scheduleScreens, type ScheduleRoutes } from '../screens/schedule/routes';
@@ -26,6 +27,7 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & En
   BranchRoutes &
   LeaveRoutes &
   LibraryRoutes &
+  NoteRoutes &
   ReminderRoutes &
   ReportRoutes &
   ScheduleRoutes &
@@ -48,6 +50,7 @@ export const STACKED_SCREENS = {
   ...branchScreens,
   ...leaveScreens,
   ...libraryScreens,
+  ...noteScreens,
   ...reminderScreens,
   ...reportScreens,
   ...scheduleScreens,

@@ -12,6 +12,8 @@ interface AccountState {
   alertsPutOff: boolean;
   /** The same, when asked to replace a temporary password. */
   passwordPutOff: boolean;
+  /** Whether Telegram has been offered. Missing from a copy that the first release stored. */
+  telegramPutOff?: boolean;
   /** Kept until they have read of it. A copy that the first release stored has none. */
   lost?: LostWorkspace[];
 }
@@ -50,6 +52,9 @@ export const accountSlice = createSlice({
     alertsPutOff(account) {
       account.alertsPutOff = true;
     },
+    telegramPutOff(account) {
+      account.telegramPutOff = true;
+    },
     passwordPutOff(account) {
       account.passwordPutOff = true;
     },
@@ -61,6 +66,7 @@ export const accountSlice = createSlice({
 });
 
 export const {
+  telegramPutOff,
   accountRead,
   workspaceChosen,
   workspaceDeleted,

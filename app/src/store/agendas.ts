@@ -1,5 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { ascending } from '@tikir/core/collections';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { ascending, byId } from '@tikir/core/collections';
 import type { Agenda, Snooze } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
 import type { Snoozed } from '@tikir/core/contract/reminders';
@@ -36,7 +36,12 @@ export const agendasSlice = createSlice({
   initialState,
   reducers: {
     agendaRead(agendas, { payload }: PayloadAction<Agenda>) {
-      agendas[payload.workspace.id] = withSameParts(agendas[payload.workspace.id], payload);
+      const stored = agendas[payload.workspace.id];
+      const known = byId(stored ? current(stored).instances : []);
+      const instances = payload.instances.map((instance) =>
+        newerOf(instance, known.get(instance.id)),
+      );
+      agendas[payload.workspace.id] = withSameParts(stored, { ...payload, instances });
     },
     workspaceLeft(agendas, { payload }: PayloadAction<string>) {
       delete agendas[payload];

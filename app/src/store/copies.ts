@@ -1,6 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
 import { startOfMinute } from '@tikir/core/calendar/instants';
-import type { Storage } from '../services/device/device';
 import { correctedNow } from './clock';
 import { loadQueue } from './queue/storedQueue';
 import { readStored } from './readStored';
@@ -9,28 +8,23 @@ import { keystoreFailed } from './session';
 import { readSignIn } from './signIn';
 import { COPIED_SLICES } from './slices';
 import type { RootState, Thunk } from './types';
+import { COPY_VERSION, upgradeCopy } from './upgradeCopies';
 import { warned } from './warnings';
 
-/** A slice as it lies in storage. A change to a copied slice's shape needs a new version. */
+/** A slice as it lies in storage. */
 interface Copy {
-  version: 1;
+  version: number;
   userId: string | null;
   value: unknown;
 }
 
-// Android can't read back an entry of over 2 MB, and the queue must always find room.
-const LONGEST_COPY = 1_500_000;
+/** Stands for a slice's saved state after a failed write, so that the next save tries again. */
+const UNSAVED = Symbol('unsaved');
 
 export const restored = createAction<Partial<RootState>>('restored');
 
 function keyOf(name: string): string {
   return `tikir.copy.${name}`;
-}
-
-async function writeCopy(storage: Storage, name: string, copy: Copy): Promise<void> {
-  const text = JSON.stringify(copy);
-  if (text.length > LONGEST_COPY) throw new Error(`The copy of ${name} is too large to store`);
-  await storage.setItem(keyOf(name), text);
 }
 
 /** Reads the sign-in, the queue and the copies from storage. It waits for no network. */
@@ -47,7 +41,8 @@ export function restore(): Thunk {
       const copy = await readStored<Copy>(device.storage, keyOf(name));
       // Two browser tabs share one storage, and may have held two people.
       const isTheirs = name === 'phone' || copy?.userId === signIn?.userId;
-      if (copy && isTheirs) Object.assign(copies, { [name]: copy.value });
+      const value = copy && isTheirs && upgradeCopy(name, copy.version, copy.value);
+      if (value) Object.assign(copies, { [name]: value });
     }
     // Sending reads the queue again, and reports a failure.
     await dispatch(loadQueue()).catch(() => {});
@@ -76,10 +71,15 @@ export function saveCopies(): Thunk {
       const userId = state.session.signIn?.userId ?? null;
       const changed = COPIED_SLICES.filter((name) => state[name] !== savedCopies.get(name));
       for (const name of changed) {
-        savedCopies.set(name, state[name]);
-        await writeCopy(device.storage, name, { version: 1, userId, value: state[name] }).catch(
-          () => dispatch(warned(selectTranslate(state)('queue.couldNotKeepCopy'))),
-        );
+        try {
+          const copy: Copy = { version: COPY_VERSION, userId, value: state[name] };
+          await device.storage.setItem(keyOf(name), JSON.stringify(copy));
+          savedCopies.set(name, state[name]);
+        } catch {
+          const isFirstFailure = ![...savedCopies.values()].includes(UNSAVED);
+          savedCopies.set(name, UNSAVED);
+          if (isFirstFailure) dispatch(warned(selectTranslate(state)('queue.couldNotKeepCopy')));
+        }
       }
     });
 }

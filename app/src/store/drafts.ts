@@ -5,6 +5,8 @@ import { signedOut } from './session';
 interface Draft {
   key: string;
   text: string;
+  /** For an edit, the note that it was begun over. Once that has changed, the draft is stale. */
+  over?: string | null;
 }
 
 const MOST_DRAFTS = 50;
@@ -13,7 +15,7 @@ const MOST_DRAFTS = 50;
 const initialState: Draft[] = [];
 
 /** A tick and "Couldn't do it" share one draft, since the same box serves both. */
-export function draftKey(instanceId: string, kind: TaskActionKind): string {
+export function draftKey(instanceId: string, kind: TaskActionKind | 'reading'): string {
   return `${instanceId} ${kind === 'unable' ? 'complete' : kind}`;
 }
 

@@ -1,13 +1,14 @@
-import { todayAt } from '@tikir/core/calendar/workingDay';
 import type { Account } from '@tikir/core/contract/accounts';
 import type { Agenda } from '@tikir/core/contract/agenda';
-import type { Today } from '@tikir/core/contract/instances';
+import type { List } from '@tikir/core/contract/common';
+import type { AgendaStamp, News } from '@tikir/core/contract/news';
+import isEqual from 'fast-deep-equal';
+import { api, READS_OF_ACTIONS, READS_OF_INBOX } from '../services/api/api';
 import { callServer } from '../services/api/callServer';
 import { accountRead } from './account';
 import { agendaRead, latestSnoozes, workspaceLeft } from './agendas';
-import { newerOf } from './confirmed';
-import { selectAgenda, selectMemberships, selectWorkspaceId } from './selectors';
-import { signedOut } from './session';
+import { selectAgenda, selectMembership, selectMemberships, selectWorkspaceId } from './selectors';
+import { newsRead, signedOut } from './session';
 import { refreshShift } from './shifts/refreshShift';
 import type { Thunk } from './types';
 
@@ -25,16 +26,15 @@ export function refreshAccount(): Thunk {
   };
 }
 
-/** Stores an agenda, without undoing a tick or snooze that was confirmed while it was on its way. */
+/** Stores an agenda, without undoing a snooze that was confirmed while it was on its way. */
 function keepAgenda(agenda: Agenda): Thunk<void> {
   return (dispatch, getState) => {
-    const { agendas, confirmed, session } = getState();
-    const instances = agenda.instances.map((instance) => newerOf(instance, confirmed[instance.id]));
+    const { agendas, session } = getState();
     const stored = agendas[agenda.workspace.id]?.snoozes ?? [];
     const snoozes = latestSnoozes([...stored, ...agenda.snoozes]).filter(
       ({ dueAt }) => dueAt > session.minute,
     );
-    dispatch(agendaRead({ ...agenda, instances, snoozes }));
+    dispatch(agendaRead({ ...agenda, snoozes }));
   };
 }
 
@@ -55,37 +55,42 @@ export function refreshOpenAgenda(): Thunk {
   };
 }
 
-/** The account and every workspace's agenda, the open one first. */
+/** The account, the open workspace's agenda, and those of the others that have changed. */
 export function refreshEverything(): Thunk {
   return async (dispatch, getState) => {
     await Promise.all([dispatch(refreshAccount()), dispatch(refreshOpenAgenda())]);
     const openId = selectWorkspaceId(getState());
-    for (const { workspace } of selectMemberships(getState())) {
-      const { online, signIn } = getState().session;
-      if (online && signIn && workspace.id !== openId) await dispatch(refreshAgenda(workspace.id));
+    if (selectMemberships(getState()).every(({ workspace }) => workspace.id === openId)) return;
+
+    const { data } = await dispatch(callServer<List<AgendaStamp>>({ url: '/news/agendas' }));
+    for (const { workspaceId, stamp } of data?.items ?? []) {
+      const { session, agendas } = getState();
+      if (session.online && session.signIn && agendas[workspaceId]?.stamp !== stamp)
+        await dispatch(refreshAgenda(workspaceId));
     }
   };
 }
 
-/** The cheap, frequent check: one small call, and the whole agenda only when that shows a change. */
-export function refreshToday(): Thunk {
+/** The frequent check: one small call, and more only for what it shows to have changed. */
+export function checkForNews(): Thunk {
   return async (dispatch, getState) => {
-    const before = selectAgenda(getState());
-    if (!before) return dispatch(refreshEverything());
+    const agenda = selectAgenda(getState());
+    if (!agenda) return dispatch(refreshEverything());
+    const workspaceId = agenda.workspace.id;
+    const { data: news } = await dispatch(callServer<News>({ url: '/news', workspaceId }));
+    if (!news) return;
 
-    const workspaceId = before.workspace.id;
-    const params = { memberId: before.member.id };
-    const { data } = await dispatch(
-      callServer<Today>({ url: '/tasks/today', params, workspaceId }),
-    );
-    const agenda = getState().agendas[workspaceId];
-    if (!data || !agenda) return;
+    const last = getState().session.news;
+    dispatch(newsRead(news));
+    if (news.inbox !== last?.inbox) dispatch(api.util.invalidateTags(READS_OF_INBOX));
+    if (news.team !== last?.team || news.agenda !== last.agenda || news.day !== last.day)
+      dispatch(api.util.invalidateTags(READS_OF_ACTIONS));
+    if (news.agenda !== agenda.stamp || news.day !== agenda.day)
+      await dispatch(refreshAgenda(workspaceId));
 
-    const today = todayAt(agenda.workspace, getState().session.minute);
-    if (data.revision === agenda.revision && agenda.day === today) {
-      dispatch(keepAgenda({ ...agenda, instances: data.items }));
-    } else {
-      await Promise.all([dispatch(refreshAccount()), dispatch(refreshAgenda(workspaceId))]);
-    }
+    const { workspace, member } = selectAgenda(getState()) ?? agenda;
+    const known = selectMembership(getState());
+    if (!isEqual([workspace, member], [known?.workspace, known?.member]))
+      await dispatch(refreshAccount());
   };
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { startOfMinute, toInstant, type Instant } from '@tikir/core/calendar/instants';
+import type { News } from '@tikir/core/contract/news';
 import type { Language } from '@tikir/core/text/phrases';
 
 export interface SignIn {
@@ -20,6 +21,8 @@ interface Session {
   online: boolean;
   /** The server's time as best known, to the minute. */
   minute: Instant;
+  /** What the last check for news was told. */
+  news: News | null;
 }
 
 /** The server's clock, read at some moment between two readings of the phone's. */
@@ -37,6 +40,7 @@ const initialState: Session = {
   phoneLanguage: 'en',
   online: true,
   minute: toInstant(0),
+  news: null,
 };
 
 export const sessionSlice = createSlice({
@@ -61,11 +65,21 @@ export const sessionSlice = createSlice({
     serverUnreachable(session) {
       session.online = false;
     },
+    newsRead(session, { payload }: PayloadAction<News>) {
+      session.news = payload;
+    },
     clockRead(session, { payload }: PayloadAction<Instant>) {
       session.minute = startOfMinute(payload);
     },
   },
 });
 
-export const { keystoreFailed, signedIn, signedOut, serverAnswered, serverUnreachable, clockRead } =
-  sessionSlice.actions;
+export const {
+  newsRead,
+  keystoreFailed,
+  signedIn,
+  signedOut,
+  serverAnswered,
+  serverUnreachable,
+  clockRead,
+} = sessionSlice.actions;

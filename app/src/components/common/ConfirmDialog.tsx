@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface Props {
+interface Props extends PropsWithChildren {
   title: string;
   help: string;
   confirmLabel: string;
@@ -15,7 +15,14 @@ interface Props {
 }
 
 /** Asks before something that is hard to take back. It is open for as long as it is rendered. */
-export function ConfirmDialog({ title, help, confirmLabel, onConfirm, onClose }: Props): ReactNode {
+export function ConfirmDialog({
+  title,
+  help,
+  confirmLabel,
+  onConfirm,
+  onClose,
+  children,
+}: Props): ReactNode {
   const t = useT();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
@@ -40,6 +47,7 @@ export function ConfirmDialog({ title, help, confirmLabel, onConfirm, onClose }:
   return (
     <Sheet title={title} onClose={onClose} footer={buttons}>
       <Text>{help}</Text>
+      {children}
       <Banner text={failure} />
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAppSelector } from '../../hooks/useStore';
 import { hideNotice, type Notice } from '../../services/notices';
+import { selectRefused } from '../../store/queue/slice';
 import { COLUMN_WIDTH, darkTheme, GUTTER, lightTheme, RADIUS } from '../../theme/themes';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
@@ -21,8 +22,10 @@ function NoticeCard({ text, tone, action }: Notice): ReactNode {
   const online = useAppSelector(({ session }) => session.online);
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
 
-  // "Done", with its Undo, must not cover the news that a colleague was first.
-  const warningCount = useAppSelector(({ warnings }) => warnings.length);
+  // "Done", with its Undo, must not cover the news that a colleague was first, or that it was refused.
+  const warningCount = useAppSelector(
+    (state) => state.warnings.length + selectRefused(state).length,
+  );
   const lastCount = useRef(warningCount);
   useEffect(() => {
     if (action && warningCount > lastCount.current) hideNotice();

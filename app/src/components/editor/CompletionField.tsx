@@ -1,5 +1,6 @@
 import { explain } from '@tikir/core/contract/fieldErrors';
-import { completionSchema, type Completion } from '@tikir/core/contract/tasks';
+import { completionSchema, type Completion, type TaskChanges } from '@tikir/core/contract/tasks';
+import type { Workspace } from '@tikir/core/contract/workspaces';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -13,17 +14,23 @@ import { Column } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { Field, useBoxStyles } from '../fields/Field';
 
-/** Whoever is being taken off a task counts too, since they shared its current period. */
-export function involvesSeveral(assigneeIds: string[] = [], earlierIds: string[] = []): boolean {
-  return new Set([...assigneeIds, ...earlierIds]).size > 1;
+type Who = Pick<TaskChanges, 'audience' | 'assigneeIds' | 'completion'>;
+
+/** A coach's clients share nothing, so there is nothing to ask. */
+export function asksWhoMustDoIt(
+  { forClients }: Workspace,
+  { audience = 'people', assigneeIds = [] }: Who,
+): boolean {
+  return !forClients && (audience !== 'people' || assigneeIds.length > 1);
 }
 
-/** The wrong answer would show a coach's clients to each other, so a form never assumes one. */
-export function askingWhoMustDoIt<
-  Input extends { assigneeIds?: string[]; completion?: Completion },
->(schema: z.ZodType<Input>, earlierIds?: string[]): z.ZodType<Input> {
+/** The wrong answer would show people each other's notes, so a form never assumes one. */
+export function askingWhoMustDoIt<Input extends Who>(
+  schema: z.ZodType<Input>,
+  workspace: Workspace,
+): z.ZodType<Input> {
   return schema.refine(
-    ({ assigneeIds, completion }) => completion || !involvesSeveral(assigneeIds, earlierIds),
+    (who) => who.completion || !asksWhoMustDoIt(workspace, who),
     explain('fields.completion', 'completion'),
   );
 }

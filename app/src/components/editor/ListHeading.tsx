@@ -1,54 +1,42 @@
-import { unique } from '@tikir/core/collections';
-import { bulkTaskChangesSchema, type Task } from '@tikir/core/contract/tasks';
-import { useState, type ReactNode } from 'react';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useNavigation } from '@react-navigation/native';
+import type { Task } from '@tikir/core/contract/tasks';
+import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { useChangeTasksMutation } from '../../services/api/tasks';
+import { Row } from '../common/Layout';
 import { Section } from '../common/Section';
-import { FormSheet } from '../frames/FormSheet';
-import { ReminderTimeField } from './ReminderTimeField';
+import { Text } from '../common/Text';
+import { MoveArrows } from './MoveArrows';
 
 interface Props {
   list: [Task, ...Task[]];
+  lists: Task[][];
+  isReordering: boolean;
 }
 
-function ListReminderSheet({
-  list,
-  title,
-  onClose,
-}: Props & { title: string; onClose: () => void }): ReactNode {
-  const [changeTasks] = useChangeTasksMutation();
-  const times = unique(list.map((task) => task.reminderTime));
-  const form = useSchemaForm({
-    schema: bulkTaskChangesSchema,
-    initial: { taskIds: list.map(({ id }) => id), reminderTime: times.find(Boolean) ?? null },
-    save: (changes) => changeTasks(changes).unwrap().then(onClose),
-  });
-  return (
-    <FormSheet form={form} title={title} onClose={onClose}>
-      <ReminderTimeField {...form.field('reminderTime')} />
-    </FormSheet>
-  );
-}
-
-/** A list's name, and the one step that sets a reminder for all of its tasks. */
-export function ListHeading({ list }: Props): ReactNode {
+/** A list's name, and the way to change or move all of its tasks at once. */
+export function ListHeading({ list, lists, isReordering }: Props): ReactNode {
   const t = useT();
-  const [isSetting, setIsSetting] = useState(false);
-  const name = list[0].list ?? t('tasks.noList');
-  const title = t('tasks.listReminder', { list: name });
+  const navigation = useNavigation();
+  const [first] = list;
+  const name = first.list ?? t('tasks.noList');
+
+  if (isReordering) {
+    return (
+      <Row spread>
+        <Text variant="section">{name}</Text>
+        <MoveArrows title={name} groups={lists} place={lists.indexOf(list)} />
+      </Row>
+    );
+  }
+  const edit = (): void => navigation.navigate('EditList', { taskId: first.id });
   return (
     <Section
       title={name}
       link={{
-        label: t('tasks.setListReminder'),
-        spokenLabel: title,
-        onPress: () => setIsSetting(true),
+        label: t('lists.editList'),
+        spokenLabel: t('lists.editNamed', { list: name }),
+        onPress: edit,
       }}
-    >
-      {isSetting && (
-        <ListReminderSheet list={list} title={title} onClose={() => setIsSetting(false)} />
-      )}
-    </Section>
+    />
   );
 }

@@ -11,6 +11,7 @@ import { Field } from '../fields/Field';
 import { SwitchField } from '../fields/SwitchField';
 import { TextBox } from '../fields/TextBox';
 import { TextField } from '../fields/TextField';
+import { ReadingFields } from './ReadingFields';
 import { WEEKDAYS, type TaskValues } from './taskValues';
 
 const MOST_LIST_CHOICES = 8;
@@ -58,12 +59,13 @@ function WeekdaysField({ value, onChange, error }: Binding<number[]>): ReactNode
 /** The fields that a first task can do without. They start unfolded for a task that uses any. */
 export function MoreOptions({ form }: { form: SchemaForm<TaskValues> }): ReactNode {
   const t = useT();
-  const { note, list, noteRequired, weekdays, frequency } = form.values;
+  const { note, list, noteRequired, reading, weekdays, frequency } = form.values;
   const [isUnfolded, setIsUnfolded] = useState(
-    Boolean(note || list) || noteRequired || weekdays.length < WEEKDAYS.length,
+    Boolean(note || list || reading) || noteRequired || weekdays.length < WEEKDAYS.length,
   );
   const isOpen =
-    isUnfolded || (['note', 'list', 'weekdays'] as const).some((name) => form.field(name).error);
+    isUnfolded ||
+    (['note', 'list', 'weekdays', 'reading'] as const).some((name) => form.field(name).error);
   return (
     <>
       <FoldButton
@@ -80,7 +82,8 @@ export function MoreOptions({ form }: { form: SchemaForm<TaskValues> }): ReactNo
             label={t('editor.noteRequired')}
             help={t('editor.noteRequiredHelp')}
             {...form.field('noteRequired')}
-          />
+          />{' '}
+          <ReadingFields {...form.field('reading')} />
         </>
       )}
     </>

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { toggled, unique } from '@tikir/core/collections';
+import { toggled } from '@tikir/core/collections';
+import type { Audience } from '@tikir/core/contract/tasks';
 import { formatList } from '@tikir/core/text/format';
+import Clock from 'lucide-react-native/icons/clock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import type { Binding } from '../../hooks/useSchemaForm';
+import { useWorkspace } from '../../contexts/workspace';
+import type { FormFields } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { useMembersQuery } from '../../services/api/members';
 import { Chip } from '../common/Chip';
@@ -12,51 +15,64 @@ import { Chips } from '../common/Chips';
 import { Field } from '../fields/Field';
 import { PickedBox } from '../fields/PickedBox';
 import { PickerSheet } from '../fields/PickerSheet';
+import type { AssignmentValues } from './taskValues';
 
 const MOST_CHIPS = 12;
 
-/** Who does a task: a chip for each person in a small team, and a list with a search in a large one. */
-export function PeopleField({ value, onChange, error }: Binding<string[]>): ReactNode {
+/** Who does a task: the shift, everyone, or people by name. A large team gets a list with a search. */
+export function PeopleField({ form }: { form: FormFields<AssignmentValues> }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
+  const { forClients } = useWorkspace().workspace;
   const [isPicking, setIsPicking] = useState(false);
   const members = useMembersQuery().currentData?.items.filter(({ active }) => active) ?? [];
   const options = members.map(({ id, displayName }) => ({ value: id, label: displayName }));
-  const staffIds = members.filter(({ role }) => role === 'employee').map(({ id }) => id);
-  const chosen = options.filter((option) => value.includes(option.value)).map(({ label }) => label);
   const isSmallTeam = members.length <= MOST_CHIPS;
   const label = t('editor.who');
-  const toggle = (id: string): void => onChange(toggled(value, id));
+
+  const { audience, completion } = form.values;
+  const { value: chosenIds, onChange: setChosenIds, error } = form.field('assigneeIds');
+  const chosenNames = options
+    .filter(({ value }) => chosenIds.includes(value))
+    .map((option) => option.label);
+
+  const togglePerson = (id: string): void => {
+    form.field('audience').onChange('people');
+    setChosenIds(toggled(chosenIds, id));
+  };
+  const toggleGroup = (group: Audience): void => {
+    form.field('audience').onChange(audience === group ? 'people' : group);
+    if (group === 'onShift' && !completion) form.field('completion').onChange('anyone');
+    setChosenIds([]);
+  };
 
   return (
-    <Field label={label} error={error}>
-      {!isSmallTeam && (
-        <PickedBox
-          label={label}
-          icon={Users}
-          picked={formatList(t, chosen, 3) || null}
-          error={error}
-          onPress={() => setIsPicking(true)}
-        />
-      )}
+    <Field
+      label={label}
+      error={error}
+      help={audience && audience !== 'people' ? t(`editor.${audience}Help`) : undefined}
+    >
       <Chips role="group" aria-label={label}>
+        {(forClients ? (['team'] as const) : (['onShift', 'team'] as const)).map((group) => (
+          <Chip
+            key={group}
+            role="checkbox"
+            icon={group === 'team' ? Users : Clock}
+            label={t(`editor.${group}`)}
+            chosen={audience === group}
+            onPress={() => toggleGroup(group)}
+          />
+        ))}
         {isSmallTeam &&
           options.map((option) => (
             <Chip
               key={option.value}
               role="checkbox"
               label={option.label}
-              chosen={value.includes(option.value)}
-              onPress={() => toggle(option.value)}
+              chosen={chosenIds.includes(option.value)}
+              onPress={() => togglePerson(option.value)}
             />
           ))}
-        {staffIds.length > 2 && (
-          <Chip
-            icon={Users}
-            label={t('editor.allStaff')}
-            onPress={() => onChange(unique([...value, ...staffIds]))}
-          />
-        )}
         {isSmallTeam && (
           <Chip
             icon={UserPlus}
@@ -65,13 +81,22 @@ export function PeopleField({ value, onChange, error }: Binding<string[]>): Reac
           />
         )}
       </Chips>
+      {!isSmallTeam && (
+        <PickedBox
+          label={label}
+          icon={Users}
+          picked={formatList(t, chosenNames, 3) || null}
+          error={error}
+          onPress={() => setIsPicking(true)}
+        />
+      )}
       {isPicking && (
         <PickerSheet
           many
           title={label}
           options={options}
-          chosen={value}
-          onPick={toggle}
+          chosen={chosenIds}
+          onPick={togglePerson}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -2,12 +2,12 @@ import { FREQUENCIES, type Frequency } from '@tikir/core/contract/tasks';
 import { shortWeekdayName, weekdayName } from '@tikir/core/text/format';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
-import type { SchemaForm } from '../../hooks/useSchemaForm';
+import type { FormFields } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { ChoiceField } from '../fields/ChoiceField';
 import { DateTimeField } from '../fields/DateTimeField';
 import { PickerField } from '../fields/PickerField';
-import { WEEKDAYS, type TaskValues } from './taskValues';
+import { WEEKDAYS, type RecurrenceValues } from './taskValues';
 
 const MONTH_DAYS = Array.from({ length: 31 }, (_, index) => ({
   value: index + 1,
@@ -15,7 +15,7 @@ const MONTH_DAYS = Array.from({ length: 31 }, (_, index) => ({
 }));
 const SHORTEST_MONTH = 28;
 
-export function RecurrenceFields({ form }: { form: SchemaForm<TaskValues> }): ReactNode {
+export function RecurrenceFields({ form }: { form: FormFields<RecurrenceValues> }): ReactNode {
   const t = useT();
   const { frequency, monthDay, weekdays } = form.values;
   const dueDate = form.field('dueDate');

@@ -1,8 +1,7 @@
-import type { Time } from '@tikir/core/calendar/workingDay';
-import { groupBy } from '@tikir/core/collections';
+import { wallClockAt } from '@tikir/core/calendar/workingDay';
 import type { Member } from '@tikir/core/contract/members';
-import type { Recurrence, Task } from '@tikir/core/contract/tasks';
-import { nextRing } from '@tikir/core/reminders/nextRing';
+import type { Reach } from '@tikir/core/contract/reminders';
+import type { Outlook } from '@tikir/core/contract/tasks';
 import { formatNearDay } from '@tikir/core/text/format';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -10,70 +9,69 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useLive } from '../../hooks/useLive';
-import { useAppSelector, useT } from '../../hooks/useStore';
-import { useTeamTodayQuery } from '../../services/api/instances';
+import { useT } from '../../hooks/useStore';
 import { useReachQuery } from '../../services/api/reminders';
 import { Banner } from '../common/Banner';
 import { namesOf } from './assignees';
 
 interface Props {
-  task: Recurrence & { reminderTime: Time };
+  outlook: Outlook;
   people: Member[];
-  saved: Partial<Task>;
+  taskId?: string;
 }
 
 /** When the reminder next rings and for whom, and whom it might not reach. */
-export function ReminderOutlook({ task, people, saved }: Props): ReactNode {
+export function ReminderOutlook({
+  outlook: { nextReminder: next, nextDue },
+  people,
+  taskId,
+}: Props): ReactNode {
   const t = useT();
   const { workspace, today } = useWorkspace();
-  const now = useAppSelector(({ session }) => session.minute);
-  const reaches = useReachQuery(undefined, useLive()).currentData?.items;
-  const current = useTeamTodayQuery(undefined, { skip: !saved.id }).currentData?.items ?? [];
-  if (!reaches) return null;
+  const reaches = useReachQuery(undefined, useLive()).currentData?.items ?? [];
+  if (!next) return <Banner tone="warning" icon={BellOff} text={t('editor.noRing')} />;
 
-  const reachOf = new Map(reaches.map((reach) => [reach.memberId, reach]));
-  const instancesOf = groupBy(
-    current.filter(({ taskDefId }) => taskDefId === saved.id),
-    ({ memberId }) => memberId,
+  const rung = people.filter(({ id }) => next.memberIds.includes(id));
+  const rungWhere = (test: (reach: Reach) => boolean): string => {
+    const ids = new Set(reaches.filter(test).map(({ memberId }) => memberId));
+    return namesOf(
+      t,
+      rung.filter(({ id }) => ids.has(id)),
+    );
+  };
+  const onlyInApp = rungWhere(({ push, telegram, phone }) => !push && !telegram && !phone);
+  const notPickedUp = rungWhere(
+    (reach) => reach.phone && !reach.push && reach.notPickedUp.some((id) => id === taskId),
   );
-  const assignees = people.flatMap(({ id, displayName }) => {
-    const reach = reachOf.get(id);
-    return reach ? { ...reach, displayName, instances: instancesOf.get(id) ?? [] } : [];
-  });
 
-  const ring = nextRing(workspace, task, assignees, now);
-  const onlyInApp = assignees.filter(({ push, telegram, phone }) => !push && !telegram && !phone);
-  const notPickedUp = assignees.filter(
-    (person) => person.phone && !person.push && person.notPickedUp.some((id) => id === saved.id),
-  );
-  const time = task.reminderTime;
+  const when = {
+    day: formatNearDay(t, next.day, today),
+    time: wallClockAt(workspace, next.at).time,
+  };
+  const isSilentToday = next.day > today && nextDue !== null && nextDue <= today;
+  const sentences = [
+    isSilentToday && t('editor.noRingToday'),
+    rung.length > 0
+      ? t('editor.nextRing', { ...when, names: namesOf(t, rung) })
+      : t('editor.nobodyOnShift', when),
+  ];
   return (
     <>
-      {ring && (
-        <Banner
-          tone="primary"
-          icon={Bell}
-          text={t('editor.nextRing', {
-            day: formatNearDay(t, ring.day, today),
-            time,
-            names: namesOf(t, ring.people),
-          })}
-        />
-      )}
-      {onlyInApp.length > 0 && (
-        <Banner
-          tone="warning"
-          icon={BellOff}
-          text={t('editor.onlyInApp', { names: namesOf(t, onlyInApp) })}
-        />
-      )}
-      {notPickedUp.length > 0 && (
-        <Banner
-          tone="warning"
-          icon={Smartphone}
-          text={t('editor.notPickedUp', { names: namesOf(t, notPickedUp) })}
-        />
-      )}
+      <Banner
+        tone={rung.length > 0 ? 'primary' : 'warning'}
+        icon={rung.length > 0 ? Bell : BellOff}
+        text={sentences.filter(Boolean).join(' ')}
+      />
+      <Banner
+        tone="warning"
+        icon={BellOff}
+        text={onlyInApp && t('editor.onlyInApp', { names: onlyInApp })}
+      />
+      <Banner
+        tone="warning"
+        icon={Smartphone}
+        text={notPickedUp && t('editor.notPickedUp', { names: notPickedUp })}
+      />
     </>
   );
 }

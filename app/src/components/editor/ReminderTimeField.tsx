@@ -1,7 +1,9 @@
 import type { Time } from '@tikir/core/calendar/workingDay';
 import { groupBy } from '@tikir/core/collections';
 import type { Task } from '@tikir/core/contract/tasks';
+import type { Translate } from '@tikir/core/text/translate';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { useTasksQuery } from '../../services/api/tasks';
@@ -10,6 +12,7 @@ import { DateTimeBox } from '../fields/DateTimeBox';
 import { Field } from '../fields/Field';
 
 const MOST_CHOICES = 5;
+const SMALL_HOURS_END = '05:00';
 const FIRST_CHOICES = ['10:00', '17:00', '22:00'];
 
 function mostUsedTimes(tasks: Task[]): Time[] {
@@ -26,8 +29,19 @@ function mostUsedTimes(tasks: Task[]): Time[] {
     .sort();
 }
 
-export function ReminderTimeField({ value, onChange, error }: Binding<Time | null>): ReactNode {
+/** Says which day a time in the small hours belongs to. */
+function explainSmallHours(t: Translate, time: Time, dayStartsAt: Time): string | undefined {
+  if (time < dayStartsAt) return t('editor.afterMidnight', { time });
+  return time < SMALL_HOURS_END ? t('editor.smallHours', { time }) : undefined;
+}
+
+export function ReminderTimeField({
+  value,
+  onChange,
+  error,
+}: Binding<Time | null | undefined>): ReactNode {
   const t = useT();
+  const { dayStartsAt } = useWorkspace().workspace;
   const inUse = mostUsedTimes(useTasksQuery().currentData?.items ?? []);
   const times = inUse.length > 0 ? inUse : FIRST_CHOICES;
   const options = [
@@ -35,15 +49,19 @@ export function ReminderTimeField({ value, onChange, error }: Binding<Time | nul
     ...times.map((time) => ({ value: time, label: time })),
   ];
   return (
-    <Field label={t('editor.remindWhen')} error={error}>
+    <Field
+      label={t('editor.remindWhen')}
+      error={error}
+      help={value ? explainSmallHours(t, value, dayStartsAt) : undefined}
+    >
       <DateTimeBox
         mode="time"
         label={t('editor.reminderTime')}
-        value={value}
+        value={value ?? null}
         error={error}
         onChange={(time) => onChange(time || null)}
       />
-      <ChoiceChips
+      <ChoiceChips<typeof value>
         label={t('editor.remindWhen')}
         options={options}
         value={value}

@@ -9,7 +9,9 @@ import { TextBox } from './TextBox';
 /** A list this short is quicker to read than to search. */
 export const MOST_WITHOUT_SEARCH = 8;
 
-export function SearchBox(props: Binding<string> & { label: string }): ReactNode {
+export function SearchBox(
+  props: Binding<string> & { label: string; autoFocus?: boolean },
+): ReactNode {
   const t = useT();
   const clear = props.value !== '' && (
     <IconButton icon={X} label={t('common.clear')} onPress={() => props.onChange('')} />

@@ -20,6 +20,7 @@ export function TextBox({
   button,
   error,
   onChange,
+  style,
   ...input
 }: TextBoxProps): ReactNode {
   const box = useBoxStyles();
@@ -35,7 +36,7 @@ export function TextBox({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         placeholderTextColor={quiet}
-        style={[box.input, input.multiline && styles.tall]}
+        style={[box.input, input.multiline && styles.tall, style]}
         {...input}
         {...focusing}
       />

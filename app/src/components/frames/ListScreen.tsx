@@ -7,6 +7,8 @@ import { contentStyles, Frame, type FrameProps } from './Frame';
 export interface ListFrameProps extends FrameProps {
   /** Scrolls with the list, above it. */
   header?: ReactNode;
+  /** Scrolls with the list, below it. */
+  afterItems?: ReactElement;
   /** Shown when there are no items: an `EmptyState`, or `Waiting`. */
   empty?: ReactElement | null;
 }
@@ -24,6 +26,7 @@ export function ListScreen<Item>({
   keyOf,
   render,
   header,
+  afterItems,
   empty,
   onEndReached,
   ...frame
@@ -35,6 +38,7 @@ export function ListScreen<Item>({
         keyExtractor={keyOf}
         renderItem={({ item }) => render(item)}
         ListHeaderComponent={header ? <Column>{header}</Column> : null}
+        ListFooterComponent={afterItems}
         ListEmptyComponent={empty}
         onEndReached={onEndReached}
         contentContainerStyle={contentStyles.content}

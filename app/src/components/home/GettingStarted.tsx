@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import type { DayOverview } from '@tikir/core/contract/summary';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { useMembersQuery } from '../../services/api/members';
-import { useTasksQuery } from '../../services/api/tasks';
 import { FirstTask } from '../tasks/FirstTask';
 import { Invitation } from './Invitation';
 
 /** Leads a new owner through the two things without which nothing else happens. */
-export function GettingStarted(): ReactNode {
+export function GettingStarted({
+  hasTasks,
+  hasPeople,
+}: Pick<DayOverview, 'hasTasks' | 'hasPeople'>): ReactNode {
   const t = useT();
   const navigation = useNavigation();
-  const hasNoTasks = useTasksQuery().currentData?.items.length === 0;
-  const isAlone = useMembersQuery().currentData?.items.length === 1;
+
   return (
     <>
-      {hasNoTasks && <FirstTask />}
-      {isAlone && (
+      {!hasTasks && <FirstTask />}
+      {!hasPeople && (
         <Invitation
           icon={UserPlus}
           title={t('home.firstPerson')}

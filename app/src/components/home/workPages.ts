@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { OpenWorkspace } from '../../contexts/workspace';
 
@@ -20,6 +21,15 @@ const WORK_PAGES = [
     tone: 'warning',
     title: 'announcements.title',
     help: 'home.announcementsHelp',
+    managersOnly: false,
+    aboutHours: false,
+  },
+  {
+    route: 'Notes',
+    icon: MessageSquare,
+    tone: 'primary',
+    title: 'notes.notes',
+    help: 'notes.notesHelp',
     managersOnly: false,
     aboutHours: false,
   },

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { bulkTaskChangesSchema, type Task } from '@tikir/core/contract/tasks';
+import { bulkTaskChangesSchema, givenToSomeone, type Task } from '@tikir/core/contract/tasks';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
@@ -14,13 +15,12 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
-import { askingWhoMustDoIt, CompletionField } from '../editor/CompletionField';
-import { PeopleField } from '../editor/PeopleField';
-import { ReminderTimeField } from '../editor/ReminderTimeField';
-import type { TaskValues } from '../editor/taskValues';
+import { AssignmentFields } from '../editor/AssignmentFields';
+import { askingWhoMustDoIt } from '../editor/CompletionField';
+import { assignmentOf } from '../editor/taskValues';
 import { FormScreen } from '../frames/FormScreen';
 
-const schema = askingWhoMustDoIt(bulkTaskChangesSchema.omit({ taskIds: true }));
+const assignmentSchema = givenToSomeone(bulkTaskChangesSchema.omit({ taskIds: true }));
 
 interface Props {
   taskIds: string[];
@@ -34,16 +34,10 @@ export function AssignListForm({ taskIds, first }: Props): ReactNode {
   const navigation = useNavigation();
   const closeSaved = useCloseSaved();
   const [changeTasks] = useChangeTasksMutation();
-  // A coaching list is never offered as shared, which would show the clients to each other.
-  const isPrivate = first.completion === 'everyone';
-  const initial: Pick<TaskValues, 'assigneeIds' | 'completion' | 'reminderTime'> = {
-    assigneeIds: [],
-    completion: isPrivate ? 'everyone' : undefined,
-    reminderTime: first.reminderTime,
-  };
+  const { workspace } = useWorkspace();
   const form = useSchemaForm({
-    schema,
-    initial,
+    schema: askingWhoMustDoIt(assignmentSchema, workspace),
+    initial: assignmentOf(first),
     save: (changes) =>
       changeTasks({ ...changes, taskIds })
         .unwrap()
@@ -59,12 +53,10 @@ export function AssignListForm({ taskIds, first }: Props): ReactNode {
           help={first.list}
         />
       </Card>
-      <PeopleField {...form.field('assigneeIds')} />
-      {isPrivate && <Banner tone="primary" icon={Lock} text={t('library.eachTheirOwn')} />}
-      {!isPrivate && form.values.assigneeIds.length > 1 && (
-        <CompletionField {...form.field('completion')} />
+      <AssignmentFields form={form} />
+      {workspace.forClients && (
+        <Banner tone="primary" icon={Lock} text={t('library.eachTheirOwn')} />
       )}
-      <ReminderTimeField {...form.field('reminderTime')} />
       <Column gap={6}>
         <Button label={t('library.skip')} look="soft" onPress={navigation.goBack} />
         <Text variant="quiet" centred>

@@ -2,12 +2,13 @@ import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
-import { selectRefused } from '../../store/queue/slice';
+import { selectRefused, selectWaiting } from '../../store/queue/slice';
 import { selectWorkspaceId } from '../../store/selectors';
 import { warningRead } from '../../store/warnings';
 import { GUTTER, TOUCH_SIZE, type Tone } from '../../theme/themes';
@@ -46,6 +47,8 @@ export function QueueStatus(): ReactNode {
   const isOnTheList = useRoute().name === 'NotSent';
   const [warning] = useAppSelector(({ warnings }) => warnings);
   const count = useAppSelector((state) => selectRefused(state).length);
+  const waiting = useAppSelector((state) => selectWaiting(state).length);
+  const isStalled = useAppSelector(({ queue }) => queue.stalls > 0);
   const online = useAppSelector(({ session }) => session.online);
   const workspaceId = useAppSelector(selectWorkspaceId);
 
@@ -69,7 +72,16 @@ export function QueueStatus(): ReactNode {
           </Strip>
         </Touchable>
       )}
-      {!online && <Strip icon={WifiOff} tone="neutral" text={t('queue.offline')} />}
+      {!online && (
+        <Strip
+          icon={WifiOff}
+          tone="neutral"
+          text={waiting > 0 ? t('queue.offlineWaiting', { count: waiting }) : t('queue.offline')}
+        />
+      )}
+      {online && isStalled && waiting > 0 && (
+        <Strip icon={CloudUpload} tone="neutral" text={t('queue.waiting', { count: waiting })} />
+      )}
     </>
   );
 }

@@ -1,8 +1,14 @@
+import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
 import { showFailure } from '../../services/notices';
-import { describeAction, isTaskAction, type QueuedAction } from '../../store/queue/actions';
+import {
+  describeAction,
+  describeRefusal,
+  isTaskAction,
+  type QueuedAction,
+} from '../../store/queue/actions';
 import { retryAction } from '../../store/queue/enqueue';
 import { dropAction } from '../../store/queue/storedQueue';
 import { Button } from '../common/Button';
@@ -15,11 +21,14 @@ export function RefusedCard({ action }: { action: QueuedAction }): ReactNode {
   const t = useT();
   const when = useWhen();
   const dispatch = useAppDispatch();
+  const words =
+    isTaskAction(action) &&
+    describeAnswer(t, { note: action.note, value: action.value ?? null, reading: null });
   return (
     <Card tone="danger">
       <Caption title={describeAction(t, action)} help={when(action.at)} />
-      {isTaskAction(action) && action.note ? <Text selectable>“{action.note}”</Text> : null}
-      <Text tone="danger">{action.refusal}</Text>
+      {words ? <Text selectable>{words}</Text> : null}
+      <Text tone="danger">{describeRefusal(t, action)}</Text>
       <Row wrap gap={8}>
         <Button
           label={t('queue.dismiss')}

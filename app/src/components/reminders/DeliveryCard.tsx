@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
 import { Caption } from '../common/Caption';
@@ -21,13 +22,14 @@ const MARKS = {
 export function DeliveryCard({ entry }: { entry: DeliveryLogEntry }): ReactNode {
   const t = useT();
   const when = useWhen();
+  const { member } = useWorkspace();
   const about = entry.kind === 'summary' ? t('reminders.summary') : entry.titles.join(', ');
   return (
     <Card tone={entry.silence ? 'neutral' : 'primary'}>
       <Caption title={entry.displayName} help={about}>
         <Text variant="quiet">{when(entry.dueAt)}</Text>
       </Caption>
-      {explainDelivery(t, entry, when).map(({ channel, words, verdict }) => (
+      {explainDelivery(t, entry, when, member.id).map(({ channel, words, verdict }) => (
         <Row key={channel} gap={8}>
           <Icon {...MARKS[verdict]} size={16} />
           <Text variant="quiet">

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLive } from '../../hooks/useLive';
 import { useT } from '../../hooks/useStore';
 import { useUnreadQuery } from '../../services/api/inbox';
 import { themedStyles } from '../../theme/useTheme';
@@ -13,7 +12,7 @@ export function InboxButton(): ReactNode {
   const t = useT();
   const styles = useStyles();
   const navigation = useNavigation();
-  const count = useUnreadQuery(undefined, useLive()).currentData?.count ?? 0;
+  const count = useUnreadQuery().currentData?.count ?? 0;
   return (
     <IconButton
       icon={Bell}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import type { InboxMessage, MessageKind } from '@tikir/core/contract/messages';
+import { isAnswered } from '@tikir/core/tasks/outcome';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
@@ -16,10 +17,14 @@ import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import type { TaskLine } from '../tasks/lines';
 import { TaskRow } from '../tasks/TaskRow';
+import { MessageActions } from './MessageActions';
 
 const TONES: Record<MessageKind, Tone> = {
   reminder: 'primary',
+  followUp: 'danger',
   summary: 'success',
+  problem: 'warning',
+  reply: 'primary',
   sentBack: 'warning',
   leaveRequested: 'away',
   leaveDecided: 'away',
@@ -53,7 +58,7 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
     else openMessage(navigation, message);
   };
 
-  if (lines.length === 0) {
+  if (lines.length === 0 || message.kind === 'problem' || message.kind === 'reply') {
     return (
       <Card tone={TONES[message.kind]} onPress={open} style={styles.message}>
         <Caption title={message.title} help={when(message.createdAt)}>
@@ -64,7 +69,14 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
     );
   }
   // A reminder's own title counts what was open then, which the rows below may contradict by now.
-  const title = message.kind === 'reminder' ? t('reminders.reminder') : message.title;
+  const isSettled = lines.every(({ instance }) => isAnswered(instance));
+  const titles: Partial<Record<MessageKind, string>> = {
+    reminder: message.senderName
+      ? t('reminders.reminderFrom', { name: message.senderName })
+      : t('reminders.reminder'),
+    followUp: t(isSettled ? 'reminders.followUpSettled' : 'reminders.followUp'),
+  };
+  const title = titles[message.kind] ?? message.title;
   return (
     <Column gap={8} style={styles.message}>
       <Caption title={title} help={when(message.createdAt)}>
@@ -80,6 +92,7 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
           onPress={() => setRowCount(lines.length)}
         />
       )}
+      <MessageActions message={message} lines={lines} />
     </Column>
   );
 }

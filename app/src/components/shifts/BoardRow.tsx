@@ -10,6 +10,7 @@ import { useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
 import { TOUCH_SIZE } from '../../theme/themes';
 import { Avatar } from '../common/Avatar';
+import { Badge } from '../common/Badge';
 import { Caption } from '../common/Caption';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
@@ -29,7 +30,7 @@ export function BoardRow({ entry }: { entry: BoardEntry }): ReactNode {
   const { memberId, displayName, status, since, workedMin, slotStart, dayOff, unendedShift } =
     entry;
   const isAwaited = status === 'notStarted';
-  const hasWorked = workedMin > 0 || status === 'finished';
+  const hasWorked = status === 'finished' || (workedMin > 0 && !since);
   const clockFacts = unendedShift
     ? [describeUnended(t, unendedShift.date, today)]
     : [
@@ -60,6 +61,9 @@ export function BoardRow({ entry }: { entry: BoardEntry }): ReactNode {
           <Caption title={displayName} help={facts.filter(Boolean).join(' · ')} />
           <Flags of={entry} />
         </Column>
+        {entry.openTasks > 0 && (
+          <Badge label={t('reminders.openCount', { count: entry.openTasks })} />
+        )}
       </Row>
     </Touchable>
   );

@@ -14,7 +14,7 @@ import { RunningClock } from './RunningClock';
 import { StoppedClock } from './StoppedClock';
 
 /** The signed-in person's clock: Start, then the live timer with Break and End. */
-export function ClockCard(): ReactNode {
+export function ClockCard({ compact = false }: { compact?: boolean }): ReactNode {
   const t = useT();
   const when = useWhen();
   const dispatch = useAppDispatch();
@@ -33,6 +33,7 @@ export function ClockCard(): ReactNode {
   return (
     <>
       <RunningClock
+        compact={compact}
         shift={shift}
         earlierMin={countedMinutes(earlier, minute)}
         pending={pending}

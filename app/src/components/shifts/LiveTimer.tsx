@@ -15,9 +15,11 @@ const READ_EVERY_MS = 250;
 export function LiveTimer({
   shift,
   earlierMin,
+  size,
 }: {
   shift: ShiftTimes;
   earlierMin: number;
+  size: number;
 }): ReactNode {
   const dispatch = useAppDispatch();
   const read = useCallback(
@@ -35,12 +37,17 @@ export function LiveTimer({
   );
 
   return (
-    <Text role="timer" centred maxFontSizeMultiplier={1.1} style={styles.digits}>
+    <Text
+      role="timer"
+      centred
+      maxFontSizeMultiplier={1.1}
+      style={[styles.digits, { fontSize: size, lineHeight: size * 1.25 }]}
+    >
       {formatTimer(seconds)}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  digits: { fontSize: 44, lineHeight: 56, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  digits: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { MINUTE_MS } from '@tikir/core/calendar/instants';
 import { BOARD_STATUSES, type BoardEntry, type BoardStatus } from '@tikir/core/contract/board';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -18,6 +19,8 @@ import { BoardRow } from './BoardRow';
 import { STATUS_LOOKS } from './statusLooks';
 
 const MOST_PEOPLE = 5;
+/** Taps and ticks come as news. A shift that comes near, or is forgotten, makes none. */
+const HOURS_MOVE_ON_MS = 5 * MINUTE_MS;
 
 function Group({ status, board }: { status: BoardStatus; board: BoardEntry[] }): ReactNode {
   const t = useT();
@@ -54,7 +57,7 @@ function Group({ status, board }: { status: BoardStatus; board: BoardEntry[] }):
 /** Who is working, on a break, finished, on leave or not started, for the manager's Home. */
 export function StatusBoard(): ReactNode {
   const t = useT();
-  const query = useBoardQuery(undefined, useLive());
+  const query = useBoardQuery(undefined, useLive(HOURS_MOVE_ON_MS));
   const empty = (
     <Card>
       <Caption

@@ -35,6 +35,11 @@ export function FirstTask(): ReactNode {
           onPress={() => navigation.navigate('Library')}
         />
       </Row>
+      <Button
+        label={t('lists.paste')}
+        look="plain"
+        onPress={() => navigation.navigate('NewList')}
+      />
     </Card>
   );
 }

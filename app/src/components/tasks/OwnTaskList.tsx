@@ -4,18 +4,26 @@ import { useOwnLines } from '../../hooks/useOwnLines';
 import { useT } from '../../hooks/useStore';
 import { EmptyState } from '../common/EmptyState';
 import { Waiting } from '../common/Waiting';
+import type { ListFrameProps } from '../frames/ListScreen';
+import { progressOf, type Arrange } from './arrange';
 import { DayProgress } from './DayProgress';
 import { TaskList } from './TaskList';
 
+interface Props extends PropsWithChildren, Pick<ListFrameProps, 'afterItems'> {
+  title: string;
+  arrange: Arrange;
+}
+
 /** The signed-in person's day. Its children stand above the tasks. */
-export function OwnTaskList({ children }: PropsWithChildren): ReactNode {
+export function OwnTaskList({ title, children, ...list }: Props): ReactNode {
   const t = useT();
   const query = useOwnLines();
   const lines = query.currentData ?? [];
+
   const header = (
     <>
       {children}
-      <DayProgress lines={lines} />
+      <DayProgress title={title} {...progressOf(lines)} />
     </>
   );
   const empty = query.currentData ? (
@@ -23,5 +31,5 @@ export function OwnTaskList({ children }: PropsWithChildren): ReactNode {
   ) : (
     <Waiting query={query} />
   );
-  return <TaskList lines={lines} header={header} empty={empty} />;
+  return <TaskList lines={lines} header={header} empty={empty} {...list} />;
 }

@@ -1,6 +1,7 @@
 import type { Day } from '@tikir/core/calendar/days';
-import type { Instance, InstanceState } from '@tikir/core/contract/instances';
+import type { InstanceState } from '@tikir/core/contract/instances';
 import { STATE_TONES } from '@tikir/core/reports/taskOverview';
+import { isBehind } from '@tikir/core/tasks/standing';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
@@ -11,6 +12,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../common/Icon';
+import { isOwed } from './describeLine';
+import type { TaskLine } from './lines';
 
 const STATE_ICONS: Partial<Record<InstanceState, LucideIcon>> = {
   done: Check,
@@ -19,8 +22,9 @@ const STATE_ICONS: Partial<Record<InstanceState, LucideIcon>> = {
   excused: TreePalm,
 };
 
-export function toneOf({ state, dueDate }: Instance, today: Day): Tone {
-  return state === 'open' && dueDate < today ? 'danger' : STATE_TONES[state];
+export function toneOf({ instance, standing }: TaskLine, today: Day): Tone {
+  if (isOwed(instance, today)) return isBehind(standing) ? 'danger' : 'primary';
+  return instance.outOfRange ? 'warning' : STATE_TONES[instance.state];
 }
 
 /** An empty ring while a task is open, and a filled one with the state's icon after that. */

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
 import { Chip } from '../common/Chip';
 import { ChipLine } from '../common/Chips';
@@ -18,14 +19,22 @@ export function TaskFilters({
 }): ReactNode {
   const t = useT();
   const change = (changes: Partial<Filters>): void => onChange({ ...filters, ...changes });
+  const [isSearching, setIsSearching] = useState(false);
+  const toggleSearch = (): void => {
+    setIsSearching(!isSearching);
+    change({ search: '' });
+  };
+
   return (
     <Column gap={6}>
-      <SearchBox
-        label={t('tasks.search')}
-        value={filters.search}
-        onChange={(search) => change({ search })}
-      />
       <ChipLine>
+        <Chip
+          role="checkbox"
+          icon={Search}
+          label={t('common.search')}
+          chosen={isSearching}
+          onPress={toggleSearch}
+        />
         <PersonChip value={filters.memberId} onChange={(memberId) => change({ memberId })} />
         {STATES.map((state) => (
           <Chip
@@ -43,6 +52,14 @@ export function TaskFilters({
           onPress={() => change({ hasNote: !filters.hasNote })}
         />
       </ChipLine>
+      {isSearching && (
+        <SearchBox
+          autoFocus
+          label={t('tasks.search')}
+          value={filters.search}
+          onChange={(search) => change({ search })}
+        />
+      )}
     </Column>
   );
 }

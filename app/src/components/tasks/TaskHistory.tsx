@@ -1,5 +1,6 @@
 import { wasSentLater } from '@tikir/core/calendar/actionTime';
-import type { HistoryStep } from '@tikir/core/contract/instances';
+import type { HistoryStep, Instance, InstanceDetail } from '@tikir/core/contract/instances';
+import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import type { TextKey } from '@tikir/core/text/translate';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
@@ -17,10 +18,15 @@ const STEP_WORDS: Record<HistoryStep['kind'], TextKey> = {
   undo: 'tasks.stepUndo',
   'send-back': 'tasks.stepSendBack',
   beaten: 'tasks.stepBeaten',
+  overtaken: 'tasks.stepOvertaken',
+  'overtaken-send-back': 'tasks.stepOvertakenSendBack',
+  reply: 'tasks.stepReply',
 };
 
-function Step({ kind, memberName, note, at, arrivedAt }: HistoryStep): ReactNode {
+function Step(step: HistoryStep & Pick<Instance, 'reading'>): ReactNode {
   const t = useT();
+  const { kind, memberName, at, arrivedAt } = step;
+  const words = describeAnswer(t, step);
   const when = useWhen();
   const cameLate = useWorkspace().isManager && wasSentLater(at, arrivedAt);
   return (
@@ -29,12 +35,15 @@ function Step({ kind, memberName, note, at, arrivedAt }: HistoryStep): ReactNode
       <Text variant="quiet">
         {cameLate ? `${when(at)} · ${t('common.sentLater')} (${when(arrivedAt)})` : when(at)}
       </Text>
-      {note ? <Text>“{note}”</Text> : null}
+      {words ? <Text selectable>{words}</Text> : null}
     </Column>
   );
 }
 
-export function TaskHistory({ steps }: { steps: HistoryStep[] }): ReactNode {
+export function TaskHistory({
+  history: steps,
+  reading,
+}: Pick<InstanceDetail, 'history' | 'reading'>): ReactNode {
   const t = useT();
   return (
     <Section title={t('tasks.history')}>
@@ -42,7 +51,7 @@ export function TaskHistory({ steps }: { steps: HistoryStep[] }): ReactNode {
         <Column gap={16}>
           {steps.length === 0 && <Text variant="quiet">{t('tasks.noHistory')}</Text>}
           {steps.map((step, index) => (
-            <Step key={index} {...step} />
+            <Step key={index} {...step} reading={reading} />
           ))}
         </Column>
       </Card>

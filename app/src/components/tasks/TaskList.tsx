@@ -1,45 +1,91 @@
-import { toggled } from '@tikir/core/collections';
+import { toggled, unique } from '@tikir/core/collections';
+import { countsToday } from '@tikir/core/tasks/standing';
+import type { Translate } from '@tikir/core/text/translate';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWorkspace } from '../../contexts/workspace';
+import { useMoment } from '../../hooks/useMoment';
 import { useT } from '../../hooks/useStore';
+import { useVisitStart } from '../../hooks/useVisitStart';
+import type { Tone } from '../../theme/themes';
 import { FoldButton } from '../common/FoldButton';
-import { Section } from '../common/Section';
+import { Row } from '../common/Layout';
+import { Text } from '../common/Text';
 import { ListScreen, type ListFrameProps } from '../frames/ListScreen';
-import { arrange, dueLines, type Entry, type Fold } from './arrange';
+import type { Arrange, Fold, Group } from './arrange';
+import { describePeople } from './describeLine';
 import type { TaskLine } from './lines';
 import { TaskRow } from './TaskRow';
 import { useNoteSheet } from './useNoteSheet';
 
+type Entry = { key: string } & (
+  | { kind: 'heading'; title: string; tone?: Tone; names?: string }
+  | { kind: 'fold'; fold: Fold; count: number }
+  | { kind: 'line'; line: TaskLine; hideNames: boolean }
+);
+
+function entriesOf(t: Translate, group: Group, openFolds: Fold[]): Entry[] {
+  const rows = (hideNames: boolean): Entry[] =>
+    group.lines.map((line) => ({ kind: 'line', key: line.key, line, hideNames }));
+  if ('fold' in group) {
+    const { fold, lines } = group;
+    return [
+      { kind: 'fold', key: fold, fold, count: lines.length },
+      ...(openFolds.includes(fold) ? rows(false) : []),
+    ];
+  }
+  const { key, title, tone, lines } = group;
+  if (!title) return rows(false);
+  // Where every row is the same people's, the heading names them once.
+  const [first, other] = unique(lines.map((line) => describePeople(t, line)));
+  const names = other === undefined && lines.length > 1 ? first : undefined;
+  return [{ kind: 'heading', key, title, tone, names }, ...rows(Boolean(names))];
+}
+
+interface Props extends ListFrameProps {
+  lines: TaskLine[];
+  arrange: Arrange;
+  onEndReached?: () => void;
+}
+
 /** A screen that is a day's list of tasks. */
-export function TaskList({ lines, ...frame }: ListFrameProps & { lines: TaskLine[] }): ReactNode {
+export function TaskList({ lines, arrange, ...frame }: Props): ReactNode {
   const t = useT();
-  const open = useWorkspace();
   const { openSheet, sheet } = useNoteSheet();
   const [chosenFolds, setChosenFolds] = useState<Fold[] | null>(null);
+  const groups = arrange(t, lines, useMoment(), useVisitStart()).filter(
+    (group) => group.lines.length > 0,
+  );
   // With nothing due today, a folded list would look empty.
-  const openFolds =
-    chosenFolds ?? (dueLines(lines, open).length === 0 ? ['later', 'doneEarlier'] : []);
+  const isQuietDay = !lines.some(({ standing }) => countsToday(standing));
+  const openFolds = chosenFolds ?? (isQuietDay ? ['later', 'answeredEarlier'] : []);
 
   const render = (entry: Entry): ReactElement => {
     switch (entry.kind) {
       case 'heading':
-        return <Section title={entry.title} tone={entry.tone} />;
+        return (
+          <Row spread wrap gap={4}>
+            <Text variant="row" role="heading" tone={entry.tone}>
+              {entry.title}
+            </Text>
+            {entry.names ? <Text variant="quiet">{entry.names}</Text> : null}
+          </Row>
+        );
       case 'fold':
         return (
           <FoldButton
-            title={entry.title}
-            isOpen={entry.isOpen}
-            onPress={() => setChosenFolds(toggled(openFolds, entry.key))}
+            title={t(`tasks.${entry.fold}`, { count: entry.count })}
+            isOpen={openFolds.includes(entry.fold)}
+            onPress={() => setChosenFolds(toggled(openFolds, entry.fold))}
           />
         );
       case 'line':
-        return <TaskRow line={entry.line} onOpen={openSheet} />;
+        return <TaskRow line={entry.line} onOpen={openSheet} hideNames={entry.hideNames} />;
     }
   };
+
   return (
     <>
       <ListScreen
-        items={arrange(t, lines, open, openFolds)}
+        items={groups.flatMap((group) => entriesOf(t, group, openFolds))}
         keyOf={({ key }) => key}
         render={render}
         {...frame}

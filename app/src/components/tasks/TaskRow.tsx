@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import isEqual from 'fast-deep-equal';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { PendingMark } from '../queue/PendingMark';
-import { describeLine } from './describeLine';
+import { describeLine, isOwed, remarksOn } from './describeLine';
 import type { TaskLine } from './lines';
 import { StateCircle, toneOf } from './StateCircle';
 
@@ -22,46 +23,52 @@ interface Props {
   /** In place of the task's title, where every row is the same task. */
   heading?: string;
   hideDetails?: boolean;
+  /** Where a heading or the page already says whose the rows are. */
+  hideNames?: boolean;
 }
 
-function Row({ line, onOpen, heading, hideDetails }: Props): ReactNode {
+function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const open = useWorkspace();
-  const { id, title, state, note, sentBackReason, periodEnd, pending } = line.instance;
-  const tone = toneOf(line.instance, open.today);
-  const status = describeLine(t, line, open);
-  const othersUnable =
-    line.people?.filter(({ instance }) => instance.state === 'unable' && instance.id !== id) ?? [];
-  const cautions = [
-    ...(sentBackReason ? [t('tasks.sentBack', { reason: sentBackReason })] : []),
-    ...othersUnable.map(({ name, instance }) =>
-      t('tasks.unableBy', { name, reason: instance.note ?? '' }),
-    ),
-  ];
-
+  const { instance } = line;
+  const { id, title, state, pending } = instance;
+  const tone = toneOf(line, open.today);
+  const status = describeLine(t, line, open, !hideNames);
+  const words = describeAnswer(t, instance);
+  const remarks = remarksOn(t, instance);
+  // Only what needs attention has a coloured edge.
+  const edge =
+    tone === 'danger' || tone === 'warning' ? tone : remarks.find((remark) => remark.tone)?.tone;
   const showDetails = (): void => navigation.navigate('Task', { id });
   return (
-    <Card tone={tone} style={styles.card}>
+    <Card tone={edge} style={styles.card}>
       <Touchable
         role="checkbox"
         aria-checked={state === 'done'}
-        aria-label={[heading ?? title, status, note, ...cautions].filter(Boolean).join(', ')}
-        onPress={periodEnd < open.today ? showDetails : () => onOpen(line)}
+        aria-label={[heading ?? title, status, words, ...remarks.map(({ text }) => text)]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => onOpen(line)}
         style={styles.tick}
       >
-        <StateCircle state={state} tone={tone} />
+        <StateCircle state={isOwed(instance, open.today) ? 'open' : state} tone={tone} />
         <Column gap={2} fill>
           <Text variant="row">{heading ?? title}</Text>
           {status ? <Text variant="quiet">{status}</Text> : null}
-          {note ? (
+          {words ? (
             <Text numberOfLines={hideDetails ? undefined : 4} style={styles.note}>
-              “{note}”
+              {words}
             </Text>
           ) : null}
-          {cautions.map((caution) => (
-            <Text key={caution} variant="quiet" tone="warning">
-              {caution}
+          {remarks.map((remark, place) => (
+            <Text
+              key={place}
+              variant="quiet"
+              tone={remark.tone}
+              numberOfLines={hideDetails ? undefined : 3}
+            >
+              {remark.text}
             </Text>
           ))}
         </Column>
@@ -91,9 +98,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    minHeight: 68,
+    minHeight: 64,
     paddingLeft: 14,
-    paddingVertical: 12,
+    paddingVertical: 10,
   },
   note: { fontSize: 14, lineHeight: 20 },
   margin: { width: 32 },

@@ -3,13 +3,13 @@ import type { TaskLine } from './lines';
 import { TaskRow } from './TaskRow';
 import { useNoteSheet } from './useNoteSheet';
 
-/** A few rows inside another screen, which can be ticked in place. */
+/** A few of one person's rows inside another screen, which can be ticked in place. */
 export function TaskRows({ lines }: { lines: TaskLine[] }): ReactNode {
   const { openSheet, sheet } = useNoteSheet();
   return (
     <>
       {lines.map((line) => (
-        <TaskRow key={line.key} line={line} onOpen={openSheet} />
+        <TaskRow key={line.key} line={line} onOpen={openSheet} hideNames />
       ))}
       {sheet}
     </>

@@ -1,63 +1,98 @@
-import { groupBy } from '@tikir/core/collections';
-import { standingOf } from '@tikir/core/tasks/standing';
+import type { Instant } from '@tikir/core/calendar/instants';
+import { ringsAt } from '@tikir/core/calendar/ringsAt';
+import type { Moment } from '@tikir/core/calendar/workingDay';
+import { ascending, groupBy } from '@tikir/core/collections';
+import { isAnswered } from '@tikir/core/tasks/outcome';
+import { countsToday, standingOf, type Standing } from '@tikir/core/tasks/standing';
 import type { Translate } from '@tikir/core/text/translate';
-import type { OpenWorkspace } from '../../contexts/workspace';
 import type { Tone } from '../../theme/themes';
-import type { TaskLine } from './lines';
+import { isTheirs, type TaskLine } from './lines';
 
-export type Fold = 'later' | 'doneEarlier';
+const FOLDS = ['answered', 'later', 'answeredEarlier', 'otherShifts'] as const;
+export type Fold = (typeof FOLDS)[number];
 
-export type Entry =
-  | { kind: 'heading'; key: string; title: string; tone?: Tone }
-  | { kind: 'fold'; key: Fold; title: string; isOpen: boolean }
-  | { kind: 'line'; key: string; line: TaskLine };
+/** Rows under one heading, or behind one fold. */
+export type Group = { lines: TaskLine[] } & (
+  { fold: Fold } | { key: string; title: string | null; tone?: Tone }
+);
 
-function rows(lines: TaskLine[]): Entry[] {
-  return lines.map((line) => ({ kind: 'line', key: line.key, line }));
+/** A row that was answered on this visit keeps the place that it had then, so that none slides under the thumb. */
+function placeOf(line: TaskLine, moment: Moment, visitStart: Instant): Standing | Fold {
+  const { instance, standing, people } = line;
+  const answeredAt = instance.doneAt ?? instance.unableAt;
+  if (!people && !instance.onDuty) return 'otherShifts';
+  if (!isAnswered(instance)) return standing;
+  if (!answeredAt || answeredAt < visitStart) return standing === 'today' ? 'answered' : standing;
+  const before = {
+    ...instance,
+    answeredOn: null,
+    sentBackReason: instance.lastSendBack?.reason ?? null,
+  };
+  return standingOf(before, { ...moment, now: answeredAt });
 }
 
-/** The lines that count towards the day's progress. */
-export function dueLines(lines: TaskLine[], { workspace, today }: OpenWorkspace): TaskLine[] {
-  return lines.filter(({ instance }) =>
-    ['overdue', 'today'].includes(standingOf(instance, workspace, today)),
-  );
-}
-
-/** Overdue first, then today's tasks by list, then the rest folded away. */
-export function arrange(
+export type Arrange = (
   t: Translate,
   lines: TaskLine[],
-  { workspace, today }: OpenWorkspace,
-  openFolds: Fold[],
-): Entry[] {
-  const byStanding = groupBy(lines, ({ instance }) => standingOf(instance, workspace, today));
-  const overdue = byStanding.get('overdue');
-  const lists = groupBy(byStanding.get('today') ?? [], ({ task }) => task?.list ?? null);
-  const parts: Entry[][] = [];
+  moment: Moment,
+  visitStart: Instant,
+) => Group[];
 
-  if (overdue)
-    parts.push(
-      [{ kind: 'heading', key: 'overdue', title: t('tasks.overdue'), tone: 'danger' }],
-      rows(overdue),
-    );
+/** Overdue first, then today's tasks in the manager's lists and order, then the rest folded away. */
+export const byList: Arrange = (t, lines, moment, visitStart) => {
+  const places = groupBy(lines, (line) => {
+    const place = placeOf(line, moment, visitStart);
+    return place === 'late' || place === 'answered' ? 'today' : place;
+  });
+  const lists = groupBy(places.get('today') ?? [], ({ task }) => task?.list ?? null);
+  const untitled = places.has('overdue') ? t('common.today') : null;
+  return [
+    {
+      key: 'overdue',
+      title: t('tasks.overdue'),
+      tone: 'danger',
+      lines: places.get('overdue') ?? [],
+    },
+    ...[...lists].map(([list, listed]) => ({
+      key: `list ${list ?? ''}`,
+      title: list ?? (lists.size > 1 ? t('tasks.noList') : untitled),
+      lines: listed,
+    })),
+    ...FOLDS.map((fold) => ({ fold, lines: fold === 'answered' ? [] : (places.get(fold) ?? []) })),
+  ];
+};
 
-  for (const [list, listed] of lists) {
-    const title = list ?? t(lists.size > 1 ? 'tasks.noList' : 'common.today');
-    const standsAlone = !list && lists.size === 1 && !overdue;
-    parts.push(
-      standsAlone ? [] : [{ kind: 'heading', key: `list ${list ?? ''}`, title }],
-      rows(listed),
-    );
-  }
+/** What to do next: what is behind, then what has a time, then the rest. What is done folds away. */
+export const byUrgency: Arrange = (t, lines, moment, visitStart) => {
+  const timeOf = ({ instance }: TaskLine): string =>
+    instance.reminderTime ? ringsAt(moment.workspace, moment.today, instance.reminderTime) : '';
+  const inTimeOrder = [...lines].sort((a, b) => ascending(timeOf(a), timeOf(b)));
+  const places = groupBy(inTimeOrder, (line) => {
+    const place = placeOf(line, moment, visitStart);
+    return place === 'today' && line.instance.reminderTime ? 'next' : place;
+  });
+  const hasTimes = (['overdue', 'late', 'next'] as const).some((place) => places.has(place));
+  return [
+    {
+      key: 'overdue',
+      title: t('tasks.overdue'),
+      tone: 'danger',
+      lines: places.get('overdue') ?? [],
+    },
+    { key: 'late', title: t('tasks.late'), tone: 'danger', lines: places.get('late') ?? [] },
+    { key: 'next', title: t('tasks.next'), lines: places.get('next') ?? [] },
+    { key: 'today', title: hasTimes ? t('tasks.anyTime') : null, lines: places.get('today') ?? [] },
+    ...FOLDS.map((fold) => ({ fold, lines: places.get(fold) ?? [] })),
+  ];
+};
 
-  for (const key of ['later', 'doneEarlier'] as const) {
-    const folded = byStanding.get(key);
-    if (!folded) continue;
-    const isOpen = openFolds.includes(key);
-    parts.push(
-      [{ kind: 'fold', key, isOpen, title: t(`tasks.${key}`, { count: folded.length }) }],
-      isOpen ? rows(folded) : [],
-    );
-  }
-  return parts.flat();
+/** How far a person's own day has got. */
+export function progressOf(lines: TaskLine[]): { done: number; total: number } {
+  const todays = lines.filter(
+    ({ instance, standing }) => countsToday(standing) && isTheirs(instance),
+  );
+  return {
+    done: todays.filter(({ instance }) => instance.state === 'done').length,
+    total: todays.length,
+  };
 }

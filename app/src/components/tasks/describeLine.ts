@@ -1,50 +1,100 @@
-import { formatWhen } from '@tikir/core/text/formatWhen';
+import type { Day } from '@tikir/core/calendar/days';
+import type { Instance } from '@tikir/core/contract/instances';
+import { describeAnswer } from '@tikir/core/tasks/describeReading';
+import { isAnswered } from '@tikir/core/tasks/outcome';
+import { isListedOn } from '@tikir/core/tasks/standing';
 import { formatList, formatNearDay } from '@tikir/core/text/format';
+import { formatWhen } from '@tikir/core/text/formatWhen';
 import type { Translate } from '@tikir/core/text/translate';
 import type { OpenWorkspace } from '../../contexts/workspace';
-import type { TaskLine } from './lines';
+import type { Tone } from '../../theme/themes';
+import { isTheirs, type TaskLine } from './lines';
 
 const MOST_NAMES = 2;
 
 type Parts = (string | false | null | undefined)[];
 
-function whileOpen(
-  t: Translate,
-  { instance: { dueDate }, task }: TaskLine,
-  { today }: OpenWorkspace,
-): Parts {
+function describeTime(t: Translate, { instance, standing }: TaskLine, today: Day): Parts {
+  const { dueDate, reminderTime: time } = instance;
   const day = formatNearDay(t, dueDate, today);
+  if (standing === 'overdue') return [t('tasks.overdueSince', { day })];
+  if (standing === 'late' && time) return [t('tasks.lateSince', { time })];
+  return [dueDate > today && t('tasks.due', { day }), time];
+}
+
+function whileOwed(t: Translate, line: TaskLine, { today }: OpenWorkspace): Parts {
   return [
-    dueDate !== today && t(dueDate < today ? 'tasks.overdueSince' : 'tasks.due', { day }),
-    task?.noteRequired && t('tasks.noteNeeded'),
-    task?.reminderTime && t('tasks.reminderAt', { time: task.reminderTime }),
+    ...describeTime(t, line, today),
+    line.instance.reading?.unit,
+    line.task?.noteRequired && t('tasks.noteNeeded'),
   ];
 }
 
 function onceDone(t: Translate, { instance, people }: TaskLine, open: OpenWorkspace): Parts {
-  const { doneAt, doneBy, doneByName: name, doneFor, sentLater } = instance;
+  const { doneAt, doneBy, doneByName: name, doneFor, sentLater, outOfRange } = instance;
   const other =
     doneFor !== doneBy && people?.find((person) => person.instance.memberId === doneFor)?.name;
   const isObvious = doneBy === open.member.id && !people;
   return [
-    t('tasks.done'),
+    t(outOfRange ? 'notes.outOfRange' : 'tasks.done'),
     other && name ? t('tasks.doneFor', { name, other }) : !isObvious && name,
     doneAt && formatWhen(t, open.workspace, doneAt, open.today),
     sentLater && open.isManager && t('common.sentLater'),
   ];
 }
 
+/** For a manager, whose a row is. */
+export function describePeople(t: Translate, { people }: TaskLine): string | undefined {
+  const names = people?.filter(({ instance }) => isTheirs(instance)).map(({ name }) => name);
+  return (
+    names &&
+    (formatList(t, names, MOST_NAMES) || (names.length === 0 ? t('tasks.nobodyHasIt') : ''))
+  );
+}
+
+/** Whether it is on today's list with no answer. A one-off is, even after it counts as missed. */
+export function isOwed(instance: Instance, today: Day): boolean {
+  return !isAnswered(instance) && isListedOn(instance, today);
+}
+
 /** A row's quiet second line, such as "Done · Ece · 20:51". */
-export function describeLine(t: Translate, line: TaskLine, open: OpenWorkspace): string {
-  const { state } = line.instance;
-  const names =
-    line.people &&
-    formatList(
-      t,
-      line.people.map(({ name }) => name),
-      MOST_NAMES,
-    );
-  const whileNotDone = state === 'open' ? whileOpen(t, line, open) : [t(`tasks.${state}`)];
-  const parts = state === 'done' ? onceDone(t, line, open) : [names, ...whileNotDone];
+export function describeLine(
+  t: Translate,
+  line: TaskLine,
+  open: OpenWorkspace,
+  withNames = true,
+): string {
+  const { instance } = line;
+  const names = withNames && describePeople(t, line);
+  const ended = t(
+    instance.state === 'open' && instance.withdrawnAt
+      ? 'tasks.withdrawn'
+      : `tasks.${instance.state}`,
+  );
+  const whileNotDone = isOwed(instance, open.today) ? whileOwed(t, line, open) : [ended];
+  const parts = instance.state === 'done' ? onceDone(t, line, open) : [names, ...whileNotDone];
   return parts.filter(Boolean).join(' · ');
+}
+
+const ASIDE_WORDS = {
+  unable: 'notes.asideUnable',
+  beaten: 'notes.asideBeaten',
+  reply: 'notes.asideReply',
+} as const;
+
+export interface Remark {
+  text: string;
+  tone?: Tone;
+}
+
+/** What others have said of a row: a send-back, a colleague's problem or note, and the last reply. */
+export function remarksOn(
+  t: Translate,
+  { sentBackReason: reason, asides, reading }: Instance,
+): Remark[] {
+  const said = asides.map(({ kind, memberName: name, note, value }): Remark => ({
+    text: t(ASIDE_WORDS[kind], { name, words: describeAnswer(t, { note, value, reading }) }),
+    tone: kind === 'reply' ? undefined : 'warning',
+  }));
+  return reason ? [{ text: t('tasks.sentBack', { reason }), tone: 'warning' }, ...said] : said;
 }

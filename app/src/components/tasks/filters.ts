@@ -1,5 +1,6 @@
+import { isAnswered } from '@tikir/core/tasks/outcome';
 import { matchesSearch } from '@tikir/core/text/letters';
-import type { TaskLine } from './lines';
+import { isTheirs, type TaskLine } from './lines';
 
 export interface Filters {
   search: string;
@@ -12,13 +13,19 @@ export const NO_FILTERS: Filters = { search: '', memberId: null, state: null, ha
 
 export function passes({ instance, task, people = [] }: TaskLine, filters: Filters): boolean {
   const asked = people.filter(
-    (person) => !filters.memberId || person.instance.memberId === filters.memberId,
+    (person) =>
+      !filters.memberId ||
+      (person.instance.memberId === filters.memberId && isTheirs(person.instance)),
   );
   if (asked.length === 0) return false;
-  if (filters.state && !asked.some((person) => person.instance.state === filters.state))
-    return false;
+  const states = asked.map((person) =>
+    isAnswered(person.instance) ? person.instance.state : 'open',
+  );
+  if (filters.state && !states.includes(filters.state)) return false;
 
-  const notes = asked.flatMap((person) => person.instance.note ?? []);
+  const notes = asked
+    .flatMap((person) => [person.instance, ...person.instance.asides])
+    .flatMap(({ note }) => note ?? []);
   if (filters.hasNote && notes.length === 0) return false;
   if (!filters.search) return true;
   return matchesSearch(

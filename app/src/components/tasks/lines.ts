@@ -1,24 +1,25 @@
+import type { Moment } from '@tikir/core/calendar/workingDay';
 import { ascending, byId, groupBy } from '@tikir/core/collections';
+import type { Instance } from '@tikir/core/contract/instances';
 import type { Member } from '@tikir/core/contract/members';
 import type { Task } from '@tikir/core/contract/tasks';
-import { instanceIdPrefix } from '@tikir/core/tasks/instanceId';
+import { isAnswered, isDoneByColleague } from '@tikir/core/tasks/outcome';
+import { standingOf, type Standing } from '@tikir/core/tasks/standing';
 import { compareNames } from '@tikir/core/text/letters';
 import type { ShownInstance } from '../../store/queue/overlay';
 
 /** What a row needs of a task's definition. */
-export type TaskFacts = Pick<
-  Task,
-  'id' | 'note' | 'noteRequired' | 'reminderTime' | 'list' | 'position'
->;
+export type TaskFacts = Pick<Task, 'id' | 'note' | 'noteRequired' | 'list' | 'position'>;
 
 /** One row of a task list. */
 export interface TaskLine {
   key: string;
   /** The instance that the row shows and acts on. */
   instance: ShownInstance;
+  standing: Standing;
   /** Missing once the task has been deleted. */
   task?: TaskFacts;
-  /** In a manager's list: whose it is. Several people share one row when one of them is enough. */
+  /** For a manager: whose it is. Several people share one row when one of them is enough. */
   people?: { name: string; instance: ShownInstance }[];
 }
 
@@ -33,32 +34,71 @@ function inListOrder(a: TaskLine, b: TaskLine): number {
 }
 
 /** One person's rows. */
-export function personLines(instances: ShownInstance[], tasks: TaskFacts[]): TaskLine[] {
+export function personLines(
+  instances: ShownInstance[],
+  tasks: TaskFacts[],
+  moment: Moment,
+): TaskLine[] {
   const tasksById = byId(tasks);
   return instances
-    .map((instance) => ({ key: instance.id, instance, task: tasksById.get(instance.taskDefId) }))
+    .map((instance) => ({
+      key: instance.id,
+      instance,
+      standing: standingOf(instance, moment),
+      task: tasksById.get(instance.taskDefId),
+    }))
     .sort(inListOrder);
 }
 
-function rowKey({ id, completion, taskDefId, periodKey }: ShownInstance): string {
-  return completion === 'anyone' ? instanceIdPrefix(taskDefId, periodKey) : id;
+/** Whether a copy concerns its person: it is theirs, or they answered it. */
+export function isTheirs(instance: Instance): boolean {
+  return instance.onDuty || (isAnswered(instance) && !isDoneByColleague(instance));
 }
 
-/** Everyone's rows. */
+/** One row for a shared task, or for one that nobody is on shift for. Otherwise one for each person. */
+function rowsOf(
+  copies: [ShownInstance, ...ShownInstance[]],
+): [ShownInstance, ...ShownInstance[]][] {
+  const theirs = copies.filter(isTheirs);
+  return copies[0].completion === 'anyone' || theirs.length === 0
+    ? [copies]
+    : theirs.map((copy) => [copy]);
+}
+
+/** Several people's rows. */
 export function teamLines(
   instances: ShownInstance[],
   tasks: TaskFacts[],
-  members: Member[],
+  members: Pick<Member, 'id' | 'displayName'>[],
+  moment: Moment,
 ): TaskLine[] {
   const tasksById = byId(tasks);
   const membersById = byId(members);
-  const lines = [...groupBy(instances, rowKey)].map(([key, shared]) => {
-    const ticked = shared.find(({ doneFor, memberId }) => doneFor === memberId);
-    const instance = ticked ?? shared.find(({ state }) => state === 'open') ?? shared[0];
-    const people = shared
-      .map((one) => ({ name: membersById.get(one.memberId)?.displayName ?? '', instance: one }))
-      .sort((a, b) => compareNames(a.name, b.name));
-    return { key, instance, task: tasksById.get(instance.taskDefId), people };
-  });
+  const periods = groupBy(
+    instances,
+    ({ taskDefId, periodKey, completion }) => `${taskDefId} ${periodKey} ${completion}`,
+  );
+
+  const lines = [...periods].flatMap(([period, copies]) =>
+    rowsOf(copies).map((shared) => {
+      const theirs = shared.filter(isTheirs);
+      const ticked = shared.find(({ doneFor, memberId }) => doneFor === memberId);
+      const instance = ticked ?? theirs.find((copy) => !isAnswered(copy)) ?? theirs[0] ?? shared[0];
+      const people = shared
+        .map((copy) => ({
+          name: membersById.get(copy.memberId)?.displayName ?? '',
+          instance: copy,
+        }))
+        .sort((a, b) => compareNames(a.name, b.name));
+      const key = shared === copies ? period : instance.id;
+      return {
+        key,
+        instance,
+        standing: standingOf(instance, moment),
+        task: tasksById.get(instance.taskDefId),
+        people,
+      };
+    }),
+  );
   return lines.sort(inListOrder);
 }

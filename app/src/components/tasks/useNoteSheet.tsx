@@ -1,15 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import type { TaskActionKind } from '@tikir/core/contract/instances';
+import { useCallback, useState, type ReactNode } from 'react';
 import type { TaskLine } from './lines';
 import { NoteSheet } from './NoteSheet';
 
-/** The note sheet for a list of rows, and the function that opens it. */
+/** The note sheet for a list of rows, and the function that opens it, on its main action or another. */
 export function useNoteSheet(): {
-  openSheet: (line: TaskLine) => void;
+  openSheet: (line: TaskLine, kind?: TaskActionKind) => void;
   sheet: ReactNode;
 } {
-  const [line, setLine] = useState<TaskLine>();
+  const [opened, setOpened] = useState<{ line: TaskLine; kind?: TaskActionKind }>();
   return {
-    openSheet: setLine,
-    sheet: line && <NoteSheet key={line.key} line={line} onClose={() => setLine(undefined)} />,
+    openSheet: useCallback((line, kind) => setOpened({ line, kind }), []),
+    sheet: opened && (
+      <NoteSheet key={opened.line.key} {...opened} onClose={() => setOpened(undefined)} />
+    ),
   };
 }

@@ -6,45 +6,36 @@ import { useT } from '../../hooks/useStore';
 import { useChangeMemberMutation } from '../../services/api/members';
 import { showFailure } from '../../services/notices';
 import { Button } from '../common/Button';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { DeactivateDialog } from './DeactivateDialog';
 
 /** Deactivates a person, after asking, or reactivates them. */
 export function ActivityButton({ member }: { member: Member }): ReactNode {
   const t = useT();
   const [changeMember, { isLoading }] = useChangeMemberMutation();
   const [isAsking, setIsAsking] = useState(false);
-  const setActive = (active: boolean): Promise<Member> =>
-    changeMember({ id: member.id, active }).unwrap();
+  const reactivate = (): unknown =>
+    changeMember({ id: member.id, active: true }).unwrap().catch(showFailure);
 
-  if (!member.active) {
-    return (
-      <Button
-        label={t('team.reactivate')}
-        icon={UserCheck}
-        look="soft"
-        busy={isLoading}
-        onPress={() => setActive(true).catch(showFailure)}
-      />
-    );
-  }
   return (
     <>
-      <Button
-        label={t('team.deactivate')}
-        icon={UserX}
-        look="soft"
-        tone="danger"
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmDialog
-          title={t('team.deactivateTitle', { name: member.displayName })}
-          help={t('team.deactivateHelp')}
-          confirmLabel={t('team.deactivateYes')}
-          onConfirm={() => setActive(false)}
-          onClose={() => setIsAsking(false)}
+      {member.active ? (
+        <Button
+          label={t('team.deactivate')}
+          icon={UserX}
+          look="soft"
+          tone="danger"
+          onPress={() => setIsAsking(true)}
+        />
+      ) : (
+        <Button
+          label={t('team.reactivate')}
+          icon={UserCheck}
+          look="soft"
+          busy={isLoading}
+          onPress={reactivate}
         />
       )}
+      {isAsking && <DeactivateDialog member={member} onClose={() => setIsAsking(false)} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { addDays, eachDay } from '@tikir/core/calendar/days';
 import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
-import { ascending, groupBy } from '@tikir/core/collections';
-import { STATE_TONES } from '@tikir/core/reports/taskOverview';
+import { groupBy } from '@tikir/core/collections';
+import { isDoneByColleague } from '@tikir/core/tasks/outcome';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
@@ -9,11 +9,10 @@ import { useLinesOf } from '../../hooks/useLinesOf';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
 import { useInstancesQuery } from '../../services/api/instances';
-import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
-import { Waiting } from '../common/Waiting';
-import { ListScreen } from '../frames/ListScreen';
+import { NoteList } from '../notes/NoteList';
+import { ReadingsChart } from '../notes/ReadingsChart';
 import { TaskRows } from '../tasks/TaskRows';
 import { WeeksGrid } from './WeeksGrid';
 
@@ -35,8 +34,10 @@ export function PersonWeeks({
 
   const instances = query.currentData?.items ?? [];
   const byDay = groupBy(instances, ({ dueDate }) => dueDate);
-  // A shared task carries the note of whoever did it, which may be a colleague.
-  const noted = instances.filter(({ note, doneFor }) => note && (doneFor ?? memberId) === memberId);
+  const readings = groupBy(
+    instances.filter((instance) => instance.value !== null && !isDoneByColleague(instance)),
+    ({ taskDefId }) => taskDefId,
+  );
 
   const header = (
     <>
@@ -50,31 +51,13 @@ export function PersonWeeks({
             <TaskRows lines={linesOf(byDay.get(day) ?? [])} />
             {!byDay.has(day) && <Text variant="quiet">{t('tasks.nothingThatDay')}</Text>}
           </Section>
-          <Section title={t('tasks.notes')} />
+          {[...readings].map(([taskDefId, ofTask]) => (
+            <ReadingsChart key={taskDefId} instances={ofTask} />
+          ))}
+          <Section title={t('notes.notes')} />
         </>
       )}
     </>
   );
-  return (
-    <ListScreen
-      items={noted.sort((a, b) => ascending(b.dueDate, a.dueDate))}
-      keyOf={({ id }) => id}
-      render={({ title, dueDate, note, state }) => (
-        <Card tone={STATE_TONES[state]}>
-          <Text>“{note}”</Text>
-          <Text variant="quiet">
-            {[title, t(`tasks.${state}`), formatDayWithWeekday(t, dueDate)].join(' · ')}
-          </Text>
-        </Card>
-      )}
-      header={header}
-      empty={
-        query.currentData ? (
-          <Text variant="quiet">{t('tasks.noNotes')}</Text>
-        ) : (
-          <Waiting query={query} />
-        )
-      }
-    />
-  );
+  return <NoteList memberId={memberId} header={header} />;
 }

@@ -1,32 +1,52 @@
 import type { ReactNode } from 'react';
 import { UnreadAnnouncements } from '../../components/announcements/UnreadAnnouncements';
-import { Section } from '../../components/common/Section';
+import { Column } from '../../components/common/Layout';
+import { Loaded } from '../../components/common/Loaded';
+import { ClientRows } from '../../components/home/ClientRows';
 import { GettingStarted } from '../../components/home/GettingStarted';
 import { Invitations } from '../../components/home/Invitations';
+import { LookBack } from '../../components/home/LookBack';
+import { NeedsYou } from '../../components/home/NeedsYou';
 import { Shortcuts } from '../../components/home/Shortcuts';
-import { PendingLeave } from '../../components/leave/PendingLeave';
-import { OpenTasksCard } from '../../components/reminders/OpenTasksCard';
+import { TodayByList } from '../../components/home/TodayByList';
 import { StatusBoard } from '../../components/shifts/StatusBoard';
+import { byUrgency, progressOf } from '../../components/tasks/arrange';
+import { DayProgress } from '../../components/tasks/DayProgress';
 import { TaskList } from '../../components/tasks/TaskList';
 import { useWorkspace } from '../../contexts/workspace';
 import { useOwnLines } from '../../hooks/useOwnLines';
 import { useT } from '../../hooks/useStore';
+import { useOverviewQuery } from '../../services/api/summary';
 
+/** Answers "what needs me?" */
 export function ManagerHomeScreen(): ReactNode {
   const t = useT();
   const { forClients } = useWorkspace().workspace;
-  const ownLines = useOwnLines().currentData ?? [];
+  const query = useOverviewQuery();
+  const overview = query.currentData;
+  // A manager holds a copy of every on-shift task, and finds the other shifts' under Tasks.
+  const ownLines = (useOwnLines().currentData ?? []).filter(({ instance }) => instance.onDuty);
+
   const header = (
     <>
-      <GettingStarted />
-      <Invitations />
-      <PendingLeave />
-      <UnreadAnnouncements />
-      <OpenTasksCard />
-      {!forClients && <StatusBoard />}
-      <Shortcuts />
-      {ownLines.length > 0 && <Section title={t('home.yourTasks')} />}
+      {overview && (
+        <>
+          <GettingStarted {...overview} />
+          <NeedsYou overview={overview} />
+          <UnreadAnnouncements />
+          {!forClients && <TodayByList overview={overview} />}
+          <LookBack {...overview} />
+        </>
+      )}
+      {forClients ? <Loaded query={query}>{() => <ClientRows />}</Loaded> : <StatusBoard />}
+      <DayProgress title={t('home.yourTasks')} {...progressOf(ownLines)} />
     </>
   );
-  return <TaskList lines={ownLines} header={header} />;
+  const rest = (
+    <Column>
+      {overview?.hasTasks && overview.hasPeople && <Invitations />}
+      <Shortcuts />
+    </Column>
+  );
+  return <TaskList lines={ownLines} arrange={byUrgency} header={header} afterItems={rest} />;
 }

@@ -6,7 +6,6 @@ import { ListScreen } from '../../components/frames/ListScreen';
 import { MessageCard } from '../../components/reminders/MessageCard';
 import { useNoteSheet } from '../../components/tasks/useNoteSheet';
 import { useLinesOf } from '../../hooks/useLinesOf';
-import { useLive } from '../../hooks/useLive';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { useInboxInfiniteQuery, useMarkReadMutation } from '../../services/api/inbox';
 import { readNow } from '../../store/clock';
@@ -16,7 +15,7 @@ export function InboxScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const linesOf = useLinesOf();
   const { openSheet, sheet } = useNoteSheet();
-  const query = useInboxInfiniteQuery(undefined, useLive());
+  const query = useInboxInfiniteQuery();
   const [markRead] = useMarkReadMutation();
   const [openedAt] = useState(() => dispatch(readNow()));
   const pages = query.currentData?.pages;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isAnswered } from '@tikir/core/tasks/outcome';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -22,11 +23,11 @@ export function ReminderScreen({ ids = '', open }: { ids?: string; open?: 'note'
   const t = useT();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { member } = useWorkspace();
+  const membership = useWorkspace();
   const query = useOwnLines();
   const lines = query.currentData?.filter(({ instance }) => ids.includes(instance.id)) ?? [];
   const openIds = lines
-    .filter(({ instance }) => instance.state === 'open')
+    .filter(({ instance }) => !isAnswered(instance))
     .map(({ instance }) => instance.id);
   const { openSheet, sheet } = useNoteSheet();
   const [needsNote] = useState(open && lines[0]);
@@ -43,7 +44,7 @@ export function ReminderScreen({ ids = '', open }: { ids?: string; open?: 'note'
         label={t('queue.snooze')}
         icon={AlarmClock}
         look="soft"
-        onPress={() => dispatch(snooze(member, openIds)).then(navigation.goBack, showFailure)}
+        onPress={() => dispatch(snooze(membership, openIds)).then(navigation.goBack, showFailure)}
       />
     ) : (
       <Button

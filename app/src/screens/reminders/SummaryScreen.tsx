@@ -1,32 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { groupBy } from '@tikir/core/collections';
+import type { LateTask, PersonProgress, Summary } from '@tikir/core/contract/summary';
+import { hasNothingToSay } from '@tikir/core/reminders/summary';
+import { describeLate, summaryHeadline } from '@tikir/core/reminders/summaryText';
+import type { Translate } from '@tikir/core/text/translate';
+import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Caption } from '../../components/common/Caption';
+import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
+import { LinkCard } from '../../components/common/LinkCard';
 import { Loaded } from '../../components/common/Loaded';
+import { MenuGroup } from '../../components/common/MenuGroup';
+import { Section } from '../../components/common/Section';
+import { Touchable } from '../../components/common/Touchable';
 import { ListScreen } from '../../components/frames/ListScreen';
-import { BehindCard } from '../../components/reminders/BehindCard';
-import { SummaryHead } from '../../components/reminders/SummaryHead';
-import { useLive } from '../../hooks/useLive';
+import { DeliveryLogRow } from '../../components/reminders/DeliveryLogRow';
+import { ProblemCard, UnownedCard } from '../../components/summary/AttentionCards';
+import { RemindNowButton } from '../../components/summary/RemindNowButton';
+import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { useSummaryQuery } from '../../services/api/reminders';
+import { useSummaryQuery } from '../../services/api/summary';
+import { TOUCH_SIZE } from '../../theme/themes';
+
+function LateCard({ task }: { task: LateTask }): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const help = describeLate(t, task, useWorkspace().today);
+  return (
+    <LinkCard
+      icon={Clock}
+      tone="danger"
+      title={task.title}
+      help={help}
+      lines={3}
+      onPress={() => navigation.navigate('Task', { id: task.id })}
+    />
+  );
+}
+
+function PersonCard({ memberId, displayName, openCount: count }: PersonProgress): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const isSelf = useWorkspace().member.id === memberId;
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('Person', { id: memberId })}
+        style={styles.person}
+      >
+        <Caption title={displayName} help={t('reminders.openCount', { count })} />
+      </Touchable>
+      {!isSelf && (
+        <RemindNowButton memberId={memberId} name={displayName} label={t('reminders.remindNow')} />
+      )}
+    </Card>
+  );
+}
+
+/** It names things before it counts them, in the order of the summary message. */
+function entriesOf(t: Translate, summary: Summary): ReactElement[] {
+  const part = (title: string, entries: ReactElement[]): ReactElement[] =>
+    entries.length === 0 ? [] : [<Section key={title} title={title} />, ...entries];
+  const lateByList = [...groupBy(summary.late, ({ list }) => list)].flatMap(([list, tasks]) =>
+    part(
+      list ? `${t('messages.late')}: ${list}` : t('messages.late'),
+      tasks.map((task) => <LateCard key={task.id} task={task} />),
+    ),
+  );
+  return [
+    ...part(
+      t('messages.problems'),
+      summary.problems.map((problem) => <ProblemCard key={problem.id} problem={problem} />),
+    ),
+    ...part(
+      t('messages.unowned'),
+      summary.unowned.map((task) => <UnownedCard key={task.taskDefId} task={task} />),
+    ),
+    ...lateByList,
+    <Section key="totals" title={summaryHeadline(t, summary)} />,
+    ...summary.people.map((person) => <PersonCard key={person.memberId} {...person} />),
+  ];
+}
 
 export function SummaryScreen(): ReactNode {
   const t = useT();
   return (
-    <Loaded query={useSummaryQuery(undefined, useLive())}>
+    <Loaded query={useSummaryQuery()}>
       {(summary) => (
         <ListScreen
-          header={
-            summary.dueCount > 0 ? (
-              <SummaryHead summary={summary} />
-            ) : (
-              <EmptyState icon={Coffee} title={t('reminders.nothingDue')} />
-            )
+          items={hasNothingToSay(summary) ? [] : [...entriesOf(t, summary).entries()]}
+          keyOf={([place]) => String(place)}
+          render={([, entry]) => entry}
+          empty={<EmptyState icon={Coffee} title={t('reminders.nothingDue')} />}
+          afterItems={
+            <MenuGroup>
+              <DeliveryLogRow />
+            </MenuGroup>
           }
-          items={summary.people}
-          keyOf={({ memberId }) => memberId}
-          render={(person) => <BehindCard {...person} />}
         />
       )}
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 8 },
+  person: { flexGrow: 1, flexBasis: 96, minHeight: TOUCH_SIZE, justifyContent: 'center' },
+});

@@ -3,8 +3,11 @@ import { groupBy } from '@tikir/core/collections';
 import type { Task } from '@tikir/core/contract/tasks';
 import { matchesSearch } from '@tikir/core/text/letters';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Chip } from '../../components/common/Chip';
+import { Chips } from '../../components/common/Chips';
 import { Column, Row } from '../../components/common/Layout';
 import { NoMatches } from '../../components/common/NoMatches';
 import { Waiting } from '../../components/common/Waiting';
@@ -24,8 +27,8 @@ interface Entry {
   task?: Task;
 }
 
-function entriesOf(tasks: Task[], search: string): Entry[] {
-  return [...groupBy(tasks, (task) => task.list).values()].flatMap((list) => {
+function entriesOf(lists: Entry['list'][], search: string): Entry[] {
+  return lists.flatMap((list) => {
     const found = list.filter((task) => matchesSearch(`${task.title} ${task.list ?? ''}`, search));
     return found.length > 0 ? [{ list }, ...found.map((task) => ({ list, task }))] : [];
   });
@@ -37,10 +40,11 @@ export function AllTasksScreen(): ReactNode {
   const query = allOf({ tasks: useTasksQuery(), members: useMembersQuery() });
   const [search, setSearch] = useState('');
   const [isReordering, setIsReordering] = useState(false);
-  const tasks = query.currentData?.tasks.items ?? [];
+  const tasks = query.currentData?.tasks.items.filter(({ finished }) => !finished) ?? [];
+  const lists = [...groupBy(tasks, ({ list }) => list).values()];
   const members = query.currentData?.members.items ?? [];
 
-  const header = tasks.length > 1 && (
+  const tools = tasks.length > 1 && (
     <Row gap={8}>
       <Column fill>
         <SearchBox label={t('common.search')} value={search} onChange={setSearch} />
@@ -54,6 +58,25 @@ export function AllTasksScreen(): ReactNode {
       />
     </Row>
   );
+  const header = (
+    <>
+      <Chips>
+        <Chip
+          icon={ListPlus}
+          label={t('lists.newList')}
+          onPress={() => navigation.navigate('NewList')}
+        />
+        {tasks.length > 0 && (
+          <Chip
+            icon={Lightbulb}
+            label={t('library.title')}
+            onPress={() => navigation.navigate('Library')}
+          />
+        )}
+      </Chips>
+      {tools}
+    </>
+  );
   const whyEmpty = (): ReactElement => {
     if (!query.currentData) return <Waiting query={query} />;
     return tasks.length === 0 ? <FirstTask /> : <NoMatches />;
@@ -61,13 +84,13 @@ export function AllTasksScreen(): ReactNode {
 
   return (
     <ListScreen
-      items={entriesOf(tasks, tasks.length > 1 ? search : '')}
+      items={entriesOf(lists, tasks.length > 1 ? search : '')}
       keyOf={({ list, task }) => task?.id ?? `list ${list[0].list ?? ''}`}
       render={({ list, task }) =>
         task ? (
           <DefinitionRow task={task} list={list} members={members} isReordering={isReordering} />
         ) : (
-          <ListHeading list={list} />
+          <ListHeading list={list} lists={lists} isReordering={isReordering} />
         )
       }
       header={header}

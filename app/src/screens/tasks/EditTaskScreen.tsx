@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NewTask, Task } from '@tikir/core/contract/tasks';
+import type { NewTask } from '@tikir/core/contract/tasks';
 import { tidyRecurrence } from '@tikir/core/tasks/periods';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,6 +10,8 @@ import { Gone } from '../../components/common/Gone';
 import { Row } from '../../components/common/Layout';
 import { Waiting } from '../../components/common/Waiting';
 import { TaskForm } from '../../components/editor/TaskForm';
+import { useCloseSaved } from '../../hooks/useCloseSaved';
+import { useLeaveTask } from '../../hooks/useLeaveTask';
 import type { Saving } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import {
@@ -21,6 +23,8 @@ import {
 export function EditTaskScreen({ id }: { id: string }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
+  const leave = useLeaveTask();
+  const closeSaved = useCloseSaved();
   const query = useTasksQuery();
   const [changeTask] = useChangeTaskMutation();
   const [deleteTask, { isSuccess: isDeleted }] = useDeleteTaskMutation();
@@ -28,15 +32,17 @@ export function EditTaskScreen({ id }: { id: string }): ReactNode {
 
   // After the form has gone, so that it doesn't ask about unsaved changes to a deleted task.
   useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+    if (isDeleted) leave();
+  }, [isDeleted, leave]);
 
   const task = query.currentData?.items.find((one) => one.id === id);
   if (isDeleted) return null;
   if (!task) return query.currentData ? <Gone /> : <Waiting query={query} />;
   // A new frequency needs its day, even where that was left as the form offered it.
-  const save = (edited: NewTask, { changes }: Saving<NewTask>): Promise<Task> =>
-    changeTask({ id, ...changes, ...(changes.frequency && tidyRecurrence(edited)) }).unwrap();
+  const save = (edited: NewTask, { changes }: Saving<NewTask>): Promise<void> =>
+    changeTask({ id, ...changes, ...(changes.frequency && tidyRecurrence(edited)) })
+      .unwrap()
+      .then(closeSaved);
 
   return (
     <TaskForm task={task} save={save}>

@@ -1,10 +1,15 @@
+import type { Time } from '@tikir/core/calendar/workingDay';
+import type { NewTask } from '@tikir/core/contract/tasks';
 import type { ReactNode } from 'react';
 import { Loaded } from '../../components/common/Loaded';
-import { assigneesOf } from '../../components/editor/assignees';
 import { TaskForm } from '../../components/editor/TaskForm';
 import { allOf } from '../../hooks/loadable';
+import { useLeaveTask } from '../../hooks/useLeaveTask';
+import { useT } from '../../hooks/useStore';
+import type { Creation } from '../../services/api/api';
 import { useMembersQuery } from '../../services/api/members';
-import { useAddTaskMutation, useTasksQuery } from '../../services/api/tasks';
+import { useAddTasksMutation, useTasksQuery } from '../../services/api/tasks';
+import { showNotice } from '../../services/notices';
 
 export function NewTaskScreen({
   copyOf,
@@ -13,20 +18,28 @@ export function NewTaskScreen({
   copyOf?: string;
   memberId?: string;
 }): ReactNode {
-  const [addTask] = useAddTaskMutation();
+  const t = useT();
+  const leave = useLeaveTask();
+  const [addTasks] = useAddTasksMutation();
+
+  const save = async (
+    task: NewTask,
+    { times, actionId }: Creation<{ times: Time[] }>,
+  ): Promise<void> => {
+    const tasks =
+      times.length > 0 ? times.map((reminderTime) => ({ ...task, reminderTime })) : [task];
+    await addTasks({ tasks, actionId }).unwrap();
+    showNotice({ text: t('common.saved') });
+    leave();
+  };
+
   return (
     <Loaded query={allOf({ tasks: useTasksQuery(), members: useMembersQuery() })}>
-      {({ tasks, members }) => {
+      {({ tasks }) => {
         const model = tasks.items.find(({ id }) => id === copyOf) ?? {
           assigneeIds: memberId ? [memberId] : [],
         };
-        const assigneeIds = assigneesOf(model, members.items).map(({ id }) => id);
-        return (
-          <TaskForm
-            task={{ ...model, assigneeIds, id: undefined }}
-            save={(task, { actionId }) => addTask({ ...task, actionId }).unwrap()}
-          />
-        );
+        return <TaskForm task={{ ...model, id: undefined }} save={save} />;
       }}
     </Loaded>
   );

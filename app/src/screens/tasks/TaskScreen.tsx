@@ -1,37 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
+import { addDays } from '@tikir/core/calendar/days';
+import type { Instance } from '@tikir/core/contract/instances';
+import { takesRepliesOn } from '@tikir/core/tasks/judgeAction';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/common/Button';
 import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
 import { Waiting } from '../../components/common/Waiting';
 import { Screen } from '../../components/frames/Screen';
+import { ReadingsChart } from '../../components/notes/ReadingsChart';
 import { TaskHistory } from '../../components/tasks/TaskHistory';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useNoteSheet } from '../../components/tasks/useNoteSheet';
 import { useWorkspace } from '../../contexts/workspace';
 import { useLinesOf } from '../../hooks/useLinesOf';
-import { useLive } from '../../hooks/useLive';
 import { useOwnLines } from '../../hooks/useOwnLines';
 import { useT } from '../../hooks/useStore';
-import { useInstanceQuery } from '../../services/api/instances';
+import {
+  useInstanceQuery,
+  useInstancesQuery,
+  useMarkOpenedMutation,
+} from '../../services/api/instances';
+
+const CHART_DAYS = { daily: 30, weekly: 180, monthly: 365, once: 0 };
+
+function Readings({ taskDefId, memberId, dueDate, frequency }: Instance): ReactNode {
+  const query = useInstancesQuery({
+    taskDefId,
+    memberId,
+    from: addDays(dueDate, -CHART_DAYS[frequency]),
+    to: dueDate,
+  });
+  return <ReadingsChart instances={query.currentData?.items ?? []} />;
+}
 
 export function TaskScreen({ id }: { id: string }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
-  const { isManager } = useWorkspace();
+  const { isManager, today } = useWorkspace();
   const { openSheet, sheet } = useNoteSheet();
   const linesOf = useLinesOf();
-  const query = useInstanceQuery(id, useLive());
-  const detail = query.currentData;
+  const query = useInstanceQuery(id);
+  const [markOpened] = useMarkOpenedMutation();
+  const detail =
+    query.error && 'code' in query.error && query.error.code === 'not_found'
+      ? undefined
+      : query.currentData;
+
+  const hasProblem = isManager && detail?.history.some(({ isProblem }) => isProblem);
+  useEffect(() => {
+    if (hasProblem) void markOpened(id);
+  }, [hasProblem, id, markOpened]);
+
   // One's own current task shows at once, and with no network.
   const stored = useOwnLines().currentData?.find(({ instance }) => instance.id === id);
   const [line = stored] = linesOf(detail ? [detail] : []);
   const task = line?.task;
+  const reply = line && takesRepliesOn(line.instance, today) && (
+    <Button
+      label={t('notes.reply')}
+      icon={MessageSquare}
+      look="soft"
+      onPress={() => openSheet(line, 'reply')}
+    />
+  );
 
   return (
-    <Screen>
+    <Screen footer={reply}>
       {line && (
         <>
           <Text variant="quiet">{formatDayWithWeekday(t, line.instance.dueDate)}</Text>
@@ -47,17 +85,21 @@ export function TaskScreen({ id }: { id: string }): ReactNode {
           onPress={() => navigation.navigate('EditTask', { id: task.id })}
         />
       )}
-      {detail ? <TaskHistory steps={detail.history} /> : <Waiting query={query} />}
+      {detail ? <TaskHistory {...detail} /> : <Waiting query={query} />}
+      {detail?.reading && <Readings {...detail} />}
       {detail && detail.earlier.length > 0 && (
         <Section title={t('tasks.earlier')}>
-          {detail.earlier.map((instance) => (
-            <TaskRow
-              key={instance.id}
-              line={{ key: instance.id, instance }}
-              heading={formatDayWithWeekday(t, instance.dueDate)}
-              onOpen={openSheet}
-            />
-          ))}
+          {detail.earlier
+            .flatMap((instance) => linesOf([instance]))
+            .map((earlier) => (
+              <TaskRow
+                key={earlier.key}
+                line={earlier}
+                heading={formatDayWithWeekday(t, earlier.instance.dueDate)}
+                onOpen={openSheet}
+                hideNames
+              />
+            ))}
         </Section>
       )}
       {sheet}

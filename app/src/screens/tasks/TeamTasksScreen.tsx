@@ -1,20 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Row } from '../../components/common/Layout';
 import { NoMatches } from '../../components/common/NoMatches';
 import { Waiting } from '../../components/common/Waiting';
+import { byList } from '../../components/tasks/arrange';
 import { DayProgress } from '../../components/tasks/DayProgress';
 import { NO_FILTERS, passes } from '../../components/tasks/filters';
 import { FirstTask } from '../../components/tasks/FirstTask';
 import { TaskFilters } from '../../components/tasks/TaskFilters';
 import { TaskList } from '../../components/tasks/TaskList';
-import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
 import { useTeamLines } from '../../hooks/useTeamLines';
+import { useOverviewQuery } from '../../services/api/summary';
 import { useTasksQuery } from '../../services/api/tasks';
+import { TOUCH_SIZE } from '../../theme/themes';
+
+const SCREENFUL = 10;
 
 export function TeamTasksScreen(): ReactNode {
   const t = useT();
@@ -22,26 +27,24 @@ export function TeamTasksScreen(): ReactNode {
   const query = useTeamLines();
   const hasNoTasks = useTasksQuery().currentData?.items.length === 0;
   const [filters, setFilters] = useState(NO_FILTERS);
-  useRefetchOnReturn(query.refetch);
+  const overview = useOverviewQuery().currentData;
   const lines = query.currentData ?? [];
+
+  const shown = lines.filter((line) => passes(line, filters));
+
+  // A filter that leaves little to scroll would otherwise never reach the later pages.
+  const readOn = shown.length < SCREENFUL ? query.readMore : undefined;
+  useEffect(() => readOn?.(), [readOn]);
 
   const header = !hasNoTasks && (
     <>
-      <Row wrap gap={8}>
-        <Button
-          label={t('tasks.all')}
-          look="soft"
-          fill
-          onPress={() => navigation.navigate('AllTasks')}
+      {overview && (
+        <DayProgress
+          title={t('common.today')}
+          done={overview.doneCount}
+          total={overview.dueCount}
         />
-        <Button
-          label={t('library.title')}
-          look="soft"
-          fill
-          onPress={() => navigation.navigate('Library')}
-        />
-      </Row>
-      <DayProgress lines={lines} />
+      )}
       {lines.length > 0 && <TaskFilters filters={filters} onChange={setFilters} />}
     </>
   );
@@ -62,16 +65,34 @@ export function TeamTasksScreen(): ReactNode {
     );
   };
 
-  const add =
-    hasNoTasks && lines.length === 0
-      ? undefined
-      : { label: t('tasks.add'), onPress: () => navigation.navigate('NewTask') };
+  const footer = !hasNoTasks && (
+    <Row wrap gap={8}>
+      <Button
+        label={t('tasks.all')}
+        look="soft"
+        fill
+        onPress={() => navigation.navigate('AllTasks')}
+      />
+      <Button
+        label={t('tasks.add')}
+        fill
+        onPress={() => navigation.navigate('NewTask')}
+        style={styles.low}
+      />
+    </Row>
+  );
+
   return (
     <TaskList
-      lines={lines.filter((line) => passes(line, filters))}
+      lines={shown}
+      arrange={byList}
       header={header}
       empty={whyEmpty()}
-      add={add}
+      afterItems={hasNoTasks && lines.length > 0 ? <FirstTask /> : undefined}
+      footer={footer}
+      onEndReached={query.readMore}
     />
   );
 }
+
+const styles = StyleSheet.create({ low: { minHeight: TOUCH_SIZE } });

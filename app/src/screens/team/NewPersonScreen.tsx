@@ -5,16 +5,25 @@ import { SignInDetails } from '../../components/accounts/SignInDetails';
 import { UsernameField } from '../../components/accounts/UsernameField';
 import { AddFromBranchRow } from '../../components/branches/AddFromBranchRow';
 import { FormScreen } from '../../components/frames/FormScreen';
+import { ColleagueField } from '../../components/team/ColleagueField';
 import { NameField, RoleField, TemporaryPasswordField } from '../../components/team/PersonFields';
 import { suggestPassword } from '../../components/team/suggestPassword';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { useAddMemberMutation, useMembersQuery } from '../../services/api/members';
+import { useTakeOverTasksMutation, useTasksQuery } from '../../services/api/tasks';
 
 export function NewPersonScreen(): ReactNode {
   const t = useT();
   const [addMember] = useAddMemberMutation();
   const members = useMembersQuery().currentData?.items ?? [];
+  const [takeOverTasks] = useTakeOverTasksMutation();
+  const [modelId, setModelId] = useState('');
+  // Tasks for everyone, or for the shift, become theirs with no asking.
+  const givenByName = useTasksQuery().currentData?.items.filter(
+    ({ audience, finished }) => audience === 'people' && !finished,
+  );
+  const withTasks = new Set(givenByName?.flatMap(({ assigneeIds }) => assigneeIds));
   const [password] = useState(suggestPassword);
   const [suggestedUsername, setSuggestedUsername] = useState('');
   // Shown in the form's place, since a route of its own would put the password in an address.
@@ -24,6 +33,7 @@ export function NewPersonScreen(): ReactNode {
     initial: { displayName: '', username: '', password, role: 'employee' as Role },
     save: async (input, { actionId }) => {
       const member = await addMember({ ...input, actionId }).unwrap();
+      if (modelId) await takeOverTasks({ id: member.id, fromMemberId: modelId }).unwrap();
       setAdded({ member, password: input.password });
     },
   });
@@ -53,6 +63,12 @@ export function NewPersonScreen(): ReactNode {
       <UsernameField help={t('team.usernameHelp')} {...username} />
       <TemporaryPasswordField {...form.field('password')} />
       <RoleField {...form.field('role')} />
+      <ColleagueField
+        label={t('lists.sameTasksAs')}
+        people={members.filter(({ id }) => withTasks.has(id))}
+        value={modelId}
+        onChange={setModelId}
+      />
     </FormScreen>
   );
 }

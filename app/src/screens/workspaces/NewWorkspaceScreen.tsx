@@ -1,9 +1,11 @@
+import { settingsForClosing } from '@tikir/core/calendar/closingTime';
 import { findTimeZone } from '@tikir/core/calendar/workingDay';
 import { newWorkspaceSchema, WORKSPACE_DEFAULTS } from '@tikir/core/contract/workspaces';
 import { getCalendars } from 'expo-localization';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner } from '../../components/common/Banner';
+import { DateTimeField } from '../../components/fields/DateTimeField';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { WorkspaceFields } from '../../components/workspaces/WorkspaceFields';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -20,11 +22,13 @@ export function NewWorkspaceScreen(): ReactNode {
   const ownerName = useAppSelector(({ account }) => account.details?.ownerName);
   const [createWorkspace] = useCreateWorkspaceMutation();
   const timeZone = findTimeZone(getCalendars()[0].timeZone ?? '') ?? 'Europe/Istanbul';
+  const [closesAt, setClosesAt] = useState('');
   const form = useSchemaForm({
     schema: newWorkspaceSchema,
     initial: { name: '', timeZone, language, ...WORKSPACE_DEFAULTS },
     save: async (input, { actionId }) => {
-      const { id } = await createWorkspace({ ...input, actionId }).unwrap();
+      const closing = closesAt && !input.forClients ? settingsForClosing(closesAt) : {};
+      const { id } = await createWorkspace({ ...input, ...closing, actionId }).unwrap();
       await dispatch(refreshAccount());
       dispatch(workspaceChosen(id));
     },
@@ -37,6 +41,19 @@ export function NewWorkspaceScreen(): ReactNode {
         text={ownerName && t('accounts.ownerJoins', { name: ownerName })}
       />
       <WorkspaceFields form={form} />
+      {!form.values.forClients && (
+        <DateTimeField
+          mode="time"
+          label={t('accounts.closesAt')}
+          help={
+            closesAt
+              ? t('accounts.closingMeans', settingsForClosing(closesAt))
+              : t('accounts.closesAtHelp')
+          }
+          value={closesAt || null}
+          onChange={setClosesAt}
+        />
+      )}
     </FormScreen>
   );
 }

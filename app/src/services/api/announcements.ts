@@ -5,7 +5,16 @@ import type {
   UnreadAnnouncements,
 } from '@tikir/core/contract/announcements';
 import type { List } from '@tikir/core/contract/common';
-import { api, BY_CURSOR, creating, EVERY_READ, reading, writing, type Creation } from './api';
+import {
+  api,
+  BY_CURSOR,
+  creating,
+  EVERY_READ,
+  reading,
+  READS_OF_INBOX,
+  writing,
+  type Creation,
+} from './api';
 
 export const {
   useAnnouncementsInfiniteQuery,
@@ -21,9 +30,10 @@ export const {
       query: ({ pageParam }) => ({ url: '/announcements', params: { cursor: pageParam } }),
       providesTags: EVERY_READ,
     }),
-    unreadAnnouncements: build.query<UnreadAnnouncements, void>(
-      reading(() => ({ url: '/announcements/unread' })),
-    ),
+    unreadAnnouncements: build.query<UnreadAnnouncements, void>({
+      query: () => ({ url: '/announcements/unread' }),
+      providesTags: READS_OF_INBOX,
+    }),
     announcement: build.query<AnnouncementDetails, string>(
       reading((id) => ({ url: `/announcements/${id}` })),
     ),

@@ -67,7 +67,7 @@ export function reading<Input>(query: Query<Input>): { query: Query<Input>; prov
   return { query, providesTags: EVERY_READ };
 }
 
-/** A query that is also read again after each queued action, such as a tick, reaches the server. */
+/** A query that is also read again after each tick or other action: this phone's, or by the news anyone's. */
 export function readingActions<Input>(query: Query<Input>): {
   query: Query<Input>;
   providesTags: Tag[];

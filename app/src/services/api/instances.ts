@@ -1,12 +1,23 @@
 import type { List } from '@tikir/core/contract/common';
 import type { Instance, InstanceDetail, InstanceQuery } from '@tikir/core/contract/instances';
-import { api, readingActions } from './api';
+import { api, BY_CURSOR, readingActions, READS_OF_ACTIONS, READS_OF_INBOX } from './api';
 
-export const { useTeamTodayQuery, useInstancesQuery, useInstanceQuery } = api.injectEndpoints({
+export const {
+  useTeamTodayInfiniteQuery,
+  useMarkOpenedMutation,
+  useInstancesQuery,
+  useInstanceQuery,
+} = api.injectEndpoints({
   endpoints: (build) => ({
-    teamToday: build.query<List<Instance>, void>(
-      readingActions(() => ({ url: '/tasks/today', allPages: true })),
-    ),
+    teamToday: build.infiniteQuery<List<Instance>, void, string | null>({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ pageParam }) => ({ url: '/tasks/team', params: { cursor: pageParam } }),
+      providesTags: READS_OF_ACTIONS,
+    }),
+    markOpened: build.mutation<object, string>({
+      query: (id) => ({ method: 'POST', url: `/instances/${id}/opened` }),
+      invalidatesTags: [...READS_OF_ACTIONS, ...READS_OF_INBOX],
+    }),
     instances: build.query<List<Instance>, InstanceQuery>(
       readingActions((params) => ({ url: '/instances', params, allPages: true })),
     ),

@@ -7,7 +7,15 @@ import type {
   PendingCount,
   TakeBack,
 } from '@tikir/core/contract/leave';
-import { api, BY_CURSOR, creating, EVERY_READ, reading, writing, type Creation } from './api';
+import {
+  api,
+  BY_CURSOR,
+  creating,
+  EVERY_READ,
+  readingActions,
+  writing,
+  type Creation,
+} from './api';
 
 export const {
   useLeaveInfiniteQuery,
@@ -27,7 +35,9 @@ export const {
       }),
       providesTags: EVERY_READ,
     }),
-    pendingLeave: build.query<PendingCount, void>(reading(() => ({ url: '/leave/pending' }))),
+    pendingLeave: build.query<PendingCount, void>(
+      readingActions(() => ({ url: '/leave/pending' })),
+    ),
     requestLeave: build.mutation<Leave, Creation<NewLeave>>(creating('/leave')),
     approveLeave: build.mutation<Leave, string>(
       writing((id) => ({ method: 'POST', url: `/leave/${id}/approve` })),

@@ -1,16 +1,10 @@
 import type { List } from '@tikir/core/contract/common';
 import type { Member } from '@tikir/core/contract/members';
 import type { PushSetting } from '@tikir/core/contract/messages';
-import type {
-  DeliveryLogEntry,
-  DeliveryLogQuery,
-  Reach,
-  Summary,
-} from '@tikir/core/contract/reminders';
-import { api, reading, readingActions, writing } from './api';
+import type { DeliveryLogEntry, DeliveryLogQuery, Reach } from '@tikir/core/contract/reminders';
+import { api, reading, writing } from './api';
 
 export const {
-  useSummaryQuery,
   useReachQuery,
   useDeliveryLogQuery,
   useRemindNowMutation,
@@ -18,7 +12,6 @@ export const {
   useSetPushMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    summary: build.query<Summary, void>(readingActions(() => ({ url: '/reminders/summary' }))),
     reach: build.query<List<Reach>, void>(reading(() => ({ url: '/reminders/reach' }))),
     deliveryLog: build.query<List<DeliveryLogEntry>, DeliveryLogQuery>(
       reading((params) => ({ url: '/reminders/log', params, allPages: true })),

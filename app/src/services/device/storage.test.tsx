@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LIMITS } from '@tikir/core/limits';
+import { cafeWithTask } from '@tikir/dev/testing/cafe';
+import { createTestDevice } from '@tikir/dev/testing/device';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { agendaRead } from '../../store/agendas';
+import { restore, saveCopies } from '../../store/copies';
+import { signOut } from '../../store/signOut';
 import { storage } from './storage';
 
-const KEY = 'tikir.copy.agendas';
-const LONG_LIST = 'ş'.repeat(LIMITS.tasks * LIMITS.noteLength);
+const LONGEST_NOTE = 'ş'.repeat(LIMITS.noteLength);
 
 // The library's own mock, with the limit that Android puts on one entry.
 const readEntry = AsyncStorage.getItem.getMockImplementation();
@@ -16,16 +20,42 @@ AsyncStorage.getItem.mockImplementation(async (key) => {
   return entry;
 });
 
-test('a list of 4 MB is read back whole', async () => {
-  await storage.setItem(KEY, LONG_LIST);
+async function launch(phone) {
+  const { store } = phone.boot();
+  await store.dispatch(restore());
+  return store;
+}
 
-  expect((await storage.getItem(KEY)).length).toBe(LONG_LIST.length);
+/** A phone whose person has as many tasks as a workspace may, each with the longest texts. */
+async function phoneAtTheLimits() {
+  const { deniz } = await cafeWithTask();
+  const agenda = await deniz.get('/agenda');
+  const tasks = Array.from({ length: LIMITS.tasks }, (_, index) => ({
+    ...agenda.tasks[0],
+    id: `task-${index}`,
+    note: LONGEST_NOTE,
+    recentNotes: [LONGEST_NOTE, LONGEST_NOTE, LONGEST_NOTE],
+  }));
+  const phone = await createTestDevice({ as: deniz, storage });
+  const store = await launch(phone);
+  store.dispatch(agendaRead({ ...agenda, tasks }));
+  await store.dispatch(saveCopies());
+  return { phone, store };
+}
+
+test('a list at the stated limits is there at the next launch', async () => {
+  const { phone } = await phoneAtTheLimits();
+
+  const [agenda] = Object.values((await launch(phone)).getState().agendas);
+
+  expect(agenda.tasks.length).toBe(LIMITS.tasks);
 });
 
-test('a long list that is emptied leaves no file', async () => {
-  await storage.setItem(KEY, LONG_LIST);
+test('signing out leaves no file of that person’s lists', async () => {
+  const { store } = await phoneAtTheLimits();
 
-  await storage.setItem(KEY, '{}');
+  await store.dispatch(signOut());
+  await store.dispatch(saveCopies());
 
-  expect(new File(Paths.document, KEY).exists).toBe(false);
+  expect(new File(Paths.document, 'tikir.copy.agendas').exists).toBe(false);
 });

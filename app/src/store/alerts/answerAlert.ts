@@ -1,7 +1,7 @@
-import { todayAt } from '@tikir/core/calendar/workingDay';
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { taskActionSchema } from '@tikir/core/contract/instances';
-import { belongsTo } from '@tikir/core/tasks/instanceId';
 import { instancesOn } from '@tikir/core/tasks/instancesOn';
+import { splitReading } from '@tikir/core/tasks/readings';
 import type { AlertAnswer } from '../../services/device/alertTypes';
 import { workspaceChosen } from '../account';
 import { readNow } from '../clock';
@@ -33,35 +33,44 @@ export function answerAlert({
 }: AlertAnswer): Thunk<Promise<'answered' | 'needsNote' | 'notTheirs'>> {
   return async (dispatch, getState) => {
     const state = getState();
-    const member = selectMembership(state)?.member;
+    const membership = selectMembership(state);
     const { instanceIds, workspaceId } = subject;
     const [instanceId] = instanceIds;
+    if (membership?.workspace.id !== workspaceId) return 'notTheirs';
+    const { member } = membership;
     // A push may still come for the last person who used a shared phone.
-    if (member?.workspaceId !== workspaceId || (instanceId && !belongsTo(instanceId, member.id)))
-      return 'notTheirs';
+    if (subject.memberId && subject.memberId !== member.id) return 'notTheirs';
     if (button === 'open' || !instanceId) return 'answered';
 
     if (button === 'snooze') {
-      await dispatch(snooze(member, instanceIds, id));
+      await dispatch(snooze(membership, instanceIds, id));
       return 'answered';
     }
 
     // An old notification's task is no longer in the agenda. The server then says what became of it.
     const agenda = selectAgenda(state);
     const current = agenda
-      ? instancesOn(agenda, todayAt(agenda.workspace, dispatch(readNow())))
+      ? instancesOn(agenda, workingDayAt(agenda.workspace, dispatch(readNow())))
       : [];
     const instance = current.find((one) => one.id === instanceId);
     const task = agenda?.tasks.find((one) => one.id === instance?.taskDefId);
-    const note = taskActionSchema.safeParse({ note: typed }).data?.note ?? null;
-    if (!note && (button === 'note' || task?.noteRequired)) {
+    const text = taskActionSchema.safeParse({ note: typed }).data?.note ?? null;
+    const words = instance?.reading
+      ? splitReading(text ?? '', instance.reading.unit)
+      : { note: text, value: null, refusal: undefined };
+    const { note = null, value } = words;
+    if (words.refusal || (!text && button === 'note') || (!note && task?.noteRequired)) {
       if (typed) dispatch(draftTyped({ key: draftKey(instanceId, 'complete'), text: typed }));
       return 'needsNote';
     }
 
     const { title = body, taskDefId, periodKey } = instance ?? {};
     await dispatch(
-      enqueue(member, { kind: 'complete', instanceId, title, note, taskDefId, periodKey }, id),
+      enqueue(
+        member,
+        { kind: 'complete', instanceId, title, note, value, taskDefId, periodKey },
+        id,
+      ),
     );
     return 'answered';
   };

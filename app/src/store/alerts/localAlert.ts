@@ -12,7 +12,10 @@ export function selectClockErrorMin({ phone }: RootState): number {
   return Math.abs(minutes) > CLOCK_TOLERANCE_MIN ? minutes : 0;
 }
 
-function wordsOf(t: Translate, { kind, agenda, instances }: Alert): MessageText {
+function wordsOf(
+  t: Translate,
+  { kind, agenda, instances, workspaceCount: count }: Alert,
+): MessageText {
   const workspace = agenda.workspace.name;
   if (kind === 'reminder')
     return phoneReminderText(
@@ -20,7 +23,9 @@ function wordsOf(t: Translate, { kind, agenda, instances }: Alert): MessageText 
       workspace,
       instances.map(({ title }) => title),
     );
-  return { title: t('messages.summaryTitle', { workspace }), body: t('messages.phoneSummaryBody') };
+  const title =
+    count > 1 ? t('messages.summariesTitle', { count }) : t('messages.summaryTitle', { workspace });
+  return { title, body: t('messages.phoneSummaryBody') };
 }
 
 /** A planned alert as the system takes it. The system rings by the phone's clock, right or wrong. */
@@ -30,6 +35,11 @@ export function toLocalAlert(t: Translate, alert: Alert, clockErrorMin: number):
     id: `${kind}.${agenda.member.id}.${Date.parse(at)}`,
     at: addMinutes(at, -clockErrorMin),
     ...wordsOf(t, alert),
-    subject: { kind, workspaceId: agenda.workspace.id, instanceIds: instances.map(({ id }) => id) },
+    subject: {
+      kind,
+      workspaceId: agenda.workspace.id,
+      memberId: agenda.member.id,
+      instanceIds: instances.map(({ id }) => id),
+    },
   };
 }

@@ -1,13 +1,13 @@
-import { addMinutes, type Instant } from '@tikir/core/calendar/instants';
+import { addMinutes } from '@tikir/core/calendar/instants';
 import type { Membership } from '@tikir/core/contract/accounts';
 import type { Agenda } from '@tikir/core/contract/agenda';
-import { planAlerts } from '@tikir/core/reminders/phonePlan';
+import { planAlerts, planReportOf, type PhonePlan } from '@tikir/core/reminders/phonePlan';
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import isEqual from 'fast-deep-equal';
 import { callServer } from '../../services/api/callServer';
 import { readNow } from '../clock';
-import { agendasWithQueue } from '../queue/overlay';
-import { selectTranslate } from '../selectors';
+import { selectWithQueue } from '../queue/overlay';
+import { selectTranslate, selectWorkspaceId } from '../selectors';
 import type { RootState, Thunk } from '../types';
 import { warned } from '../warnings';
 import { selectClockErrorMin, toLocalAlert } from './localAlert';
@@ -21,11 +21,14 @@ export function ringsItself({ alerts, account }: RootState, { member }: Membersh
 }
 
 /** Tells the server, so that a manager can see whose phone has picked a reminder up. */
-function reportPlan({ workspace, revision }: Agenda, coversUntil: Instant | null): Thunk {
+function reportPlan(agenda: Agenda, plan: PhonePlan | null): Thunk {
   return async (dispatch, getState) => {
     const { alerts, session } = getState();
-    const workspaceId = workspace.id;
-    const report = { revision, coversUntil };
+    const workspaceId = agenda.workspace.id;
+    const report = { ...planReportOf(agenda, plan), turnedOff: alerts.permission === 'denied' };
+    const hasReminders = agenda.tasks.some(({ reminderTime }) => reminderTime);
+    // Or an owner of many branches would report to each on every launch.
+    if (!hasReminders && workspaceId !== selectWorkspaceId(getState())) return;
     if (!session.online || !session.signIn || isEqual(alerts.reported[workspaceId], report)) return;
 
     const { error } = await dispatch(
@@ -47,7 +50,9 @@ export function replan({ afresh = false } = {}): Thunk {
 
         const t = selectTranslate(state);
         const now = dispatch(readNow());
-        const agendas = agendasWithQueue(state, now);
+        const agendas = Object.values(state.agendas).map((agenda) =>
+          selectWithQueue(state)(agenda, now),
+        );
         const plan = planAlerts(
           agendas.filter((agenda) => ringsItself(state, agenda)),
           now,
@@ -64,7 +69,7 @@ export function replan({ afresh = false } = {}): Thunk {
         });
         await device.alerts.withdrawAbout(new Set(answered.map(({ id }) => id)));
         return agendas.map((agenda) =>
-          reportPlan(agenda, ringsItself(state, agenda) ? plan.coversUntil : null),
+          reportPlan(agenda, ringsItself(state, agenda) ? plan : null),
         );
       })
       .catch(() => {

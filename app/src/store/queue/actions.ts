@@ -1,7 +1,9 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { Time } from '@tikir/core/calendar/workingDay';
 import { TASK_ACTIONS, type TaskActionKind } from '@tikir/core/contract/instances';
+import type { RefusalCode } from '@tikir/core/contract/refusal';
 import { CLOCK_TAPS, type ClockTapKind } from '@tikir/core/contract/shifts';
+import { refusals } from '@tikir/core/text/catalogue';
 import type { Translate } from '@tikir/core/text/translate';
 
 export interface TaskIntent {
@@ -9,6 +11,8 @@ export interface TaskIntent {
   instanceId: string;
   title: string;
   note: string | null;
+  /** The reading, where it was typed in a field of its own. */
+  value?: number | null;
   taskDefId?: string;
   periodKey?: string;
 }
@@ -42,6 +46,7 @@ interface Envelope {
   at: Instant;
   /** Why the server refused it. Null while it waits to be sent. */
   refusal: string | null;
+  refusalCode?: string;
 }
 
 export type QueuedAction<Kind extends Intent = Intent> = Kind & Envelope;
@@ -56,8 +61,8 @@ export function isClockAction(action: QueuedAction): action is QueuedAction<Cloc
 
 export function requestOf(action: QueuedAction): { url: string; body: object } {
   if (isTaskAction(action)) {
-    const { kind, instanceId, note, taskDefId, periodKey } = action;
-    return { url: `/instances/${instanceId}/${kind}`, body: { note, taskDefId, periodKey } };
+    const { kind, instanceId, note, value, taskDefId, periodKey } = action;
+    return { url: `/instances/${instanceId}/${kind}`, body: { note, value, taskDefId, periodKey } };
   }
   if (isClockAction(action))
     return { url: `/shifts/${action.kind}`, body: { finishedAt: action.finishedAt } };
@@ -68,4 +73,12 @@ export function describeAction(t: Translate, action: QueuedAction): string {
   if (isClockAction(action) && action.finishTime)
     return t('queue.finishTime', { time: action.finishTime });
   return t(`queue.${action.kind}`, { title: isTaskAction(action) ? action.title : '' });
+}
+
+/** Why it was refused: in the reader's present language, or else as the server put it. */
+export function describeRefusal(
+  t: Translate,
+  { refusal, refusalCode = '' }: QueuedAction,
+): string | null {
+  return refusalCode in refusals ? t(`refusals.${refusalCode as RefusalCode}`) : refusal;
 }

@@ -8,7 +8,7 @@ import { selectRefused, selectWaiting } from './slice';
 
 const step = fc.record({
   task: fc.nat(1),
-  deed: fc.constantFrom('toggle', 'toggle', 'note'),
+  deed: fc.constantFrom('toggle', 'toggle', 'note', 'reply'),
   then: fc.constantFrom('hurry', 'wait', 'restart'),
 });
 const weather = fc.array(fc.constantFrom('fine', 'fine', 'fine', ...TROUBLES), {
@@ -20,7 +20,14 @@ test('through any bad network and restarts, each action takes effect once, in or
   const { owner, deniz } = await openCafe();
   let tasksMade = 0;
   const newInstance = async () =>
-    deniz.instance((await owner.addTask([deniz], { title: `Task ${tasksMade++}` })).title);
+    deniz.instance(
+      (
+        await owner.addTask([deniz], {
+          title: `Task ${tasksMade++}`,
+          reading: { unit: '°C', max: 5 },
+        })
+      ).title,
+    );
 
   const property = fc.asyncProperty(
     fc.array(step, { minLength: 6, maxLength: 14 }),
@@ -29,6 +36,7 @@ test('through any bad network and restarts, each action takes effect once, in or
       const tasks = [await newInstance(), await newInstance()].map((instance) => ({
         instance,
         isDone: false,
+        value: null,
         history: [],
       }));
       const refusedNotes = [];
@@ -39,9 +47,10 @@ test('through any bad network and restarts, each action takes effect once, in or
       for (const [number, { task: index, deed, then }] of steps.entries()) {
         const task = tasks[index];
         const toggle = task.isDone ? 'undo' : 'complete';
-        const kind = deed === 'note' ? 'note' : toggle;
+        const kind = deed === 'toggle' ? toggle : deed;
         const note = kind === 'undo' ? null : `note ${number}`;
-        await app.act(task.instance, kind, note);
+        await app.act(task.instance, kind, note, kind === 'complete' ? number : null);
+        if (deed === 'toggle') task.value = task.isDone ? null : number;
 
         if (kind === 'note' && !task.isDone) refusedNotes.push(note);
         else task.history.push([kind, note]);
@@ -55,8 +64,10 @@ test('through any bad network and restarts, each action takes effect once, in or
       }
       while (app.select(selectWaiting).length > 0) await app.dispatch(sendQueue());
 
-      for (const { instance, history } of tasks)
+      for (const { instance, history, value } of tasks) {
         expect(await historyOf(deniz, instance)).toEqual(history);
+        expect(await deniz.instance(instance.title)).toMatchObject({ value });
+      }
       expect(app.select(selectRefused).map(({ note }) => note)).toEqual(refusedNotes);
     },
   );

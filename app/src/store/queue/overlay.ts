@@ -1,17 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Instant } from '@tikir/core/calendar/instants';
-import { todayAt } from '@tikir/core/calendar/workingDay';
-import { groupBy } from '@tikir/core/collections';
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
+import { byId, groupBy } from '@tikir/core/collections';
 import type { Agenda } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
+import type { Shift, ShiftTimes } from '@tikir/core/contract/shifts';
 import { snoozeEnd } from '@tikir/core/reminders/ringing';
+import { afterTap, tapConflict, type ClockTap } from '@tikir/core/shifts/taps';
+import { isOnDuty } from '@tikir/core/tasks/duty';
 import { instancesOn } from '@tikir/core/tasks/instancesOn';
-import { conflictWith, outcomeAfter, type TaskAction } from '@tikir/core/tasks/outcome';
+import { judgeAction } from '@tikir/core/tasks/judgeAction';
+import { actionBy, type TaskAction } from '@tikir/core/tasks/outcome';
+import { takeStep } from '@tikir/core/tasks/takeStep';
 import { latestSnoozes } from '../agendas';
 import { newerOf } from '../confirmed';
-import { selectMemberships } from '../selectors';
+import { selectAgenda, selectMemberships } from '../selectors';
 import type { RootState } from '../types';
-import { isTaskAction } from './actions';
+import { isClockAction, isTaskAction } from './actions';
 import { selectWaiting } from './slice';
 
 // Screens show the server's data with the queue laid over it. Nothing is changed ahead of the
@@ -23,41 +28,78 @@ export interface ShownInstance extends Instance {
 }
 
 function layOver(instance: Instance, action: TaskAction): Instance {
-  return conflictWith(instance, action)
-    ? instance
-    : { ...instance, ...outcomeAfter(instance, action) };
+  // What the task demands was checked when the action was made.
+  const { step } = judgeAction(instance, [instance], action, { note: false, reading: false });
+  return (step && takeStep(instance, [instance], step, action)[0]) || instance;
 }
 
-/** A function that turns the server's copy of an instance into the one to show. */
+/** A function that turns any copy of an instance into the one to show: the newest known, with the queue over it. */
 export const selectOverlay = createSelector(
-  [selectWaiting, (state: RootState) => state.confirmed, selectMemberships],
-  (waiting, confirmed, memberships) => {
+  [selectWaiting, (state: RootState) => state.confirmed, selectAgenda, selectMemberships],
+  (waiting, confirmed, agenda, memberships) => {
     const actions = waiting.filter(isTaskAction).flatMap((action) => {
-      const actor = memberships.find(
-        ({ workspace }) => workspace.id === action.workspaceId,
-      )?.member;
-      return actor ? { ...action, actor } : [];
+      const membership = memberships.find(({ workspace }) => workspace.id === action.workspaceId);
+      return membership ? { ...actionBy(membership, action), instanceId: action.instanceId } : [];
     });
     const byInstance = groupBy(actions, (action) => action.instanceId);
+    const stored = byId(agenda?.instances ?? []);
 
     return (instance: Instance): ShownInstance => {
-      const newest = newerOf(instance, confirmed[instance.id]);
+      const newest = [stored.get(instance.id), confirmed[instance.id]].reduce(newerOf, instance);
       const queued = byInstance.get(instance.id);
       return queued ? { ...queued.reduce(layOver, newest), pending: true } : newest;
     };
   },
 );
 
-/** Every workspace's agenda as it will be once the queue has been sent. */
-export function agendasWithQueue(state: RootState, now: Instant): Agenda[] {
-  const snoozes = selectWaiting(state).flatMap((action) =>
-    action.kind === 'snooze'
-      ? action.instanceIds.map((instanceId) => ({ instanceId, dueAt: snoozeEnd(action.at) }))
-      : [],
+/** The agenda's shifts, with a later word on the latest one, and the taps that wait to be sent. */
+function shiftsWithTaps(
+  shifts: Agenda['shifts'],
+  latest: Shift | undefined,
+  taps: ClockTap[],
+): Agenda['shifts'] {
+  const earlier = shifts.filter(({ clockIn }) => latest && clockIn < latest.clockIn);
+  const tapped = taps.reduce<ShiftTimes[]>(
+    (known, tap) => {
+      const last = known.at(-1) ?? null;
+      if (tapConflict(last, tap)) return known;
+      return [...(tap.kind === 'clock-in' ? known : known.slice(0, -1)), afterTap(last, tap)];
+    },
+    latest ? [latest] : [],
   );
-  return Object.values(state.agendas).map((agenda) => ({
-    ...agenda,
-    instances: instancesOn(agenda, todayAt(agenda.workspace, now)).map(selectOverlay(state)),
-    snoozes: latestSnoozes([...agenda.snoozes, ...snoozes]),
-  }));
+  return [...earlier, ...tapped];
 }
+
+/** A function that makes a stored agenda what it will be once the queue has been sent. */
+export const selectWithQueue = createSelector(
+  [selectWaiting, selectOverlay, (state: RootState) => state.shifts],
+  (allWaiting, overlay, latestShifts) =>
+    (agenda: Agenda, now: Instant): Agenda => {
+      const { workspace } = agenda;
+      const today = workingDayAt(workspace, now);
+      const waiting = allWaiting.filter(({ workspaceId }) => workspaceId === workspace.id);
+      const shifts = shiftsWithTaps(
+        agenda.shifts,
+        latestShifts[workspace.id],
+        waiting.filter(isClockAction),
+      );
+      const snoozes = waiting.flatMap((action) => {
+        const dueAt = snoozeEnd(workspace, action.at);
+        return action.kind === 'snooze' && dueAt
+          ? action.instanceIds.map((instanceId) => ({ instanceId, dueAt }))
+          : [];
+      });
+      const instances = [
+        ...byId([...agenda.instances, ...instancesOn(agenda, today)]).values(),
+      ].map((instance) => ({
+        ...overlay(instance),
+        onDuty: isOnDuty(instance, { ...agenda, shifts }, { workspace, now, today }),
+      }));
+      return {
+        ...agenda,
+        shifts,
+        instances,
+        snoozes: latestSnoozes([...agenda.snoozes, ...snoozes]),
+      };
+    },
+);

@@ -2,7 +2,7 @@ import { cafeWithTask, STAFF_PASSWORD } from '@tikir/dev/testing/cafe';
 import { historyOf, phoneOf, run } from '@tikir/dev/testing/headlessApp';
 import { TROUBLES } from '@tikir/dev/testing/network';
 import { expect, test, vi } from 'vitest';
-import { refreshToday } from '../refresh';
+import { refreshOpenAgenda } from '../refresh';
 import { selectAgenda } from '../selectors';
 import { signInAsStaff } from '../signIn';
 import { signOut, tellOfSignOuts } from '../signOut';
@@ -37,8 +37,8 @@ test('a tick whose reply was lost leaves one record and no warning', async () =>
 test('a slow refresh does not untick a row', async () => {
   const { deniz } = await cafeWithTask();
   const { phone, app } = await phoneOf(deniz);
-  phone.network.set((path) => (path.startsWith('/tasks/today') ? 'holdsReply' : 'fine'));
-  const slowRefresh = app.dispatch(refreshToday());
+  phone.network.set((path) => (path === '/agenda' ? 'holdsReply' : 'fine'));
+  const slowRefresh = app.dispatch(refreshOpenAgenda());
   const release = await vi.waitUntil(() => phone.network.heldReplies[0], 10_000);
   await app.act(await deniz.instance(), 'complete');
   await app.dispatch(sendQueue());

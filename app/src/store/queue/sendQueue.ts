@@ -1,3 +1,6 @@
+import type { Instance } from '@tikir/core/contract/instances';
+import { isAnswered } from '@tikir/core/tasks/outcome';
+import type { TextKey } from '@tikir/core/text/translate';
 import { callServer, type CallError } from '../../services/api/callServer';
 import { saveCopies } from '../copies';
 import { refreshAgenda } from '../refresh';
@@ -5,6 +8,7 @@ import { selectTranslate } from '../selectors';
 import type { Thunk } from '../types';
 import { warned } from '../warnings';
 import { isTaskAction, requestOf, type QueuedAction, type TaskIntent } from './actions';
+import { readDeviceTimes } from './deviceTimes';
 import { actionConfirmed, selectWaiting, sendingFinished, sendingStalled } from './slice';
 import { dropAction, loadQueue, storeAction } from './storedQueue';
 
@@ -17,7 +21,13 @@ function giveWay(action: QueuedAction<TaskIntent>, { message }: CallError): Thun
   return async (dispatch, getState) => {
     const t = selectTranslate(getState());
     const beaten = t('queue.beaten', { title: action.title, message });
-    dispatch(warned(action.note ? `${beaten} ${t('queue.noteKept')}` : beaten));
+    dispatch(
+      warned(
+        action.note || typeof action.value === 'number'
+          ? `${beaten} ${t('queue.noteKept')}`
+          : beaten,
+      ),
+    );
     // Read first, so that the row goes from this tick to the colleague's without showing as open.
     await dispatch(refreshAgenda(action.workspaceId));
     await dispatch(saveCopies());
@@ -25,12 +35,26 @@ function giveWay(action: QueuedAction<TaskIntent>, { message }: CallError): Thun
   };
 }
 
+/** Says so when the server took an action into the history alone, because something later stands. */
+function tellIfOvertaken({ kind, title }: QueuedAction<TaskIntent>, reply: Instance): Thunk<void> {
+  return (dispatch, getState) => {
+    const t = selectTranslate(getState());
+    const tell = (message: TextKey): unknown =>
+      dispatch(warned(t('queue.beaten', { title, message: t(message) })));
+    if (kind === 'send-back' && reply.state === 'done') tell('queue.answeredSince');
+    if ((kind === 'complete' || kind === 'unable') && !isAnswered(reply))
+      tell('queue.sentBackSince');
+  };
+}
+
 /** Resolves to whether the action got its answer, good or bad, so that the next may follow. */
 function send(action: QueuedAction): Thunk<Promise<boolean>> {
-  return async (dispatch, _getState, { device }) => {
-    const { id: actionId, workspaceId, deviceTime } = action;
+  return async (dispatch) => {
+    const { id: actionId, workspaceId } = action;
+    const times = await dispatch(readDeviceTimes(action));
+    if (!times) return false;
     const request = requestOf(action);
-    const body = { ...request.body, deviceTime, sentAt: device.now() };
+    const body = { ...request.body, ...times };
     const { data, error } = await dispatch(
       callServer({ method: 'POST', url: request.url, body, workspaceId, actionId }),
     );
@@ -38,13 +62,16 @@ function send(action: QueuedAction): Thunk<Promise<boolean>> {
 
     if (!error) {
       dispatch(actionConfirmed({ action, reply: data }));
+      if (isTaskAction(action)) dispatch(tellIfOvertaken(action, data as Instance));
       // In this order, so that a crash in between repeats the action rather than forgets it.
       await dispatch(saveCopies());
       await dispatch(dropAction(action));
     } else if (error.code === 'already_done' && isTaskAction(action)) {
       await dispatch(giveWay(action, error));
     } else {
-      await dispatch(storeAction({ ...action, refusal: error.message }));
+      await dispatch(storeAction({ ...action, refusal: error.message, refusalCode: error.code }));
+      // A refusal suggests that something has changed which the phone doesn't know of.
+      await dispatch(refreshAgenda(workspaceId));
     }
     return true;
   };

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Note } from '@tikir/core/contract/notes';
+import { describeAnswer } from '@tikir/core/tasks/describeReading';
+import { takesRepliesOn } from '@tikir/core/tasks/judgeAction';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useWorkspace } from '../../contexts/workspace';
+import { useT } from '../../hooks/useStore';
+import { useWhen } from '../../hooks/useWhen';
+import { Button } from '../common/Button';
+import { Caption } from '../common/Caption';
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+interface Props {
+  note: Note;
+  onReply: (note: Note) => void;
+}
+
+export function NoteCard({ note, onReply }: Props): ReactNode {
+  const t = useT();
+  const when = useWhen();
+  const navigation = useNavigation();
+  const { today } = useWorkspace();
+  const { id, title, authorName, at, isProblem, value, periodEnd } = note;
+  const problem = isProblem && t(value === null ? 'tasks.unable' : 'notes.outOfRange');
+
+  return (
+    <Card tone={isProblem ? 'warning' : undefined} style={styles.card}>
+      <Touchable onPress={() => navigation.navigate('Task', { id })} style={styles.words}>
+        <Caption title={title} help={[problem, authorName, when(at)].filter(Boolean).join(' · ')} />
+        <Text numberOfLines={6}>{describeAnswer(t, note)}</Text>
+      </Touchable>
+      {takesRepliesOn({ periodEnd }, today) && (
+        <Button
+          label={t('notes.reply')}
+          spokenLabel={t('notes.replyTo', { title })}
+          look="plain"
+          onPress={() => onReply(note)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 0,
+    paddingVertical: 0,
+    paddingRight: 0,
+  },
+  words: { flex: 1, gap: 4, paddingVertical: 14 },
+});

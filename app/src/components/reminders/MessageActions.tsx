@@ -1,0 +1,54 @@
+import type { InboxMessage } from '@tikir/core/contract/messages';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
+import { useAppDispatch, useT } from '../../hooks/useStore';
+import { showFailure } from '../../services/notices';
+import { snooze } from '../../store/alerts/snooze';
+import { Button } from '../common/Button';
+import { Row } from '../common/Layout';
+import { RemindNowButton } from '../summary/RemindNowButton';
+import { isOwed } from '../tasks/describeLine';
+import type { TaskLine } from '../tasks/lines';
+
+/** What can be done about a message's open tasks: snooze one's own, or remind those who have them. */
+export function MessageActions({
+  message,
+  lines,
+}: {
+  message: InboxMessage;
+  lines: TaskLine[];
+}): ReactNode {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const open = useWorkspace();
+  const owed = lines.filter(({ instance }) => isOwed(instance, open.today));
+  if (owed.length === 0) return null;
+
+  if (message.kind === 'reminder') {
+    const ids = owed.map(({ instance }) => instance.id);
+    return (
+      <Button
+        label={t('queue.snooze')}
+        icon={AlarmClock}
+        look="soft"
+        onPress={() => dispatch(snooze(open, ids)).catch(showFailure)}
+      />
+    );
+  }
+  if (message.kind !== 'followUp') return null;
+  const holders = owed
+    .flatMap(({ people = [] }) => people)
+    .filter(({ instance }) => instance.onDuty && instance.memberId !== open.member.id);
+  const names = new Map(holders.map(({ name, instance }) => [instance.memberId, name]));
+  return (
+    <Row wrap gap={8}>
+      {[...names].slice(0, MOST_BUTTONS).map(([memberId, name]) => (
+        <RemindNowButton key={memberId} memberId={memberId} name={name} />
+      ))}
+    </Row>
+  );
+}
+
+/** The summary has a button for everyone. */
+const MOST_BUTTONS = 6;

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Problem, UnownedTask } from '@tikir/core/contract/summary';
+import { describeUnowned } from '@tikir/core/reminders/summaryText';
+import { describeAnswer } from '@tikir/core/tasks/describeReading';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useT } from '../../hooks/useStore';
+import { useWhen } from '../../hooks/useWhen';
+import { LinkCard } from '../common/LinkCard';
+
+export function ProblemCard({ problem }: { problem: Problem }): ReactNode {
+  const t = useT();
+  const when = useWhen();
+  const navigation = useNavigation();
+  const { id, title, displayName, at, value } = problem;
+  return (
+    <LinkCard
+      icon={TriangleAlert}
+      tone="warning"
+      title={`${title}: ${describeAnswer(t, problem)}`}
+      help={[t(value === null ? 'tasks.unable' : 'notes.outOfRange'), displayName, when(at)].join(
+        ' · ',
+      )}
+      lines={4}
+      onPress={() => navigation.navigate('Task', { id })}
+    />
+  );
+}
+
+export function UnownedCard({ task }: { task: UnownedTask }): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  return (
+    <LinkCard
+      icon={UserX}
+      tone="danger"
+      title={task.title}
+      help={[task.list, describeUnowned(t, task)].filter(Boolean).join(' · ')}
+      lines={2}
+      onPress={() =>
+        task.why === 'nobodyOnShift'
+          ? navigation.navigate('Schedule')
+          : navigation.navigate('EditTask', { id: task.taskDefId })
+      }
+    />
+  );
+}

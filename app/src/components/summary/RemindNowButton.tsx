@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useT } from '../../hooks/useStore';
+import { useReachQuery, useRemindNowMutation } from '../../services/api/reminders';
+import { showFailure, showNotice } from '../../services/notices';
+import { Button } from '../common/Button';
+
+export function RemindNowButton({
+  memberId,
+  name,
+  label,
+}: {
+  memberId: string;
+  name: string;
+  label?: string;
+}): ReactNode {
+  const t = useT();
+  const [remindNow, { isLoading }] = useRemindNowMutation();
+  const reach = useReachQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+  }).currentData?.items.find((person) => person.memberId === memberId);
+  // A phone that rings by itself can't be made to ring now, and the manager should know that.
+  const outcome =
+    reach?.push || reach?.telegram ? 'reminders.remindedNow' : 'reminders.remindedInApp';
+  const remind = (): void => {
+    remindNow({ memberId })
+      .unwrap()
+      .then(() => showNotice({ text: t(outcome, { name }) }), showFailure);
+  };
+  const named = `${t('reminders.remindNow')}: ${name}`;
+  return (
+    <Button
+      label={label ?? named}
+      spokenLabel={named}
+      look="soft"
+      busy={isLoading}
+      onPress={remind}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import type { ScreenTable } from '../../navigation/screenTable';
+import { NotesScreen } from './NotesScreen';
+
+export type NoteRoutes = { Notes: undefined };
+
+export const noteScreens: ScreenTable<NoteRoutes> = {
+  Notes: { component: NotesScreen, title: 'notes.notes', path: 'notes' },
+};
