@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, request as forward } from 'node:http';
+import { Agent, createServer, request as forward } from 'node:http';
 import { Client } from '../client/client';
 
 export const TROUBLES = ['down', 'losesReply', 'serverError', 'wifiLogin'] as const;
@@ -12,6 +12,7 @@ export async function startNetwork(serverUrl: string) {
 
   const answers: Promise<unknown>[] = [];
 
+  const agent = new Agent({ keepAlive: true });
   const proxy = createServer((request, reply) => {
     const condition = conditionFor(request.url);
     if (condition === 'down') return reply.destroy();
@@ -23,7 +24,7 @@ export async function startNetwork(serverUrl: string) {
 
     const onward = forward(
       serverUrl + request.url,
-      { method: request.method, headers: request.headers },
+      { method: request.method, headers: request.headers, agent },
       (answer) => {
         const pass = () => answer.pipe(reply.writeHead(answer.statusCode, answer.headers));
         if (condition === 'fine') return pass();
@@ -56,6 +57,8 @@ export async function startNetwork(serverUrl: string) {
       proxy.close();
       proxy.closeAllConnections();
       await Promise.all(answers);
+      // An answer that nobody read would keep its socket, and so the test process, alive.
+      agent.destroy();
     },
   };
 }
