@@ -37,5 +37,7 @@ export default {
   globalSetup: './dev/testing/phone/startServers.cjs',
   globalTeardown: './dev/testing/phone/stopServers.cjs',
   maxWorkers: 3,
+  // A worker grows with each file, and a large one ends too slowly for Jest, which then kills it.
+  workerIdleMemoryLimit: '500MB',
   testTimeout: 90_000,
 };
