@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { deviceTimesSchema, idSchema, instantSchema, requiredText } from './common';
 import { cellSchema } from './schedule';
-import { timeFiguresSchema, timeReportDaySchema } from './timeReport';
 
 /** Each is also its route, under `/shifts/`. */
 export const CLOCK_TAPS = ['clock-in', 'break/start', 'break/end', 'clock-out'] as const;
@@ -107,13 +106,3 @@ export type ShiftChanges = z.infer<typeof shiftChangesSchema>;
 
 export const voidingSchema = newShiftSchema.pick({ reason: true });
 export type Voiding = z.infer<typeof voidingSchema>;
-
-const timesheetDaySchema = timeReportDaySchema.extend({ shifts: z.array(shiftSchema) });
-export type TimesheetDay = z.infer<typeof timesheetDaySchema>;
-
-/** One person's part of the time report, with the shifts behind each day. */
-export const timesheetSchema = timeFiguresSchema.extend({
-  days: z.array(timesheetDaySchema),
-  voided: z.array(shiftSchema),
-});
-export type Timesheet = z.infer<typeof timesheetSchema>;

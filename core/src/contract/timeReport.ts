@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dayRangeSchema, idSchema } from './common';
 import { leaveSchema } from './leave';
+import { shiftSchema } from './shifts';
 
 export const timeReportQuerySchema = dayRangeSchema.safeExtend({ memberId: idSchema.optional() });
 export type TimeReportQuery = z.infer<typeof timeReportQuerySchema>;
@@ -57,3 +58,13 @@ export const timeReportSchema = z.object({
   people: z.array(timeReportPersonSchema),
 });
 export type TimeReport = z.infer<typeof timeReportSchema>;
+
+const timesheetDaySchema = timeReportDaySchema.extend({ shifts: z.array(shiftSchema) });
+export type TimesheetDay = z.infer<typeof timesheetDaySchema>;
+
+/** One person's part of the time report, with the shifts behind each day. */
+export const timesheetSchema = timeFiguresSchema.extend({
+  days: z.array(timesheetDaySchema),
+  voided: z.array(shiftSchema),
+});
+export type Timesheet = z.infer<typeof timesheetSchema>;

@@ -3,7 +3,7 @@ import { Refusal } from '../contract/refusal';
 import type { TaskReport } from '../contract/taskReport';
 import type { TimeReport } from '../contract/timeReport';
 import { LIMITS } from '../limits';
-import { countTimeLines } from '../shifts/countRange';
+import { countTimeLines } from './countRange';
 import { countAll } from './taskOverview';
 
 function checkLines(count: number): void {

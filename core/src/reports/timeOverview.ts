@@ -2,7 +2,7 @@ import { sumOf } from '../collections';
 import { LEAVE_TYPES } from '../contract/leave';
 import type { TimeFigures, TimeReport, TimeReportPerson } from '../contract/timeReport';
 import { totalOf } from '../shifts/countDay';
-import { countTimeLines } from '../shifts/countRange';
+import { countTimeLines } from './countRange';
 import { formatDuration } from '../text/format';
 import type { TextKey, Translate } from '../text/translate';
 import type { Figure, Overview, ReportTone } from './overview';

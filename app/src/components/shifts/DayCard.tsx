@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Shift, TimesheetDay } from '@tikir/core/contract/shifts';
+import type { Shift } from '@tikir/core/contract/shifts';
+import type { TimesheetDay } from '@tikir/core/contract/timeReport';
 import { toneOfFlags } from '@tikir/core/shifts/flags';
 import { formatSpan } from '@tikir/core/shifts/format';
 import { formatDayWithWeekday, formatDuration } from '@tikir/core/text/format';

@@ -1,6 +1,5 @@
 import { ascending } from '@tikir/core/collections';
-import type { Timesheet as TimesheetReply } from '@tikir/core/contract/shifts';
-import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
+import type { TimeReportQuery, Timesheet as TimesheetReply } from '@tikir/core/contract/timeReport';
 import { timeOffLines } from '@tikir/core/reports/timeLines';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import type { Translate } from '@tikir/core/text/translate';
@@ -9,7 +8,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useDayRange } from '../../hooks/useDayRange';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
-import { useTimesheetQuery } from '../../services/api/shifts';
+import { useTimesheetQuery } from '../../services/api/reports';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { Text } from '../common/Text';

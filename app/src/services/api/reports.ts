@@ -3,7 +3,7 @@ import type {
   TaskReport,
   TaskReportQuery,
 } from '@tikir/core/contract/taskReport';
-import type { TimeReport, TimeReportQuery } from '@tikir/core/contract/timeReport';
+import type { TimeReport, TimeReportQuery, Timesheet } from '@tikir/core/contract/timeReport';
 import { api, readingActions } from './api';
 
 export const {
@@ -11,6 +11,7 @@ export const {
   useItemisedTaskReportQuery,
   useTaskReportForPdfMutation,
   useTimeReportQuery,
+  useTimesheetQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     taskReport: build.query<TaskReport, TaskReportQuery>(
@@ -25,6 +26,9 @@ export const {
     }),
     timeReport: build.query<TimeReport, TimeReportQuery>(
       readingActions((params) => ({ url: '/reports/time', params })),
+    ),
+    timesheet: build.query<Timesheet, TimeReportQuery>(
+      readingActions((params) => ({ url: '/timesheet', params })),
     ),
   }),
 });

@@ -6,15 +6,12 @@ import type {
   Shift,
   ShiftChanges,
   ShiftDetail,
-  Timesheet,
   Voiding,
 } from '@tikir/core/contract/shifts';
-import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
 import { api, creating, readingActions, writing, type Creation } from './api';
 
 export const {
   useBoardQuery,
-  useTimesheetQuery,
   useShiftsToReviewQuery,
   useShiftQuery,
   useAddShiftMutation,
@@ -24,9 +21,6 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     board: build.query<List<BoardEntry>, void>(readingActions(() => ({ url: '/board' }))),
-    timesheet: build.query<Timesheet, TimeReportQuery>(
-      readingActions((params) => ({ url: '/timesheet', params })),
-    ),
     shiftsToReview: build.query<List<NamedShift>, void>(
       readingActions(() => ({ url: '/shifts/to-review' })),
     ),

@@ -3,9 +3,15 @@ import {
   taskReportQuerySchema,
   taskReportSchema,
 } from '@tikir/core/contract/taskReport';
+import {
+  timeReportQuerySchema,
+  timeReportSchema,
+  timesheetSchema,
+} from '@tikir/core/contract/timeReport';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { readItemisedTaskReport, readTaskReport } from './readTaskReport';
+import { readTimeReport, readTimesheet } from './readTimeReport';
 
 export function reportRoutes(api: Api, { db }: Services): void {
   // A tick that arrives between two queries must not set the totals, people and lines at odds.
@@ -23,5 +29,19 @@ export function reportRoutes(api: Api, { db }: Services): void {
     schema: { querystring: taskReportQuerySchema, response: { 200: itemisedTaskReportSchema } },
     handler: ({ caller, query }) =>
       snapshot.execute((trx) => readItemisedTaskReport(trx, caller.workspace.id, query)),
+  });
+
+  api.get('/timesheet', {
+    config: { access: 'member' },
+    schema: { querystring: timeReportQuerySchema, response: { 200: timesheetSchema } },
+    handler: ({ caller, query }) => readTimesheet(db, caller, query),
+  });
+
+  api.get('/reports/time', {
+    config: { access: 'manager' },
+    schema: { querystring: timeReportQuerySchema, response: { 200: timeReportSchema } },
+    // It is built field by field, so there is nothing to trim from its thousands of days.
+    serializerCompiler: () => JSON.stringify,
+    handler: ({ caller, query }) => readTimeReport(db, caller, query),
   });
 }

@@ -9,10 +9,8 @@ import {
   shiftChangesSchema,
   shiftDetailSchema,
   shiftSchema,
-  timesheetSchema,
   voidingSchema,
 } from '@tikir/core/contract/shifts';
-import { timeReportQuerySchema, timeReportSchema } from '@tikir/core/contract/timeReport';
 import { wholeList } from '../../db/pages';
 import { actionKeyOf, createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
@@ -21,7 +19,6 @@ import { addShift, confirmShift, correctShift, voidShift } from './correctShift'
 import { readBoard } from './readBoard';
 import { listShiftsToReview, readLatestShift, readShift } from './readShifts';
 import { tapClock } from './tapClock';
-import { readTimeReport, readTimesheet } from './timeReport';
 
 export function shiftRoutes(api: Api, services: Services): void {
   const { db } = services;
@@ -81,20 +78,6 @@ export function shiftRoutes(api: Api, services: Services): void {
     config: { access: 'manager' },
     schema: { params: idParamsSchema, body: voidingSchema, response: { 200: shiftSchema } },
     handler: ({ caller, params, body }) => voidShift(services, caller, params.id, body),
-  });
-
-  api.get('/timesheet', {
-    config: { access: 'member' },
-    schema: { querystring: timeReportQuerySchema, response: { 200: timesheetSchema } },
-    handler: ({ caller, query }) => readTimesheet(db, caller, query),
-  });
-
-  api.get('/reports/time', {
-    config: { access: 'manager' },
-    schema: { querystring: timeReportQuerySchema, response: { 200: timeReportSchema } },
-    // It is built field by field, so there is nothing to trim from its thousands of days.
-    serializerCompiler: () => JSON.stringify,
-    handler: ({ caller, query }) => readTimeReport(db, caller, query),
   });
 
   api.get('/board', {

@@ -1,7 +1,7 @@
 import type { Day } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
 import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
-import type { TimeRecords, UnclaimedHours } from '@tikir/core/shifts/countRange';
+import type { TimeRecords, UnclaimedHours } from '@tikir/core/reports/countRange';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';

@@ -1,16 +1,15 @@
 import { daysBetween } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { Timesheet } from '@tikir/core/contract/shifts';
-import type { TimeReport, TimeReportQuery } from '@tikir/core/contract/timeReport';
+import type { TimeReport, TimeReportQuery, Timesheet } from '@tikir/core/contract/timeReport';
 import { LIMITS } from '@tikir/core/limits';
-import { countRange, countTimeLines } from '@tikir/core/shifts/countRange';
+import { countRange, countTimeLines } from '@tikir/core/reports/countRange';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { listMembers } from '../members/queries';
 import { whoseRows } from '../members/scope';
-import { selectCountedShifts, type CountedShiftsQuery } from './countedShifts';
-import { toShift, toVoidedShift } from './queries';
+import { selectCountedShifts, type CountedShiftsQuery } from '../shifts/countedShifts';
+import { toShift, toVoidedShift } from '../shifts/queries';
 import { readTimeOff } from './readTimeOff';
 
 function selectAsked(db: Database, caller: Caller, asked: TimeReportQuery): CountedShiftsQuery {

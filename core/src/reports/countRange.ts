@@ -4,9 +4,9 @@ import type { Calendar } from '../calendar/workingDay';
 import { ascending, groupBy, sumOf } from '../collections';
 import type { LeaveType } from '../contract/leave';
 import type { TimeFigures } from '../contract/timeReport';
-import { countDay, totalOf, type CountedShift } from './countDay';
-import { slotSpan, type DayHours } from './slots';
-import { minuteOf } from './times';
+import { countDay, totalOf, type CountedShift } from '../shifts/countDay';
+import { slotSpan, type DayHours } from '../shifts/slots';
+import { minuteOf } from '../shifts/times';
 
 /** Scheduled hours to which no shift belongs, with the ended shifts of the days around them. */
 export interface UnclaimedHours extends DayHours {
