@@ -7,8 +7,8 @@ import type { PushGateway } from './gateways/push';
 import type { TelegramGateway } from './gateways/telegram';
 
 /** Everything outside the process, or slow by design. An entry point builds these and hands them in. */
-export interface Services {
-  db: Database;
+export interface Services<Db extends Database = Database> {
+  db: Db;
   clock: Clock;
   log: Logger;
   identity: IdentityGateway;

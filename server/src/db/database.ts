@@ -1,12 +1,20 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Transaction as KyselyTransaction,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { openPool, type DatabaseTimeouts } from './pool';
 import { PreparingClient } from './prepared';
 import type { Tables } from './tables';
 
-/** The pool, or a transaction on it. */
+/** For work that is right with or without a transaction around it. */
 export type Database = Kysely<Tables>;
+
+/** For work that takes locks, or whose statements must be stored together. The pool won't do. */
+export type Transaction = KyselyTransaction<Tables>;
 
 // Rows come back as the API writes them: days and instants as strings, and counts as numbers.
 const types = new pg.TypeOverrides();

@@ -1,9 +1,9 @@
-import type { Database } from './database';
+import type { Database, Transaction } from './database';
 
 /** Runs the work in a transaction: a new one, or the one that `db` already is. */
 export function inTransaction<Result>(
   db: Database,
-  work: (trx: Database) => Promise<Result>,
+  work: (trx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return db.isTransaction ? work(db) : db.transaction().execute(work);
+  return db.isTransaction ? work(db as Transaction) : db.transaction().execute(work);
 }

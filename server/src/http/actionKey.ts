@@ -1,6 +1,6 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { FastifyRequest } from 'fastify';
-import type { Database } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { hashToken } from '../features/accounts/tokens';
 import { runOnce, type ActionKey } from '../features/actions/runOnce';
 
@@ -29,7 +29,7 @@ export function formKeyOf(request: FastifyRequest): ActionKey | null {
 export function createOnce<Result extends object>(
   db: Database,
   request: FastifyRequest,
-  create: (trx: Database) => Promise<Result>,
+  create: (trx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return runOnce(db, request.caller, formKeyOf(request), create);
 }

@@ -1,5 +1,6 @@
 import type { PasswordChange } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
+import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import { runOnce, type ActionKey } from '../actions/runOnce';
 import type { Session } from './identify';
@@ -8,7 +9,7 @@ import { endSessions } from './sessions';
 import { forgiveAttempt, takeAttempt, type Attempt } from './signInAttempts';
 
 async function replacePassword(
-  services: Services,
+  services: Services<Transaction>,
   { userId, tokenHash }: Session,
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { MemberRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
 import { followMemberActivity } from '../tasks/followMemberActivity';
@@ -13,7 +13,7 @@ import { dropUnusedLogins } from './dropUnusedLogins';
 import { endSessions } from './sessions';
 
 /** Their row stays, deactivated, because the workspace's history names them. */
-async function leaveWorkspace(trx: Database, member: MemberRow, now: Instant): Promise<void> {
+async function leaveWorkspace(trx: Transaction, member: MemberRow, now: Instant): Promise<void> {
   const current = await startRevision(trx, member.workspaceId, now);
   await trx.updateTable('members').set({ active: false }).where('id', '=', member.id).execute();
   await forgetChats(trx, 'id', member.id);

@@ -1,8 +1,8 @@
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
 
 /** Of these users, deletes those with no workspace left. An owner's account outlives their last. */
-export async function dropUnusedLogins(trx: Database, userIds: string[]): Promise<void> {
+export async function dropUnusedLogins(trx: Transaction, userIds: string[]): Promise<void> {
   // Locked first, so that of two deletions at once the second sees what the first one left.
   const logins = await trx
     .selectFrom('users')

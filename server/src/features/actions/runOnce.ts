@@ -1,6 +1,6 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
 import { columns, prepared, type Given } from '../../db/prepared';
 
@@ -29,7 +29,7 @@ export function runOnce<Result extends object>(
   db: Database,
   actor: Actor,
   key: ActionKey | null,
-  act: (trx: Database) => Promise<Result>,
+  act: (trx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   if (!key) return inTransaction(db, act);
   const whose = 'member' in actor ? { memberId: actor.member.id } : { userId: actor.userId };

@@ -1,4 +1,5 @@
 import type { AnnouncementDetails, NewAnnouncement } from '@tikir/core/contract/announcements';
+import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { listMembers } from '../members/queries';
@@ -6,9 +7,8 @@ import { shareChecklists } from '../workspaces/locks';
 import { findAnnouncement } from './findAnnouncement';
 import { sendAnnouncement } from './sendAnnouncement';
 
-/** Call it with a transaction as `services.db`. */
 export async function postAnnouncement(
-  services: Services,
+  services: Services<Transaction>,
   caller: Caller,
   { body }: NewAnnouncement,
 ): Promise<AnnouncementDetails> {

@@ -1,5 +1,6 @@
 import { addMinutes, MINUTES_IN_DAY } from '@tikir/core/calendar/instants';
 import type { Announcement } from '@tikir/core/contract/announcements';
+import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import type { WorkspaceNow } from '../accounts/identify';
 import { sendMessages, type Draft } from '../messages/sendMessages';
@@ -8,9 +9,9 @@ const DAYS_WORTH_CATCHING_UP = 7;
 
 type News = Pick<Announcement, 'id' | 'body'> & { authorName: string };
 
-/** Adds people to its audience, and tells them. Call it with a transaction as `services.db`. */
+/** Adds people to its audience, and tells them. */
 export async function sendAnnouncement(
-  services: Services,
+  services: Services<Transaction>,
   current: WorkspaceNow,
   { id, body, authorName }: News,
   memberIds: string[],
@@ -34,7 +35,7 @@ export async function sendAnnouncement(
 
 /** Gives someone who joins or comes back what they missed lately. Call it inside `reviseWorkspace`. */
 export async function sendRecentAnnouncements(
-  services: Services,
+  services: Services<Transaction>,
   current: WorkspaceNow,
   memberId: string,
 ): Promise<void> {

@@ -6,11 +6,11 @@ import { ID_TAIL_LENGTH, instanceIdPrefix } from '@tikir/core/tasks/instanceId';
 import { askedBy } from '@tikir/core/tasks/newInstance';
 import { periodOn, periodStart } from '@tikir/core/tasks/periods';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 
 /** Makes the instances of the periods that hold `day` and began after `lastOpened`. */
 export async function generateInstances(
-  trx: Database,
+  trx: Transaction,
   workspace: Workspace,
   tasks: Definition[],
   { day, lastOpened }: Record<'day' | 'lastOpened', Day>,

@@ -2,7 +2,7 @@ import { addDays, eachDay, laterDay } from '@tikir/core/calendar/days';
 import { addMinutes, type Instant } from '@tikir/core/calendar/instants';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { LIMITS } from '@tikir/core/limits';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import type { WorkspaceRow } from '../../db/tables/accounts';
 import type { WorkspaceNow } from '../accounts/identify';
 import { settleInstances } from '../instances/settleInstances';
@@ -15,7 +15,7 @@ import { reopenDay } from './reopenDay';
 /** Two servers' clocks may differ by this much without taking a workspace back and forth over midnight. */
 export const CLOCK_SLACK_MIN = 10;
 
-async function openDays(trx: Database, current: WorkspaceNow): Promise<void> {
+async function openDays(trx: Transaction, current: WorkspaceNow): Promise<void> {
   const { workspace, now, today } = current;
   const tasks = await liveTasks(trx, workspace.id).selectAll().execute();
   const firstDay = laterDay(addDays(workspace.openedDay, 1), addDays(today, -LIMITS.catchUpDays));
@@ -36,7 +36,7 @@ async function openDays(trx: Database, current: WorkspaceNow): Promise<void> {
 
 /** Takes a workspace, whose checklists are locked, to the day that its clock and settings say. */
 export async function moveToToday(
-  trx: Database,
+  trx: Transaction,
   workspace: WorkspaceRow,
   now: Instant,
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import { dayEnd } from '@tikir/core/calendar/workingDay';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { isListed } from '../instances/conditions';
 import { settleInstances } from '../instances/settleInstances';
@@ -9,7 +9,7 @@ import { reapplyTasks } from '../tasks/saveEdits';
 
 /** Running periods end by the present calendar, though never in the past. Ended ones are left alone. */
 export async function retimePeriodEnds(
-  trx: Database,
+  trx: Transaction,
   { workspace, today, now }: WorkspaceNow,
 ): Promise<void> {
   const periods = await trx
@@ -29,7 +29,7 @@ export async function retimePeriodEnds(
   }
 }
 
-async function reopenInstances(trx: Database, current: WorkspaceNow): Promise<void> {
+async function reopenInstances(trx: Transaction, current: WorkspaceNow): Promise<void> {
   const { workspace, now, today } = current;
   // A later period's are withdrawn, which hides them until their day is opened again.
   await sql`
@@ -47,7 +47,7 @@ async function reopenInstances(trx: Database, current: WorkspaceNow): Promise<vo
 
 /** Later days' reminders and summaries count as unsent. What has rung today does not ring again. */
 async function rewindReminders(
-  trx: Database,
+  trx: Transaction,
   { workspace, now, today }: WorkspaceNow,
 ): Promise<void> {
   await sql`
@@ -71,7 +71,7 @@ async function rewindReminders(
 }
 
 /** Goes back to a day that was closed too soon, by a wrong zone or a wrong clock. Answers stay on their day. */
-export async function reopenDay(trx: Database, current: WorkspaceNow): Promise<void> {
+export async function reopenDay(trx: Transaction, current: WorkspaceNow): Promise<void> {
   await rewindReminders(trx, current);
   await reopenInstances(trx, current);
   await spreadToEveryone(trx, current);

@@ -7,7 +7,7 @@ import { judgeAction } from '@tikir/core/tasks/judgeAction';
 import { asSeenBy, isKeptFromOthers } from '@tikir/core/tasks/privacy';
 import { takeStep } from '@tikir/core/tasks/takeStep';
 import { refusals } from '@tikir/core/text/catalogue';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
@@ -22,7 +22,7 @@ import { tellOfStep } from './tellOfStep';
 type Result = { instance: Instance } | { beatenBy: string };
 
 async function lockNamedInstance(
-  trx: Database,
+  trx: Transaction,
   caller: Caller,
   request: ActionRequest,
 ): Promise<LockedInstance> {
@@ -42,7 +42,11 @@ function setApart(locked: LockedInstance): LockedInstance {
   return { ...locked, instance, group: [instance] };
 }
 
-async function act(services: Services, caller: Caller, request: ActionRequest): Promise<Result> {
+async function act(
+  services: Services<Transaction>,
+  caller: Caller,
+  request: ActionRequest,
+): Promise<Result> {
   const trx = services.db;
   await shareChecklists(trx, { workspaceId: caller.workspace.id });
   const stored = await lockNamedInstance(trx, caller, request);

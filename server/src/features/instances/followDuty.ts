@@ -3,14 +3,14 @@ import { unique } from '@tikir/core/collections';
 import { isOnDuty } from '@tikir/core/tasks/duty';
 import { lateFrom } from '@tikir/core/tasks/standing';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { readAttendance } from '../absences/readAttendance';
 import type { WorkspaceNow } from '../accounts/identify';
 import { lastsUntil } from './conditions';
 
 /** Stores whose the on-shift instances are, of those that last until `since` or later. */
 export async function followDuty(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   since: Day,
   only: RawBuilder<boolean>,

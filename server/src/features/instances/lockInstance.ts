@@ -1,7 +1,7 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { Instance } from '@tikir/core/contract/instances';
 import { sql, type Selectable } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { INSTANCE_COLUMNS } from './queries';
@@ -40,7 +40,7 @@ const lockGroup = prepared((db, given: Given<Record<'workspaceId' | 'id', string
 
 /** Locks an instance and its group. They are locked in one order, so ticks that arrive together take turns. */
 export async function lockInstance(
-  trx: Database,
+  trx: Transaction,
   workspaceId: string,
   id: string,
 ): Promise<LockedInstance | null> {

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { dayEnd, workingDayAt } from '@tikir/core/calendar/workingDay';
 import { byId } from '@tikir/core/collections';
 import type { Instance } from '@tikir/core/contract/instances';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { upsertMany } from '../../db/insertMany';
 import type { WorkspaceNow } from '../accounts/identify';
 
@@ -16,7 +16,7 @@ export function changedAmong(instances: Instance[], stored: Instance[]): Instanc
 
 /** Stores what core's rules made of some instances. The caller holds their locks. */
 export async function saveInstances(
-  trx: Database,
+  trx: Transaction,
   { workspace }: WorkspaceNow,
   instances: Instance[],
 ): Promise<void> {

@@ -3,7 +3,7 @@ import { reopened } from '@tikir/core/tasks/editInstance';
 import { isAnswered, type TaskAction } from '@tikir/core/tasks/outcome';
 import { reportsProblem } from '@tikir/core/tasks/takeStep';
 import { sql, type Insertable } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { columns, prepared, type Given } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import type { Caller } from '../accounts/identify';
@@ -42,7 +42,7 @@ function filedUnder({ instance, group }: LockedInstance, { actor }: TaskAction):
 
 /** Those that lost their answer may be over by now, or another shift's. Returns the named one as it then is. */
 async function settleReopened(
-  trx: Database,
+  trx: Transaction,
   caller: Caller,
   instance: Instance,
   ids: string[],
@@ -56,7 +56,7 @@ async function settleReopened(
 }
 
 async function noteActivity(
-  trx: Database,
+  trx: Transaction,
   { member }: Caller,
   { kind, day }: TaskAction,
 ): Promise<void> {
@@ -70,7 +70,7 @@ async function noteActivity(
 
 /** Adds a step to the history, and stores what it made of the instance and its group. */
 export async function saveStep(
-  trx: Database,
+  trx: Transaction,
   caller: Caller,
   locked: LockedInstance,
   { step, action, after }: { step: HistoryStep['kind']; action: TaskAction; after: Instance[] },

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '@tikir/core/calendar/days';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { spreadNews } from '../news/spreadNews';
 import { followDuty } from './followDuty';
@@ -12,7 +12,7 @@ import { followDuty } from './followDuty';
  * shift, `answerable` says whose miss it is.
  */
 async function closePeriods(
-  trx: Database,
+  trx: Transaction,
   workspaceId: string,
   since: Day,
   only: RawBuilder<boolean>,
@@ -41,7 +41,7 @@ async function closePeriods(
 
 /** Works out again whose some instances are, and how those that have ended count. */
 export async function settleInstances(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   since: Day,
   only: RawBuilder<boolean> = sql`true`,
@@ -52,7 +52,7 @@ export async function settleInstances(
 
 /** Call it inside `reviseWorkspace` when these people's hours or absences have changed from a day on. */
 export async function followAbsences(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   memberIds: string[],
   from: Day,
@@ -63,7 +63,7 @@ export async function followAbsences(
 
 /** Call it, holding the checklists' lock, when a person's shifts have changed from a day on. */
 export async function followShifts(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   memberId: string,
   from: Day,

@@ -3,7 +3,7 @@ import type { HistoryStep, Instance } from '@tikir/core/contract/instances';
 import { wordsText } from '@tikir/core/reminders/wording';
 import { isAnswered, isDoneByColleague, type TaskAction } from '@tikir/core/tasks/outcome';
 import { reportsProblem } from '@tikir/core/tasks/takeStep';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
@@ -52,7 +52,7 @@ async function whoHearsReply(
 
 /** Tells those whom a send-back, a problem or a reply concerns. `locked` is from before the step. */
 export async function tellOfStep(
-  services: Services,
+  services: Services<Transaction>,
   caller: Caller,
   locked: LockedInstance,
   { step, action }: { step: HistoryStep['kind']; action: TaskAction },

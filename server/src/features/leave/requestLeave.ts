@@ -3,7 +3,7 @@ import type { Leave, NewLeave } from '@tikir/core/contract/leave';
 import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
 import { LIMITS } from '@tikir/core/limits';
 import type { Insertable } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
 import type { Tables } from '../../db/tables';
 import type { Services } from '../../services';
@@ -17,7 +17,7 @@ import { REQUESTER_NAME } from './queries';
 import { tellOfLeave } from './tellOfLeave';
 
 function insertLeave(
-  trx: Database,
+  trx: Transaction,
   leave: Insertable<Tables['leaveRequests']>,
   ifOverlapping: RefusalCode,
 ): Promise<Leave> {
@@ -31,7 +31,10 @@ function insertLeave(
     .executeTakeFirstOrThrow(() => new Refusal(ifOverlapping));
 }
 
-async function checkDailyLimit(trx: Database, { workspace, member, today }: Caller): Promise<void> {
+async function checkDailyLimit(
+  trx: Transaction,
+  { workspace, member, today }: Caller,
+): Promise<void> {
   // Locked, so that requests sent together are counted one by one.
   await lockWorkspaceRow(trx, workspace.id);
   const { count } = await trx

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '@tikir/core/calendar/days';
 import type { Decline, Leave, LeaveState, TakeBack } from '@tikir/core/contract/leave';
 import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
@@ -25,7 +25,7 @@ const WRONG_STATES: Record<LeaveState, RefusalCode> = {
   cancelled: 'leave_already_cancelled',
 };
 
-async function lockLeave(trx: Database, reach: Reach, mustBe: LeaveState): Promise<Leave> {
+async function lockLeave(trx: Transaction, reach: Reach, mustBe: LeaveState): Promise<Leave> {
   // Locked, so that of a decision and a cancellation arriving together the second is refused.
   const leave = await trx
     .selectFrom('leaveRequests')
@@ -38,7 +38,11 @@ async function lockLeave(trx: Database, reach: Reach, mustBe: LeaveState): Promi
   return leave;
 }
 
-async function settle(trx: Database, reach: Reach, { mustBe, ...outcome }: Change): Promise<Leave> {
+async function settle(
+  trx: Transaction,
+  reach: Reach,
+  { mustBe, ...outcome }: Change,
+): Promise<Leave> {
   const leave = await lockLeave(trx, reach, mustBe);
   await trx.updateTable('leaveRequests').set(outcome).where('id', '=', leave.id).execute();
   return { ...leave, ...outcome };
@@ -70,7 +74,7 @@ export function declineLeave(
 
 /** Ends leave on the day before `from`. The rest becomes a request of its own, whose id is returned. */
 async function splitOff(
-  trx: Database,
+  trx: Transaction,
   workspaceId: string,
   leave: Leave,
   from: Day,

@@ -1,12 +1,13 @@
 import type { Leave } from '@tikir/core/contract/leave';
 import { leaveText } from '@tikir/core/leave/wording';
+import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { sendMessages, type Draft } from '../messages/sendMessages';
 
 /** Tells these people what the caller just did with a request. The caller needs no telling. */
 export async function tellOfLeave(
-  services: Services,
+  services: Services<Transaction>,
   caller: Caller,
   leave: Leave,
   memberIds: string[],

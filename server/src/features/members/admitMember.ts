@@ -1,6 +1,7 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { LIMITS } from '@tikir/core/limits';
 import type { Insertable } from 'kysely';
+import type { Transaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { MemberRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
@@ -10,11 +11,11 @@ import { followMemberActivity } from '../tasks/followMemberActivity';
 import { refuseTakenUsername } from './queries';
 
 /**
- * Gives a login a place in the workspace. Call it inside `reviseWorkspace`, with its transaction as
- * `services.db`, so that two additions can't both take the last place.
+ * Gives a login a place in the workspace. Call it inside `reviseWorkspace`, so that two additions
+ * can't both take the last place.
  */
 export async function admitMember(
-  services: Services,
+  services: Services<Transaction>,
   current: WorkspaceNow,
   person: Omit<Insertable<Tables['members']>, 'workspaceId'>,
 ): Promise<MemberRow> {

@@ -1,6 +1,6 @@
 import type { Member } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import { LAST_TEMPORARY_HASH } from '../accounts/passwords';
 import { endSessions } from '../accounts/sessions';
@@ -24,7 +24,7 @@ async function managesEveryWorkspaceOf(
 
 /** Gives a person a new temporary password, lifts their lockout, and signs them out, Telegram too. */
 export async function resetPassword(
-  services: Services,
+  services: Services<Transaction>,
   manager: Member,
   person: Member,
   passwordHash: string,

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Member, MemberChanges } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { WorkspaceRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
@@ -17,7 +17,7 @@ function isActiveManager({ role, active }: Member): boolean {
 }
 
 async function checkMayStepDown(
-  trx: Database,
+  trx: Transaction,
   workspace: WorkspaceRow,
   manager: Member,
 ): Promise<void> {
@@ -26,7 +26,7 @@ async function checkMayStepDown(
   if (managerIds.length === 1) throw new Refusal('last_manager');
 }
 
-async function checkMayComeBack(trx: Database, { userId }: Member): Promise<void> {
+async function checkMayComeBack(trx: Transaction, { userId }: Member): Promise<void> {
   await trx
     .selectFrom('users')
     .select('id')

@@ -6,6 +6,7 @@ import type { MessageKind } from '@tikir/core/contract/messages';
 import { CHANNELS } from '@tikir/core/contract/reminders';
 import type { MessageText } from '@tikir/core/reminders/wording';
 import { translator, type Translate } from '@tikir/core/text/translate';
+import type { Transaction } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
 import { anyOf } from '../../db/sql';
 import { queueJob } from '../../jobs/queue';
@@ -31,11 +32,11 @@ function isAboutTheDay(kind: MessageKind): boolean {
 }
 
 /**
- * Puts one message in each person's inbox, and queues it for their other channels. Call it with the
- * transaction that causes it as `services.db`. Returns the message ids by member id.
+ * Puts one message in each person's inbox, and queues it for their other channels. Returns the
+ * message ids by member id.
  */
 export async function sendMessages(
-  services: Services,
+  services: Services<Transaction>,
   { workspace, now, today }: WorkspaceNow,
   drafts: Draft[],
 ): Promise<Map<string, string>> {

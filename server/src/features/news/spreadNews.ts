@@ -1,6 +1,6 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
 import type { WorkspaceNow } from '../accounts/identify';
 
@@ -14,7 +14,7 @@ const insertNews = prepared(
 
 /** Has these people's phones read their agenda or inbox again, and the managers' whatever is in view. */
 export async function spreadNews(
-  trx: Database,
+  trx: Transaction,
   { workspace, now }: { workspace: { id: string }; now: Instant },
   memberIds: string[] = [],
   topic: 'agenda' | 'inbox' = 'agenda',
@@ -23,7 +23,7 @@ export async function spreadNews(
 }
 
 export async function spreadToEveryone(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   topic?: 'agenda' | 'inbox',
 ): Promise<void> {

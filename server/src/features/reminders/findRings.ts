@@ -17,7 +17,7 @@ import {
 import { hasClockedOut } from '@tikir/core/tasks/duty';
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import { readAttendance } from '../absences/readAttendance';
 import type { WorkspaceNow } from '../accounts/identify';
 import { IS_UNANSWERED, isDue, isListed, lastsUntil } from '../instances/conditions';
@@ -138,7 +138,7 @@ export async function findTimedRings(
 }
 
 /** Removes the snoozes that have run out, and returns today's. Earlier days' are dropped. */
-export async function takeSnoozedRings(trx: Database, current: WorkspaceNow): Promise<Ring[]> {
+export async function takeSnoozedRings(trx: Transaction, current: WorkspaceNow): Promise<Ring[]> {
   const { workspace, now, today } = current;
   const snoozes = await trx
     .deleteFrom('snoozes')

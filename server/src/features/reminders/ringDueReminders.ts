@@ -3,7 +3,7 @@ import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import { dayEnd } from '@tikir/core/calendar/workingDay';
 import { unique } from '@tikir/core/collections';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import type { WorkspaceNow } from '../accounts/identify';
 import { followDuty } from '../instances/followDuty';
@@ -15,7 +15,11 @@ import { sendReminders } from './sendReminders';
 import { sendSummaries } from './sendSummaries';
 
 /** Someone who has stayed on past their hours turns out to be on duty, or a forgotten shift no longer is. */
-async function followSurprises(trx: Database, current: WorkspaceNow, rings: Ring[]): Promise<void> {
+async function followSurprises(
+  trx: Transaction,
+  current: WorkspaceNow,
+  rings: Ring[],
+): Promise<void> {
   const surprises = rings.filter(
     ({ round, followsShift, onDuty, verdict }) =>
       round && followsShift && onDuty === (verdict === 'off_shift'),

@@ -1,6 +1,7 @@
 import { groupBy, unique } from '@tikir/core/collections';
 import { LIMITS } from '@tikir/core/limits';
 import { followUpText, type StillOpen } from '@tikir/core/reminders/wording';
+import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import { isAway } from '../absences/isAway';
 import type { WorkspaceNow } from '../accounts/identify';
@@ -10,7 +11,7 @@ import { sendToManagers } from './sendReminders';
 
 /** Tells each manager who is not away which tasks a follow-up found still open, and who has them. */
 export async function sendFollowUps(
-  services: Services,
+  services: Services<Transaction>,
   current: WorkspaceNow,
   rings: Ring[],
 ): Promise<void> {

@@ -2,7 +2,7 @@ import type { Instant } from '@tikir/core/calendar/instants';
 import { ascending, byId, groupBy, unique } from '@tikir/core/collections';
 import { reminderText } from '@tikir/core/reminders/wording';
 import type { Insertable } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
 import type { Tables } from '../../db/tables';
 import type { Services } from '../../services';
@@ -48,7 +48,7 @@ function groupRings({ workspace, now, today }: WorkspaceNow, all: Ring[]): Group
 
 /** Makes one message of each person's rings, and logs those and the ones that stayed silent. */
 export async function sendReminders(
-  services: Services,
+  services: Services<Transaction>,
   current: WorkspaceNow,
   rings: Ring[],
   senderName?: string,
@@ -79,7 +79,7 @@ export async function sendReminders(
 }
 
 /** Logs, as not sent, the reminders of a day that ended before the server got to them. */
-export async function logUnsentRounds(trx: Database, thatDay: WorkspaceNow): Promise<void> {
+export async function logUnsentRounds(trx: Transaction, thatDay: WorkspaceNow): Promise<void> {
   const { workspace, today } = thatDay;
   const rung = today === workspace.openedDay ? workspace.rungTimes : [];
   const rounds = (await readRounds(trx, thatDay)).filter(({ name }) => !rung.includes(name));
@@ -93,7 +93,7 @@ export async function logUnsentRounds(trx: Database, thatDay: WorkspaceNow): Pro
 
 /** Sends each of the managers the same message, and logs it. */
 export async function sendToManagers(
-  services: Services,
+  services: Services<Transaction>,
   current: WorkspaceNow,
   managerIds: string[],
   { dueAt, titles = [], ...draft }: Omit<Draft, 'memberId'> & { dueAt: Instant; titles?: string[] },

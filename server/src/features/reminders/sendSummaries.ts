@@ -1,6 +1,7 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { hasNothingToSay } from '@tikir/core/reminders/summary';
 import { summaryText } from '@tikir/core/reminders/summaryText';
+import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import type { WorkspaceNow } from '../accounts/identify';
 import { activeManagerIds } from '../members/queries';
@@ -9,7 +10,7 @@ import { sendToManagers } from './sendReminders';
 
 /** One message for each manager, unless there is nothing to say. */
 export async function sendSummaries(
-  services: Services,
+  services: Services<Transaction>,
   current: WorkspaceNow,
   dueAt: Instant,
 ): Promise<void> {

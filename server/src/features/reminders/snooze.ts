@@ -3,14 +3,14 @@ import { unique } from '@tikir/core/collections';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Snoozed, SnoozeInput } from '@tikir/core/contract/reminders';
 import { snoozeEnd } from '@tikir/core/reminders/ringing';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Caller } from '../accounts/identify';
 import { spreadNews } from '../news/spreadNews';
 
 /** Adds one reminder for the caller. Snoozing a task again moves its reminder rather than doubling it. */
 export async function snooze(
-  trx: Database,
+  trx: Transaction,
   { workspace, member, now }: Caller,
   input: SnoozeInput,
 ): Promise<Snoozed> {

@@ -1,13 +1,13 @@
 import { unique } from '@tikir/core/collections';
 import type { DayRange } from '@tikir/core/contract/common';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { followAbsences } from '../instances/settleInstances';
 import { rejudgeShifts } from '../shifts/rejudgeShifts';
 
 /** After any write to these people's cells on these days: their shifts and tasks follow. */
 export async function followCells(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   cells: { memberId: string }[],
   days: DayRange,

@@ -1,6 +1,6 @@
 import { wasSentLater } from '@tikir/core/calendar/actionTime';
 import { afterTap, isDoubtfulEnd, lastTapAt, type ClockTap } from '@tikir/core/shifts/taps';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/shifts';
 import type { Caller } from '../accounts/identify';
 import { insertShift, updateShift } from './saveShift';
@@ -10,7 +10,7 @@ import { insertShift, updateShift } from './saveShift';
  * that lies `behind` another stops at its last tap, and needs review, until its End arrives.
  */
 export function applyTap(
-  trx: Database,
+  trx: Transaction,
   { workspace, member, now }: Caller,
   tap: ClockTap,
   { shift, behind }: { shift: ShiftRow | null; behind: boolean },

@@ -11,7 +11,7 @@ import type {
 import { checkedTimes } from '@tikir/core/shifts/checkTimes';
 import { isForgotten } from '@tikir/core/shifts/times';
 import { shiftChangeText, type ShiftChange } from '@tikir/core/shifts/wording';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import { refuseOn } from '../../db/errors';
 import { inTransaction } from '../../db/inTransaction';
 import type { ShiftRow } from '../../db/tables/shifts';
@@ -38,7 +38,7 @@ interface Changed {
 function inTurn(
   db: Database,
   caller: Caller,
-  change: (trx: Database) => Promise<Shift>,
+  change: (trx: Transaction) => Promise<Shift>,
 ): Promise<Shift> {
   return inTransaction(db, async (trx) => {
     await lockChecklists(trx, caller.workspace.id);
@@ -48,7 +48,7 @@ function inTurn(
   });
 }
 
-function lockShift(trx: Database, { workspace }: Caller, id: string): Promise<ShiftRow> {
+function lockShift(trx: Transaction, { workspace }: Caller, id: string): Promise<ShiftRow> {
   return trx
     .selectFrom('shifts')
     .selectAll()
@@ -66,7 +66,7 @@ function timesOf({ clockIn, clockOut, breaks }: ShiftTimes): ShiftTimes {
 function onRecord(
   services: Services,
   caller: Caller,
-  make: (trx: Database) => Promise<Changed>,
+  make: (trx: Transaction) => Promise<Changed>,
 ): Promise<Shift> {
   const { workspace, member: manager, now } = caller;
   return inTurn(services.db, caller, async (trx) => {

@@ -3,7 +3,7 @@ import { addSeconds, minutesBetween, type Instant } from '@tikir/core/calendar/i
 import type { ShiftTimes } from '@tikir/core/contract/shifts';
 import { claimedAt, LONGEST_CALL_SEC, tapConflict, type ClockTap } from '@tikir/core/shifts/taps';
 import { strayTapText } from '@tikir/core/shifts/wording';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/shifts';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
@@ -14,7 +14,7 @@ import { selectLatestShift } from './queries';
 
 /** Fits a tap in behind the person's later shifts. Null if it would overlap one, or follows no Start. */
 export async function fitBehind(
-  trx: Database,
+  trx: Transaction,
   caller: Caller,
   tap: ClockTap,
 ): Promise<ShiftRow | null> {
@@ -38,7 +38,7 @@ export function mayLoseTime(latest: ShiftTimes | null, tap: ClockTap, now: Insta
 }
 
 export async function passToManagers(
-  services: Services,
+  services: Services<Transaction>,
   caller: Caller,
   tap: ClockTap,
 ): Promise<void> {

@@ -3,7 +3,7 @@ import { groupBy } from '@tikir/core/collections';
 import type { DayRange } from '@tikir/core/contract/common';
 import { dayOfShift, type ShiftDay } from '@tikir/core/shifts/slots';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import { selectHours } from '../schedule/selectHours';
 import { updateShift } from './saveShift';
@@ -13,7 +13,7 @@ const REACH_DAYS = 2;
 
 /** After these people's cells were edited: decides again the shifts that were, or now are, of those days. */
 export async function rejudgeShifts(
-  trx: Database,
+  trx: Transaction,
   memberIds: string[],
   edited: DayRange,
 ): Promise<void> {

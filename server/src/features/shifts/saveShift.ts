@@ -4,7 +4,7 @@ import type { ShiftTimes } from '@tikir/core/contract/shifts';
 import type { Workspace } from '@tikir/core/contract/workspaces';
 import { punctualityOf } from '@tikir/core/shifts/slots';
 import { minutesOf } from '@tikir/core/shifts/times';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { columns, prepared, type Given } from '../../db/prepared';
 import type { ShiftRow } from '../../db/tables/shifts';
 import { findShiftDay } from './findShiftDay';
@@ -51,7 +51,7 @@ function toStored(shift: ShiftRow): StoredShift {
 }
 
 export async function insertShift(
-  trx: Database,
+  trx: Transaction,
   workspace: Workspace,
   details: ShiftTimes & Marks & { memberId: string },
 ): Promise<ShiftRow> {
@@ -76,7 +76,7 @@ export async function insertShift(
 
 /** A new start decides the shift's day again. */
 export async function updateShift(
-  trx: Database,
+  trx: Transaction,
   locked: ShiftRow,
   changes: Changes,
 ): Promise<ShiftRow> {
@@ -87,7 +87,7 @@ export async function updateShift(
   return shift;
 }
 
-export async function moveToVoided(trx: Database, locked: ShiftRow): Promise<ShiftRow> {
+export async function moveToVoided(trx: Transaction, locked: ShiftRow): Promise<ShiftRow> {
   const shift = { ...locked, version: locked.version + 1 };
   await trx.deleteFrom('shifts').where('id', '=', shift.id).execute();
   await trx.insertInto('voidedShifts').values(toStored(shift)).execute();

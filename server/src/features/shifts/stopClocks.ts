@@ -1,12 +1,12 @@
 import type { Member } from '@tikir/core/contract/members';
 import { afterTap } from '@tikir/core/shifts/taps';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { updateShift } from './saveShift';
 
 /** Ends the open shifts of a workspace, or of one person in it, and sends them to review. */
 export async function stopClocks(
-  trx: Database,
+  trx: Transaction,
   { workspace, now }: WorkspaceNow,
   memberId?: string,
 ): Promise<void> {
@@ -25,7 +25,7 @@ export async function stopClocks(
 
 /** While someone is deactivated their clock doesn't run, and their scheduled hours are no absence. */
 export async function followMemberHours(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   { id, active }: Member,
 ): Promise<void> {

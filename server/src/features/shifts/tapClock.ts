@@ -4,6 +4,7 @@ import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
 import type { ClockOut, ClockTapKind, Shift } from '@tikir/core/contract/shifts';
 import { LIMITS } from '@tikir/core/limits';
 import { tapConflict, type ClockTap } from '@tikir/core/shifts/taps';
+import type { Transaction } from '../../db/database';
 import { refuseOn } from '../../db/errors';
 import { prepared, type Given } from '../../db/prepared';
 import type { Services } from '../../services';
@@ -33,7 +34,7 @@ function whyClosed({ workspace, now }: Caller, { kind, at }: ClockTap): RefusalC
 }
 
 async function saveTap(
-  services: Services,
+  services: Services<Transaction>,
   caller: Caller,
   tap: ClockTap,
 ): Promise<Shift | PassedOn> {

@@ -5,7 +5,7 @@ import { LIMITS } from '@tikir/core/limits';
 import type { TaskEdit } from '@tikir/core/tasks/instancesAfterEdit';
 import { hasSameRecurrence } from '@tikir/core/tasks/periods';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { upsertMany } from '../../db/insertMany';
 import type { WorkspaceNow } from '../accounts/identify';
 import { liveTasks } from './queries';
@@ -16,7 +16,7 @@ function pairsOf(task: Task | null): number {
 
 /** A workspace that is past the limit already can still make any edit that adds no pairs. */
 export async function checkPairs(
-  trx: Database,
+  trx: Transaction,
   workspaceId: string,
   edits: TaskEdit[],
 ): Promise<void> {
@@ -37,7 +37,7 @@ function ringsDifferently(before: Task, after: Task): boolean {
 }
 
 export async function saveAssignments(
-  trx: Database,
+  trx: Transaction,
   { workspace }: WorkspaceNow,
   edits: TaskEdit[],
 ): Promise<void> {

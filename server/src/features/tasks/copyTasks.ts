@@ -3,7 +3,7 @@ import { unique } from '@tikir/core/collections';
 import { Refusal } from '@tikir/core/contract/refusal';
 import { taskChangesSchema, type ChosenTasks, type Task } from '@tikir/core/contract/tasks';
 import { foldCase } from '@tikir/core/text/letters';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Caller } from '../accounts/identify';
 import { workspacesManagedBy } from '../members/queries';
@@ -22,7 +22,7 @@ function likeness({
 
 /** Refuses unless the tasks are of one workspace that the caller manages. */
 async function findOriginals(
-  trx: Database,
+  trx: Transaction,
   { member }: Caller,
   taskIds: string[],
 ): Promise<StoredTask[]> {
@@ -37,7 +37,7 @@ async function findOriginals(
 
 /** For those of the members who also work in the workspace: their member id there. */
 async function findCounterparts(
-  trx: Database,
+  trx: Transaction,
   workspaceId: string,
   memberIds: string[],
 ): Promise<Map<string, string>> {

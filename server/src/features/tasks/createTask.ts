@@ -5,7 +5,7 @@ import type { Workspace } from '@tikir/core/contract/workspaces';
 import { LIMITS } from '@tikir/core/limits';
 import { changedTask } from '@tikir/core/tasks/changedTask';
 import { tidyRecurrence } from '@tikir/core/tasks/periods';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import type { Caller, WorkspaceNow } from '../accounts/identify';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { isFinished, liveTasks, type StoredTask } from './queries';
@@ -40,7 +40,7 @@ export function blankTask({ id: workspaceId, forClients }: Workspace, position =
 
 /** Call it inside `reviseWorkspace`. A task that names no people makes no instances. */
 export async function insertTasks(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   inputs: TaskInput[],
 ): Promise<Task[]> {

@@ -1,7 +1,7 @@
 import { toggled } from '@tikir/core/collections';
 import type { Member } from '@tikir/core/contract/members';
 import { isInAudience } from '@tikir/core/tasks/changedTask';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { spreadNews } from '../news/spreadNews';
 import { isFinished, selectTasks, taskIdsOf } from './queries';
@@ -9,7 +9,7 @@ import { saveEdits } from './saveEdits';
 
 /** Gives or takes a person's tasks when they join, leave, come back or get another role. */
 export async function followMemberActivity(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   member: Member,
 ): Promise<void> {

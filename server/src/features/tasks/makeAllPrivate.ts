@@ -1,5 +1,5 @@
 import type { Task, TaskChanges } from '@tikir/core/contract/tasks';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { selectTasks } from './queries';
 import { changeTasks } from './updateTask';
@@ -9,7 +9,7 @@ export function changesForClients({ audience }: Task): TaskChanges {
 }
 
 /** A workspace has become a coach's, whose clients share nothing. Call it inside `reviseWorkspace`. */
-export async function makeAllPrivate(trx: Database, current: WorkspaceNow): Promise<void> {
+export async function makeAllPrivate(trx: Transaction, current: WorkspaceNow): Promise<void> {
   const workspaceId = current.workspace.id;
   await changeTasks(trx, current, await selectTasks(trx, workspaceId).execute(), changesForClients);
   // These name and quote whoever wrote on a shared task. The words stay in the tasks' history.

@@ -7,7 +7,7 @@ import { LIMITS } from '@tikir/core/limits';
 import { instancesAfterEdit, type TaskEdit } from '@tikir/core/tasks/instancesAfterEdit';
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import { sql, type Insertable } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { upsertMany } from '../../db/insertMany';
 import type { Tables } from '../../db/tables';
 import type { WorkspaceNow } from '../accounts/identify';
@@ -48,7 +48,7 @@ function toDefinition({ before, after }: StoredEdit, now: Instant): Insertable<T
 }
 
 async function followEdits(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   edits: StoredEdit[],
 ): Promise<void> {
@@ -84,7 +84,7 @@ async function followEdits(
 
 /** Stores new, changed and deleted tasks, and what core's rules make of their instances. */
 export async function saveEdits(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   all: StoredEdit[],
 ): Promise<void> {
@@ -112,7 +112,7 @@ export async function saveEdits(
 }
 
 /** Brings the running instances in line with their tasks, deleted ones too, as if each had just been saved. */
-export async function reapplyTasks(trx: Database, current: WorkspaceNow): Promise<void> {
+export async function reapplyTasks(trx: Transaction, current: WorkspaceNow): Promise<void> {
   const { workspace, today } = current;
   const running = trx
     .selectFrom('instances')

@@ -1,6 +1,6 @@
 import type { ChosenTasks, Task, TaskChanges } from '@tikir/core/contract/tasks';
 import { changedTask } from '@tikir/core/tasks/changedTask';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import type { Caller, WorkspaceNow } from '../accounts/identify';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { findTasks, type StoredTask } from './queries';
@@ -9,7 +9,7 @@ import { saveEdits } from './saveEdits';
 
 /** Makes each task's own changes to it. Call it inside `reviseWorkspace`. */
 export async function changeTasks(
-  trx: Database,
+  trx: Transaction,
   current: WorkspaceNow,
   tasks: StoredTask[],
   changesTo: (task: Task) => TaskChanges,

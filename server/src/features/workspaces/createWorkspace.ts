@@ -9,7 +9,7 @@ import {
   type Workspace,
 } from '@tikir/core/contract/workspaces';
 import { translator } from '@tikir/core/text/translate';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import type { Session } from '../accounts/identify';
 import { readAccount } from '../accounts/readAccount';
@@ -35,7 +35,7 @@ function checkMayCreate(account: Account): void {
   if (account.passwordIsTemporary) throw new Refusal('own_password_first');
 }
 
-async function checkRoomForAnother(trx: Database, creatorId: string): Promise<void> {
+async function checkRoomForAnother(trx: Transaction, creatorId: string): Promise<void> {
   // Locked, so that two calls at once can't both take the last place.
   await trx.selectFrom('users').select('id').where('id', '=', creatorId).forNoKeyUpdate().execute();
   const { count } = await trx

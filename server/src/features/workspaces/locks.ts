@@ -1,6 +1,6 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
 import type { WorkspaceRow } from '../../db/tables/accounts';
 
@@ -13,13 +13,13 @@ export const shareChecklists = prepared((db, given: Given<{ workspaceId: string 
   ),
 );
 
-export async function lockChecklists(trx: Database, workspaceId: string): Promise<WorkspaceRow> {
+export async function lockChecklists(trx: Transaction, workspaceId: string): Promise<WorkspaceRow> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${workspaceId}, 0))`.execute(trx);
   return lockWorkspaceRow(trx, workspaceId);
 }
 
 /** Keeps out edits and other jobs, but not ticks. */
-export function lockWorkspaceRow(trx: Database, workspaceId: string): Promise<WorkspaceRow> {
+export function lockWorkspaceRow(trx: Transaction, workspaceId: string): Promise<WorkspaceRow> {
   return trx
     .selectFrom('workspaces')
     .selectAll()

@@ -1,12 +1,12 @@
 import type { Instant } from '@tikir/core/calendar/instants';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
 import type { WorkspaceNow } from '../accounts/identify';
 import { lockChecklists } from './locks';
 
 /** The first step of `reviseWorkspace`, for a transaction that changes several workspaces. */
 export async function startRevision(
-  trx: Database,
+  trx: Transaction,
   workspaceId: string,
   now: Instant,
 ): Promise<WorkspaceNow> {
@@ -24,7 +24,7 @@ export async function startRevision(
 export function reviseWorkspace<Result>(
   db: Database,
   { workspace, now }: WorkspaceNow,
-  change: (trx: Database, current: WorkspaceNow) => Promise<Result>,
+  change: (trx: Transaction, current: WorkspaceNow) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(db, async (trx) => change(trx, await startRevision(trx, workspace.id, now)));
 }

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Day } from '@tikir/core/calendar/days';
 import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import type { Workspace, WorkspaceChanges } from '@tikir/core/contract/workspaces';
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import type { Caller, WorkspaceNow } from '../accounts/identify';
 import { moveToToday } from '../days/openDays';
 import { retimePeriodEnds } from '../days/reopenDay';
@@ -12,7 +12,7 @@ import { stopClocks } from '../shifts/stopClocks';
 import { makeAllPrivate } from '../tasks/makeAllPrivate';
 import { reviseWorkspace } from './reviseWorkspace';
 
-async function outdatePhonePlans(trx: Database, { workspace }: WorkspaceNow): Promise<void> {
+async function outdatePhonePlans(trx: Transaction, { workspace }: WorkspaceNow): Promise<void> {
   await trx
     .updateTable('assignments')
     .set({ reminderRevision: workspace.revision })
@@ -26,7 +26,7 @@ async function outdatePhonePlans(trx: Database, { workspace }: WorkspaceNow): Pr
 
 /** Today, if its summary has been sent or the new time has passed. Otherwise one is still to come. */
 async function daySpentByNewTime(
-  trx: Database,
+  trx: Transaction,
   { workspace, now, today }: WorkspaceNow,
 ): Promise<Day | null> {
   const sent = await trx
