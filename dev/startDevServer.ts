@@ -73,6 +73,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const api = await createServer(services, { webAppFolder: options.webAppFolder });
   addControls(api, services, standIns);
+  // Only callers close idle connections: a busy test can miss the server's closing, and reuse one.
+  api.server.keepAliveTimeout = 0;
   await api.listen({ host, port });
   const stopJobs = withJobs ? startJobs(services, databaseUrl, options.timeouts) : undefined;
 

@@ -37,6 +37,8 @@ export async function startNetwork(serverUrl: string) {
     request.on('error', () => onward.destroy());
     request.pipe(onward.on('error', () => reply.destroy()));
   });
+  // As on the dev server, only the caller closes an idle connection.
+  proxy.keepAliveTimeout = 0;
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${proxy.address().port}`;
 
