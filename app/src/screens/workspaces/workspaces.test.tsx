@@ -59,6 +59,7 @@ test('a reply about the last branch that comes after the switch is dropped', asy
   const phone = await openApp({ as: owner });
   phone.network.set((path) => (path === '/members' ? 'holdsReply' : 'fine'));
   await tap('Kadıköy Branch');
+  await tap(/^Team/);
   await waitFor(() => expect(phone.network.heldReplies).not.toEqual([]));
   phone.network.set('fine');
   await switchToModa();
