@@ -55,7 +55,7 @@ test('a dietitian follows three clients, who never learn of each other', async (
     await coach.goto('/');
     await text(coach, 'Aylin').waitFor();
     await lookAt(coach, 'coach/home');
-    await text(coach, 'Open tasks').click();
+    await text(coach, 'Summary').click();
     await button(coach, 'Aylin 6 open').click();
     await expect(text(coach, '“Hard today”')).toBeVisible();
     await lookAt(coach, 'coach/client');

@@ -45,8 +45,8 @@ async function busyCafe() {
   const person = `team/${staff.ece.id}`;
 
   const employeePaths = `home tasks tasks/${instance.id} reminder?ids=${instance.id} not-sent time leave my-leave/new
-    schedule announcements inbox more reminders telegram password`;
-  const managerPaths = `home tasks all-tasks all-tasks/new all-tasks/${task.id} library library/${template.businessType}
+    schedule announcements notes inbox more reminders telegram password`;
+  const managerPaths = `home tasks all-tasks all-tasks/new lists/new lists/${task.id} all-tasks/${task.id} library library/${template.businessType}
     board/working time time/${staff.mert.id} shifts/to-review shifts/new ${shift} ${shift}/correct
     team team/new ${person} ${person}/edit ${person}/password ${person}/sign-in
     branches/people leave-requests leave-requests/new schedule reports announcements/new announcements/${announcement.id}

@@ -6,7 +6,7 @@ export function clickAtHumanPace() {
   let clicks = 0;
   const stamp = (event) => {
     if (event.type === 'mousedown' && event.detail === 1) clicks += 1;
-    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + clicks * 1000 });
+    Object.defineProperty(event, 'timeStamp', { value: clicks * 1000 });
   };
   for (const type of ['mousedown', 'mouseup']) addEventListener(type, stamp, { capture: true });
 }

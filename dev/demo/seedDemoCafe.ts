@@ -2,6 +2,10 @@ import { addDays, eachDay, type Day } from '@tikir/core/calendar/days';
 import type { Instant } from '@tikir/core/calendar/instants';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { ascending, groupBy, unique } from '@tikir/core/collections';
+import type { DayOverview } from '@tikir/core/contract/summary';
+import { roundsOf } from '@tikir/core/reminders/ringing';
+import { instanceId } from '@tikir/core/tasks/instanceId';
+import { periodOn } from '@tikir/core/tasks/periods';
 import { at, setClock } from '../client/controls';
 import { Person } from '../client/person';
 import { STAFF } from '../logins';
@@ -12,7 +16,7 @@ import { isAway, shiftEvents } from './shifts';
 import { DEMO_TASKS } from './tasks';
 
 const DAYS_OF_HISTORY = 14;
-const FORGETS_ONE_IN = 11;
+const FORGETS_ONE_IN = 25;
 
 async function openCafe(url: string): Promise<DemoCafe> {
   const owner = await Person.newOwner(url, { name: 'Moda Kahve', summaryTime: '22:30' });
@@ -22,30 +26,49 @@ async function openCafe(url: string): Promise<DemoCafe> {
     mert: await owner.addStaff(STAFF.mert),
     zeynep: await owner.addStaff(STAFF.zeynep),
   };
-  for (const { task, people } of DEMO_TASKS)
-    await owner.addTask(
-      people.map((name) => staff[name]),
-      task,
-    );
-  return { owner, staff };
+  const tasks = DEMO_TASKS.map(({ task, people }) => ({
+    ...task,
+    assigneeIds: people.map((name) => staff[name].id),
+  }));
+  return { owner, staff, tasks: (await owner.post('/tasks/batch', { tasks })).items };
 }
 
-function ticksOn({ staff }: DemoCafe, day: Day, dayNumber: number): DemoEvent[] {
-  return DEMO_TASKS.flatMap(({ task, people, doneAt, notes = [] }, taskNumber) => {
-    const name = people[(dayNumber + taskNumber) % people.length];
-    if (!name || isAway(name, dayNumber) || (dayNumber * 3 + taskNumber) % FORGETS_ONE_IN === 0)
+function answersOn({ staff, tasks }: DemoCafe, day: Day, dayNumber: number): DemoEvent[] {
+  return DEMO_TASKS.flatMap(({ people, doneAt, notes = [] }, taskNumber) => {
+    const task = tasks[taskNumber];
+    const period = task && periodOn(task, day);
+    const present = people.filter((one) => !isAway(one, dayNumber));
+    const name = present[(dayNumber + taskNumber) % present.length];
+    if (
+      !task ||
+      !name ||
+      period?.dueDate !== day ||
+      (dayNumber * 3 + taskNumber) % FORGETS_ONE_IN === 0
+    )
       return [];
-    const happen = async (): Promise<void> => {
-      const due = (await staff[name].today()).find(
-        ({ title, dueDate }) => title === task.title && dueDate === day,
-      );
-      if (due)
-        await staff[name].post(`/instances/${due.id}/complete`, {
-          note: notes[dayNumber % notes.length],
-        });
-    };
+
+    const path = `/instances/${instanceId(task.id, staff[name].id, period.periodKey)}`;
+    const isBroken = dayNumber === DAYS_OF_HISTORY && task.title === 'Set the grinder';
+    const happen = (): Promise<unknown> =>
+      isBroken
+        ? staff[name].post(`${path}/unable`, { note: 'It smells of burning' })
+        : staff[name].post(`${path}/complete`, { note: notes[dayNumber % notes.length] });
     return { at: at(`${day} ${doneAt}`), happen };
   });
+}
+
+/** Each morning the owner answers the problems of the day before. */
+function repliesOn({ owner }: DemoCafe, day: Day): DemoEvent {
+  const happen = async (): Promise<void> => {
+    const { problems }: DayOverview = await owner.get('/overview');
+    for (const { id } of problems) {
+      await owner.post(`/instances/${id}/opened`);
+      await owner.post(`/instances/${id}/reply`, {
+        note: 'Thanks. Please check it again at noon.',
+      });
+    }
+  };
+  return { at: at(`${day} 07:30`), happen };
 }
 
 function readingOn({ owner, staff }: DemoCafe, day: Day): DemoEvent[] {
@@ -59,12 +82,13 @@ function readingOn({ owner, staff }: DemoCafe, day: Day): DemoEvent[] {
 }
 
 /** Stops the clock at each reminder and summary time, or they would all be logged as late. */
-function ringsOn({ owner }: DemoCafe, day: Day): DemoEvent[] {
-  const times = unique(DEMO_TASKS.flatMap(({ task }) => task.reminderTime ?? []));
-  return [...times, owner.workspace.summaryTime].map((time) => ({
-    at: at(`${day} ${time}`),
-    happen: () => Promise.resolve(),
-  }));
+function ringsOn({ owner: { workspace }, tasks }: DemoCafe, day: Day): DemoEvent[] {
+  const rounds = tasks.flatMap((task) => roundsOf(workspace, task, day));
+  const instants = unique([
+    ...rounds.map((round) => round.at),
+    at(`${day} ${workspace.summaryTime}`),
+  ]);
+  return instants.map((instant) => ({ at: instant, happen: () => Promise.resolve() }));
 }
 
 /** Lives through a café's last two weeks by the API, moving the clock, and ends at `now`. */
@@ -80,7 +104,8 @@ export async function seedDemoCafe(url: string, now: Instant): Promise<DemoCafe>
     ...announcementEvents(cafe, days),
     ...days.flatMap((day, dayNumber) => [
       ...readingOn(cafe, day),
-      ...ticksOn(cafe, day, dayNumber),
+      repliesOn(cafe, day),
+      ...answersOn(cafe, day, dayNumber),
       ...ringsOn(cafe, day),
     ]),
   ];

@@ -1,52 +1,100 @@
+import type { Time } from '@tikir/core/calendar/workingDay';
 import type { NewTask } from '@tikir/core/contract/tasks';
 import type { STAFF } from '../logins';
 
 export type StaffName = keyof typeof STAFF;
 
 interface DemoTask {
-  task: Omit<NewTask, 'assigneeIds'>;
+  task: NewTask;
+  /** Those who take turns to do it. They are its people too, unless it has another audience. */
   people: StaffName[];
   /** When it usually gets done. */
-  doneAt: string;
+  doneAt: Time;
+  /** Taken in turn. For a reading, each starts with the number. */
   notes?: string[];
 }
 
-const opening = { frequency: 'daily', list: 'Opening', reminderTime: '09:30' } as const;
-const closing = { frequency: 'daily', list: 'Closing', reminderTime: '22:00' } as const;
-const morning: StaffName[] = ['deniz', 'ece'];
-const evening: StaffName[] = ['mert', 'zeynep', 'deniz'];
+const MORNING: StaffName[] = ['deniz', 'ece'];
+const EVENING: StaffName[] = ['mert', 'zeynep'];
+const FRIDGE = { unit: '°C', min: 0, max: 5 };
+
+type Item = string | (Pick<NewTask, 'title' | 'note' | 'reading'> & Pick<DemoTask, 'notes'>);
+
+/** A daily list for whoever is on shift. */
+function shiftList(
+  details: Pick<NewTask, 'list' | 'followUpMin'> & Record<'reminderTime' | 'doneAt', Time>,
+  items: Item[],
+): DemoTask[] {
+  const { doneAt, ...shared } = details;
+  return items.map((item) => {
+    const { notes, ...own } = typeof item === 'string' ? { title: item, notes: [] } : item;
+    const task = { ...shared, ...own, frequency: 'daily', audience: 'onShift' } as const;
+    return { task, people: doneAt < '15:00' ? MORNING : EVENING, doneAt, notes };
+  });
+}
 
 export const DEMO_TASKS: DemoTask[] = [
-  { task: { ...opening, title: 'Warm up the espresso machine' }, people: morning, doneAt: '08:10' },
-  {
-    task: {
-      ...opening,
+  ...shiftList({ list: 'Opening', reminderTime: '09:30', followUpMin: 30, doneAt: '08:30' }, [
+    'Turn off the alarm',
+    'Warm up the espresso machine',
+    'Set the grinder',
+    {
       title: 'Fridge temperature',
       note: 'Read the display on the milk fridge.',
-      noteRequired: true,
+      reading: FRIDGE,
+      notes: ['3', '4', '3.5', '2.5', '7 Door was left open', '3', '4.5'],
     },
-    people: morning,
-    doneAt: '08:20',
-    notes: ['3 °C', '4 °C', '3.5 °C'],
-  },
+    {
+      title: 'Freezer temperature',
+      reading: { unit: '°C', max: -18 },
+      notes: ['-19', '-20', '-18.5'],
+    },
+    {
+      title: 'Fill the pastry display',
+      notes: ['Only 6 simit came today', '', '', '', '', '', ''],
+    },
+    'Count the float',
+    'Brew the tea',
+    'Put the tables outside',
+    'Write the day’s board',
+  ]),
+  ...shiftList({ list: 'Midday', reminderTime: '13:30', doneAt: '13:00' }, [
+    'Wipe the tables',
+    { title: 'Refill milk and syrups', notes: ['', 'Oat milk is finished', '', ''] },
+    'Refill cups and lids',
+    'Run the dishwasher',
+    'Empty the grounds bin',
+    'Water the plants',
+  ]),
+  ...[10, 12, 17, 20].flatMap((hour) =>
+    shiftList({ list: 'Toilets', reminderTime: `${hour}:30`, doneAt: `${hour}:15` }, [
+      'Check the toilets',
+    ]),
+  ),
+  ...shiftList({ list: 'Closing', reminderTime: '22:00', followUpMin: 15, doneAt: '21:30' }, [
+    'Bring the tables in',
+    'Clean the espresso machine',
+    'Empty the grinder',
+    'Wash the milk jugs',
+    'Wrap the leftover cakes',
+    'Wipe the counter',
+    'Clean the pastry display',
+    'Empty the dishwasher',
+    { title: 'Take out the bins', notes: ['', 'Blue bin was full', '', ''] },
+    'Mop the floor',
+    {
+      title: 'Close the till',
+      note: 'Count the cash, lock the drawer.',
+      notes: ['All correct', '20 ₺ short', 'All correct', 'All correct'],
+    },
+    'Charge the card readers',
+    'Turn off the lights',
+    'Set the alarm',
+  ]),
   {
-    task: { ...opening, title: 'Fill the pastry display' },
-    people: morning,
-    doneAt: '08:45',
-    notes: ['', '', 'Only 6 simit came today'],
-  },
-  {
-    task: { ...closing, title: 'Take out the bins' },
-    people: evening,
-    doneAt: '20:50',
-    notes: ['', 'Blue bin was full', '', ''],
-  },
-  { task: { ...closing, title: 'Mop the floor' }, people: evening, doneAt: '21:05' },
-  {
-    task: { ...closing, title: 'Close the till', note: 'Count the cash, lock the drawer.' },
-    people: evening,
-    doneAt: '21:45',
-    notes: ['All correct', '20 ₺ short', 'All correct', 'All correct'],
+    task: { title: 'Taste the day’s filter coffee', frequency: 'daily', audience: 'team' },
+    people: MORNING,
+    doneAt: '14:30',
   },
   {
     task: { title: 'Order milk', frequency: 'weekly', weekday: 1, reminderTime: '11:00' },
@@ -55,7 +103,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     task: { title: 'Descale the kettle', frequency: 'weekly', weekday: 7 },
-    people: morning,
+    people: MORNING,
     doneAt: '14:30',
   },
   {
@@ -66,6 +114,6 @@ export const DEMO_TASKS: DemoTask[] = [
       reminderTime: '16:00',
     },
     people: ['deniz', 'mert'],
-    doneAt: '15:20',
+    doneAt: '14:30',
   },
 ];

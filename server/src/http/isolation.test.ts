@@ -7,7 +7,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 const ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 // These tables belong to no workspace. Sign-in attempts are counted by address, for a day.
-const SERVERS_OWN = /^(kysely_migration|sign_in_attempts|telegram_pace)/;
+const SERVERS_OWN = /^(apple_tokens|kysely_migration|sign_in_attempts|telegram_pace)/;
 
 const { cafe, rival } = await twoBusyWorkspaces();
 const restoreRows = await saveRows();

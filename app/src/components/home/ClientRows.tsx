@@ -13,6 +13,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+import { Waiting } from '../common/Waiting';
 
 /** A day's silence is ordinary: they may not have got to today's tasks yet. */
 const QUIET_DAYS = 2;
@@ -58,6 +59,7 @@ export function ClientRows(): ReactNode {
   const navigation = useNavigation();
   const query = useClientDaysInfiniteQuery();
   const clients = query.currentData?.pages.flatMap(({ items }) => items) ?? [];
+  if (!query.currentData) return <Waiting query={query} />;
   if (clients.length === 0) return null;
   return (
     <Section

@@ -10,7 +10,6 @@ import { useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
 import { TOUCH_SIZE } from '../../theme/themes';
 import { Avatar } from '../common/Avatar';
-import { Badge } from '../common/Badge';
 import { Caption } from '../common/Caption';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
@@ -61,9 +60,6 @@ export function BoardRow({ entry }: { entry: BoardEntry }): ReactNode {
           <Caption title={displayName} help={facts.filter(Boolean).join(' · ')} />
           <Flags of={entry} />
         </Column>
-        {entry.openTasks > 0 && (
-          <Badge label={t('reminders.openCount', { count: entry.openTasks })} />
-        )}
       </Row>
     </Touchable>
   );

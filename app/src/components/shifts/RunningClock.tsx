@@ -78,7 +78,12 @@ export function RunningClock({
         <Column gap={0}>
           <LiveTimer shift={shift} earlierMin={earlierMin} size={20} />
           <Row gap={4}>
-            <Text variant="badge" tone={tone} aria-live="polite">
+            <Text
+              variant="badge"
+              tone={tone}
+              aria-live="polite"
+              aria-label={`${t(`shifts.${status}`)}, ${since}`}
+            >
               {t(`shifts.${status}`)}
             </Text>
             {pending && <PendingMark />}

@@ -1,5 +1,4 @@
 import type { TaskActionKind } from '@tikir/core/contract/instances';
-import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
@@ -9,7 +8,7 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { ChoiceField } from '../fields/ChoiceField';
 import { TextField } from '../fields/TextField';
-import { describeLine, isOwed, remarksOn } from './describeLine';
+import { describeLine, isOwed, ownWords, remarksOn } from './describeLine';
 import type { TaskLine } from './lines';
 import { NoteSheetButtons } from './NoteSheetButtons';
 import { ReadingField } from './ReadingField';
@@ -31,7 +30,7 @@ export function NoteSheet({ line, kind, onClose }: Props): ReactNode {
   const form = useNoteForm(line, kind, onClose);
   const { instance, task, people } = line;
   const question = form.kind && wordsFor(form.kind, line, form.isOver).question;
-  const words = form.kind !== 'note' && describeAnswer(t, instance);
+  const words = form.kind !== 'note' && ownWords(t, line);
   const isOwnTick = form.kind === 'complete' && form.who.value?.memberId === open.member.id;
   const asksWho = form.kind === 'complete' && form.who.options.length > 1;
 
@@ -47,7 +46,7 @@ export function NoteSheet({ line, kind, onClose }: Props): ReactNode {
         <Text variant="quiet">{describeLine(t, line, open)}</Text>
       )}
       {words ? <Text>{words}</Text> : null}
-      {remarksOn(t, instance).map(({ text, tone }, place) => (
+      {remarksOn(t, line).map(({ text, tone }, place) => (
         <Banner
           key={place}
           text={text}

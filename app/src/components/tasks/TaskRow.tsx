@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import isEqual from 'fast-deep-equal';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
@@ -12,7 +11,7 @@ import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { PendingMark } from '../queue/PendingMark';
-import { describeLine, isOwed, remarksOn } from './describeLine';
+import { describeLine, isOwed, ownWords, remarksOn } from './describeLine';
 import type { TaskLine } from './lines';
 import { StateCircle, toneOf } from './StateCircle';
 
@@ -35,8 +34,8 @@ function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNod
   const { id, title, state, pending } = instance;
   const tone = toneOf(line, open.today);
   const status = describeLine(t, line, open, !hideNames);
-  const words = describeAnswer(t, instance);
-  const remarks = remarksOn(t, instance);
+  const words = ownWords(t, line);
+  const remarks = remarksOn(t, line);
   // Only what needs attention has a coloured edge.
   const edge =
     tone === 'danger' || tone === 'warning' ? tone : remarks.find((remark) => remark.tone)?.tone;

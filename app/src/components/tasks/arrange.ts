@@ -16,13 +16,14 @@ export type Group = { lines: TaskLine[] } & (
   { fold: Fold } | { key: string; title: string | null; tone?: Tone }
 );
 
-/** A row that was answered on this visit keeps the place that it had then, so that none slides under the thumb. */
+/** A row that was answered on this visit, or waits to be sent, keeps the place that it had then, so that none slides under the thumb. */
 function placeOf(line: TaskLine, moment: Moment, visitStart: Instant): Standing | Fold {
   const { instance, standing, people } = line;
   const answeredAt = instance.doneAt ?? instance.unableAt;
   if (!people && !instance.onDuty) return 'otherShifts';
   if (!isAnswered(instance)) return standing;
-  if (!answeredAt || answeredAt < visitStart) return standing === 'today' ? 'answered' : standing;
+  if (!answeredAt || (answeredAt < visitStart && !instance.pending))
+    return standing === 'today' ? 'answered' : standing;
   const before = {
     ...instance,
     answeredOn: null,

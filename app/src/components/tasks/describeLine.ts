@@ -1,5 +1,5 @@
 import type { Day } from '@tikir/core/calendar/days';
-import type { Instance } from '@tikir/core/contract/instances';
+import type { Aside, Instance } from '@tikir/core/contract/instances';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import { isListedOn } from '@tikir/core/tasks/standing';
@@ -87,14 +87,29 @@ export interface Remark {
   tone?: Tone;
 }
 
+/** A row that several people share shows a reason with its person's name, like its colleagues'. */
+function namedReason({
+  instance,
+  people = [],
+}: TaskLine): Pick<Aside, 'kind' | 'memberName' | 'note' | 'value'>[] {
+  const person = people.find((one) => one.instance.id === instance.id);
+  if (instance.state !== 'unable' || !person || people.length < 2) return [];
+  return [{ kind: 'unable', memberName: person.name, note: instance.note, value: null }];
+}
+
+/** The words of the row's own answer. */
+export function ownWords(t: Translate, line: TaskLine): string {
+  return namedReason(line).length > 0 ? '' : describeAnswer(t, line.instance);
+}
+
 /** What others have said of a row: a send-back, a colleague's problem or note, and the last reply. */
-export function remarksOn(
-  t: Translate,
-  { sentBackReason: reason, asides, reading }: Instance,
-): Remark[] {
-  const said = asides.map(({ kind, memberName: name, note, value }): Remark => ({
-    text: t(ASIDE_WORDS[kind], { name, words: describeAnswer(t, { note, value, reading }) }),
-    tone: kind === 'reply' ? undefined : 'warning',
-  }));
+export function remarksOn(t: Translate, line: TaskLine): Remark[] {
+  const { sentBackReason: reason, asides, reading } = line.instance;
+  const said = [...namedReason(line), ...asides].map(
+    ({ kind, memberName: name, note, value }): Remark => ({
+      text: t(ASIDE_WORDS[kind], { name, words: describeAnswer(t, { note, value, reading }) }),
+      tone: kind === 'reply' ? undefined : 'warning',
+    }),
+  );
   return reason ? [{ text: t('tasks.sentBack', { reason }), tone: 'warning' }, ...said] : said;
 }

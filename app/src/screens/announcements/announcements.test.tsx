@@ -66,13 +66,13 @@ test('an announcement leaves Home once it has been opened', async () => {
   await untilGone(NEWS);
 });
 
-test('Home shows the newest two, and leads to the rest', async () => {
+test('Home shows the newest, and leads to the rest', async () => {
   const { deniz } = await cafeWithNews(['First', 'Second', 'Third']);
   await openApp({ as: deniz });
-  await screen.findByText('Second');
+  await screen.findByText('(3) Third');
   expect(screen.queryByText('First')).toBeNull();
 
-  await tap('1 more unread announcement');
+  await tap(/2 more unread/);
 
   expect(await screen.findByText('First')).toBeOnTheScreen();
 });

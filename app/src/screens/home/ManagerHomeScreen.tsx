@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { UnreadAnnouncements } from '../../components/announcements/UnreadAnnouncements';
 import { Column } from '../../components/common/Layout';
-import { Loaded } from '../../components/common/Loaded';
 import { ClientRows } from '../../components/home/ClientRows';
 import { GettingStarted } from '../../components/home/GettingStarted';
 import { Invitations } from '../../components/home/Invitations';
@@ -22,8 +21,7 @@ import { useOverviewQuery } from '../../services/api/summary';
 export function ManagerHomeScreen(): ReactNode {
   const t = useT();
   const { forClients } = useWorkspace().workspace;
-  const query = useOverviewQuery();
-  const overview = query.currentData;
+  const overview = useOverviewQuery().currentData;
   // A manager holds a copy of every on-shift task, and finds the other shifts' under Tasks.
   const ownLines = (useOwnLines().currentData ?? []).filter(({ instance }) => instance.onDuty);
 
@@ -38,7 +36,7 @@ export function ManagerHomeScreen(): ReactNode {
           <LookBack {...overview} />
         </>
       )}
-      {forClients ? <Loaded query={query}>{() => <ClientRows />}</Loaded> : <StatusBoard />}
+      {forClients ? <ClientRows /> : <StatusBoard />}
       <DayProgress title={t('home.yourTasks')} {...progressOf(ownLines)} />
     </>
   );

@@ -46,7 +46,7 @@ test('a staff list for two people asks who must do it', async () => {
 });
 
 test('a coaching list stays each client’s own, with no question asked', async () => {
-  const { owner, deniz, ece } = await openCafe();
+  const { owner, deniz, ece } = await openCafe({ forClients: true });
   await openLists(owner, 'Dietitian');
   await tap('Add all');
   await tap('Deniz', 'checkbox');
@@ -58,7 +58,7 @@ test('a coaching list stays each client’s own, with no question asked', async 
   await expectEveryTask(owner, { completion: 'everyone', assigneeIds: [deniz.id, ece.id] });
 });
 
-test('skipping the step leaves the tasks under All tasks as “Needs people”', async () => {
+test('skipping the step leaves the tasks under Edit tasks as “Needs people”', async () => {
   const { owner } = await openCafe();
   await openLists(owner, 'Café');
   await tap('Add all');
@@ -66,7 +66,7 @@ test('skipping the step leaves the tasks under All tasks as “Needs people”',
   await tap('Skip for now');
   await tap('Back');
   await tap('Back');
-  await tap('All tasks');
+  await tap('Edit tasks');
 
   expect(await screen.findAllByText('Needs people')).toHaveLength(8);
 });

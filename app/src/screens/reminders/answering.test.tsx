@@ -86,7 +86,7 @@ test('Done on yesterday’s alert leaves today’s task open, and says why', asy
   await phone.launch();
 
   await tap('1 thing was not sent');
-  expect(await screen.findByText('The time for this task has passed.')).toBeOnTheScreen();
+  expect(await screen.findByText('That day has ended.')).toBeOnTheScreen();
   expect(await deniz.instance()).toMatchObject({ state: 'open' });
 });
 

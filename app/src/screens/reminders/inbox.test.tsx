@@ -44,7 +44,7 @@ test('the summary opens a page on which a person can be reminded now', async () 
 test('the summary leads to the last weeks of someone who is behind', async () => {
   const { owner } = await cafeWithTask();
   await openApp({ as: owner });
-  await tap('Open tasks');
+  await tap('Summary');
   await screen.findByLabelText('Remind now: Deniz');
 
   await tap(/^Deniz/);
@@ -57,7 +57,7 @@ test('the log tells a manager why someone was not reminded', async () => {
   await deniz.tick();
   await clock.moveTo('2027-03-08 17:00');
   await openApp({ as: owner });
-  await tap('Open tasks');
+  await tap('Summary');
 
   await tap('Reminder log');
 

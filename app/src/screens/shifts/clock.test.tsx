@@ -128,7 +128,7 @@ test('Start on a second device is refused visibly, and the first one’s shift s
   await phone.regainSignal();
 
   expect(await screen.findByText('1 thing was not sent')).toBeOnTheScreen();
-  expect(await screen.findByText('Since 09:00')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Working, Since 09:00')).toBeOnTheScreen();
 });
 
 test('a tap that the phone can’t store says so, and doesn’t pretend to have started', async () => {

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { Row } from '../../components/common/Layout';
+import { IconButton } from '../../components/common/IconButton';
+import { Column, Row } from '../../components/common/Layout';
 import { NoMatches } from '../../components/common/NoMatches';
 import { Waiting } from '../../components/common/Waiting';
 import { byList } from '../../components/tasks/arrange';
@@ -38,13 +40,23 @@ export function TeamTasksScreen(): ReactNode {
 
   const header = !hasNoTasks && (
     <>
-      {overview && (
-        <DayProgress
-          title={t('common.today')}
-          done={overview.doneCount}
-          total={overview.dueCount}
+      <Row gap={4}>
+        <Column fill>
+          {overview && (
+            <DayProgress
+              title={t('common.today')}
+              done={overview.doneCount}
+              total={overview.dueCount}
+            />
+          )}
+        </Column>
+        <IconButton
+          icon={Lightbulb}
+          tone="primary"
+          label={t('library.title')}
+          onPress={() => navigation.navigate('Library')}
         />
-      )}
+      </Row>
       {lines.length > 0 && <TaskFilters filters={filters} onChange={setFilters} />}
     </>
   );
@@ -66,9 +78,11 @@ export function TeamTasksScreen(): ReactNode {
   };
 
   const footer = !hasNoTasks && (
-    <Row wrap gap={8}>
+    <Row gap={8}>
+      {' '}
       <Button
         label={t('tasks.all')}
+        style={styles.low}
         look="soft"
         fill
         onPress={() => navigation.navigate('AllTasks')}
@@ -95,4 +109,4 @@ export function TeamTasksScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ low: { minHeight: TOUCH_SIZE } });
+const styles = StyleSheet.create({ low: { minHeight: TOUCH_SIZE, paddingHorizontal: 8 } });

@@ -17,6 +17,11 @@ const titles = () =>
     .map((one) => one.props.accessibilityLabel.slice('Details of '.length));
 
 /** The owner's Tasks tab: a shared open task, and one of Ece's own that is done with a note. */
+async function search(words) {
+  await tap('Search', 'checkbox');
+  await type('Search tasks and notes', words);
+}
+
 async function ownerOnTasks() {
   const cafe = await cafeWithTask({ list: 'Closing' });
   await cafe.owner.addTask([cafe.ece], { title: 'Işıkları kapat', list: 'Closing' });
@@ -37,12 +42,8 @@ test.each([
   ['state', () => tap('Open', 'checkbox'), 'Close the till'],
   ['note', () => tap('Has a note'), 'Işıkları kapat'],
   ['person', () => tap('Person: Everyone').then(() => tap('Deniz', 'radio')), 'Close the till'],
-  [
-    'title, typed without Turkish letters',
-    () => type('Search tasks and notes', ' isiklari '),
-    'Işıkları kapat',
-  ],
-  ['the words of a note', () => type('Search tasks and notes', 'BULB'), 'Işıkları kapat'],
+  ['title, typed without Turkish letters', () => search(' isiklari '), 'Işıkları kapat'],
+  ['the words of a note', () => search('BULB'), 'Işıkları kapat'],
 ])('the list narrows by %s', async (_name, filter, title) => {
   await ownerOnTasks();
 
@@ -78,7 +79,7 @@ test('a manager sends a task back with a reason', async () => {
 
 test('a task is moved up within its list', async () => {
   const { owner } = await ownerOnTasks();
-  await tap('All tasks');
+  await tap('Edit tasks');
   await tap('Reorder');
 
   await tap('Move up: Işıkları kapat');
@@ -93,8 +94,8 @@ test('a task is moved up within its list', async () => {
 
 test('one step sets the reminder of a whole list', async () => {
   const { owner } = await ownerOnTasks();
-  await tap('All tasks');
-  await tap('Reminder for all of “Closing”');
+  await tap('Edit tasks');
+  await tap('Edit list: Closing');
 
   await pick('Reminder time', '22:15');
   await tap('Save');

@@ -24,7 +24,7 @@ test('with no signal a tick shows at once, marked as waiting', async () => {
   await tick('Close the till');
 
   expect(screen.getByLabelText('Waiting to send')).toBeOnTheScreen();
-  expect(await screen.findByText(/^No connection\. Ticks/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^No connection\. /)).toBeOnTheScreen();
 });
 
 test('a tick outlasts a restart, goes with no touch when the signal returns, and keeps its time', async () => {
@@ -43,7 +43,7 @@ test('a tick outlasts a restart, goes with no touch when the signal returns, and
 test('the queue tries again by itself when nothing says that the signal is back', async () => {
   const { deniz, phone } = await denizWithNoSignal();
   await tick('Close the till');
-  await screen.findByText(/^No connection\. Ticks/);
+  await screen.findByText(/^No connection\. /);
 
   phone.network.set('fine');
 
@@ -93,8 +93,9 @@ test('a beaten tick’s offer to undo goes as soon as the news comes', async () 
 
 async function refusedTick() {
   const cafe = await denizWithNoSignal();
-  await tick('Close the till');
   await cafe.owner.patch(`/tasks/${cafe.task.id}`, { noteRequired: true });
+  await cafe.clock.moveTo('2027-03-08 09:30');
+  await tick('Close the till');
   await cafe.phone.regainSignal();
   await tap('1 thing was not sent');
   return cafe;

@@ -69,7 +69,7 @@ test('finishing the last task says so', async () => {
 
   await tick('Close the till');
 
-  expect(screen.getByText("That's everything for today")).toBeOnTheScreen();
+  expect(screen.getByLabelText("That's everything for today")).toBeOnTheScreen();
 });
 
 test('a task that needs a note is not ticked without one', async () => {
@@ -154,6 +154,7 @@ test('whoever ticked can change the note', async () => {
   const { deniz } = await cafeWithTask();
   await deniz.tick('Close the till', '20 short');
   await openApp({ as: deniz });
+  await tap('Done (1)');
   await tap('Close the till');
 
   await type(/^Add a note/, 'Found the 20');
@@ -176,9 +177,11 @@ test("a colleague's tick can be read but not undone", async () => {
   const { deniz, ece } = await cafeWithTask();
   await ece.tick();
   await openApp({ as: deniz });
+  await tap('Done (1)');
 
   await tap('Close the till');
 
+  await screen.findByLabelText('Your reply');
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 

@@ -60,6 +60,7 @@ test('a reply about the last branch that comes after the switch is dropped', asy
   phone.network.set((path) => (path === '/members' ? 'holdsReply' : 'fine'));
   await tap('Kadıköy Branch');
   await tap(/^Team/);
+  await tap(/^Team/);
   await waitFor(() => expect(phone.network.heldReplies).not.toEqual([]));
   phone.network.set('fine');
   await switchToModa();

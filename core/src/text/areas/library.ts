@@ -27,7 +27,7 @@ export const library = {
   },
   skip: { en: 'Skip for now', tr: 'Şimdilik geç' },
   skipHelp: {
-    en: 'Until you choose people, these wait under All tasks.',
-    tr: 'Kişi seçilene kadar bu görevler Tüm görevler sayfasında bekler.',
+    en: 'Until you choose people, these wait under Edit tasks.',
+    tr: 'Kişi seçilene kadar bu görevler Görevleri düzenle sayfasında bekler.',
   },
 } satisfies Phrases;

@@ -83,10 +83,10 @@ export const reminderRefusals = {
     tr: '%{name} için az önce hatırlatma gitti. 10 dakikada bir gönderilebilir.',
   },
   person_away: { status: 409, en: '%{name} is away today.', tr: '%{name} bugün izinli.' },
-  person_clocked_out: {
+  person_off_shift: {
     status: 409,
-    en: '%{name} has ended their shift.',
-    tr: '%{name} mesaisini bitirdi.',
+    en: "%{name} isn't on shift now.",
+    tr: '%{name} şu anda vardiyada değil.',
   },
   day_ends_first: {
     status: 409,

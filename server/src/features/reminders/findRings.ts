@@ -1,5 +1,4 @@
 import type { Instant } from '@tikir/core/calendar/instants';
-import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import { dayStart, type Time } from '@tikir/core/calendar/workingDay';
 import { groupBy, unique } from '@tikir/core/collections';
 import type { Attendance } from '@tikir/core/contract/agenda';
@@ -14,7 +13,7 @@ import {
   type RingFacts,
   type Round,
 } from '@tikir/core/reminders/ringing';
-import { hasClockedOut } from '@tikir/core/tasks/duty';
+import { hasClockedOut, isOnShiftAt } from '@tikir/core/tasks/duty';
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database, Transaction } from '../../db/database';
@@ -175,13 +174,14 @@ export async function findOpenRings(
     sql`member_id = ${memberId} and active and on_duty and ${IS_UNANSWERED} and ${isDue(today)}`,
   );
   return candidates.map((candidate) => {
-    const { followsShift, reminderTime } = candidate;
     const attendance = attendanceOf(memberId);
-    const hasLeft =
-      followsShift &&
-      reminderTime &&
-      hasClockedOut(workspace, attendance, ringsAt(workspace, today, reminderTime), now);
-    const silence = hasLeft ? 'clocked_out' : snoozeSilence(candidate, attendance, today);
+    const isAtWork =
+      isOnShiftAt(workspace, attendance, now, now) &&
+      !hasClockedOut(workspace, attendance, now, now);
+    const silence =
+      candidate.followsShift && !isAtWork
+        ? 'off_shift'
+        : snoozeSilence(candidate, attendance, today);
     return { ...candidate, dueAt: now, verdict: silence ?? 'rings' };
   });
 }

@@ -158,3 +158,11 @@ test('a task for the shift cannot lose its reminder time', async () => {
     code: 'shift_needs_time',
   });
 });
+
+test('“Remind now” does not ring the evening shift in the morning', async () => {
+  const { owner, ece } = await twoShifts();
+
+  await expect(owner.post('/reminders/now', { memberId: ece.id })).rejects.toThrow(
+    "Ece isn't on shift now.",
+  );
+});

@@ -11,7 +11,7 @@ const ONCE_IN_MIN = 10;
 
 function whyNothingRings(verdicts: Set<Ring['verdict']>): RefusalCode {
   if (verdicts.has('away')) return 'person_away';
-  return verdicts.has('clocked_out') ? 'person_clocked_out' : 'nothing_open';
+  return verdicts.has('off_shift') ? 'person_off_shift' : 'nothing_open';
 }
 
 export function remindNow(services: Services, caller: Caller, memberId: string): Promise<void> {
