@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Member, MemberChanges } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { Transaction } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import type { WorkspaceRow } from '../../db/tables/accounts';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
@@ -26,13 +26,19 @@ async function checkMayStepDown(
   if (managerIds.length === 1) throw new Refusal('last_manager');
 }
 
-async function checkMayComeBack(trx: Transaction, { userId }: Member): Promise<void> {
-  await trx
-    .selectFrom('users')
+async function checkMayComeBack(trx: Database, { userId }: Member): Promise<void> {
+  const elsewhere = trx
+    .selectFrom('members')
     .select('id')
+    .where((eb) => eb.and({ userId, active: true }));
+  const { passwordIsTemporary, worksElsewhere } = await trx
+    .selectFrom('users')
+    .select((eb) => ['passwordIsTemporary', eb.exists(elsewhere).as('worksElsewhere')])
     .where('id', '=', userId)
     .where(CAN_SIGN_IN)
     .executeTakeFirstOrThrow(() => new Refusal('account_deleted'));
+  // Another branch's manager may have reset it meanwhile, and could then sign in here as them.
+  if (passwordIsTemporary && worksElsewhere) throw new Refusal('their_password_first');
 }
 
 export async function updateMember(
