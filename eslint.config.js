@@ -67,6 +67,20 @@ export default defineConfig(
     ignores: ['app/**', 'dev/app/**'],
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
+  {
+    // A browser shows such text, and a phone throws.
+    files: ['app/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal',
+          message: 'Text must stand inside <Text>.',
+        },
+      ],
+    },
+  },
   // Playwright requires a fixture's first parameter to be a pattern, even an empty one.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   mayNotImport('core', ['app', 'server']),

@@ -82,7 +82,7 @@ export function MoreOptions({ form }: { form: SchemaForm<TaskValues> }): ReactNo
             label={t('editor.noteRequired')}
             help={t('editor.noteRequiredHelp')}
             {...form.field('noteRequired')}
-          />{' '}
+          />
           <ReadingFields {...form.field('reading')} />
         </>
       )}

@@ -79,7 +79,6 @@ export function TeamTasksScreen(): ReactNode {
 
   const footer = !hasNoTasks && (
     <Row gap={8}>
-      {' '}
       <Button
         label={t('tasks.all')}
         style={styles.low}
