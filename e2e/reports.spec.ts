@@ -1,5 +1,5 @@
 import { eachDay } from '@tikir/core/calendar/days';
-import { at, openCafe } from '@tikir/dev/testing/cafe';
+import { at, cafeWithTask, openCafe } from '@tikir/dev/testing/cafe';
 import { button, expect, lookAt, openAs, test, text } from './fixtures';
 import { printPdf } from './pdf';
 
@@ -20,6 +20,23 @@ async function cafeAfterAWeek() {
   for (const nextDay of eachDay('2027-03-09', '2027-03-15')) {
     await deniz.tick('Close the till');
     await clock.moveTo(`${nextDay} 08:00`);
+  }
+  return owner;
+}
+
+/** The shared fridge was read on each day of March, with a note. On the 1st it was too warm. */
+async function cafeAfterMarch() {
+  const { owner, deniz, ece, clock } = await cafeWithTask({}, { now: '2027-03-01 08:00' });
+  const title = 'Milk fridge';
+  await owner.addTask([deniz, ece], { title, reading: { unit: '°C', min: 0, max: 5 } });
+  await ece.act('complete', { value: 14, note: 'Door was open' }, title);
+  for (const day of eachDay('2027-03-02', '2027-03-31')) {
+    await clock.moveTo(`${day} 08:00`);
+    await deniz.act(
+      'complete',
+      { value: 3.5, note: 'Checked the seal and wiped the shelves' },
+      title,
+    );
   }
   return owner;
 }
@@ -61,23 +78,47 @@ test('a week’s task report reads the same on the screen and in its PDF', async
   await test.step('it lists every task, under a name and a header row on each page', () => {
     expect(pages.length).toBeGreaterThan(2);
     for (const later of pages.slice(1))
-      expect(later).toMatch(/^\d \/ \d (Deniz|Ece|Kadıköy.*₺) Day Task State Note/);
+      expect(later).toMatch(/^\d \/ \d (Deniz|Ece|Kadıköy.*₺) Day Time Task State Note/);
     expect(whole.match(/(till|süt\*|floor|bins) Done/g)).toHaveLength(9);
     expect(whole.match(/(till|süt\*|floor|bins) Missed/g)).toHaveLength(74);
   });
 
   await test.step('markup stays text, and Turkish letters survive both plain and bold', () => {
-    expect(whole).toContain(`Mon 8 March ${FRIDGE} Done`);
-    expect(whole).toContain(SCRIPT);
-    expect(whole).toContain(`${TURKISH} Mon 8 March Mop the floor`);
-    expect(whole).toContain(`${TURKISH} Day Task`);
+    expect(whole).toContain(`${FRIDGE} Done ${SCRIPT}`);
+    expect(whole).toContain(`Done ${TURKISH} Mon 8 March`);
+    expect(whole).toContain(`${TURKISH} Day Time`);
   });
 
   await test.step('a person’s row opens their tasks and notes', async () => {
-    await page.getByRole('button', { name: /^Deniz/ }).click();
+    await button(page, 'Deniz').click();
     await expect(text(page, `“${SCRIPT}”`)).toBeVisible();
     await lookAt(page, 'task-report-person');
   });
+});
+
+test('a month of one fridge is a PDF of at most two pages', async ({ page }) => {
+  await openAs(page, await cafeAfterMarch(), 'reports?from=2027-03-01&to=2027-03-31');
+
+  await button(page, 'Task or list: All tasks').click();
+  await page.getByRole('radio', { name: 'Milk fridge' }).click();
+  await expect(text(page, '14 °C (0 to 5) “Door was open”')).toBeVisible();
+  await lookAt(page, 'task-log');
+  const pages = await printPdf(page, 'Share PDF', 'task-log');
+
+  expect(pages.length).toBeLessThanOrEqual(2);
+  expect(pages.join(' ').match(/Deniz Done 3\.5 °C/g)).toHaveLength(30);
+  expect(pages[0]).toMatch(/Mon 1 March 08:\d\d Ece Out of range 14 °C \(0 to 5\) Door was open/);
+  expect(pages.join(' ')).not.toContain('Close the till');
+});
+
+test('yesterday’s missed tasks are one tap from Home', async ({ page }) => {
+  await openAs(page, await cafeAfterAWeek());
+
+  await page.getByRole('button', { name: /^Yesterday/ }).click();
+
+  await expect(text(page, 'Missed: 11')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Missed · / })).toHaveCount(11);
+  await lookAt(page, 'report-lines');
 });
 
 test('a time report flags a late start on the screen and in its PDF', async ({ page }) => {
@@ -102,7 +143,7 @@ test('a time report flags a late start on the screen and in its PDF', async ({ p
   });
 
   await test.step('a person’s row opens their days', async () => {
-    await page.getByRole('button', { name: /^Deniz/ }).click();
+    await button(page, 'Deniz').click();
     await button(page, 'Dates: Other dates').click();
     await page.getByRole('radio', { name: 'This week' }).click();
     await expect(text(page, /^12 min late/)).toBeVisible();

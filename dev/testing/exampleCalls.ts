@@ -71,6 +71,7 @@ function taskCalls({ owner, employee, task, open, done }: BusyWorkspace): Record
     'POST /templates/:id/add': { params: { id: 'cafe-opening' } },
     'GET /reports/tasks': { querystring: { ...MARCH, memberId: employee.id } },
     'GET /reports/tasks/itemised': { querystring: { ...MARCH, memberId: employee.id } },
+    'GET /reports/tasks/log': { querystring: { ...MARCH, memberId: employee.id } },
   };
 }
 

@@ -11,6 +11,8 @@ export interface Cell {
   text: string;
   /** One of the colour classes that every document has. */
   tone?: string;
+  /** Stands out, in black and white too. */
+  isMarked?: boolean;
 }
 
 interface Table {
@@ -18,6 +20,9 @@ interface Table {
   columns: Column[];
   rows: Cell[][];
 }
+
+/** A table of more has smaller letters. */
+const MOST_ROOMY_COLUMNS = 6;
 
 export const TABLE_STYLE = html`<style>
   table {
@@ -33,6 +38,13 @@ export const TABLE_STYLE = html`<style>
   }
   td span {
     white-space: pre-line;
+  }
+  .marked {
+    background: #fef3c7;
+    font-weight: bold;
+  }
+  .dense {
+    font-size: 8pt;
   }
   .figure {
     text-align: right;
@@ -57,13 +69,15 @@ export function table({ title, columns, rows }: Table): Html {
         ${columns.map(({ label }, index) => html`<th class="${alignments[index] ?? ''}">${label}</th>`)}
       </tr>
     </thead>`;
-  const cell = ({ text, tone = '' }: Cell, index: number): Html =>
-    html`<td class="${alignments[index] ?? ''} ${tone}"><span>${text}</span></td>`;
+  const cell = ({ text, tone = '', isMarked }: Cell, index: number): Html =>
+    html`<td class="${alignments[index] ?? ''} ${tone} ${isMarked ? 'marked' : ''}">
+      <span>${text}</span>
+    </td>`;
   const row = (cells: Cell[]): Html =>
     html`<tr>
       ${cells.map(cell)}
     </tr>`;
-  return html`<table>
+  return html`<table class="${columns.length > MOST_ROOMY_COLUMNS ? 'dense' : ''}">
     ${head}${rows.map(row)}
   </table>`;
 }

@@ -6,7 +6,7 @@ import { LIMITS } from '../limits';
 import { countTimeLines } from './countRange';
 import { countAll } from './taskOverview';
 
-function checkLines(count: number): void {
+export function checkLines(count: number): void {
   if (count > LIMITS.pdfLines) throw new Refusal('too_many_lines');
 }
 

@@ -1,3 +1,5 @@
+import type { InstanceState } from '../contract/instances';
+
 /** The colours that the app's theme and the documents both have. */
 export type ReportTone = 'primary' | 'success' | 'warning' | 'danger' | 'away';
 
@@ -6,6 +8,8 @@ export interface Figure {
   text: string;
   /** A figure of zero has none, so that the others stand out. */
   tone?: ReportTone;
+  /** The state of the tasks that it counts, if it counts tasks. */
+  state?: InstanceState;
 }
 
 export interface PersonFigures {

@@ -11,7 +11,10 @@ import type { Figure, Overview } from './overview';
 /** What a report was asked about. */
 export interface Subject extends DayRange {
   workspace: Pick<Workspace, 'name' | 'timeZone' | 'dayStartsAt'>;
-  memberId?: string;
+  /** The name of the one person that it is about. */
+  person?: string;
+  /** The one task or list that it is about. */
+  topic?: string;
 }
 
 const NAME_WIDTH = 20;
@@ -72,17 +75,16 @@ function peopleTable(t: Translate, { totals, people }: Overview): Html {
   });
 }
 
-/** Either report: its heading, the totals, everyone's figures, and then each person's lines. */
+/** Either report: its heading, the totals, everyone's figures, and then the lines. */
 export function reportDocument(
   t: Translate,
   subject: Subject,
   overview: Overview,
   lines: Html[],
 ): PdfDocument {
-  const { workspace, from, to, memberId } = subject;
-  const person = overview.people.find((one) => one.memberId === memberId)?.displayName;
+  const { workspace, from, to, person, topic } = subject;
   return a4Document({
-    name: [overview.title, workspace.name, person ?? '', from, to],
+    name: [overview.title, workspace.name, topic ?? person ?? '', from, to],
     style: html`${STYLE}${TABLE_STYLE}`,
     body: html`<header>
         <h1>${overview.title}</h1>

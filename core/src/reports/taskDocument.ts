@@ -1,30 +1,110 @@
-import type { ItemisedTaskReport, TaskReportLine } from '../contract/taskReport';
+import { sumOf } from '../collections';
+import type { List } from '../contract/common';
+import { Refusal } from '../contract/refusal';
+import type {
+  ItemisedTaskReport,
+  LogLine,
+  TaskLogQuery,
+  TaskReportLine,
+} from '../contract/taskReport';
 import type { PdfDocument } from '../documents/a4Document';
-import { table, type Cell } from '../documents/table';
+import type { Html } from '../documents/html';
+import { table, type Cell, type Column } from '../documents/table';
 import type { Translate } from '../text/translate';
 import { formatLineDay } from './formatLineDay';
 import { reportDocument, type Subject } from './reportDocument';
-import { describeOutcome, STATE_TONES, taskOverview } from './taskOverview';
+import { describeWhose, narrowedTo, wordsOfLine, type LineWords } from './taskLines';
+import { countStates, taskFigures, taskOverview } from './taskOverview';
 
+interface LineColumn<Line> extends Column {
+  cellOf: (line: Line, words: LineWords) => Cell;
+}
+
+/** Where the lines of a table differ from a person's own. */
+interface Layout<Line> {
+  title: string;
+  /** The title already names the one task. */
+  isOneTask?: boolean;
+  whoOf?: (line: Line) => string;
+}
+
+function columnsOf<Line extends TaskReportLine>(
+  t: Translate,
+  lines: Line[],
+  { isOneTask, whoOf }: Layout<Line>,
+): LineColumn<Line>[] {
+  const possible: (LineColumn<Line> | false | undefined)[] = [
+    {
+      label: t('reports.day'),
+      width: 19,
+      cellOf: ({ dueDate }) => ({ text: formatLineDay(t, dueDate) }),
+    },
+    { label: t('reports.timeOfDay'), width: 14, cellOf: (_line, { time }) => ({ text: time }) },
+    !isOneTask && { label: t('tasks.task'), width: 27, cellOf: ({ title }) => ({ text: title }) },
+    whoOf && { label: t('reports.who'), width: 23, cellOf: (line) => ({ text: whoOf(line) }) },
+    {
+      label: t('tasks.state'),
+      width: 16,
+      cellOf: (_line, { state, tone, isProblem }) => ({ text: state, tone, isMarked: isProblem }),
+    },
+    lines.some(({ value }) => value !== null) && {
+      label: t('reports.reading'),
+      width: 16,
+      cellOf: ({ outOfRange }, { reading }) => ({ text: reading, isMarked: outOfRange }),
+    },
+    {
+      label: t('reports.note'),
+      width: 28,
+      cellOf: ({ note }, { asides }) => ({ text: [note, ...asides].filter(Boolean).join('\n') }),
+    },
+  ];
+  const columns = possible.flatMap((column) => column || []);
+  const whole = sumOf(columns, ({ width }) => width);
+  return columns.map((column) => ({ ...column, width: (100 * column.width) / whole }));
+}
+
+function linesTable<Line extends TaskReportLine>(
+  t: Translate,
+  { workspace }: Subject,
+  lines: Line[],
+  layout: Layout<Line>,
+): Html {
+  const columns = columnsOf(t, lines, layout);
+  const rows = lines.map((line) => {
+    const words = wordsOfLine(t, workspace, line);
+    return columns.map(({ cellOf }) => cellOf(line, words));
+  });
+  return table({ title: layout.title, columns, rows });
+}
+
+/** Everyone's figures, and then each person's lines. */
 export function taskDocument(
   t: Translate,
   subject: Subject,
   report: ItemisedTaskReport,
 ): PdfDocument {
-  const columns = [
-    { label: t('reports.day'), width: 19 },
-    { label: t('tasks.task'), width: 32 },
-    { label: t('tasks.state'), width: 18 },
-    { label: t('reports.note'), width: 31 },
-  ];
-  const rowOf = (line: TaskReportLine): Cell[] => [
-    { text: formatLineDay(t, line.dueDate) },
-    { text: line.title },
-    { text: describeOutcome(t, subject.workspace, line), tone: STATE_TONES[line.state] },
-    { text: line.note ?? '' },
-  ];
   const tables = report.people.map(({ displayName, lines }) =>
-    table({ title: displayName, columns, rows: lines.map(rowOf) }),
+    linesTable(t, subject, lines, { title: displayName }),
   );
   return reportDocument(t, subject, taskOverview(t, report), tables);
+}
+
+/** One run of lines, with a shared task once, under the figures that they add up to. */
+export function logDocument(
+  t: Translate,
+  subject: Subject & TaskLogQuery,
+  { items: lines, next }: List<LogLine>,
+): PdfDocument {
+  if (next) throw new Refusal('too_many_lines');
+  const topic = narrowedTo(subject, lines);
+  const totals = taskFigures(t, countStates(lines)).filter(
+    ({ state }) => !subject.state || state === subject.state,
+  );
+  const log = linesTable(t, subject, lines, {
+    title: topic ?? t('reports.taskLines'),
+    isOneTask: lines.every(({ title }) => title === topic),
+    whoOf: (line) => describeWhose(t, line),
+  });
+  const overview = { title: t('reports.tasks'), totals, people: [], remark: null, whyEmpty: null };
+  return reportDocument(t, { ...subject, topic }, overview, [log]);
 }

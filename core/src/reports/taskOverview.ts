@@ -1,10 +1,8 @@
-import type { Calendar } from '../calendar/workingDay';
 import { sumOf } from '../collections';
 import type { InstanceState } from '../contract/instances';
-import type { TaskCounts, TaskReport, TaskReportLine } from '../contract/taskReport';
-import { formatWhen } from '../text/formatWhen';
+import type { TaskCounts, TaskReport, TaskReportQuery } from '../contract/taskReport';
 import type { Translate } from '../text/translate';
-import { type Figure, type Overview, type ReportTone } from './overview';
+import type { Figure, Overview, ReportTone } from './overview';
 
 export const REPORTED_STATES = ['done', 'unable', 'missed', 'excused', 'open'] as const;
 
@@ -20,8 +18,15 @@ export function countAll(counts: TaskCounts): number {
   return sumOf(REPORTED_STATES, (state) => counts[state]);
 }
 
-function figuresOf(t: Translate, counts: TaskCounts): Figure[] {
+export function countStates(lines: { state: InstanceState }[]): TaskCounts {
+  const counts = { done: 0, unable: 0, missed: 0, excused: 0, open: 0 };
+  for (const { state } of lines) counts[state] += 1;
+  return counts;
+}
+
+export function taskFigures(t: Translate, counts: TaskCounts): Figure[] {
   return REPORTED_STATES.map((state) => ({
+    state,
     label: t(`tasks.${state}`),
     text: String(counts[state]),
     tone: counts[state] > 0 ? STATE_TONES[state] : undefined,
@@ -29,29 +34,29 @@ function figuresOf(t: Translate, counts: TaskCounts): Figure[] {
 }
 
 export function taskOverview(t: Translate, { totals, people }: TaskReport): Overview {
-  const lineCount = sumOf(people, countAll);
+  const surpluses = REPORTED_STATES.map(
+    (state) => sumOf(people, (person) => person[state]) - totals[state],
+  );
+  const remarks = [
+    surpluses.some((surplus) => surplus > 0) && t('reports.sharedCountOnce'),
+    surpluses.some((surplus) => surplus < 0) && t('reports.nobodysInTotals'),
+  ];
   return {
     title: t('reports.tasks'),
-    totals: figuresOf(t, totals),
+    totals: taskFigures(t, totals),
     people: people.map(({ memberId, displayName, ...counts }) => ({
       memberId,
       displayName,
-      figures: figuresOf(t, counts),
+      figures: taskFigures(t, counts),
     })),
-    remark: lineCount > countAll(totals) ? t('reports.sharedCountOnce') : null,
-    whyEmpty: lineCount === 0 ? t('reports.noTasks') : null,
+    remark: remarks.filter(Boolean).join(' ') || null,
+    whyEmpty: countAll(totals) === 0 ? t('reports.noTasks') : null,
   };
 }
 
-/** "Done · 21:04". The day is added when it is not the due day. */
-export function describeOutcome(t: Translate, calendar: Calendar, line: TaskReportLine): string {
-  const { state, doneAt, dueDate, tickedBy } = line;
-  const parts = [
-    t(`tasks.${state}`),
-    doneAt && formatWhen(t, calendar, doneAt, dueDate),
-    tickedBy && t('reports.tickedBy', { name: tickedBy }),
-  ];
-  return parts.filter(Boolean).join(' · ');
+/** The name of the person that a report is narrowed to. */
+export function chosenName({ people }: TaskReport, asked: TaskReportQuery): string | undefined {
+  return people.find(({ memberId }) => memberId === asked.memberId)?.displayName;
 }
 
 /** "85%", or "%85" in Turkish. Rounding never hides the one task that was missed. */

@@ -24,7 +24,9 @@ export function LookBack({ missedYesterday }: Pick<DayOverview, 'missedYesterday
         <Chip
           icon={CircleX}
           label={t('home.missedYesterday', { count: missedYesterday })}
-          onPress={() => navigation.navigate('Reports', { from: yesterday, to: yesterday })}
+          onPress={() =>
+            navigation.navigate('ReportLines', { from: yesterday, to: yesterday, state: 'missed' })
+          }
         />
       )}
       {noteCount > 0 && (

@@ -1,36 +1,45 @@
+import type { InstanceState } from '@tikir/core/contract/instances';
 import type { PersonFigures } from '@tikir/core/reports/overview';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { TOUCH_SIZE } from '../../theme/themes';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
-import { Text } from '../common/Text';
+import { Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
+import { FigureCell } from './FigureCell';
 
 interface Props {
   person: PersonFigures;
   onPress: () => void;
+  onOpenFigure?: (state: InstanceState) => void;
 }
 
 // A row of the table. Not Paper's DataTable, which cuts cells short where six share a phone's width.
-export function PersonFiguresCard({ person: { displayName, figures }, onPress }: Props): ReactNode {
+export function PersonFiguresCard({
+  person: { displayName, figures },
+  onPress,
+  onOpenFigure,
+}: Props): ReactNode {
   const isInPairs = figures.length % 2 === 0;
   return (
-    <Card onPress={onPress}>
-      <Caption title={displayName}>
-        <Icon of={ChevronRight} />
-      </Caption>
+    <Card style={styles.card}>
+      <Touchable onPress={() => onPress()} style={styles.name}>
+        <Caption title={displayName}>
+          <Icon of={ChevronRight} />
+        </Caption>
+      </Touchable>
       <Row wrap gap={4}>
-        {figures.map(({ label, text, tone }) => (
-          <Column key={label} gap={0} style={[styles.cell, isInPairs && styles.half]}>
-            <Text variant="quiet" style={styles.label}>
-              {label}
-            </Text>
-            <Text variant="row" tone={tone}>
-              {text}
-            </Text>
-          </Column>
+        {figures.map((figure) => (
+          <FigureCell
+            key={figure.label}
+            figure={figure}
+            name={displayName}
+            onOpen={onOpenFigure}
+            style={[styles.cell, isInPairs && styles.half]}
+          />
         ))}
       </Row>
     </Card>
@@ -38,7 +47,9 @@ export function PersonFiguresCard({ person: { displayName, figures }, onPress }:
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1 },
+  // The last figure's spare room serves as the right margin, so that five fit a small phone.
+  card: { gap: 0, paddingVertical: 4, paddingLeft: 12, paddingRight: 0 },
+  name: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingRight: 12 },
+  cell: { flexGrow: 1, minWidth: 44, minHeight: TOUCH_SIZE },
   half: { flexBasis: '45%' },
-  label: { fontSize: 12 },
 });

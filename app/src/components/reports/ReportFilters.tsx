@@ -8,10 +8,11 @@ import { Column } from '../common/Layout';
 import { ChoiceChips } from '../fields/ChoiceField';
 import { PersonChip } from '../team/PersonChip';
 import { RangeChip } from './RangeChip';
+import { TaskChip, type TaskChoice } from './TaskChip';
 
 const KINDS = ['tasks', 'time'] as const;
 
-export interface ReportChoice extends DayRange {
+export interface ReportChoice extends DayRange, TaskChoice {
   kind: (typeof KINDS)[number];
   /** Everyone, unless given. */
   memberId?: string;
@@ -37,6 +38,7 @@ export function ReportFilters({ value, onChange }: Binding<ReportChoice>): React
           value={value.memberId ?? null}
           onChange={(memberId) => change({ memberId: memberId ?? undefined })}
         />
+        {value.kind === 'tasks' && <TaskChip value={value} onChange={change} />}
       </Chips>
     </Column>
   );

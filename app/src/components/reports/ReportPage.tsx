@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { InstanceState } from '@tikir/core/contract/instances';
 import type { PdfDocument } from '@tikir/core/documents/a4Document';
 import type { Overview, PersonFigures } from '@tikir/core/reports/overview';
 import { formatDays } from '@tikir/core/text/formatDays';
@@ -20,9 +21,10 @@ import { TotalCards } from './TotalCards';
 export interface ReportContent {
   overview: Overview;
   chart: ReactNode;
-  linesTitle: string;
-  /** The chosen person's lines, each with a key. */
-  lines: ReactElement[];
+  /** In place of everyone's figures. Each card has a key. */
+  lines: { title: string; cards: ReactElement[]; readMore?: () => void } | null;
+  /** Opens the lines behind a total, or behind one person's figure. */
+  openFigure?: (state: InstanceState, memberId?: string) => void;
   makePdf: () => PdfDocument | Promise<PdfDocument>;
 }
 
@@ -32,21 +34,22 @@ interface Props<Report> {
   contentOf: (report: Report) => ReportContent;
 }
 
-/** Either report: filters, totals and a chart, over everyone's figures or one person's lines. */
+/** Either report: filters, totals and a chart, over everyone's figures or the lines. */
 export function ReportPage<Report>({ choice, query, contentOf }: Props<Report>): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   useRefetchOnReturn(query.refetch);
 
-  const { memberId } = choice.value;
   const loaded = query.currentData ? contentOf(query.currentData) : null;
   const whyEmpty = loaded?.overview.whyEmpty;
   const content = whyEmpty ? null : loaded;
+  const openFigure = content?.openFigure;
 
   const personCard = (person: PersonFigures): ReactElement => (
     <PersonFiguresCard
       key={person.memberId}
       person={person}
+      onOpenFigure={openFigure && ((state) => openFigure(state, person.memberId))}
       onPress={() =>
         navigation.dispatch(
           StackActions.push('Reports', { ...choice.value, memberId: person.memberId }),
@@ -60,17 +63,18 @@ export function ReportPage<Report>({ choice, query, contentOf }: Props<Report>):
       <Text variant="section">{formatDays(t, choice.value)}</Text>
       {content && (
         <>
-          <TotalCards figures={content.overview.totals} />
+          <TotalCards figures={content.overview.totals} onOpen={openFigure} />
           {content.overview.remark && <Text variant="quiet">{content.overview.remark}</Text>}
           {content.chart}
-          <Section title={memberId ? content.linesTitle : t('reports.people')} />
+          <Section title={content.lines?.title ?? t('reports.people')} />
         </>
       )}
     </>
   );
   return (
     <ListScreen
-      items={(memberId ? content?.lines : content?.overview.people.map(personCard)) ?? []}
+      items={content?.lines?.cards ?? content?.overview.people.map(personCard) ?? []}
+      onEndReached={content?.lines?.readMore}
       keyOf={({ key }) => String(key)}
       render={(card) => card}
       header={header}

@@ -1,7 +1,7 @@
 import type { TimeReport } from '@tikir/core/contract/timeReport';
 import { timeDocument } from '@tikir/core/reports/timeDocument';
 import { timeLines } from '@tikir/core/reports/timeLines';
-import { timeOverview } from '@tikir/core/reports/timeOverview';
+import { markedName, timeOverview } from '@tikir/core/reports/timeOverview';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';
@@ -21,13 +21,17 @@ export function TimeReportPage(choice: Binding<ReportChoice>): ReactNode {
 
   const contentOf = (report: TimeReport): ReportContent => {
     const person = report.people.find((one) => one.memberId === memberId);
-    const lines = person ? timeLines(t, person) : [];
+    const subject = { from, to, workspace, person: person && markedName(t, person) };
     return {
       overview: timeOverview(t, report),
       chart: <HoursChart range={asked} report={report} />,
-      linesTitle: t('reports.timeLines'),
-      lines: lines.map((line) => <TimeLineCard key={line.key} line={line} />),
-      makePdf: async () => timeDocument(t, { ...asked, workspace }, await query.refetch().unwrap()),
+      lines: person
+        ? {
+            title: t('reports.timeLines'),
+            cards: timeLines(t, person).map((line) => <TimeLineCard key={line.key} line={line} />),
+          }
+        : null,
+      makePdf: async () => timeDocument(t, subject, await query.refetch().unwrap()),
     };
   };
   return <ReportPage choice={choice} query={query} contentOf={contentOf} />;

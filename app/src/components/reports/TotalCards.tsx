@@ -1,22 +1,27 @@
+import type { InstanceState } from '@tikir/core/contract/instances';
 import type { Figure } from '@tikir/core/reports/overview';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../common/Card';
-import { Column, Row } from '../common/Layout';
-import { Text } from '../common/Text';
+import { Row } from '../common/Layout';
+import { FigureCell } from './FigureCell';
 
-export function TotalCards({ figures }: { figures: Figure[] }): ReactNode {
+interface Props {
+  figures: Figure[];
+  onOpen?: (state: InstanceState) => void;
+}
+
+export function TotalCards({ figures, onOpen }: Props): ReactNode {
   const isInPairs = figures.length % 2 === 0;
   return (
     <Row wrap gap={8} style={styles.cards}>
-      {figures.map(({ label, text, tone }) => (
-        <Card key={label} tone={tone ?? 'neutral'} style={[styles.card, isInPairs && styles.half]}>
-          <Column gap={2} accessible role="group" aria-label={`${label}: ${text}`}>
-            <Text variant="quiet">{label}</Text>
-            <Text variant="row" tone={tone} style={styles.figure}>
-              {text}
-            </Text>
-          </Column>
+      {figures.map((figure) => (
+        <Card
+          key={figure.label}
+          tone={figure.tone ?? 'neutral'}
+          style={[styles.card, isInPairs && styles.half]}
+        >
+          <FigureCell figure={figure} onOpen={onOpen} isTotal style={styles.figure} />
         </Card>
       ))}
     </Row>
@@ -25,13 +30,7 @@ export function TotalCards({ figures }: { figures: Figure[] }): ReactNode {
 
 const styles = StyleSheet.create({
   cards: { alignItems: 'stretch' },
-  card: {
-    flexGrow: 1,
-    minWidth: '26%',
-    maxWidth: '100%',
-    paddingVertical: 12,
-    paddingHorizontal: 10,
-  },
+  card: { flexGrow: 1, minWidth: '26%', maxWidth: '100%', padding: 0 },
   half: { flexBasis: '45%' },
-  figure: { fontSize: 18, fontWeight: '700' },
+  figure: { gap: 2, paddingVertical: 12, paddingHorizontal: 10 },
 });

@@ -1,14 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { addDays, eachDay } from '@tikir/core/calendar/days';
 import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
 import { groupBy } from '@tikir/core/collections';
-import { isDoneByColleague } from '@tikir/core/tasks/outcome';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useLinesOf } from '../../hooks/useLinesOf';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
-import { useInstancesQuery } from '../../services/api/instances';
+import { useWholeTaskLogQuery } from '../../services/api/reports';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { NoteList } from '../notes/NoteList';
@@ -18,33 +18,38 @@ import { WeeksGrid } from './WeeksGrid';
 
 const WEEKS = 4;
 
-/** A person's last four weeks at a glance, one day's tasks, and their notes. Its children stand on top. */
+/** A person's last four weeks as the report counts them, one day's tasks, and their notes. Its children stand on top. */
 export function PersonWeeks({
   memberId,
   children,
 }: PropsWithChildren<{ memberId: string }>): ReactNode {
   const t = useT();
+  const navigation = useNavigation();
   const linesOf = useLinesOf();
   const { today } = useWorkspace();
   const [day, setDay] = useState(today);
   const { to } = weekAround(today);
   const from = addDays(to, 1 - WEEKS * DAYS_IN_WEEK);
-  const query = useInstancesQuery({ from, to, memberId });
+  const query = useWholeTaskLogQuery({ from, to, memberId });
   useRefetchOnReturn(query.refetch);
 
   const instances = query.currentData?.items ?? [];
   const byDay = groupBy(instances, ({ dueDate }) => dueDate);
   const readings = groupBy(
-    instances.filter((instance) => instance.value !== null && !isDoneByColleague(instance)),
+    instances.filter(({ value }) => value !== null),
     ({ taskDefId }) => taskDefId,
   );
 
+  const toReport = {
+    label: t('reports.tasks'),
+    onPress: () => navigation.navigate('Reports', { from, to: today, memberId }),
+  };
   const header = (
     <>
       {children}
       {query.currentData && (
         <>
-          <Section title={t('tasks.lastFourWeeks')}>
+          <Section title={t('tasks.lastFourWeeks')} link={toReport}>
             <WeeksGrid days={eachDay(from, to)} byDay={byDay} chosen={day} onChoose={setDay} />
           </Section>
           <Section title={formatDayWithWeekday(t, day)}>

@@ -1,6 +1,7 @@
 import { monthDayOf, weekdayOf, type Day } from '@tikir/core/calendar/days';
 import { DAYS_IN_WEEK } from '@tikir/core/calendar/weeks';
 import type { Instance } from '@tikir/core/contract/instances';
+import { countStates } from '@tikir/core/reports/taskOverview';
 import { formatDayWithWeekday, shortWeekdayName } from '@tikir/core/text/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -21,19 +22,17 @@ interface Tally {
 
 /** Excused tasks count neither for nor against. */
 function tally(instances: Instance[]): Tally {
-  const counted = instances.filter(({ state }) => state !== 'excused');
-  const counts = {
-    done: counted.filter(({ state }) => state === 'done').length,
-    total: counted.length,
-  };
+  const { done, excused, open } = countStates(instances);
+  const counts = { done, total: instances.length - excused };
   if (counts.total === 0) return { ...counts, tone: instances.length > 0 ? 'away' : 'neutral' };
   if (counts.done === counts.total) return { ...counts, tone: 'success' };
-  if (counted.some(({ state }) => state === 'open')) return { ...counts, tone: 'primary' };
+  if (open > 0) return { ...counts, tone: 'primary' };
   return { ...counts, tone: counts.done > 0 ? 'warning' : 'danger' };
 }
 
 interface Props {
   days: Day[];
+  /** The lines of the person's task report. */
   byDay: Map<Day, Instance[]>;
   chosen: Day;
   onChoose: (day: Day) => void;

@@ -12,6 +12,8 @@ export function ReportsScreen(params: Partial<ReportChoice>): ReactNode {
   const [choice, setChoice] = useState<ReportChoice>({
     kind: params.kind === 'time' ? 'time' : 'tasks',
     memberId: params.memberId,
+    taskDefId: params.taskDefId,
+    list: params.list,
     ...(dayRangeSchema.safeParse(params).data ?? quickRanges(today).thisWeek),
   });
   const Page = choice.kind === 'time' ? TimeReportPage : TaskReportPage;

@@ -1,14 +1,19 @@
+import type { List } from '@tikir/core/contract/common';
 import type {
   ItemisedTaskReport,
+  LogLine,
+  TaskLogQuery,
   TaskReport,
   TaskReportQuery,
 } from '@tikir/core/contract/taskReport';
 import type { TimeReport, TimeReportQuery, Timesheet } from '@tikir/core/contract/timeReport';
-import { api, readingActions } from './api';
+import { api, BY_CURSOR, readingActions, READS_OF_ACTIONS } from './api';
 
 export const {
   useTaskReportQuery,
-  useItemisedTaskReportQuery,
+  useTaskLogInfiniteQuery,
+  useWholeTaskLogQuery,
+  useTaskLogForPdfMutation,
   useTaskReportForPdfMutation,
   useTimeReportQuery,
   useTimesheetQuery,
@@ -17,10 +22,21 @@ export const {
     taskReport: build.query<TaskReport, TaskReportQuery>(
       readingActions((params) => ({ url: '/reports/tasks', params })),
     ),
-    itemisedTaskReport: build.query<ItemisedTaskReport, TaskReportQuery>(
-      readingActions((params) => ({ url: '/reports/tasks/itemised', params })),
+    taskLog: build.infiniteQuery<List<LogLine>, TaskLogQuery, string | null>({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/reports/tasks/log',
+        params: { ...queryArg, cursor: pageParam },
+      }),
+      providesTags: READS_OF_ACTIONS,
+    }),
+    wholeTaskLog: build.query<List<LogLine>, TaskLogQuery>(
+      readingActions((params) => ({ url: '/reports/tasks/log', params, allPages: true })),
     ),
-    // A mutation, so that everyone's lines are read once and are not kept fresh afterwards.
+    // Mutations, so that a PDF's lines are read once and are not kept fresh afterwards.
+    taskLogForPdf: build.mutation<List<LogLine>, TaskLogQuery>({
+      query: (params) => ({ url: '/reports/tasks/log', params }),
+    }),
     taskReportForPdf: build.mutation<ItemisedTaskReport, TaskReportQuery>({
       query: (params) => ({ url: '/reports/tasks/itemised', params }),
     }),

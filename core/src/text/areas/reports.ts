@@ -15,6 +15,9 @@ export const reports = {
   from: { en: 'First day', tr: 'İlk gün' },
   to: { en: 'Last day', tr: 'Son gün' },
   show: { en: 'Show these days', tr: 'Bu günleri göster' },
+  taskOrList: { en: 'Task or list', tr: 'Görev ya da liste' },
+  allTasks: { en: 'All tasks', tr: 'Tüm görevler' },
+  wholeList: { en: 'The whole list', tr: 'Listenin tamamı' },
   changeDates: { en: 'Change the dates', tr: 'Tarihleri değiştir' },
   sharePdf: { en: 'Share PDF', tr: 'PDF paylaş' },
   preparingPdf: { en: 'Preparing the PDF…', tr: 'PDF hazırlanıyor…' },
@@ -26,12 +29,25 @@ export const reports = {
   taskLines: { en: 'Tasks and notes', tr: 'Görevler ve notlar' },
   timeLines: { en: 'Day by day', tr: 'Gün gün' },
   day: { en: 'Day', tr: 'Gün' },
+  timeOfDay: { en: 'Time', tr: 'Saat' },
+  dueAt: { en: 'due %{time}', tr: 'vakti %{time}' },
+  who: { en: 'Who', tr: 'Kim' },
+  reading: { en: 'Reading', tr: 'Ölçüm' },
   note: { en: 'Note', tr: 'Not' },
   tickedBy: { en: 'ticked by %{name}', tr: '%{name} işaretledi' },
   percent: { en: '%{percent}%', tr: '%%{percent}' },
   sharedCountOnce: {
-    en: 'A shared task that nobody did shows for each of its people, and once in the totals.',
-    tr: 'Kimsenin yapmadığı ortak bir görev her sorumlusunda görünür, toplamda ise bir kez sayılır.',
+    en: 'A shared task counts once in the totals, even where it counts for several people.',
+    tr: 'Ortak bir görev birkaç kişide görünse de toplamda bir kez sayılır.',
+  },
+  nobodysInTotals: {
+    en: 'A task with nobody on shift counts only in the totals.',
+    tr: 'Vardiyasında kimse olmayan bir görev yalnızca toplamda sayılır.',
+  },
+  noLines: { en: 'No tasks are left here', tr: 'Burada görev kalmadı' },
+  noLinesHelp: {
+    en: 'The task report has all the tasks of these days.',
+    tr: 'Bu günlerin tüm görevleri görev raporunda.',
   },
   noTasks: { en: 'No tasks were due on these days', tr: 'Bu tarihlerde görev yok' },
   emptyHelp: {
@@ -56,7 +72,7 @@ export const reportRefusals = {
   },
   too_many_lines: {
     status: 413,
-    en: 'A report or its PDF can list at most 10,000 lines. Choose fewer days, or one person.',
-    tr: 'Rapor ve PDF en fazla 10.000 satır listeleyebilir. Daha az gün ya da tek bir kişi seçin.',
+    en: 'A report or its PDF can list at most 10,000 lines. Choose fewer days, one person or one task.',
+    tr: 'Rapor ve PDF en fazla 10.000 satır listeleyebilir. Daha az gün, tek bir kişi ya da tek bir görev seçin.',
   },
 } satisfies Refusals;

@@ -1,6 +1,8 @@
+import { countStates } from '@tikir/core/reports/taskOverview';
 import { cafeWithTask, tickOffline } from '@tikir/dev/testing/cafe';
 import { expect, test } from 'vitest';
 
+const MONDAY = 'from=2027-03-08&to=2027-03-08';
 const TUESDAY = '2027-03-09 08:00';
 
 const aboveZero = (counts) =>
@@ -8,10 +10,14 @@ const aboveZero = (counts) =>
     Object.entries(counts).filter(([, value]) => typeof value === 'number' && value > 0),
   );
 
-/** Monday's figures that are not zero, in total and by name. */
+/** Monday's figures that are not zero, in total and by name. Checks that the log adds up to each. */
 async function mondayOf(owner, person?) {
   const only = person ? `&memberId=${person.id}` : '';
-  const { totals, people } = await owner.get(`/reports/tasks?from=2027-03-08&to=2027-03-08${only}`);
+  const { totals, people } = await owner.get(`/reports/tasks?${MONDAY}${only}`);
+  const countLog = async (filter) =>
+    countStates(await owner.list(`/reports/tasks/log?${MONDAY}${filter}`));
+  expect(totals).toEqual(await countLog(only));
+  for (const one of people) expect(one).toMatchObject(await countLog(`&memberId=${one.memberId}`));
   const byName = people.map((one) => [one.displayName, aboveZero(one)]);
   return { totals: aboveZero(totals), ...Object.fromEntries(byName) };
 }

@@ -1,5 +1,5 @@
 import { addDays, type Day } from '@tikir/core/calendar/days';
-import type { TaskReportQuery } from '@tikir/core/contract/taskReport';
+import type { DayRange } from '@tikir/core/contract/common';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
@@ -7,33 +7,60 @@ import type { Database } from '../../db/database';
 /** For a `from` clause: some rows of `instances`. */
 export type Instances = RawBuilder<unknown>;
 
-export function dueInstances(
-  workspaceIds: string[],
-  { from, to, memberId }: TaskReportQuery,
-): Instances {
-  // The period's end is implied by the due day, and stated because the indexes are on it.
-  return sql`(
-    select * from visible_instances
-    where workspace_id = any(${workspaceIds}) and ${memberId ? sql`member_id = ${memberId}` : sql`true`}
-      and due_date between ${from} and ${to}
-      and period_end between ${from} and ${addDays(to, LONGEST_PERIOD_DAYS)}) as due`;
+/** Which instances a report is about. */
+export interface Scope extends DayRange {
+  memberId?: string;
+  taskDefId?: string;
+  /** Spelled as the tasks spell them. */
+  lists?: string[];
 }
 
-/**
- * Whether a row of `due` counts for its person. Another shift's does not, unless they answered it.
- * A task that a colleague did counts as nothing, even for someone who was excused before the tick
- * arrived. A "Couldn't do it" stays as it is.
- */
-const COUNTS = sql`case state
+export function dueInstances(
+  workspaceIds: string[],
+  { from, to, memberId, taskDefId, lists }: Scope,
+): Instances {
+  const inWorkspace = sql`workspace_id = any(${workspaceIds})`;
+  const conditions = [
+    inWorkspace,
+    sql`due_date between ${from} and ${to}`,
+    // Implied by the due day, and stated because the indexes are on the period's end.
+    sql`period_end between ${from} and ${addDays(to, LONGEST_PERIOD_DAYS)}`,
+    memberId && sql`member_id = ${memberId}`,
+    taskDefId && sql`task_def_id = ${taskDefId}`,
+    lists &&
+      sql`task_def_id in (select id from task_defs where ${inWorkspace} and list = any(${lists}))`,
+  ];
+  return sql`(
+    select * from visible_instances where ${sql.join(conditions.filter(Boolean), sql` and `)}) as due`;
+}
+
+/** The outer query's row of `instances`, and the copies that share it. */
+export function copiesIn(table: 'instances' | 'visible_instances'): Instances {
+  return sql`(
+    select instances.*
+    union all
+    select * from ${sql.table(table)} as copy
+    where instances.completion = 'anyone' and copy.completion = 'anyone' and copy.id <> instances.id
+      and (copy.task_def_id, copy.period_end, copy.period_key)
+        = (instances.task_def_id, instances.period_end, instances.period_key)) as due`;
+}
+
+/** Whether a row of `due` is about its person: they answered it, or it is not another shift's. */
+const IS_THEIRS = sql`case state
   when 'done' then done_for = member_id
   when 'unable' then true
   when 'open' then on_duty
-  when 'missed' then answerable
-  else answerable and (completion = 'everyone' or not exists (
+  else answerable end`;
+
+/**
+ * Whether it counts for them. A task that a colleague did counts as nothing, even for someone who
+ * was excused before the tick arrived. A "Couldn't do it" stays as it is.
+ */
+const COUNTS = sql`${IS_THEIRS} and (state <> 'excused' or completion = 'everyone' or not exists (
     select from instances as copy
     where copy.completion = 'anyone' and copy.state = 'done'
       and (copy.task_def_id, copy.period_end, copy.period_key)
-        = (due.task_def_id, due.period_end, due.period_key))) end`;
+        = (due.task_def_id, due.period_end, due.period_key)))`;
 
 export function countedAmong(due: Instances): Instances {
   return sql`(select * from ${due} where ${COUNTS}) as counted`;
@@ -43,14 +70,17 @@ export function countedAmong(due: Instances): Instances {
 const STATES = sql`array['done', 'unable', 'open', 'missed', 'excused']`;
 
 /**
- * What a workspace's totals count, as rows of `workspace_id` and `state`: each person's own task, a
- * shared task once, and once a task for which nobody was on shift.
+ * What a workspace's totals count, as rows of `workspace_id`, `state` and `id`: each person's own
+ * task, a shared task once, and once a task for which nobody was on shift. Of several copies, `id`
+ * is that of someone for whom the state counts, the first to answer.
  */
 export function totalledAmong(due: Instances): RawBuilder<unknown> {
   return sql`(
-    select workspace_id, state from ${due} where completion = 'everyone' and ${COUNTS}
+    select workspace_id, state, id from ${due} where completion = 'everyone' and ${COUNTS}
     union all
-    select workspace_id, (${STATES})[min(array_position(${STATES}, state))] from ${due}
+    select workspace_id, (${STATES})[min(array_position(${STATES}, state))],
+      (array_agg(id order by array_position(${STATES}, state), ${IS_THEIRS} desc, unable_at, id))[1]
+    from ${due}
     where (completion = 'anyone' or follows_shift) and not (state = 'excused' and saved_late)
     group by workspace_id, task_def_id, period_key, completion
     having completion = 'anyone' or not bool_or(completion = 'everyone' and ${COUNTS})) as totalled`;

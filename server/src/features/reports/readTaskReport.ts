@@ -1,18 +1,20 @@
-import { ascending, groupBy } from '@tikir/core/collections';
+import { groupBy } from '@tikir/core/collections';
 import type { InstanceState } from '@tikir/core/contract/instances';
 import type {
   ItemisedTaskReport,
   TaskCounts,
   TaskReport,
-  TaskReportLine,
   TaskReportQuery,
 } from '@tikir/core/contract/taskReport';
+import type { Workspace } from '@tikir/core/contract/workspaces';
+import { LIMITS } from '@tikir/core/limits';
 import { checkTaskLines } from '@tikir/core/reports/lineLimit';
-import { compareNames } from '@tikir/core/text/letters';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { findMember, listMembers } from '../members/queries';
-import { countedAmong, dueInstances, totalledAmong, type Instances } from './queries';
+import { listMembers } from '../members/queries';
+import { countedAmong, dueInstances, totalledAmong, type Scope } from './queries';
+import { readLines } from './readLines';
+import { readScope } from './readScope';
 
 interface Count {
   state: InstanceState;
@@ -25,29 +27,23 @@ function addUp(counts: Count[] = []): TaskCounts {
   return sums;
 }
 
-async function countTasks(
-  db: Database,
-  workspaceId: string,
-  asked: TaskReportQuery,
-): Promise<{ report: TaskReport; counted: Instances }> {
-  const members = asked.memberId
-    ? [await findMember(db, workspaceId, asked.memberId)]
-    : await listMembers(db, workspaceId);
-  const due = dueInstances([workspaceId], asked);
-  const counted = countedAmong(due);
+async function countTasks(db: Database, workspaceId: string, scope: Scope): Promise<TaskReport> {
+  const members = await listMembers(db, workspaceId);
+  const due = dueInstances([workspaceId], scope);
   const { rows } = await sql<Count & { memberId: string }>`
-    select member_id, state, count(*) from ${counted} group by member_id, state`.execute(db);
+    select member_id, state, count(*) from ${countedAmong(due)} group by member_id, state`.execute(
+    db,
+  );
 
   const countsOf = groupBy(rows, ({ memberId }) => memberId);
   const people = members
-    .filter(
-      ({ id, role, active }) =>
-        id === asked.memberId || countsOf.has(id) || (active && role === 'employee'),
+    .filter(({ id, role, active }) =>
+      scope.memberId ? id === scope.memberId : countsOf.has(id) || (active && role === 'employee'),
     )
     .map(({ id, displayName }) => ({ memberId: id, displayName, ...addUp(countsOf.get(id)) }));
   const totalled = sql<Count>`select state, count(*) from ${totalledAmong(due)} group by state`;
-  const totals = addUp(asked.memberId ? rows : (await totalled.execute(db)).rows);
-  return { report: { totals, people }, counted };
+  const totals = addUp(scope.memberId ? rows : (await totalled.execute(db)).rows);
+  return { totals, people };
 }
 
 export async function readTaskReport(
@@ -55,21 +51,19 @@ export async function readTaskReport(
   workspaceId: string,
   asked: TaskReportQuery,
 ): Promise<TaskReport> {
-  return (await countTasks(db, workspaceId, asked)).report;
+  return countTasks(db, workspaceId, await readScope(db, workspaceId, asked));
 }
 
 export async function readItemisedTaskReport(
   db: Database,
-  workspaceId: string,
+  workspace: Workspace,
   asked: TaskReportQuery,
 ): Promise<ItemisedTaskReport> {
-  const { report, counted } = await countTasks(db, workspaceId, asked);
+  const scope = await readScope(db, workspace.id, asked);
+  const report = await countTasks(db, workspace.id, scope);
   checkTaskLines(report);
-  const { rows } = await sql<TaskReportLine & { memberId: string }>`
-    select counted.id, member_id, due_date, title, state, note, done_at, display_name as ticked_by
-    from ${counted} left join members on members.id = done_by and done_by <> member_id`.execute(db);
+  const rows = await readLines(db, workspace, { ...scope, byPerson: true, limit: LIMITS.pdfLines });
 
-  rows.sort((a, b) => ascending(a.dueDate, b.dueDate) || compareNames(a.title, b.title));
   const linesOf = groupBy(rows, ({ memberId }) => memberId);
   const people = report.people.map((one) => ({ ...one, lines: linesOf.get(one.memberId) ?? [] }));
   return { ...report, people };

@@ -1,5 +1,8 @@
+import { listOf } from '@tikir/core/contract/common';
 import {
   itemisedTaskReportSchema,
+  logLineSchema,
+  taskLogQuerySchema,
   taskReportQuerySchema,
   taskReportSchema,
 } from '@tikir/core/contract/taskReport';
@@ -10,6 +13,7 @@ import {
 } from '@tikir/core/contract/timeReport';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
+import { readTaskLog } from './readTaskLog';
 import { readItemisedTaskReport, readTaskReport } from './readTaskReport';
 import { readTimeReport, readTimesheet } from './readTimeReport';
 
@@ -28,7 +32,14 @@ export function reportRoutes(api: Api, { db }: Services): void {
     config: { access: 'manager' },
     schema: { querystring: taskReportQuerySchema, response: { 200: itemisedTaskReportSchema } },
     handler: ({ caller, query }) =>
-      snapshot.execute((trx) => readItemisedTaskReport(trx, caller.workspace.id, query)),
+      snapshot.execute((trx) => readItemisedTaskReport(trx, caller.workspace, query)),
+  });
+
+  api.get('/reports/tasks/log', {
+    config: { access: 'manager' },
+    schema: { querystring: taskLogQuerySchema, response: { 200: listOf(logLineSchema) } },
+    handler: ({ caller, query }) =>
+      snapshot.execute((trx) => readTaskLog(trx, caller.workspace, query)),
   });
 
   api.get('/timesheet', {

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 const THIS_WEEK = 'from=2027-03-08&to=2027-03-14';
 const FEBRUARY = 'from=2027-02-01&to=2027-02-28';
-const PATHS = ['/reports/tasks', '/reports/tasks/itemised'];
+const PATHS = ['/reports/tasks', '/reports/tasks/itemised', '/reports/tasks/log'];
 
 /** Copies the café's one instance until there are that many. */
 async function cafeWithLines(count) {
