@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Day } from '@tikir/core/calendar/days';
 import type { Time } from '@tikir/core/calendar/workingDay';
+import type { NewTask } from '@tikir/core/contract/tasks';
 import { instanceId } from '@tikir/core/tasks/instanceId';
 import type { JobName } from '@tikir/server/jobs/queue';
 import { openBranch, through, type Reader } from './branch';
@@ -13,14 +14,23 @@ export interface Moment {
   job: JobName;
   /** A task that nobody ticks, so that it rings for everyone. */
   reminder?: string;
+  /** It is that task's follow-up, of which the manager hears too. */
+  isFollowUp?: boolean;
 }
 
-/** A kill while the day's instances are made, one while reminders are, and one for each channel. */
+/** Kills while the day's instances, reminders and follow-ups are made, and one for each channel. */
 export const MOMENTS: Moment[] = [
   { time: '00:00', job: 'workspace' },
   { time: '09:00', job: 'workspace', reminder: 'Check the fridge' },
+  { time: '09:30', job: 'workspace', reminder: 'Check the fridge', isFollowUp: true },
   { time: '13:00', job: 'push', reminder: 'Wipe the tables' },
   { time: '17:00', job: 'telegram', reminder: 'Close the till' },
+];
+
+export const RINGING_TASKS: Partial<NewTask>[] = [
+  { title: 'Check the fridge', reminderTime: '09:00', followUpMin: 30 },
+  { title: 'Wipe the tables', reminderTime: '13:00' },
+  { title: 'Close the till', reminderTime: '17:00' },
 ];
 
 const BRANCHES = 6;
@@ -37,11 +47,11 @@ export async function openChain(server: ServerProcess): Promise<Employee[]> {
     const { owner, staff } = await openBranch(server, `Branch ${number}`, ['Can', 'Deniz', 'Ece']);
     const people = staff.map(({ person }) => person);
     const taskToTick: Employee['taskToTick'] = {};
-    for (const { time, reminder } of MOMENTS) {
+    for (const { time } of MOMENTS) {
       const task = await owner.addTask(people, { title: `${time} round`, completion: 'everyone' });
       taskToTick[time] = task.id;
-      if (reminder) await owner.addTask(people, { title: reminder, reminderTime: time });
     }
+    for (const task of RINGING_TASKS) await owner.addTask(people, task);
     const usesPhone = number % 2 === 0;
     employees.push(...staff.map((reader) => ({ ...reader, usesPhone, taskToTick })));
   }

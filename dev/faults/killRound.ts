@@ -5,7 +5,7 @@ import { addMinutes } from '@tikir/core/calendar/instants';
 import { CHANNELS } from '@tikir/core/contract/reminders';
 import { at } from '../client/controls';
 import { countSent } from './branch';
-import { MOMENTS, workShift, type Employee, type Moment } from './chain';
+import { MOMENTS, RINGING_TASKS, workShift, type Employee, type Moment } from './chain';
 import type { Cluster } from './cluster';
 import type { ServerProcess } from './serverProcess';
 
@@ -41,6 +41,9 @@ async function checkRows({ db }: Cluster, staff: Employee[], round: Round): Prom
        (select count(*)::int from instances where member_id = who and done_at >= $3) as done,
        (select count(*)::int from instance_steps where member_id = who and at >= $3) as ticks,
        (select count(*)::int from messages where member_id = who and created_at >= $3) as inbox,
+       (select count(*)::int from messages join members on members.id = member_id
+        where kind = 'followUp' and created_at >= $3
+          and workspace_id = (select workspace_id from members where id = who)) as "toManager",
        array(select json_build_object('breaks', jsonb_array_length(breaks),
                                       'closed', clock_out is not null)
              from shifts where member_id = who and clock_in >= $3) as shifts
@@ -48,10 +51,11 @@ async function checkRows({ db }: Cluster, staff: Employee[], round: Round): Prom
     [staff.map(({ person }) => person.id), round.day, at(`${round.day} ${round.time}`)],
   );
   const expected = staff.map(({ usesPhone }) => ({
-    instances: MOMENTS.length + MOMENTS.filter((moment) => moment.reminder).length,
+    instances: MOMENTS.length + RINGING_TASKS.length,
     done: usesPhone ? 1 : 0,
     ticks: usesPhone ? 1 : 0,
     inbox: round.reminder ? 1 : 0,
+    toManager: round.isFollowUp ? 1 : 0,
     shifts: usesPhone ? [{ breaks: 1, closed: true }] : [],
   }));
   assert.deepEqual(rows, expected);
