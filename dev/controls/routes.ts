@@ -69,7 +69,7 @@ export function addControls(
   const betweenCalls = watchCalls(api);
   api.post('/dev/reset', { config }, async () => {
     await betweenCalls(async () => {
-      for (const table of ['workspaces', 'users', 'signInAttempts'] as const) {
+      for (const table of ['workspaces', 'taskDefs', 'users', 'signInAttempts'] as const) {
         await services.db.deleteFrom(table).execute();
       }
     });

@@ -25,3 +25,11 @@ export const boardEntrySchema = z.object({
   dayOff: z.boolean(),
 });
 export type BoardEntry = z.infer<typeof boardEntrySchema>;
+
+/** One group of the board, with only its first few people. */
+export const boardGroupSchema = z.object({
+  status: z.enum(BOARD_STATUSES),
+  count: z.number(),
+  first: z.array(boardEntrySchema),
+});
+export type BoardGroup = z.infer<typeof boardGroupSchema>;

@@ -1,11 +1,12 @@
 import pg from 'pg';
 
 const NETWORK_CODES = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)/;
-// Connection exceptions, a transaction or a wait for a lock that timed out, a deadlock, too many
-// connections, and a server that is stopping or starting.
-const UNAVAILABLE_STATES = /^(08|25P03|40P01|55P03|53300|57P)/;
+// Connection exceptions, a statement, transaction or wait for a lock that timed out, a deadlock,
+// too many connections, and a server that is stopping or starting.
+const UNAVAILABLE_STATES = /^(08|25P03|40P01|55P03|53300|57014|57P)/;
 // pg gives these no code.
-const DRIVER_MESSAGES = /Connection terminated|timeout exceeded when trying|is not queryable/;
+const DRIVER_MESSAGES =
+  /Connection terminated|timeout exceeded when trying|timeout expired|is not queryable/;
 const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Whether the database could not be used just now, so that the same call may work later. */

@@ -1,5 +1,6 @@
-import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { CompiledQuery, type Insertable } from 'kysely';
 import type { Database } from './database';
+import { KEEP_PLAN } from './prepared';
 import type { Tables } from './tables';
 
 type Field<Table extends keyof Tables> = keyof Insertable<Tables[Table]> & string;
@@ -13,7 +14,7 @@ export async function insertMany<Table extends keyof Tables>(
   db: Database,
   table: Table,
   rows: Insertable<Tables[Table]>[],
-  onConflict: RawBuilder<unknown> = sql``,
+  onConflict = '',
 ): Promise<void> {
   const fields = Object.keys(rows[0] ?? {}) as Field<Table>[];
   if (fields.length === 0) return;
@@ -21,12 +22,12 @@ export async function insertMany<Table extends keyof Tables>(
   const records = rows.map((row) =>
     Object.fromEntries(names.map(([field, column]) => [column, row[field]])),
   );
-  const columns = sql.raw(names.map(([, column]) => `"${column}"`).join());
-  await sql`
-    insert into ${sql.table(table)} (${columns})
-    select ${columns}
-    from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
-    ${onConflict}`.execute(db);
+  const columns = names.map(([, column]) => `"${column}"`).join();
+  const statement = `${KEEP_PLAN}
+    insert into ${inSnakeCase(table)} (${columns})
+    select ${columns} from json_populate_recordset(null::${inSnakeCase(table)}, $1)
+    ${onConflict}`;
+  await db.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(records)]));
 }
 
 /** The same, but a row whose key is taken replaces the stored one, except in the fields to `keep`. */
@@ -45,6 +46,6 @@ export function upsertMany<Table extends keyof Tables>(
     db,
     table,
     rows,
-    sql.raw(`on conflict (${key.map(inSnakeCase).join()}) do update set ${changes.join()}`),
+    `on conflict (${key.map(inSnakeCase).join()}) do update set ${changes.join()}`,
   );
 }

@@ -1,6 +1,7 @@
 import { Logger, runMigrations } from 'graphile-worker';
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
 import pg from 'pg';
+import { checkDatabase } from './checkDatabase';
 import { accounts } from './migrations/001-accounts';
 import { absences } from './migrations/002-absences';
 import { tasks } from './migrations/003-tasks';
@@ -14,6 +15,7 @@ import { hours } from './migrations/010-hours';
 import { apple } from './migrations/011-apple';
 import { deeperTasks } from './migrations/012-tasks';
 import { deeperReminders } from './migrations/013-reminders';
+import { load } from './migrations/014-load';
 
 function migration(statements: string): Migration {
   return {
@@ -38,10 +40,12 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-apple': migration(apple),
   '012-tasks': migration(deeperTasks),
   '013-reminders': migration(deeperReminders),
+  '014-load': migration(load),
 };
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */
 export async function migrate(url: string): Promise<void> {
+  await checkDatabase(url);
   const pool = new pg.Pool({
     connectionString: url,
     max: 1,

@@ -32,3 +32,10 @@ test('a call that cannot get its lock answers 503 instead of keeping a connectio
 
   await expect(ticking).rejects.toMatchObject({ status: 503, code: 'unavailable' });
 });
+
+test('a statement that runs away is stopped', async () => {
+  const db = openDatabase(databaseUrl, testServer.services.log, { timeouts: { statementMs: 200 } });
+  onTestFinished(() => db.destroy());
+
+  await expect(sql`select pg_sleep(60)`.execute(db)).rejects.toThrow('statement timeout');
+});

@@ -7,8 +7,9 @@ const TIMEOUTS = {
   connectMs: 3000,
   betweenPingsMs: 1000,
   pingMs: 3000,
-  /** Waiting longer would let one busy workspace use up the connections of all. */
   lockMs: 5000,
+  /** Far longer than any statement needs at the stated limits, so it stops only one that runs away. */
+  statementMs: 60_000,
   /** A process cut off in mid-transaction cannot give its locks back, so PostgreSQL takes them. */
   abandonedTransactionMs: 20_000,
 };
@@ -48,6 +49,16 @@ async function watchForSilence(
   await lookout.end();
 }
 
+/** These are sent once connected, because a pooler refuses them as start-up parameters. */
+function sessionSettings(timeouts: DatabaseTimeouts): string {
+  return `
+    set lock_timeout = ${timeouts.lockMs};
+    set statement_timeout = ${timeouts.statementMs};
+    set idle_in_transaction_session_timeout = ${timeouts.abandonedTransactionMs};
+    -- Compiling one of our queries takes longer than running it.
+    set jit = off`;
+}
+
 /** A pool whose queries fail within seconds, instead of hanging, when the database is cut off. */
 export function openPool(
   url: string,
@@ -60,8 +71,7 @@ export function openPool(
     ...options,
     connectionString: url,
     connectionTimeoutMillis: timeouts.connectMs,
-    lock_timeout: timeouts.lockMs,
-    idle_in_transaction_session_timeout: timeouts.abandonedTransactionMs,
+    onConnect: (client) => client.query(sessionSettings(timeouts)),
     stream: () => {
       const socket = new Socket();
       sockets.add(socket);

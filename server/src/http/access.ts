@@ -3,6 +3,8 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import type { FastifyRequest, RouteOptions } from 'fastify';
 import { identify, type Caller, type Session } from '../features/accounts/identify';
 import { withTodayOpen } from '../features/days/openDays';
+import type { Stamps } from '../features/news/readNews';
+import { inItsTurn } from '../features/workspaces/turns';
 import type { Services } from '../services';
 import type { Api } from './api';
 
@@ -21,7 +23,16 @@ declare module 'fastify' {
     session: Session;
     /** Set on member and manager routes. */
     caller: Caller;
+    /** The caller's news, as it stood before the route read anything. */
+    stamps: Stamps;
   }
+}
+
+/** How long a read waits for its workspace's new day to be made. */
+const READ_PATIENCE_MS = 2000;
+
+function isRead({ method }: FastifyRequest): boolean {
+  return method === 'GET' || method === 'HEAD';
 }
 
 async function admit(
@@ -34,7 +45,7 @@ async function admit(
   if (!token) throw new Refusal('not_signed_in');
   const workspaceId = idSchema.safeParse(request.headers['x-workspace-id']).data ?? null;
 
-  const { session, member, workspace } = await identify(db, token, workspaceId, now);
+  const { session, member, workspace, stamps } = await identify(db, token, workspaceId, now);
   request.session = session;
   if (access === 'user') return;
 
@@ -44,7 +55,16 @@ async function admit(
   if (!member.active) throw new Refusal('account_disabled', { forClients });
   if (access === 'manager' && member.role !== 'manager')
     throw new Refusal('managers_only', { forClients });
-  request.caller = { member, ...(await withTodayOpen(db, workspace, now)) };
+  request.stamps = stamps;
+  const patienceMs = isRead(request) ? READ_PATIENCE_MS : Infinity;
+  request.caller = { member, ...(await withTodayOpen(db, workspace, now, patienceMs)) };
+}
+
+function takingTurns(handler: RouteOptions['handler']): RouteOptions['handler'] {
+  return (request, reply) =>
+    inItsTurn(request.caller.workspace.id, isRead(request) ? 'read' : 'write', async () =>
+      handler.call(request.server, request, reply),
+    );
 }
 
 /** From here on, a route must say who may call it, and is guarded accordingly. */
@@ -52,11 +72,14 @@ export function guardRoutes(api: Api, services: Services): void {
   api.decorate('routeTable', []);
   api.decorateRequest('session');
   api.decorateRequest('caller');
+  api.decorateRequest('stamps');
 
   api.addHook('onRoute', (route) => {
     if (!route.config?.access) {
       throw new Error(`${String(route.method)} ${route.url} does not say who may call it`);
     }
+    if (['member', 'manager'].includes(route.config.access))
+      route.handler = takingTurns(route.handler);
     api.routeTable.push(route);
   });
   api.addHook('onRequest', async (request) => {

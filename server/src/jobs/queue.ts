@@ -1,8 +1,10 @@
+import type { Channel } from '@tikir/core/contract/reminders';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 
 /** Our own rows say what is due. A job only asks some process to look, so losing one is harmless. */
-export type JobName = 'workspace' | 'push' | 'telegram' | 'revokeApple' | 'cleanUp';
+export type JobName =
+  'workspace' | 'push' | 'telegram' | 'revokeApple' | 'eraseHistory' | 'cleanUp';
 
 /** A call that queues a job, or renews the same one if it is still waiting. */
 export function addJob(
@@ -26,6 +28,17 @@ export async function queueJob(
 ): Promise<void> {
   const call = addJob(sql`${name}::text`, sql`${workspaceId ?? null}::uuid`, delayMs);
   await sql`select from ${call}`.execute(db);
+}
+
+/** Queues a new job, since renewing one would keep it locked from other workspaces until the commit. */
+export async function queueSending(
+  trx: Transaction,
+  channel: Channel,
+  workspaceId: string,
+): Promise<void> {
+  await sql`
+    select from graphile_worker.add_job(${channel}, ${JSON.stringify({ workspaceId })}, max_attempts => 1)
+  `.execute(trx);
 }
 
 /** Deletes the jobs that dead processes had begun, which the queue would keep for ever. */

@@ -3,6 +3,7 @@ import { withTodayOpen } from '../features/days/openDays';
 import { sendPushes } from '../features/messages/sendPushes';
 import { ringDueReminders } from '../features/reminders/ringDueReminders';
 import { sendTelegramRound } from '../features/telegram/sendTelegramRound';
+import { eraseHistory } from '../features/workspaces/eraseHistory';
 import type { Services } from '../services';
 import { cleanUp } from './cleanUp';
 import type { JobName } from './queue';
@@ -25,6 +26,7 @@ const JOBS: Record<JobName, (services: Services, workspaceId: string) => Promise
   push: sendPushes,
   telegram: sendTelegramRound,
   revokeApple: revokeAppleTokens,
+  eraseHistory,
   cleanUp,
 };
 

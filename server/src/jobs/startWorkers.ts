@@ -8,8 +8,8 @@ import { runJob } from './runJob';
 
 // Each lane has its own workers, so a slow gateway delays neither the other one nor the checklists.
 const LANES: { jobs: JobName[]; concurrency: number }[] = [
-  { jobs: ['workspace', 'cleanUp'], concurrency: 4 },
-  { jobs: ['push'], concurrency: 6 },
+  { jobs: ['workspace', 'eraseHistory', 'cleanUp'], concurrency: 4 },
+  { jobs: ['push', 'revokeApple'], concurrency: 6 },
   { jobs: ['telegram'], concurrency: 10 },
 ];
 

@@ -21,7 +21,9 @@ export function dueWork(now: Instant): RawBuilder<DueWork> {
     select channel, case when channel = 'push' then workspace_id end
     from deliveries where due_at <= ${now}
     union
-    select 'revokeApple', null from apple_tokens where revoke_at <= ${now}`;
+    select 'revokeApple', null from apple_tokens where revoke_at <= ${now}
+    union
+    select 'eraseHistory', null from task_defs where workspace_id is null`;
 }
 
 /** Queues a job for all due work. It is one query, however many workspaces there are. */

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '@tikir/core/calendar/instants';
-import { BOARD_STATUSES, type BoardEntry, type BoardStatus } from '@tikir/core/contract/board';
+import type { BoardGroup } from '@tikir/core/contract/board';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useLive } from '../../hooks/useLive';
 import { useT } from '../../hooks/useStore';
-import { useBoardQuery } from '../../services/api/shifts';
+import { useBoardGroupsQuery } from '../../services/api/shifts';
 import { Button } from '../common/Button';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
@@ -18,31 +18,28 @@ import { Text } from '../common/Text';
 import { BoardRow } from './BoardRow';
 import { STATUS_LOOKS } from './statusLooks';
 
-const MOST_PEOPLE = 5;
 /** Taps and ticks come as news. A shift that comes near, or is forgotten, makes none. */
 const HOURS_MOVE_ON_MS = 5 * MINUTE_MS;
 
-function Group({ status, board }: { status: BoardStatus; board: BoardEntry[] }): ReactNode {
+function Group({ status, count, first }: BoardGroup): ReactNode {
   const t = useT();
   const navigation = useNavigation();
-  const entries = board.filter((entry) => entry.status === status);
-  if (entries.length === 0) return null;
 
   const { tone, icon } = STATUS_LOOKS[status];
   const name = t(`shifts.${status}`);
-  const seeAll = t('shifts.seeAll', { count: entries.length });
+  const seeAll = t('shifts.seeAll', { count });
   return (
     <Card tone={tone}>
       <Row gap={8}>
         <Icon of={icon} tone={tone} size={18} />
         <Text variant="label" tone={tone} role="heading">
-          {`${name} (${entries.length})`}
+          {`${name} (${count})`}
         </Text>
       </Row>
-      {entries.slice(0, MOST_PEOPLE).map((entry) => (
+      {first.map((entry) => (
         <BoardRow key={entry.memberId} entry={entry} />
       ))}
-      {entries.length > MOST_PEOPLE && (
+      {count > first.length && (
         <Button
           label={seeAll}
           spokenLabel={`${name}: ${seeAll}`}
@@ -57,7 +54,7 @@ function Group({ status, board }: { status: BoardStatus; board: BoardEntry[] }):
 /** Who is working, on a break, finished, on leave or not started, for the manager's Home. */
 export function StatusBoard(): ReactNode {
   const t = useT();
-  const query = useBoardQuery(undefined, useLive(HOURS_MOVE_ON_MS));
+  const query = useBoardGroupsQuery(undefined, useLive(HOURS_MOVE_ON_MS));
   const empty = (
     <Card>
       <Caption
@@ -71,9 +68,7 @@ export function StatusBoard(): ReactNode {
     <Section title={t('shifts.board')}>
       <Loaded query={query}>
         {({ items }) =>
-          items.length === 0
-            ? empty
-            : BOARD_STATUSES.map((status) => <Group key={status} status={status} board={items} />)
+          items.length === 0 ? empty : items.map((group) => <Group key={group.status} {...group} />)
         }
       </Loaded>
     </Section>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useWordsFor } from '../../hooks/useWordsFor';
+import type { CallError } from '../../services/api/callServer';
 import { useDeleteWorkspaceMutation } from '../../services/api/workspaces';
 import { showNotice } from '../../services/notices';
 import { workspaceDeleted } from '../../store/account';
@@ -14,6 +15,11 @@ import { FormSheet } from '../frames/FormSheet';
 interface Props {
   workspace: Workspace;
   onClose: () => void;
+}
+
+/** A second try, after the first one's reply was lost, finds nothing left to delete. */
+function unlessAlreadyGone(error: CallError): void {
+  if (error.code !== 'workspace_not_found') throw error;
 }
 
 export function DeleteWorkspaceSheet({ workspace, onClose }: Props): ReactNode {
@@ -28,7 +34,9 @@ export function DeleteWorkspaceSheet({ workspace, onClose }: Props): ReactNode {
     schema: workspaceDeletionSchema(name),
     initial: { name: '' },
     save: async (typed) => {
-      await deleteWorkspace({ id, ...typed }).unwrap();
+      await deleteWorkspace({ id, ...typed })
+        .unwrap()
+        .catch(unlessAlreadyGone);
       const text = t('branches.workspaceDeleted');
       onClose();
       if (takesOwnLogin) {

@@ -20,6 +20,8 @@ export interface Call {
   token?: string;
   /** Makes a repeat of the call take effect once. */
   actionId?: string;
+  /** For a call that may rightly take longer than most. */
+  timeoutMs?: number;
 }
 
 export interface CallError extends ErrorReply {
@@ -45,10 +47,12 @@ export function callServer<Reply>(call: Call): Thunk<Promise<CallResult<Reply>>>
       'Accept-Language': selectLanguage(state),
       'Idempotency-Key': call.actionId,
     };
-    const { method = 'GET', url, params } = call;
+    const { method = 'GET', url, params, timeoutMs: timeout } = call;
     const data = method === 'GET' ? undefined : (call.body ?? {});
     const askedAt = device.now();
-    const reply = await client.request({ method, url, params, data, headers }).catch(() => null);
+    const reply = await client
+      .request({ method, url, params, data, headers, timeout })
+      .catch(() => null);
 
     // A reply that outlives its sign-in must not reach whoever uses the phone next.
     const isStale = getState().session.signIn !== state.session.signIn;

@@ -1,4 +1,4 @@
-import type { BoardEntry } from '@tikir/core/contract/board';
+import type { BoardEntry, BoardGroup } from '@tikir/core/contract/board';
 import type { List } from '@tikir/core/contract/common';
 import type {
   NamedShift,
@@ -12,6 +12,7 @@ import { api, creating, readingActions, writing, type Creation } from './api';
 
 export const {
   useBoardQuery,
+  useBoardGroupsQuery,
   useShiftsToReviewQuery,
   useShiftQuery,
   useAddShiftMutation,
@@ -21,6 +22,9 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     board: build.query<List<BoardEntry>, void>(readingActions(() => ({ url: '/board' }))),
+    boardGroups: build.query<List<BoardGroup>, void>(
+      readingActions(() => ({ url: '/board/groups' })),
+    ),
     shiftsToReview: build.query<List<NamedShift>, void>(
       readingActions(() => ({ url: '/shifts/to-review' })),
     ),

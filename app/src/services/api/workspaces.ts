@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@tikir/core/calendar/instants';
 import type { List } from '@tikir/core/contract/common';
 import type {
   NewWorkspace,
@@ -27,6 +28,7 @@ export const {
         url: `/workspaces/${id}`,
         workspaceId: id,
         body,
+        timeoutMs: 5 * MINUTE_MS,
       })),
     ),
   }),

@@ -1,6 +1,7 @@
 import { addMinutes } from '@tikir/core/calendar/instants';
 import { startFakeApple } from '@tikir/dev/fakeApple';
 import { signInOwner } from '@tikir/dev/testing/accounts';
+import { startBackgroundJobs } from '@tikir/dev/testing/backgroundJobs';
 import { emptyServer } from '@tikir/dev/testing/cafe';
 import { testServer } from '@tikir/dev/testing/testServer';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
@@ -118,4 +119,12 @@ test('a token that Apple has refused for a week is dropped', async () => {
   await runDueWork({ minutesLater: 60 });
 
   expect(await storedTokens()).toEqual([]);
+});
+
+test('the background workers take up a revocation', async () => {
+  await (await signIn()).delete('/me');
+
+  startBackgroundJobs('2027-03-08 08:01');
+
+  await expect.poll(revoked).toHaveLength(1);
 });

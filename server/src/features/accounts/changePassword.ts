@@ -1,5 +1,6 @@
 import type { PasswordChange } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
+import { Semaphore } from 'async-mutex';
 import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
 import { runOnce, type ActionKey } from '../actions/runOnce';
@@ -7,6 +8,9 @@ import type { Session } from './identify';
 import { LAST_TEMPORARY_HASH, passwordMatches } from './passwords';
 import { endSessions } from './sessions';
 import { forgiveAttempt, takeAttempt, type Attempt } from './signInAttempts';
+
+// A change keeps a connection while it waits to hash, which is long when many are signing in.
+const changing = new Semaphore(2);
 
 async function replacePassword(
   services: Services<Transaction>,
@@ -50,9 +54,11 @@ export async function changePassword(
 
   const attempt: Attempt = { kind: 'passwordChange', userId };
   if (!(await takeAttempt(db, attempt, now))) throw new Refusal('too_many_guesses');
-  await runOnce(db, { userId, now }, key, async (trx) => {
-    await replacePassword({ ...services, db: trx }, session, change);
-    return {};
-  });
+  await changing.runExclusive(() =>
+    runOnce(db, { userId, now }, key, async (trx) => {
+      await replacePassword({ ...services, db: trx }, session, change);
+      return {};
+    }),
+  );
   await forgiveAttempt(db, attempt);
 }

@@ -20,9 +20,23 @@ async function leaveWorkspace(trx: Transaction, member: MemberRow, now: Instant)
   await followMemberActivity(trx, current, { ...member, active: false });
 }
 
+/** Returns the user's memberships. */
+async function lockWorkspacesOf(trx: Transaction, userId: string): Promise<MemberRow[]> {
+  const members = await trx
+    .selectFrom('members')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('workspaceId')
+    .execute();
+  for (const { workspaceId } of members) await lockChecklists(trx, workspaceId);
+  return members;
+}
+
 /** Deletes an owner's account. It takes no workspace with it, and leaves none without a manager. */
 export function deleteAccount(services: Services, userId: string): Promise<void> {
   return services.db.transaction().execute(async (trx) => {
+    // Locked before the check, so that the other manager can't step down meanwhile.
+    await lockWorkspacesOf(trx, userId);
     const { provider } = await trx
       .selectFrom('users')
       .select('provider')
@@ -31,14 +45,8 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
       .executeTakeFirstOrThrow(() => new Refusal('not_signed_in'));
     if (!provider) throw new Refusal('staff_account_stays');
 
-    const members = await trx
-      .selectFrom('members')
-      .selectAll()
-      .where('userId', '=', userId)
-      .orderBy('workspaceId')
-      .execute();
-    // Locked before the check, so that the other manager can't step down meanwhile.
-    for (const { workspaceId } of members) await lockChecklists(trx, workspaceId);
+    // Until their row was locked, they could still join another.
+    const members = await lockWorkspacesOf(trx, userId);
     const [managedAlone] = await listManagedAlone(trx, userId);
     if (managedAlone) throw new Refusal('only_manager', { values: { name: managedAlone.name } });
 

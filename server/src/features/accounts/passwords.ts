@@ -1,11 +1,15 @@
 import { hash, verify } from '@node-rs/argon2';
 import { unique } from '@tikir/core/collections';
 import { tidyText } from '@tikir/core/text/tidy';
+import { Semaphore } from 'async-mutex';
 import { sql } from 'kysely';
+
+// Hashing shares Node's four threads with gzip and with connecting to the database.
+const hashing = new Semaphore(2);
 
 /** Argon2id with the library's defaults: 19 MiB, two passes. */
 export function hashPassword(password: string): Promise<string> {
-  return hash(password);
+  return hashing.runExclusive(() => hash(password));
 }
 
 /** What a typed password may be stored as: tidied, or by the first release exactly as typed. */
@@ -14,7 +18,9 @@ export function spellingsOf(typed: string): string[] {
 }
 
 export async function passwordMatches(passwordHash: string, typed: string): Promise<boolean> {
-  const checks = spellingsOf(typed).map((spelling) => verify(passwordHash, spelling));
+  const checks = spellingsOf(typed).map((spelling) =>
+    hashing.runExclusive(() => verify(passwordHash, spelling)),
+  );
   return (await Promise.all(checks)).includes(true);
 }
 

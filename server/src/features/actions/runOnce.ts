@@ -24,6 +24,14 @@ const claimAction = prepared((db, given: Given<Claim>) =>
     .returning('id'),
 );
 
+const storeResult = prepared((db, given: Given<Claim & { result: string }>) =>
+  db
+    .updateTable('actions')
+    .set({ result: given('result') })
+    .where('id', '=', given('id'))
+    .where((eb) => eb('memberId', '=', given('memberId')).or('userId', '=', given('userId'))),
+);
+
 /** Runs an action in a transaction, at most once for its id. A repeat gets the first run's result. */
 export function runOnce<Result extends object>(
   db: Database,
@@ -33,7 +41,6 @@ export function runOnce<Result extends object>(
 ): Promise<Result> {
   if (!key) return inTransaction(db, act);
   const whose = 'member' in actor ? { memberId: actor.member.id } : { userId: actor.userId };
-  const row = { ...whose, id: key.id };
 
   return inTransaction(db, async (trx) => {
     const claim = { memberId: null, userId: null, ...whose, ...key, createdAt: actor.now };
@@ -42,18 +49,14 @@ export function runOnce<Result extends object>(
       const first = await trx
         .selectFrom('actions')
         .select(['path', 'result'])
-        .where((eb) => eb.and(row))
+        .where((eb) => eb.and({ ...whose, id: key.id }))
         .executeTakeFirstOrThrow();
       if (first.path !== key.path) throw new Refusal('action_id_reused');
       return first.result as Result;
     }
 
     const result = await act(trx);
-    await trx
-      .updateTable('actions')
-      .set({ result: JSON.stringify(result) })
-      .where((eb) => eb.and(row))
-      .execute();
+    await storeResult(trx, { ...claim, result: JSON.stringify(result) });
     return result;
   });
 }

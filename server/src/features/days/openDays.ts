@@ -2,6 +2,7 @@ import { addDays, eachDay, laterDay } from '@tikir/core/calendar/days';
 import { addMinutes, type Instant } from '@tikir/core/calendar/instants';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { LIMITS } from '@tikir/core/limits';
+import pTimeout from 'p-timeout';
 import type { Database, Transaction } from '../../db/database';
 import type { WorkspaceRow } from '../../db/tables/accounts';
 import type { WorkspaceNow } from '../accounts/identify';
@@ -53,20 +54,36 @@ function isOnToday(workspace: WorkspaceRow, now: Instant): boolean {
   );
 }
 
+/** By workspace id. Calls that arrive meanwhile wait for the same one, and so need no connection. */
+const openings = new Map<string, Promise<WorkspaceRow>>();
+
+function startOpening(db: Database, workspaceId: string, now: Instant): Promise<WorkspaceRow> {
+  const opening = db
+    .transaction()
+    .execute(async (trx) => {
+      const locked = await lockChecklists(trx, workspaceId);
+      if (!isOnToday(locked, now)) await moveToToday(trx, locked, now);
+      return lockWorkspaceRow(trx, workspaceId);
+    })
+    .finally(() => openings.delete(workspaceId));
+  openings.set(workspaceId, opening);
+  return opening;
+}
+
 /**
  * The workspace with its working day open: the day's instances made, and the ended periods closed.
- * The sweep calls it as each day starts, and so does any request that gets there sooner.
+ * The sweep calls it as each day starts, and so does any request that gets there sooner. If that
+ * takes longer than `patienceMs` it carries on, and the caller gets the day that is still open.
  */
 export async function withTodayOpen(
   db: Database,
   workspace: WorkspaceRow,
   now: Instant,
+  patienceMs = Infinity,
 ): Promise<WorkspaceNow> {
   if (isOnToday(workspace, now)) return { workspace, now, today: workspace.openedDay };
-  return db.transaction().execute(async (trx) => {
-    const locked = await lockChecklists(trx, workspace.id);
-    if (!isOnToday(locked, now)) await moveToToday(trx, locked, now);
-    const moved = await lockWorkspaceRow(trx, workspace.id);
-    return { workspace: moved, now, today: moved.openedDay };
-  });
+
+  const opening = openings.get(workspace.id) ?? startOpening(db, workspace.id, now);
+  const opened = await pTimeout(opening, { milliseconds: patienceMs, fallback: () => workspace });
+  return { workspace: opened, now, today: opened.openedDay };
 }

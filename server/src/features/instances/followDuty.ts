@@ -2,32 +2,56 @@ import { earlierDay, laterDay, type Day } from '@tikir/core/calendar/days';
 import { unique } from '@tikir/core/collections';
 import { isOnDuty } from '@tikir/core/tasks/duty';
 import { lateFrom } from '@tikir/core/tasks/standing';
-import { sql, type RawBuilder } from 'kysely';
-import type { Transaction } from '../../db/database';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Database, Transaction } from '../../db/database';
+import { prepared, type Given } from '../../db/prepared';
+import type { Tables } from '../../db/tables';
 import { readAttendance } from '../absences/readAttendance';
 import type { WorkspaceNow } from '../accounts/identify';
 import { lastsUntil } from './conditions';
 
-/** Stores whose the on-shift instances are, of those that last until `since` or later. */
-export async function followDuty(
-  trx: Transaction,
-  current: WorkspaceNow,
-  since: Day,
-  only: RawBuilder<boolean>,
-): Promise<void> {
-  const { workspace, today } = current;
-  // Locked before the hours are read, so that of two changes at once the later one's verdict stays.
-  const instances = await trx
+const DUTY_COLUMNS = [
+  'id',
+  'memberId',
+  'dueDate',
+  'reminderTime',
+  'remindFrom',
+  'followsShift',
+  'onDuty',
+  'answerable',
+  'savedLate',
+] as const;
+
+type Duty = Pick<Selectable<Tables['instances']>, (typeof DUTY_COLUMNS)[number]> & {
+  isRunning: boolean;
+};
+
+// Locked before the hours are read, so that of two changes at once the later one's verdict stays.
+function lockDuties(
+  db: Database,
+  since: Day | RawBuilder<Day>,
+  today: Day | RawBuilder<Day>,
+): SelectQueryBuilder<Tables, 'instances', Duty> {
+  return db
     .selectFrom('instances')
-    .select(['id', 'memberId', 'dueDate', 'reminderTime', 'remindFrom', 'followsShift'])
-    .select(['onDuty', 'answerable', 'savedLate', lastsUntil(today).as('isRunning')])
-    .where('workspaceId', '=', workspace.id)
+    .select([...DUTY_COLUMNS, lastsUntil(today).as('isRunning')])
     .where(lastsUntil(since))
     .where(sql<boolean>`(follows_shift or not answerable)`)
-    .where(only)
     .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+    .forNoKeyUpdate();
+}
+
+const lockDutiesOfPerson = prepared(
+  (db, given: Given<{ memberId: string; since: Day; today: Day }>) =>
+    lockDuties(db, given('since'), given('today')).where('memberId', '=', given('memberId')),
+);
+
+async function rejudgeDuties(
+  trx: Transaction,
+  current: WorkspaceNow,
+  instances: Duty[],
+): Promise<void> {
+  const { workspace, today } = current;
   if (instances.length === 0) return;
 
   const days = unique([today, ...instances.map(({ dueDate }) => dueDate)]);
@@ -62,4 +86,29 @@ export async function followDuty(
     from json_to_recordset(${JSON.stringify(changed)})
       as duty (id uuid, on_duty boolean, answerable boolean, saved_late boolean)
     where instances.id = duty.id`.execute(trx);
+}
+
+/** Stores whose the on-shift instances are, of those that last until `since` or later. */
+export async function followDuty(
+  trx: Transaction,
+  current: WorkspaceNow,
+  since: Day,
+  only: RawBuilder<boolean>,
+): Promise<void> {
+  const instances = await lockDuties(trx, since, current.today)
+    .where('workspaceId', '=', current.workspace.id)
+    .where(only)
+    .execute();
+  await rejudgeDuties(trx, current, instances);
+}
+
+/** The same for one person's, as each clock tap needs. */
+export async function followDutyOf(
+  trx: Transaction,
+  current: WorkspaceNow,
+  since: Day,
+  memberId: string,
+): Promise<void> {
+  const instances = await lockDutiesOfPerson(trx, { memberId, since, today: current.today });
+  await rejudgeDuties(trx, current, instances);
 }

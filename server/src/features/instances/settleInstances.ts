@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { spreadNews } from '../news/spreadNews';
-import { followDuty } from './followDuty';
+import { followDuty, followDutyOf } from './followDuty';
 
 /**
  * Gives its final state to each unanswered instance that ended on `since` or later: excused if its
@@ -69,6 +69,6 @@ export async function followShifts(
   from: Day,
 ): Promise<void> {
   // A shift may begin on the eve of the day that it belongs to.
-  await followDuty(trx, current, addDays(from, -1), sql`instances.member_id = ${memberId}`);
+  await followDutyOf(trx, current, addDays(from, -1), memberId);
   await spreadNews(trx, current, [memberId]);
 }

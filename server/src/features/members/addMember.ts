@@ -4,13 +4,14 @@ import type { Caller } from '../accounts/identify';
 import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { admitMember } from './admitMember';
 
-export async function addMember(
+export function addMember(
   services: Services,
   caller: Caller,
   input: NewMember,
+  passwordHash: string,
 ): Promise<Member> {
   const { displayName, username, role = 'employee' } = input;
-  const passwordHash = await services.hashPassword(input.password);
+
   return reviseWorkspace(services.db, caller, async (trx, current) => {
     const user = await trx
       .insertInto('users')

@@ -20,10 +20,13 @@ export function memberRoutes(api: Api, services: Services): void {
   api.post('/members', {
     config: { access: 'manager' },
     schema: { body: newMemberSchema, response: { 200: memberSchema } },
-    handler: (request) =>
-      createOnce(db, request, (trx) =>
-        addMember({ ...services, db: trx }, request.caller, request.body),
-      ),
+    handler: async (request) => {
+      const { caller, body } = request;
+      const passwordHash = await services.hashPassword(body.password);
+      return createOnce(db, request, (trx) =>
+        addMember({ ...services, db: trx }, caller, body, passwordHash),
+      );
+    },
   });
 
   api.patch('/members/:id', {

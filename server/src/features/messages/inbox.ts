@@ -1,6 +1,6 @@
 import { byId, unique } from '@tikir/core/collections';
 import type { List } from '@tikir/core/contract/common';
-import type { InboxMessage, ReadMessages, Unread } from '@tikir/core/contract/messages';
+import type { InboxMessage, Message, ReadMessages, Unread } from '@tikir/core/contract/messages';
 import { asSeenBy } from '@tikir/core/tasks/privacy';
 import type { Database } from '../../db/database';
 import { pageOf } from '../../db/pages';
@@ -9,6 +9,17 @@ import type { Caller } from '../accounts/identify';
 import { selectInstances } from '../instances/queries';
 
 const PAGE_SIZE = 50;
+const PAGE_INSTANCES = 200;
+
+/** A page ends early with the message that fills it with tasks. */
+function countFitting(messages: Pick<Message, 'instanceIds'>[]): number {
+  let instanceCount = 0;
+  for (const [place, { instanceIds }] of messages.slice(0, PAGE_SIZE).entries()) {
+    instanceCount += instanceIds.length;
+    if (instanceCount >= PAGE_INSTANCES) return place + 1;
+  }
+  return PAGE_SIZE;
+}
 
 /** The caller's messages, newest first. */
 export async function listInbox(
@@ -31,7 +42,8 @@ export async function listInbox(
     .orderBy('sequence', 'desc')
     .limit(PAGE_SIZE + 1);
   if (cursor) query = query.where('sequence', '<', own.select('sequence').where('id', '=', cursor));
-  const { items, next } = pageOf(await query.execute(), PAGE_SIZE);
+  const messages = await query.execute();
+  const { items, next } = pageOf(messages, countFitting(messages));
 
   const ids = unique(items.flatMap((message) => message.instanceIds));
   const instances = byId(

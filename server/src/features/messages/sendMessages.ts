@@ -9,7 +9,7 @@ import { translator, type Translate } from '@tikir/core/text/translate';
 import type { Transaction } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
 import { anyOf } from '../../db/sql';
-import { queueJob } from '../../jobs/queue';
+import { queueSending } from '../../jobs/queue';
 import type { Services } from '../../services';
 import type { WorkspaceNow } from '../accounts/identify';
 import { spreadNews } from '../news/spreadNews';
@@ -91,7 +91,6 @@ export async function sendMessages(
   await spreadNews(db, { workspace, now }, [...readers.keys()], 'inbox');
 
   const waiting = new Set(deliveries.filter(({ dueAt }) => dueAt).map(({ channel }) => channel));
-  if (waiting.has('push')) await queueJob(db, 'push', { workspaceId: workspace.id });
-  if (waiting.has('telegram')) await queueJob(db, 'telegram');
+  for (const channel of waiting) await queueSending(db, channel, workspace.id);
   return new Map(addressed.map(({ id, memberId }) => [memberId, id]));
 }

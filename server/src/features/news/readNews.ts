@@ -1,9 +1,9 @@
 import type { AgendaStamp, News } from '@tikir/core/contract/news';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
-import { prepared, type Given } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
-import type { Caller } from '../accounts/identify';
+
+export type Stamps = Omit<News, 'day'>;
 
 // A change can commit after a later one, so the newest alone would not show that it had come.
 const NEWEST_COUNTED = 10;
@@ -17,20 +17,6 @@ export function stampOf(
     select coalesce(sum(sequence), 0)::bigint from (
       select sequence from news where reader_id = ${readerId} and topic = ${sql.lit(topic)}
       order by sequence desc limit ${sql.lit(NEWEST_COUNTED)}) as newest)`;
-}
-
-const selectStamps = prepared((db, given: Given<Record<'memberId' | 'teamId', string | null>>) =>
-  db.selectNoFrom([
-    stampOf('agenda', given('memberId')).as('agenda'),
-    stampOf('inbox', given('memberId')).as('inbox'),
-    stampOf('team', given('teamId')).as('team'),
-  ]),
-);
-
-export async function readNews(db: Database, { workspace, member, today }: Caller): Promise<News> {
-  const teamId = member.role === 'manager' ? workspace.id : null;
-  const [stamps] = await selectStamps(db, { memberId: member.id, teamId });
-  return { day: today, agenda: 0, inbox: 0, team: 0, ...stamps };
 }
 
 /** The agenda's stamp in each of a user's workspaces, so that a phone reads only those that changed. */

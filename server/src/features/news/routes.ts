@@ -3,13 +3,13 @@ import { agendaStampSchema, newsSchema } from '@tikir/core/contract/news';
 import { wholeList } from '../../db/pages';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
-import { listAgendaStamps, readNews } from './readNews';
+import { listAgendaStamps } from './readNews';
 
 export function newsRoutes(api: Api, { db }: Services): void {
   api.get('/news', {
     config: { access: 'member' },
     schema: { response: { 200: newsSchema } },
-    handler: ({ caller }) => readNews(db, caller),
+    handler: ({ caller, stamps }) => ({ day: caller.today, ...stamps }),
   });
 
   api.get('/news/agendas', {

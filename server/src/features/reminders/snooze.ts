@@ -7,6 +7,7 @@ import type { Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Caller } from '../accounts/identify';
 import { spreadNews } from '../news/spreadNews';
+import { lockWorkspaceRow } from '../workspaces/locks';
 
 /** Adds one reminder for the caller. Snoozing a task again moves its reminder rather than doubling it. */
 export async function snooze(
@@ -14,6 +15,8 @@ export async function snooze(
   { workspace, member, now }: Caller,
   input: SnoozeInput,
 ): Promise<Snoozed> {
+  // The reminder job takes these same rows, in no fixed order.
+  await lockWorkspaceRow(trx, workspace.id);
   const instanceIds = unique(input.instanceIds);
   const own = await trx
     .selectFrom('instances')

@@ -1,4 +1,4 @@
-import { at, cafeWithTask, openCafe, openRival } from '@tikir/dev/testing/cafe';
+import { at, cafeWithTask, openCafe, openRival, STAFF_PASSWORD } from '@tikir/dev/testing/cafe';
 import { forgetToEnd, schedule, tapAt, work } from '@tikir/dev/testing/shifts';
 import { expect, test } from 'vitest';
 
@@ -177,4 +177,26 @@ test.each(['/board', '/shifts/to-review'])('%s is for managers only', async (pat
   const { deniz } = await openCafe();
 
   await expect(deniz.get(path)).rejects.toMatchObject({ status: 403 });
+});
+
+test('Home’s groups count everyone, and name only the first five', async () => {
+  const { owner, deniz, ece } = await openCafe();
+  for (const name of ['Ali', 'Banu', 'Can', 'Fatma', 'Gül'])
+    await owner.post('/members', {
+      displayName: name,
+      username: `${name}.x`,
+      password: STAFF_PASSWORD,
+    });
+  await deniz.post('/shifts/clock-in');
+
+  const groups = await owner.list('/board/groups');
+
+  expect(groups).toMatchObject([
+    { status: 'working', count: 1, first: [{ memberId: deniz.id }] },
+    {
+      status: 'notStarted',
+      count: 6,
+      first: [{ displayName: 'Ali' }, {}, {}, { memberId: ece.id }, {}],
+    },
+  ]);
 });

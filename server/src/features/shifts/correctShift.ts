@@ -22,6 +22,7 @@ import { findMember } from '../members/queries';
 import { sendMessages } from '../messages/sendMessages';
 import { spreadNews } from '../news/spreadNews';
 import { lockChecklists } from '../workspaces/locks';
+import { SHIFT_COLUMNS } from './columns';
 import { toShift, toVoidedShift } from './queries';
 import { insertShift, moveToVoided, updateShift } from './saveShift';
 
@@ -51,7 +52,7 @@ function inTurn(
 function lockShift(trx: Transaction, { workspace }: Caller, id: string): Promise<ShiftRow> {
   return trx
     .selectFrom('shifts')
-    .selectAll()
+    .select(SHIFT_COLUMNS)
     .where('workspaceId', '=', workspace.id)
     .where('id', '=', id)
     .forNoKeyUpdate()

@@ -5,6 +5,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { ShiftRow } from '../../db/tables/shifts';
+import { SHIFT_COLUMNS } from './columns';
 
 export function toShift<Row extends ShiftRow>(row: Row, now: Instant): Row & Shift {
   const needsReview = row.unconfirmed || isForgotten(row, now);
@@ -26,7 +27,7 @@ export function selectLatestShift(
 ): SelectQueryBuilder<Tables, 'shifts', ShiftRow> {
   return db
     .selectFrom('shifts')
-    .selectAll()
+    .select(SHIFT_COLUMNS)
     .where('memberId', '=', memberId)
     .orderBy('clockOut', 'desc')
     .limit(1);

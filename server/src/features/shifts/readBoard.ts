@@ -1,6 +1,6 @@
 import { addDays } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
-import type { BoardEntry } from '@tikir/core/contract/board';
+import { BOARD_STATUSES, type BoardEntry, type BoardGroup } from '@tikir/core/contract/board';
 import type { Role } from '@tikir/core/contract/members';
 import { clockStandingOf } from '@tikir/core/shifts/board';
 import { compareNames } from '@tikir/core/text/letters';
@@ -10,6 +10,8 @@ import type { WorkspaceNow } from '../accounts/identify';
 import { selectHours } from '../schedule/selectHours';
 import { countOpenTasks } from '../summary/queries';
 import { selectCountedShifts } from './countedShifts';
+
+const FIRST_OF_A_GROUP = 5;
 
 interface Person extends Pick<BoardEntry, 'memberId' | 'displayName' | 'dayOff'> {
   role: Role;
@@ -72,4 +74,15 @@ export async function readBoard(db: Database, current: WorkspaceNow): Promise<Bo
         role === 'employee' || status !== 'notStarted' || slotStart || unendedShift,
     )
     .sort((a, b) => compareNames(a.displayName, b.displayName));
+}
+
+/** The groups that have anyone in them. It is as short for a thousand people as for thirty. */
+export async function readBoardGroups(db: Database, current: WorkspaceNow): Promise<BoardGroup[]> {
+  const byStatus = groupBy(await readBoard(db, current), ({ status }) => status);
+  return BOARD_STATUSES.flatMap((status) => {
+    const entries = byStatus.get(status);
+    return entries
+      ? { status, count: entries.length, first: entries.slice(0, FIRST_OF_A_GROUP) }
+      : [];
+  });
 }

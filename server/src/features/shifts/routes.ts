@@ -1,4 +1,4 @@
-import { boardEntrySchema } from '@tikir/core/contract/board';
+import { boardEntrySchema, boardGroupSchema } from '@tikir/core/contract/board';
 import { deviceTimesSchema, idParamsSchema, listOf } from '@tikir/core/contract/common';
 import {
   CLOCK_TAPS,
@@ -16,7 +16,7 @@ import { actionKeyOf, createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { addShift, confirmShift, correctShift, voidShift } from './correctShift';
-import { readBoard } from './readBoard';
+import { readBoard, readBoardGroups } from './readBoard';
 import { listShiftsToReview, readLatestShift, readShift } from './readShifts';
 import { tapClock } from './tapClock';
 
@@ -84,5 +84,11 @@ export function shiftRoutes(api: Api, services: Services): void {
     config: { access: 'manager' },
     schema: { response: { 200: listOf(boardEntrySchema) } },
     handler: async ({ caller }) => wholeList(await readBoard(db, caller)),
+  });
+
+  api.get('/board/groups', {
+    config: { access: 'manager' },
+    schema: { response: { 200: listOf(boardGroupSchema) } },
+    handler: async ({ caller }) => wholeList(await readBoardGroups(db, caller)),
   });
 }

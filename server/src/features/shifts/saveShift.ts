@@ -7,28 +7,15 @@ import { minutesOf } from '@tikir/core/shifts/times';
 import type { Transaction } from '../../db/database';
 import { columns, prepared, type Given } from '../../db/prepared';
 import type { ShiftRow } from '../../db/tables/shifts';
+import { CHANGING, SHIFT_COLUMNS, type DERIVED, type MARKS, type RECORDED } from './columns';
 import { findShiftDay } from './findShiftDay';
-
-const FIXED = ['id', 'workspaceId', 'memberId', 'timeZone', 'dayStartsAt', 'lateGraceMin'] as const;
-const RECORDED = ['clockIn', 'clockOut', 'breaks', 'date', 'slotStart', 'slotEnd'] as const;
-const MARKS = ['unconfirmed', 'endUnknown', 'corrected', 'sentLater'] as const;
-const DERIVED = [
-  'inTime',
-  'outTime',
-  'workedMin',
-  'breakMin',
-  'overlapsSlot',
-  'lateMin',
-  'earlyMin',
-] as const;
-const CHANGING = [...RECORDED, ...MARKS, ...DERIVED, 'version'] as const;
 
 type Marks = Partial<Pick<ShiftRow, (typeof MARKS)[number]>>;
 type Changes = Marks & Partial<Pick<ShiftRow, (typeof RECORDED)[number]>>;
 type StoredShift = Omit<ShiftRow, 'breaks'> & { breaks: string };
 
 const insert = prepared((db, given: Given<StoredShift>) =>
-  db.insertInto('shifts').values(columns(given, [...FIXED, ...CHANGING])),
+  db.insertInto('shifts').values(columns(given, SHIFT_COLUMNS)),
 );
 
 const update = prepared((db, given: Given<StoredShift>) =>

@@ -3,11 +3,10 @@ import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import type { Message } from 'grammy/types';
 import { anyOf } from '../../db/sql';
 import type { Caller } from '../accounts/identify';
-import { actOnInstance } from '../instances/actOnInstance';
 import { selectInstances } from '../instances/queries';
 import { whichTaskButtons } from './buttons';
 import { callerIn, type Chat } from './chatCaller';
-import { keyOf, ownInstance, say } from './conversation';
+import { actFromChat, ownInstance, say } from './conversation';
 import { findThread } from './threads';
 
 /** Words tick a task that isn't done, become the note of one's own bare tick, and otherwise join its history. */
@@ -35,7 +34,7 @@ async function saveWords(
   text: string,
 ): Promise<void> {
   const { note } = taskActionSchema.parse({ note: text });
-  const saved = await actOnInstance(chat.services, caller, { id, kind, note }, keyOf(chat));
+  const saved = await actFromChat(chat, caller, { id, kind, note });
   await say(chat, caller, {
     text: confirmation(chat, kind, saved),
     instanceIds: [id],

@@ -3,7 +3,10 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import type { ForceReply, InlineKeyboardMarkup } from 'grammy/types';
 import type { Caller } from '../accounts/identify';
 import type { ActionKey } from '../actions/runOnce';
+import type { ActionRequest } from '../instances/actionAsMade';
+import { actOnInstance } from '../instances/actOnInstance';
 import { INSTANCE_COLUMNS } from '../instances/queries';
+import { inItsTurn } from '../workspaces/turns';
 import { callerIn, type Chat } from './chatCaller';
 import { saveThread } from './threads';
 
@@ -59,4 +62,10 @@ export async function replaceButtons(
   await context
     .editMessageReplyMarkup({ reply_markup: keep(buttons) })
     .catch((error: unknown) => services.log.info({ err: error }, 'could not remove a used button'));
+}
+
+export function actFromChat(chat: Chat, caller: Caller, request: ActionRequest): Promise<Instance> {
+  return inItsTurn(caller.workspace.id, 'write', () =>
+    actOnInstance(chat.services, caller, request, keyOf(chat)),
+  );
 }

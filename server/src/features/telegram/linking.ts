@@ -42,6 +42,14 @@ export function redeemLink(
   chatId: string,
 ): Promise<string | null> {
   return db.transaction().execute(async (trx) => {
+    // A reset or a deletion takes the person's row and then their tokens, so this does too.
+    await trx
+      .selectFrom('members')
+      .innerJoin('telegramLinkTokens', 'memberId', 'id')
+      .select('id')
+      .where('tokenHash', '=', hashToken(token))
+      .forNoKeyUpdate('members')
+      .execute();
     const used = await trx
       .deleteFrom('telegramLinkTokens')
       .where('tokenHash', '=', hashToken(token))

@@ -1,14 +1,14 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { anyOf } from '../../db/sql';
 import { runOnce } from '../actions/runOnce';
-import { actOnInstance } from '../instances/actOnInstance';
 import { IS_UNANSWERED, isListed } from '../instances/conditions';
 import { selectInstances } from '../instances/queries';
 import { snooze } from '../reminders/snooze';
+import { inItsTurn } from '../workspaces/turns';
 import { saveNote } from './answers';
 import { withoutButtonOf } from './buttons';
 import { callerIn, type Chat } from './chatCaller';
-import { keyOf, ownInstance, replaceButtons, say } from './conversation';
+import { actFromChat, keyOf, ownInstance, replaceButtons, say } from './conversation';
 import { findThread, saveThread } from './threads';
 
 // Each press returns the few words that Telegram shows over the chat.
@@ -16,12 +16,7 @@ import { findThread, saveThread } from './threads';
 export async function pressDone(chat: Chat, id: string): Promise<string> {
   const { caller, instance } = await ownInstance(chat, id);
   const { title, reading, doneBy } = instance;
-  const refusal = await actOnInstance(
-    chat.services,
-    caller,
-    { id, kind: 'complete' },
-    keyOf(chat),
-  ).then(
+  const refusal = await actFromChat(chat, caller, { id, kind: 'complete' }).then(
     () => null,
     (error: unknown) => (error instanceof Refusal ? error : Promise.reject(error)),
   );
@@ -56,8 +51,9 @@ export async function pressSnooze(chat: Chat, messageId: string): Promise<string
     .execute();
   if (open.length === 0) return chat.t('telegram.nothingToSnooze');
 
-  await runOnce(db, caller, keyOf(chat), (trx) =>
-    snooze(trx, caller, { instanceIds: open.map(({ id }) => id) }),
+  const input = { instanceIds: open.map(({ id }) => id) };
+  await inItsTurn(caller.workspace.id, 'write', () =>
+    runOnce(db, caller, keyOf(chat), (trx) => snooze(trx, caller, input)),
   );
   return chat.t('reminders.snoozed');
 }

@@ -1,6 +1,7 @@
 import { shareDeniz, signInStaff } from '@tikir/dev/testing/accounts';
-import { openCafe, openRival } from '@tikir/dev/testing/cafe';
-import { query } from '@tikir/dev/testing/rows';
+import { startBackgroundJobs } from '@tikir/dev/testing/backgroundJobs';
+import { cafeWithTask, openCafe, openRival } from '@tikir/dev/testing/cafe';
+import { copyRow, query } from '@tikir/dev/testing/rows';
 import { testServer } from '@tikir/dev/testing/testServer';
 import { expect, test } from 'vitest';
 
@@ -72,4 +73,18 @@ test('another business of the same name can’t either', async () => {
   const rival = await openRival({ name: workspace.name });
 
   await expect(remove(rival, workspace.name, workspace)).rejects.toMatchObject({ status: 404 });
+});
+
+test('a history too long for one request is erased by the jobs, and no other workspace’s', async () => {
+  const { owner, deniz } = await cafeWithTask();
+  const rival = await openRival();
+  await rival.addTask([rival], { title: 'Bake' });
+  await copyRow('instances', (await deniz.instance()).id, 10_000, "'period_key', n");
+  await remove(owner);
+
+  startBackgroundJobs('2027-03-08 08:01');
+
+  await expect
+    .poll(() => query('select title from instances union all select title from task_defs'))
+    .toEqual([{ title: 'Bake' }, { title: 'Bake' }]);
 });

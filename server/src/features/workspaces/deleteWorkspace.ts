@@ -5,11 +5,13 @@ import {
   workspaceDeletionSchema,
   type WorkspaceDeletion,
 } from '@tikir/core/contract/workspaces';
+import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
 import { anyOf } from '../../db/sql';
 import type { Services } from '../../services';
 import { dropUnusedLogins } from '../accounts/dropUnusedLogins';
 import { PUSH_TIMEOUT } from '../messages/pushDevices';
+import { eraseHistory } from './eraseHistory';
 import { lockChecklists } from './locks';
 
 interface MemberPhone {
@@ -46,10 +48,15 @@ export async function deleteWorkspace(
       .execute();
     const readerIds = [workspaceId, ...people.map(({ memberId }) => memberId)];
     await trx.deleteFrom('news').where('readerId', '=', anyOf(readerIds)).execute();
+    // However much it holds, it must be able to go.
+    await sql`set local statement_timeout = 0`.execute(trx);
     await trx.deleteFrom('workspaces').where('id', '=', workspaceId).execute();
     const userIds = people.map(({ userId }) => userId);
     await dropUnusedLogins(trx, userIds);
     return people;
   });
   await unregisterPhones(services, phones);
+  await eraseHistory(services).catch((error: unknown) => {
+    services.log.warn({ err: error }, "a deleted workspace's history is left to the next sweep");
+  });
 }
