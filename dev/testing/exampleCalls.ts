@@ -69,9 +69,13 @@ function taskCalls({ owner, employee, task, open, done }: BusyWorkspace): Record
     'POST /notes/seen': { body: { upToSequence: 1 } },
     'GET /overview/clients': { querystring: { cursor: employee.id } },
     'POST /templates/:id/add': { params: { id: 'cafe-opening' } },
-    'GET /reports/tasks': { querystring: { ...MARCH, memberId: employee.id } },
-    'GET /reports/tasks/itemised': { querystring: { ...MARCH, memberId: employee.id } },
-    'GET /reports/tasks/log': { querystring: { ...MARCH, memberId: employee.id } },
+    'GET /reports/tasks': { querystring: { ...MARCH, memberId: employee.id, taskDefId: task.id } },
+    'GET /reports/tasks/itemised': {
+      querystring: { ...MARCH, memberId: employee.id, taskDefId: task.id },
+    },
+    'GET /reports/tasks/log': {
+      querystring: { ...MARCH, memberId: employee.id, taskDefId: task.id },
+    },
   };
 }
 
