@@ -31,6 +31,8 @@ test('a new person’s sign-in details are copied, and stay out of the address',
 test('a new person takes the invitation to choose their own password', async ({ page }) => {
   const { deniz } = await openCafe();
   await openAs(page, deniz);
+  // A browser can't ring, so Telegram is offered first.
+  await button(page, 'Not now').click();
   await button(page, 'Change password').waitFor();
   await lookAt(page, 'password-invitation');
 

@@ -25,14 +25,14 @@ test('one of two employees opens an announcement, and the manager sees read 1/2 
   await test.step('Deniz opens it from Home, which then drops it', async () => {
     const phone = await newDevice();
     await openAs(phone, deniz);
-    await text(phone, 'New announcement').waitFor();
+    await phone.getByRole('button', { name: 'New announcement' }).waitFor();
     await lookAt(phone, 'announcement-on-home');
-    await text(phone, 'New announcement').click();
+    await phone.getByRole('button', { name: 'New announcement' }).click();
     await text(phone, 'Ayşe Yılmaz').waitFor();
     await expect(text(phone, NEWS)).toBeVisible();
     await button(phone, 'Back').click();
     await phone.getByRole('tablist').waitFor();
-    await expect(text(phone, 'New announcement')).toHaveCount(0);
+    await expect(phone.getByRole('button', { name: 'New announcement' })).toHaveCount(0);
   });
 
   await test.step('the owner sees who has and has not read it', async () => {

@@ -30,7 +30,7 @@ test('a dietitian follows three clients, who never learn of each other', async (
     await button(coach, 'Get Inspired').click();
     await text(coach, /^Dietitian/).click();
     await button(coach, 'Add all').click();
-    await button(coach, 'Select all').click();
+    await coach.getByRole('checkbox', { name: 'Everyone' }).click();
     await lookAt(coach, 'coach/assign');
     await button(coach, 'Save').click();
     await button(coach, 'Added. See all tasks').waitFor();

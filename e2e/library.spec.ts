@@ -31,7 +31,7 @@ test('from a ready-made list to its tasks on an employee’s Home, and their rem
 
   await test.step('Deniz has the list, and gets one reminder for all of it', async () => {
     const phone = await newDevice();
-    await openAs(phone, deniz);
+    await openAs(phone, deniz, 'tasks');
     await expect(phone.getByRole('heading', { name: 'Closing' })).toBeVisible();
     await clock.moveTo('2027-03-08 22:00');
     expect(await deniz.inbox('reminder')).toHaveLength(1);

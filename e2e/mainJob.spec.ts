@@ -69,7 +69,10 @@ test('from an empty server to a tick with a note, the reminder, the summary and 
       ['Kadıköy Branch: 1 task is still open', 'Close the till'],
     ]);
     expect(await inboxOf(signInOwner())).toEqual([
-      ["Kadıköy Branch: today's summary", '1 task is open for 1 person.\n• Ece: 1'],
+      [
+        "Kadıköy Branch: today's summary",
+        'Late:\n• Close the till (since 17:00 · Ece)\n\n1 task is open for 1 person.\n• Ece: 1',
+      ],
     ]);
   });
 
