@@ -22,6 +22,8 @@ export const boardEntrySchema = z.object({
   unendedShift: z.object({ id: z.string(), date: z.string() }).nullable(),
   /** When the schedule has them start today, or tomorrow if that is within two hours. `HH:mm`. */
   slotStart: z.string().nullable(),
+  /** Their hours have begun, the minutes of grace are over, and they haven't clocked in. */
+  notInYet: z.boolean(),
   dayOff: z.boolean(),
 });
 export type BoardEntry = z.infer<typeof boardEntrySchema>;

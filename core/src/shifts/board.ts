@@ -1,8 +1,9 @@
 import { addDays, type Day } from '../calendar/days';
-import type { Instant } from '../calendar/instants';
+import { addMinutes, type Instant } from '../calendar/instants';
 import { dayStart, type Calendar } from '../calendar/workingDay';
 import type { BoardEntry, BoardStatus } from '../contract/board';
 import type { Shift, ShiftTimes } from '../contract/shifts';
+import type { Workspace } from '../contract/workspaces';
 import { countDay, type CountedShift } from './countDay';
 import { hasOverrun, isNear, slotSpan, type DayHours } from './slots';
 import { minutesOf, openBreakOf } from './times';
@@ -56,9 +57,9 @@ export function boardStatus(
 
 export function clockStandingOf(
   { onLeave, schedule, shifts }: PersonToday,
-  present: Present,
+  present: Present & { workspace: Pick<Workspace, 'lateGraceMin'> },
 ): ClockStanding {
-  const { today, now } = present;
+  const { workspace, today, now } = present;
   const last = shifts.at(-1);
   const open = shifts.find(({ clockOut }) => clockOut === null);
   const running = open?.needsReview ? undefined : open;
@@ -67,14 +68,19 @@ export function clockStandingOf(
   const shown = running ?? (last && hasFinished(last, schedule, present) ? last : undefined);
   const [first, ...rest] = shifts.filter(({ date }) => date === shown?.date);
   const day = first && countDay([first, ...rest]);
+  const status = boardStatus(onLeave, running, day !== undefined);
+  const due = hoursDue(schedule, present);
+  const lateFrom = due && addMinutes(slotSpan(workspace, due).start, workspace.lateGraceMin + 1);
+
   return {
-    status: boardStatus(onLeave, running, day !== undefined),
+    status,
     since: running ? (openBreakOf(running)?.start ?? running.clockIn) : null,
     workedMin: (day?.workedMin ?? 0) + (running ? minutesOf(running, now).workedMin : 0),
     lateMin: day?.lateMin ?? 0,
     earlyMin: day?.earlyMin ?? 0,
     needsReview: shifts.some((shift) => shift.needsReview),
     unendedShift: isUnended ? { id: open.id, date: open.date } : null,
-    slotStart: hoursDue(schedule, present)?.start ?? null,
+    slotStart: due?.start ?? null,
+    notInYet: status === 'notStarted' && lateFrom !== undefined && now >= lateFrom,
   };
 }

@@ -10,6 +10,7 @@ import { useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
 import { TOUCH_SIZE } from '../../theme/themes';
 import { Avatar } from '../common/Avatar';
+import { Badge } from '../common/Badge';
 import { Caption } from '../common/Caption';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
@@ -58,6 +59,11 @@ export function BoardRow({ entry }: { entry: BoardEntry }): ReactNode {
         <Avatar name={displayName} />
         <Column gap={4} fill>
           <Caption title={displayName} help={facts.filter(Boolean).join(' · ')} />
+          {entry.notInYet && (
+            <Row>
+              <Badge tone="warning" label={t('shifts.notInYet')} />
+            </Row>
+          )}
           <Flags of={entry} />
         </Column>
       </Row>
@@ -65,4 +71,4 @@ export function BoardRow({ entry }: { entry: BoardEntry }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TOUCH_SIZE } });
+const styles = StyleSheet.create({ row: { minHeight: TOUCH_SIZE, paddingVertical: 6 } });

@@ -9,6 +9,7 @@ export const shifts = {
   needsReview: { en: 'Needs review', tr: 'Kontrol bekliyor' },
   corrected: { en: 'Corrected', tr: 'Düzeltildi' },
   late: { en: '%{duration} late', tr: '%{duration} geç başladı' },
+  notInYet: { en: 'Not in yet', tr: 'Henüz gelmedi' },
   early: { en: 'Left %{duration} early', tr: '%{duration} erken çıktı' },
   breakSince: { en: 'Since %{time}', tr: 'Molaya çıkış: %{time}' },
   since: { en: 'Since %{time}', tr: 'Başlangıç: %{time}' },

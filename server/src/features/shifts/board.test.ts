@@ -200,3 +200,15 @@ test('Home’s groups count everyone, and name only the first five', async () =>
     },
   ]);
 });
+
+test.each([
+  ['09:05', false],
+  ['09:06', true],
+])('whether someone due at 09:00 is marked as not in yet at %s: %s', async (time, notInYet) => {
+  const cafe = await openCafe();
+  await cafe.owner.put(`/schedule/${cafe.deniz.id}/2027-03-08`, { start: '09:00', end: '17:00' });
+
+  await cafe.clock.moveTo(`2027-03-08 ${time}`);
+
+  expect(await onBoard(cafe)).toMatchObject({ notInYet });
+});
