@@ -9,3 +9,10 @@ export function settingsForClosing(closesAt: Time): { dayStartsAt: Time; summary
   const hourAfter = `0${Number(closesAt.slice(0, 2)) + 1}${closesAt.slice(2)}`;
   return { dayStartsAt: hourAfter, summaryTime: closesAt };
 }
+
+/** The closing time that a late day start stands for, if any does. */
+export function closingBefore(dayStartsAt: Time): Time | null {
+  return dayStartsAt > '01:00'
+    ? `0${Number(dayStartsAt.slice(0, 2)) - 1}${dayStartsAt.slice(2)}`
+    : null;
+}

@@ -8,7 +8,7 @@ export type InstanceState = z.infer<typeof instanceStateSchema>;
 
 /** Words that a row shows beside its own answer. */
 const asideSchema = z.object({
-  /** A colleague's "Couldn't do it", a note that lost to another tick, or the last reply. */
+  /** "Couldn't do it" on a shared task, a note that lost to another tick, or the last reply. */
   kind: z.enum(['unable', 'beaten', 'reply']),
   memberId: z.string(),
   memberName: z.string(),

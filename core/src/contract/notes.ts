@@ -24,6 +24,12 @@ export const noteSchema = z.object({
 });
 export type Note = z.infer<typeof noteSchema>;
 
+export const listedNoteSchema = noteSchema.extend({
+  /** For managers: the newest reply written after the note. */
+  lastReply: z.object({ authorName: z.string(), note: z.string().nullable() }).nullish(),
+});
+export type ListedNote = z.infer<typeof listedNoteSchema>;
+
 export const notesQuerySchema = z.object({
   memberId: idSchema.optional(),
   cursor: z
@@ -33,7 +39,7 @@ export const notesQuerySchema = z.object({
 });
 export type NotesQuery = z.infer<typeof notesQuerySchema>;
 
-/** Other people's notes of the last 24 hours that the caller has not seen. */
+/** Other people's notes that the caller has not seen: of 24 hours, or for a manager of 14 days. */
 export const unseenNotesSchema = z.object({ count: z.number(), newest: noteSchema.nullable() });
 export type UnseenNotes = z.infer<typeof unseenNotesSchema>;
 

@@ -62,19 +62,19 @@ export const summarySchema = z.object({
 export type Summary = z.infer<typeof summarySchema>;
 
 /** What a manager's Home shows of the tasks. Its lists are cut short, so it stays small. */
-export const overviewSchema = summarySchema
-  .pick({ dueCount: true, lists: true, unowned: true })
-  .extend({
-    doneCount: z.number(),
-    hasTasks: z.boolean(),
-    hasPeople: z.boolean(),
-    /** Those that this manager has not opened and nobody has put right, from any day. */
-    problems: z.array(problemSchema),
-    problemCount: z.number(),
-    unownedCount: z.number(),
-    listCount: z.number(),
-    missedYesterday: z.number(),
-  });
+export const overviewSchema = summarySchema.pick({ dueCount: true, lists: true }).extend({
+  doneCount: z.number(),
+  hasTasks: z.boolean(),
+  hasPeople: z.boolean(),
+  /** Those that this manager has not opened and nobody has put right, from any day. */
+  problems: z.array(problemSchema),
+  problemCount: z.number(),
+  /** Each stands for the `count` tasks of its list that are nobody's for the same reason. */
+  unowned: z.array(unownedTaskSchema.extend({ count: z.number() })),
+  unownedCount: z.number(),
+  listCount: z.number(),
+  missedYesterday: z.number(),
+});
 export type DayOverview = z.infer<typeof overviewSchema>;
 
 /** One client's day, for their coach. */
@@ -83,8 +83,10 @@ export const clientDaySchema = z.object({
   displayName: z.string(),
   total: z.number(),
   done: z.number(),
-  /** The last day on which they answered a task.  */
+  /** The last day on which they answered a task. */
   lastAnsweredOn: z.string().nullable(),
+  /** The last day of their earliest period, from which the silence of someone who never answered counts. */
+  firstAskedOn: z.string().nullable(),
   lastNote: z.string().nullable(),
 });
 export type ClientDay = z.infer<typeof clientDaySchema>;

@@ -4,6 +4,7 @@ import { groupBy, unique } from '../collections';
 import type { Attendance } from '../contract/agenda';
 import type { Instance } from '../contract/instances';
 import type { Outlook, Task } from '../contract/tasks';
+import { isOnShiftAt } from '../tasks/duty';
 import {
   instancesAfterEdit,
   type InstanceWithSteps,
@@ -56,10 +57,13 @@ function findNextReminder(
     );
     for (const round of rounds) {
       const calledFor = owed.filter((instance) => isCalledFor(instance, round));
-      const rung = calledFor.filter(
-        (instance) =>
-          ringVerdict(workspace, instance, attendanceOf(instance.memberId), round) === 'rings',
-      );
+      const rung = calledFor.filter((instance) => {
+        const attendance = attendanceOf(instance.memberId);
+        // Someone who is clocked in now would be rung if they stayed, but is not expected to.
+        const isExpected =
+          !instance.followsShift || isOnShiftAt(workspace, attendance, round.reminderAt, now);
+        return isExpected && ringVerdict(workspace, instance, attendance, round) === 'rings';
+      });
       // A day on which nobody is on shift is not passed over, since the manager should hear of it.
       const isForNobody = !round.followUpMin && calledFor.some(({ followsShift }) => followsShift);
       if (rung.length > 0 || isForNobody)

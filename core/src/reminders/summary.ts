@@ -1,8 +1,15 @@
 import type { Instant } from '../calendar/instants';
+import { ringsAt } from '../calendar/ringsAt';
 import type { Moment, Time } from '../calendar/workingDay';
 import { ascending, groupBy, sumOf } from '../collections';
 import type { Instance } from '../contract/instances';
-import type { LateTask, ListProgress, Summary, UnownedTask } from '../contract/summary';
+import type {
+  DayOverview,
+  LateTask,
+  ListProgress,
+  Summary,
+  UnownedTask,
+} from '../contract/summary';
 import { isAnswered } from '../tasks/outcome';
 import { countsToday, isBehind, lateFrom, standingOf, type StandingFacts } from '../tasks/standing';
 import { compareNames } from '../text/letters';
@@ -97,4 +104,22 @@ export function summarise(tallies: Tally[], moment: Moment): DayOfWork {
 
 export function hasNothingToSay({ dueCount, problemCount, unowned }: Summary): boolean {
   return dueCount + problemCount + unowned.length === 0;
+}
+
+/** Tasks that are nobody's, as the gaps behind them. With no rota, a gap shows only once its time has passed. */
+export function gapsBehind(
+  unowned: UnownedTask[],
+  hasRota: boolean,
+  { workspace, now, today }: Moment,
+): DayOverview['unowned'] {
+  const known = unowned.filter(
+    ({ why, reminderTime }) =>
+      why !== 'nobodyOnShift' ||
+      hasRota ||
+      (reminderTime && ringsAt(workspace, today, reminderTime) <= now),
+  );
+  const gaps = groupBy(known, ({ why, list, taskDefId, reminderTime }) =>
+    [why, list ?? taskDefId, why === 'nobodyOnShift' && reminderTime].join(),
+  );
+  return [...gaps.values()].map((tasks) => ({ ...tasks[0], count: tasks.length }));
 }

@@ -26,12 +26,11 @@ function scheduledSpans(calendar: Calendar, { slots, away }: Attendance): Span[]
   return slots.filter(({ date }) => !isAwayOn(away, date)).map((slot) => slotSpan(calendar, slot));
 }
 
-/** A shift that is still running counts until it is taken to be forgotten. */
+/** A shift counts until it has run for so long that its End was probably forgotten. */
 function isClockedInAt({ shifts }: Pick<Attendance, 'shifts'>, at: Instant): boolean {
-  return shifts.some(({ clockIn, clockOut }) =>
-    clockOut
-      ? holds({ start: clockIn, end: clockOut }, at)
-      : holds({ start: clockIn, end: at }, at) && clockIn >= forgottenBefore(at),
+  return shifts.some(
+    ({ clockIn, clockOut }) =>
+      holds({ start: clockIn, end: clockOut ?? at }, at) && clockIn >= forgottenBefore(at),
   );
 }
 

@@ -59,9 +59,14 @@ export function madePrivate(instance: Instance, wasSentBack: boolean): Instance 
 }
 
 /** An instance that has lost its answer takes the edits that passed it by meanwhile. */
-export function reopened(instance: Instance, task: Definition, moment: Moment): Instance {
+export function reopened(
+  instance: Instance,
+  task: Definition,
+  moment: Moment,
+  wasItsOwn = true,
+): Instance {
   if (!isListedOn(instance, moment.today)) return instance;
-  const own = task.completion === 'everyone' ? madePrivate(instance, true) : instance;
+  const own = task.completion === 'everyone' ? madePrivate(instance, wasItsOwn) : instance;
   const { periodKey, periodEnd, dueDate, frequency } = instance;
   const period = periodOn(task, moment.today);
   const hasMoved = period?.periodKey === periodKey && period.dueDate >= moment.today;

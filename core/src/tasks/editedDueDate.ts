@@ -11,6 +11,8 @@ export interface EditedPeriod {
   isRescheduled: boolean;
   /** A copy that someone who joins would share, or take over from someone who left. */
   inherited: Instance | undefined;
+  /** A one-off that nobody has done and none of its people has. */
+  isUnclaimed: boolean;
   /** The instances that were answered today under another frequency. */
   answeredToday: Instance[];
 }
@@ -42,6 +44,7 @@ export function editedDueDate(
   if (isStillToCome) return period.dueDate;
 
   // A day that has passed is owed only by someone who inherits it, or who owed it before.
+  if (isJoining && edited.isUnclaimed) return period.dueDate;
   if (isJoining && inherited) return ifAlreadyDue(inherited);
   return own?.dueDate === period.dueDate && (isJoining || isRescheduled) ? own.dueDate : null;
 }

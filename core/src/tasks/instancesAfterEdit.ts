@@ -6,7 +6,7 @@ import { editedDueDate, type EditedPeriod } from './editedDueDate';
 import { asked, madePrivate, reopened, withdrawn } from './editInstance';
 import { newInstance } from './newInstance';
 import { isAnswered } from './outcome';
-import { hasSameRecurrence, periodOn, type Period } from './periods';
+import { hasSameRecurrence, periodOn, periodStart, type Period } from './periods';
 import { isListedOn, lastDayOf } from './standing';
 import { sharingTheTick } from './takeStep';
 
@@ -48,6 +48,18 @@ function findInherited(
   });
 }
 
+/** A one-off that ended before one-offs stayed overdue. */
+function wasClosedBefore({ withdrawnAt, overdueUntil }: Instance): boolean {
+  return !withdrawnAt && !overdueUntil;
+}
+
+/** Someone who joins a shared task finds on their row what the others have on theirs. */
+function sharedRemarks(copy: Instance | undefined): Partial<Instance> {
+  if (copy?.completion !== 'anyone') return {};
+  const { asides, lastSendBack, sentBackReason } = copy;
+  return { asides, lastSendBack, sentBackReason };
+}
+
 /** The instances that the task's people have in its current period. */
 function askedInstances(edit: TaskEdit, stored: InstanceWithSteps[], moment: Moment): Instance[] {
   const { before, after: task } = edit;
@@ -59,12 +71,17 @@ function askedInstances(edit: TaskEdit, stored: InstanceWithSteps[], moment: Mom
   const copies = instances.filter(({ periodKey }) => periodKey === period.periodKey);
   const copyOf = new Map(copies.map((copy) => [copy.memberId, copy]));
   const earlierPeople = new Set(before?.assigneeIds);
+  const people = new Set(task.assigneeIds);
   const completion = completionOf(task, period, stored);
   const edited: EditedPeriod = {
     period,
     today,
     isRescheduled: !before || !hasSameRecurrence(before, task),
     inherited: findInherited(edit, copies, today),
+    isUnclaimed:
+      task.frequency === 'once' &&
+      copies.every(({ state, memberId }) => state !== 'done' && !people.has(memberId)) &&
+      !copies.some(wasClosedBefore),
     answeredToday: instances.filter(
       ({ answeredOn, frequency }) => answeredOn === today && frequency !== task.frequency,
     ),
@@ -80,7 +97,11 @@ function askedInstances(edit: TaskEdit, stored: InstanceWithSteps[], moment: Mom
       isJoining: !earlierPeople.has(memberId),
     });
     if (!dueDate) return [];
-    const instance = own ?? { ...newInstance(task, memberId, period), completion };
+    const instance = own ?? {
+      ...newInstance(task, memberId, period),
+      completion,
+      ...sharedRemarks(edited.inherited),
+    };
     return asked(instance, task, { ...period, dueDate }, moment);
   });
   if (completion === 'everyone') return all;
@@ -121,7 +142,8 @@ export function instancesAfterEdit(
     if (wantedIds.has(id)) return [];
     if (people.has(memberId) && !withdrawnAt) {
       // An answer that nothing replaces can still be undone or sent back, and is then owed.
-      if (isAnswered(instance) && !askedPeople.has(memberId)) return instance;
+      const isReplaced = askedPeople.has(memberId) && (periodStart(instance) ?? '') <= moment.today;
+      if (isAnswered(instance) && !isReplaced) return instance;
       if (!isAnswered(instance) && !isRescheduled) return reopened(instance, task, moment);
     }
     return withdrawn(instance, heir?.periodKey === periodKey, moment);

@@ -7,6 +7,6 @@ const MARKER =
 /** The task titles in a typed or pasted list, one on each line. */
 export function titlesIn(text: string): string[] {
   return tidyLines(text)
-    .map((line) => line.replace(MARKER, '').replace(MARKER, ''))
+    .map((line) => line.replace(MARKER, '').replace(/^\[[ xX]?\]\s*/, ''))
     .filter((title) => /[\p{L}\p{N}\p{Extended_Pictographic}]/u.test(title));
 }

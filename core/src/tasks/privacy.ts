@@ -13,13 +13,26 @@ export function withoutOthersWords(instance: Instance, keepsSendBack = false): I
   };
 }
 
-/** A coach's clients share nothing, not even periods that ended while their task was shared. */
-export function isKeptFromOthers({ workspace, member }: Membership): boolean {
-  return workspace.forClients && member.role !== 'manager';
+/** Whether its person was taken off it, leaving no answer of their own. */
+export function hasLeft(instance: Instance): boolean {
+  return (
+    instance.withdrawnAt !== null && (instance.state === 'open' || isDoneByColleague(instance))
+  );
+}
+
+/**
+ * Whether a member may read only their own words in a shared instance. That holds for someone who
+ * was taken off it, and for a coach's client, in a period that ended while their task was shared.
+ */
+export function isKeptFromOthers({ workspace, member }: Membership, instance: Instance): boolean {
+  return (
+    instance.completion === 'anyone' &&
+    member.role !== 'manager' &&
+    (workspace.forClients || hasLeft(instance))
+  );
 }
 
 /** An instance as this member may read it. */
 export function asSeenBy(viewer: Membership, instance: Instance): Instance {
-  const mustHide = instance.completion === 'anyone' && isKeptFromOthers(viewer);
-  return mustHide ? withoutOthersWords(instance) : instance;
+  return isKeptFromOthers(viewer, instance) ? withoutOthersWords(instance) : instance;
 }

@@ -9,6 +9,9 @@ const LEADING_NUMBER = /^([-+−–]?) ?(\d*(?:[.,]\d+)+|\d+)(?![.,:/-]?\d)/;
 /** `1.250` is one and a quarter to some people, and over a thousand to others. */
 const COULD_BE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$|[.,].*[.,]/;
 
+/** What follows a whole number in `5, 9` or `1 250`, where a keyboard may have put the space. */
+const COULD_GO_ON = /^( ?[.,] ?\d| \d{3}\b)/;
+
 type Split =
   | { value: number; note: string | null; refusal?: undefined }
   | { refusal: RefusalCode; value?: undefined; note?: undefined };
@@ -18,7 +21,8 @@ export function splitReading(typed: string, unit = ''): Split {
   const text = tidyText(typed);
   const [number = '', sign, digits] = LEADING_NUMBER.exec(text) ?? [];
   if (!digits) return { refusal: text ? 'reading_not_number' : 'reading_required' };
-  if (COULD_BE_THOUSANDS.test(digits)) return { refusal: 'reading_ambiguous' };
+  const goesOn = /^\d+$/.test(digits) && COULD_GO_ON.test(text.slice(number.length));
+  if (COULD_BE_THOUSANDS.test(digits) || goesOn) return { refusal: 'reading_ambiguous' };
   const size = Number(digits.replace(',', '.'));
   if (size > LIMITS.reading) return { refusal: 'reading_too_large' };
 

@@ -52,7 +52,7 @@ function withAside(copy: Instance, aside: Aside): Instance {
   return { ...copy, asides: [...others, aside].slice(-MOST_ASIDES) };
 }
 
-/** Colleagues see a "Couldn't do it" on their own rows for as long as it stands. */
+/** Every copy of a shared task names a "Couldn't do it" for as long as it stands. */
 function showingUnable(group: Instance[], words: Omit<Aside, 'kind'>): Instance[] {
   const unable = new Map(
     group.filter(({ state }) => state === 'unable').map((copy) => [copy.memberId, copy]),
@@ -62,7 +62,7 @@ function showingUnable(group: Instance[], words: Omit<Aside, 'kind'>): Instance[
     const asides = copy.asides.filter(
       ({ kind, memberId }) => kind !== 'unable' || unable.has(memberId),
     );
-    if (!own || own === copy) return { ...copy, asides };
+    if (!own || copy.completion === 'everyone') return { ...copy, asides };
     return withAside(
       { ...copy, asides },
       { ...words, kind: 'unable', note: own.note, value: null },

@@ -64,6 +64,7 @@ const CLIENT_PHRASES: Partial<Record<TextKey, Phrase>> = {
     tr: 'Görevler, notlar ve raporlar herkes için silinir. Yalnızca burada kayıtlı danışanların hesapları da silinir. Bu işlem geri alınamaz.',
   },
   'home.team': { en: 'Clients', tr: 'Danışanlar' },
+  'home.work': { en: 'Progress', tr: 'Takip' },
   'home.announcementsHelp': { en: 'News from the coach', tr: 'Koçtan haberler' },
   'team.search': { en: 'Search your clients', tr: 'Danışanlarda ara' },
   'team.added': { en: '%{name} has been added.', tr: '%{name} eklendi.' },

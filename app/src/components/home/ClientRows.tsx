@@ -24,12 +24,13 @@ function ClientRow({
   done,
   total,
   lastAnsweredOn,
+  firstAskedOn,
   lastNote,
 }: ClientDay): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const { today } = useWorkspace();
-  const silentDays = lastAnsweredOn ? daysBetween(lastAnsweredOn, today) : 0;
+  const silentDays = daysBetween(lastAnsweredOn ?? firstAskedOn ?? today, today);
   const isSilent = silentDays >= QUIET_DAYS;
   const facts = [
     total > 0 ? t('tasks.progress', { done, total }) : t('tasks.none'),

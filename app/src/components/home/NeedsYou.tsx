@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { sumOf } from '@tikir/core/collections';
 import type { DayOverview } from '@tikir/core/contract/summary';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
@@ -19,6 +20,7 @@ export function NeedsYou({ overview }: { overview: DayOverview }): ReactNode {
     usePendingLeaveQuery(undefined, { skip: useWorkspace().workspace.forClients }).currentData
       ?.count ?? 0;
   const { problems, problemCount, unowned, unownedCount } = overview;
+  const unnamed = unownedCount - sumOf(unowned, ({ count }) => count);
   if (problemCount + unownedCount + leaveCount === 0) return null;
 
   return (
@@ -35,11 +37,11 @@ export function NeedsYou({ overview }: { overview: DayOverview }): ReactNode {
         />
       )}
       {unowned.map((task, place) => (
-        <UnownedCard key={place} task={task} />
+        <UnownedCard key={place} task={task} count={task.count} />
       ))}
-      {unownedCount > unowned.length && (
+      {unnamed > 0 && (
         <Button
-          label={t('home.moreInSummary', { count: unownedCount - unowned.length })}
+          label={t('home.moreInSummary', { count: unnamed })}
           look="plain"
           onPress={() => navigation.navigate('Summary')}
         />

@@ -19,7 +19,7 @@ export function FromLastShift(): ReactNode {
       icon={MessageSquare}
       tone={newest.isProblem ? 'warning' : 'primary'}
       title={t('notes.fromLastShift', { count })}
-      help={describeAnswer(t, newest)}
+      help={`${newest.title}: ${describeAnswer(t, newest)}`}
       onPress={() => navigation.navigate('Notes')}
     />
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Note } from '@tikir/core/contract/notes';
+import type { ListedNote, Note } from '@tikir/core/contract/notes';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import { takesRepliesOn } from '@tikir/core/tasks/judgeAction';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 interface Props {
-  note: Note;
+  note: ListedNote;
   onReply: (note: Note) => void;
 }
 
@@ -23,7 +23,7 @@ export function NoteCard({ note, onReply }: Props): ReactNode {
   const when = useWhen();
   const navigation = useNavigation();
   const { today } = useWorkspace();
-  const { id, title, authorName, at, isProblem, value, periodEnd } = note;
+  const { id, title, authorName, at, isProblem, value, periodEnd, lastReply } = note;
   const problem = isProblem && t(value === null ? 'tasks.unable' : 'notes.outOfRange');
 
   return (
@@ -31,6 +31,12 @@ export function NoteCard({ note, onReply }: Props): ReactNode {
       <Touchable onPress={() => navigation.navigate('Task', { id })} style={styles.words}>
         <Caption title={title} help={[problem, authorName, when(at)].filter(Boolean).join(' · ')} />
         <Text numberOfLines={6}>{describeAnswer(t, note)}</Text>
+        {lastReply && (
+          <Text
+            variant="quiet"
+            numberOfLines={2}
+          >{`${lastReply.authorName}: “${lastReply.note}”`}</Text>
+        )}
       </Touchable>
       {takesRepliesOn({ periodEnd }, today) && (
         <Button

@@ -64,7 +64,7 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
         <Caption title={message.title} help={when(message.createdAt)}>
           {mark}
         </Caption>
-        <Text numberOfLines={8}>{message.body}</Text>
+        <Text numberOfLines={message.kind === 'summary' ? undefined : 8}>{message.body}</Text>
       </Card>
     );
   }

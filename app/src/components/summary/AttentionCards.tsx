@@ -28,21 +28,22 @@ export function ProblemCard({ problem }: { problem: Problem }): ReactNode {
   );
 }
 
-export function UnownedCard({ task }: { task: UnownedTask }): ReactNode {
+export function UnownedCard({ task, count = 1 }: { task: UnownedTask; count?: number }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
+  const open = (): void => {
+    if (task.why === 'nobodyOnShift') navigation.navigate('Schedule');
+    else if (count > 1) navigation.navigate('EditList', { taskId: task.taskDefId });
+    else navigation.navigate('EditTask', { id: task.taskDefId });
+  };
   return (
     <LinkCard
       icon={UserX}
       tone="danger"
-      title={task.title}
-      help={[task.list, describeUnowned(t, task)].filter(Boolean).join(' · ')}
+      title={count > 1 ? `${task.list}: ${t('lists.taskCount', { count })}` : task.title}
+      help={[count === 1 && task.list, describeUnowned(t, task)].filter(Boolean).join(' · ')}
       lines={2}
-      onPress={() =>
-        task.why === 'nobodyOnShift'
-          ? navigation.navigate('Schedule')
-          : navigation.navigate('EditTask', { id: task.taskDefId })
-      }
+      onPress={open}
     />
   );
 }

@@ -18,7 +18,7 @@ import { useNoteSheet } from './useNoteSheet';
 
 type Entry = { key: string } & (
   | { kind: 'heading'; title: string; tone?: Tone; names?: string }
-  | { kind: 'fold'; fold: Fold; count: number }
+  | { kind: 'fold'; fold: Fold; title: string }
   | { kind: 'line'; line: TaskLine; hideNames: boolean }
 );
 
@@ -27,8 +27,11 @@ function entriesOf(t: Translate, group: Group, openFolds: Fold[]): Entry[] {
     group.lines.map((line) => ({ kind: 'line', key: line.key, line, hideNames }));
   if ('fold' in group) {
     const { fold, lines } = group;
+    const isAllDone =
+      fold === 'answered' && lines.every(({ instance }) => instance.state === 'done');
+    const title = t(isAllDone ? 'tasks.doneFold' : `tasks.${fold}`, { count: lines.length });
     return [
-      { kind: 'fold', key: fold, fold, count: lines.length },
+      { kind: 'fold', key: fold, fold, title },
       ...(openFolds.includes(fold) ? rows(false) : []),
     ];
   }
@@ -72,7 +75,7 @@ export function TaskList({ lines, arrange, ...frame }: Props): ReactNode {
       case 'fold':
         return (
           <FoldButton
-            title={t(`tasks.${entry.fold}`, { count: entry.count })}
+            title={entry.title}
             isOpen={openFolds.includes(entry.fold)}
             onPress={() => setChosenFolds(toggled(openFolds, entry.fold))}
           />

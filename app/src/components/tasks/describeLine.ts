@@ -87,29 +87,22 @@ export interface Remark {
   tone?: Tone;
 }
 
-/** A row that several people share shows a reason with its person's name, like its colleagues'. */
-function namedReason({
-  instance,
-  people = [],
-}: TaskLine): Pick<Aside, 'kind' | 'memberName' | 'note' | 'value'>[] {
-  const person = people.find((one) => one.instance.id === instance.id);
-  if (instance.state !== 'unable' || !person || people.length < 2) return [];
-  return [{ kind: 'unable', memberName: person.name, note: instance.note, value: null }];
-}
-
-/** The words of the row's own answer. */
-export function ownWords(t: Translate, line: TaskLine): string {
-  return namedReason(line).length > 0 ? '' : describeAnswer(t, line.instance);
+/** The words of the row's own answer. A row of several people gives each reason with its name instead. */
+export function ownWords(t: Translate, { instance, people = [] }: TaskLine): string {
+  const isNamed = people.length > 1 && instance.state === 'unable' && instance.asides.length > 0;
+  return isNamed ? '' : describeAnswer(t, instance);
 }
 
 /** What others have said of a row: a send-back, a colleague's problem or note, and the last reply. */
-export function remarksOn(t: Translate, line: TaskLine): Remark[] {
-  const { sentBackReason: reason, asides, reading } = line.instance;
-  const said = [...namedReason(line), ...asides].map(
-    ({ kind, memberName: name, note, value }): Remark => ({
+export function remarksOn(t: Translate, { instance, people = [] }: TaskLine): Remark[] {
+  const { sentBackReason: reason, asides, reading } = instance;
+  const isOwnReason = ({ kind, memberId }: Aside): boolean =>
+    kind === 'unable' && memberId === instance.memberId;
+  const said = asides
+    .filter((aside) => people.length > 1 || !isOwnReason(aside))
+    .map(({ kind, memberName: name, note, value }): Remark => ({
       text: t(ASIDE_WORDS[kind], { name, words: describeAnswer(t, { note, value, reading }) }),
       tone: kind === 'reply' ? undefined : 'warning',
-    }),
-  );
+    }));
   return reason ? [{ text: t('tasks.sentBack', { reason }), tone: 'warning' }, ...said] : said;
 }

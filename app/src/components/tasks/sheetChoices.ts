@@ -20,21 +20,23 @@ export function choicesFor(
     people?.some((person) => person.instance.state === 'unable') ||
     instance.asides.some(({ kind }) => kind === 'unable');
 
+  const takesReply =
+    isAnswered(instance) ||
+    instance.asides.length > 0 ||
+    instance.sentBackReason ||
+    !isOwed(instance, open.today);
+  // What is typed under someone else's note is most often an answer, and must not reopen the task.
+  const repliesFirst = instance.note !== null && !isOwnAnswer;
   const offered: [TaskActionKind, unknown][] = [
     ['note', isOwnAnswer && instance.state === 'done'],
     ['complete', !isAnswered(instance) || (instance.state === 'unable' && isOwn)],
     ['unable', !isAnswered(instance) && isOwn],
     ['note', isOwnAnswer && instance.state === 'unable'],
+    ['reply', repliesFirst],
     ['send-back', isManager && (isAnswered(instance) || colleagueCouldNot)],
     ['complete', instance.state === 'unable' && !isOwn],
     ['undo', isOwnAnswer],
-    [
-      'reply',
-      isAnswered(instance) ||
-        instance.asides.length > 0 ||
-        instance.sentBackReason ||
-        !isOwed(instance, open.today),
-    ],
+    ['reply', takesReply && !repliesFirst],
   ];
   const isTimely = (kind: TaskActionKind): boolean =>
     !whyUntimely(instance, actionBy(open, { kind, note: null, at: now }));
@@ -83,8 +85,9 @@ export function wordsFor(
     case 'send-back': {
       const cannotBeRedone = instance.withdrawnAt || (isOver && !instance.overdueUntil);
       const label = cannotBeRedone ? 'tasks.markMissed' : 'tasks.sendBack';
+      const whyMissed = instance.reading ? 'tasks.whyMisread' : 'tasks.whyMissed';
       return {
-        question: cannotBeRedone ? 'tasks.whyMissed' : 'tasks.whySendBack',
+        question: cannotBeRedone ? whyMissed : 'tasks.whySendBack',
         button: label,
         link: label,
       };

@@ -5,6 +5,7 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
 import { useChangeMemberMutation, useMembersQuery } from '../../services/api/members';
 import { useTakeOverTasksMutation, useTasksQuery } from '../../services/api/tasks';
+import { showNotice } from '../../services/notices';
 import { Banner } from '../common/Banner';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { ColleagueField } from './ColleagueField';
@@ -40,8 +41,9 @@ export function DeactivateDialog({
   ];
 
   const deactivate = async (): Promise<void> => {
-    await changeMember({ id, active: false }).unwrap();
     if (heirId) await takeOverTasks({ id: heirId, fromMemberId: id, handOver: true }).unwrap();
+    await changeMember({ id, active: false }).unwrap();
+    showNotice({ text: t('team.wasDeactivated', { name }) });
   };
   return (
     <ConfirmDialog
@@ -57,7 +59,7 @@ export function DeactivateDialog({
           text={t('lists.onlyTheirs', { name, count: titles.length, titles: named.join(', ') })}
         />
       )}
-      {titles.length > 0 && !forClients && (
+      {(titles.length > 0 || heirId !== '') && !forClients && (
         <ColleagueField
           label={t('lists.handOverTo')}
           people={others}

@@ -63,10 +63,22 @@ test('a manager ticks a shared task for the person who did it', async () => {
   expect(await ece.instance()).toMatchObject({ doneBy: owner.id, doneFor: ece.id });
 });
 
+test('what a manager types under a note is a reply, and the task stays done', async () => {
+  const { ece } = await ownerOnTasks();
+  await tap('Işıkları kapat', 'checkbox');
+
+  await type('Your reply', 'I’ll bring one');
+  await tap('Send reply');
+
+  await untilSent();
+  expect(await ece.inbox('reply')).toMatchObject([{ instances: [{ state: 'done' }] }]);
+});
+
 test('a manager sends a task back with a reason', async () => {
   const { ece } = await ownerOnTasks();
   await tap('Işıkları kapat', 'checkbox');
 
+  await tap('Send back');
   await type('What needs doing again?', 'The sign is still on');
   await tap('Send back');
 

@@ -1,4 +1,4 @@
-import { settingsForClosing } from '@tikir/core/calendar/closingTime';
+import { closingBefore, settingsForClosing } from '@tikir/core/calendar/closingTime';
 import { findTimeZone } from '@tikir/core/calendar/workingDay';
 import { newWorkspaceSchema, WORKSPACE_DEFAULTS } from '@tikir/core/contract/workspaces';
 import { getCalendars } from 'expo-localization';
@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
 import { useCreateWorkspaceMutation } from '../../services/api/workspaces';
 import { workspaceChosen } from '../../store/account';
 import { refreshAccount } from '../../store/refresh';
-import { selectLanguage } from '../../store/selectors';
+import { selectLanguage, selectMembership } from '../../store/selectors';
 
 export function NewWorkspaceScreen(): ReactNode {
   const t = useT();
@@ -22,7 +22,9 @@ export function NewWorkspaceScreen(): ReactNode {
   const ownerName = useAppSelector(({ account }) => account.details?.ownerName);
   const [createWorkspace] = useCreateWorkspaceMutation();
   const timeZone = findTimeZone(getCalendars()[0].timeZone ?? '') ?? 'Europe/Istanbul';
-  const [closesAt, setClosesAt] = useState('');
+  // A second branch most likely closes when the first does.
+  const here = useAppSelector(selectMembership)?.workspace;
+  const [closesAt, setClosesAt] = useState((here && closingBefore(here.dayStartsAt)) ?? '');
   const form = useSchemaForm({
     schema: newWorkspaceSchema,
     initial: { name: '', timeZone, language, ...WORKSPACE_DEFAULTS },

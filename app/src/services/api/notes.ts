@@ -1,11 +1,11 @@
 import type { List } from '@tikir/core/contract/common';
-import type { Note, NotesQuery, SeenNotes, UnseenNotes } from '@tikir/core/contract/notes';
+import type { ListedNote, NotesQuery, SeenNotes, UnseenNotes } from '@tikir/core/contract/notes';
 import { api, BY_CURSOR, readingActions, READS_OF_ACTIONS } from './api';
 
 export const { useNotesInfiniteQuery, useUnseenNotesQuery, useMarkNotesSeenMutation } =
   api.injectEndpoints({
     endpoints: (build) => ({
-      notes: build.infiniteQuery<List<Note>, NotesQuery, string | null>({
+      notes: build.infiniteQuery<List<ListedNote>, NotesQuery, string | null>({
         infiniteQueryOptions: BY_CURSOR,
         query: ({ queryArg, pageParam }) => ({
           url: '/notes',

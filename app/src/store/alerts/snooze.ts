@@ -1,5 +1,7 @@
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import type { Membership } from '@tikir/core/contract/accounts';
 import { snoozeEnd } from '@tikir/core/reminders/ringing';
+import { instancesOn } from '@tikir/core/tasks/instancesOn';
 import { showNotice } from '../../services/notices';
 import { readNow } from '../clock';
 import { enqueue } from '../queue/enqueue';
@@ -13,7 +15,14 @@ export function snooze(
 ): Thunk {
   return async (dispatch, getState) => {
     const t = selectTranslate(getState());
-    if (!snoozeEnd(workspace, dispatch(readNow())))
+    const now = dispatch(readNow());
+    const agenda = getState().agendas[workspace.id];
+    if (
+      agenda &&
+      !instancesOn(agenda, workingDayAt(workspace, now)).some(({ id }) => instanceIds.includes(id))
+    )
+      return showNotice({ tone: 'warning', text: t('refusals.period_ended') });
+    if (!snoozeEnd(workspace, now))
       return showNotice({ tone: 'warning', text: t('refusals.day_ends_first') });
     await dispatch(enqueue(member, { kind: 'snooze', instanceIds }, actionId));
     showNotice({ text: t('reminders.snoozed') });

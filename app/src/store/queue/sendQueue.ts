@@ -31,6 +31,11 @@ function giveWay(action: QueuedAction<TaskIntent>, { message }: CallError): Thun
     // Read first, so that the row goes from this tick to the colleague's without showing as open.
     await dispatch(refreshAgenda(action.workspaceId));
     await dispatch(saveCopies());
+    // An undo of this very tick has nothing left to undo.
+    const [, next] = selectWaiting(getState())
+      .filter(isTaskAction)
+      .filter(({ instanceId }) => instanceId === action.instanceId);
+    if (next?.kind === 'undo') await dispatch(dropAction(next));
     await dispatch(dropAction(action));
   };
 }
@@ -41,7 +46,7 @@ function tellIfOvertaken({ kind, title }: QueuedAction<TaskIntent>, reply: Insta
     const t = selectTranslate(getState());
     const tell = (message: TextKey): unknown =>
       dispatch(warned(t('queue.beaten', { title, message: t(message) })));
-    if (kind === 'send-back' && reply.state === 'done') tell('queue.answeredSince');
+    if (kind === 'send-back' && isAnswered(reply)) tell('queue.answeredSince');
     if ((kind === 'complete' || kind === 'unable') && !isAnswered(reply))
       tell('queue.sentBackSince');
   };

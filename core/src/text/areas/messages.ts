@@ -62,7 +62,10 @@ export const messages = {
     tr: '%{workspace}: %{name} bir sorun bildirdi',
   },
   replyTitle: { en: '%{workspace}: %{name} replied', tr: '%{workspace}: %{name} yanıt yazdı' },
-  readInApp: { en: 'Open Tıkır to read it.', tr: 'Okumak için Tıkır’ı açın.' },
+  readInApp: {
+    en: 'It is on the task’s page in Tıkır.',
+    tr: 'Tıkır’da görevin sayfasında okuyabilirsiniz.',
+  },
   testTitle: { en: '%{workspace}: test reminder', tr: '%{workspace}: deneme hatırlatması' },
   testBody: { en: 'Reminders reach you here.', tr: 'Hatırlatmalar size buradan ulaşıyor.' },
   snooze: { en: 'In 30 minutes', tr: '30 dakika sonra' },

@@ -52,8 +52,8 @@ export const noteRefusals = {
   },
   reading_ambiguous: {
     status: 400,
-    en: 'That could be two numbers. Leave out thousands signs: write 1250 or 1.25, not 1.250.',
-    tr: 'Bu iki ayrı sayı olabilir. Binlik ayırıcı koymayın: 1.250 değil, 1250 ya da 1,25 yazın.',
+    en: 'That could be two numbers. Leave out spaces and thousands signs: write 1250 or 1.25, not 1.250.',
+    tr: 'Bu iki ayrı sayı olabilir. Boşluk ya da binlik ayırıcı koymayın: 1.250 değil, 1250 ya da 1,25 yazın.',
   },
   reading_too_large: {
     status: 400,
@@ -65,6 +65,11 @@ export const noteRefusals = {
     status: 409,
     en: 'A task takes replies for 30 days after it ends.',
     tr: 'Bir göreve, bitiminden sonra en fazla 30 gün yanıt yazılabilir.',
+  },
+  period_was_shared: {
+    status: 409,
+    en: "This task was shared on that day, so nothing more can be written on it. Write on today's instead.",
+    tr: 'Bu görev o gün ortaktı, bu yüzden üzerine artık yazılamaz. Bugünküne yazabilirsiniz.',
   },
   history_full: {
     status: 409,

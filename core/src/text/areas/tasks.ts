@@ -10,7 +10,8 @@ export const tasks = {
   late: { en: 'Late', tr: 'Saati geçenler' },
   next: { en: 'Next', tr: 'Sıradakiler' },
   anyTime: { en: 'Any time today', tr: 'Gün içinde' },
-  answered: { en: 'Done (%{count})', tr: 'Yapılanlar (%{count})' },
+  answered: { en: 'Answered (%{count})', tr: 'Yanıtlananlar (%{count})' },
+  doneFold: { en: 'Done (%{count})', tr: 'Yapılanlar (%{count})' },
   otherShifts: { en: 'Other shifts (%{count})', tr: 'Diğer vardiyalar (%{count})' },
   later: { en: 'Later (%{count})', tr: 'Daha sonra (%{count})' },
   answeredEarlier: { en: 'Answered earlier (%{count})', tr: 'Daha önce yanıtlananlar (%{count})' },
@@ -35,7 +36,7 @@ export const tasks = {
   due: { en: 'due %{day}', tr: 'son gün %{day}' },
   overdueSince: { en: 'Overdue, was due %{day}', tr: 'Gecikti, son gün %{day}' },
   wasDue: { en: 'was due %{day}', tr: 'son gün %{day}' },
-  since: { en: 'since %{time}', tr: 'saati %{time}' },
+  since: { en: 'since %{time}', tr: 'saat %{time}' },
   lateSince: { en: 'Late since %{time}', tr: 'Saati geçti: %{time}' },
   reminderAt: { en: 'reminder %{time}', tr: 'hatırlatma %{time}' },
   noteNeeded: { en: 'note needed', tr: 'not gerekli' },
@@ -66,7 +67,7 @@ export const tasks = {
   stepSendBack: { en: '%{name} sent it back', tr: '%{name} geri gönderdi' },
   stepBeaten: {
     en: '%{name} answered too, but another tick arrived first',
-    tr: '%{name} da yanıtladı, ama önce başka bir işaret ulaştı',
+    tr: '%{name} yanıtladı, ama önce başka bir işaret ulaştı',
   },
   stepOvertaken: {
     en: '%{name} had answered before it was sent back',
@@ -83,6 +84,10 @@ export const tasks = {
   },
   markMissed: { en: 'Mark as missed', tr: 'Kaçırıldı olarak işaretle' },
   whyMissed: { en: 'What was wrong?', tr: 'Yanlış olan neydi?' },
+  whyMisread: {
+    en: 'What was wrong? To correct the number, mark it as missed and tick it again.',
+    tr: 'Yanlış olan neydi? Sayıyı düzeltmek için kaçırıldı olarak işaretleyin, sonra yeniden girin.',
+  },
   withdrawn: { en: 'No longer asked for', tr: 'Artık istenmiyor' },
   stillOpenFromShift: {
     en: 'Still open from your shift (%{count})',
@@ -104,7 +109,7 @@ export const tasks = {
     en: 'Nobody is on shift at %{time}',
     tr: 'Saat %{time} için vardiyada kimse yok',
   },
-  allAway: { en: 'Its people are away today', tr: 'Yapacak kişiler bugün izinli' },
+  allAway: { en: 'Its people have leave or a day off', tr: 'Yapacak kişilerin izni var' },
   reorder: { en: 'Reorder', tr: 'Sırala' },
   moveUp: { en: 'Move up: %{title}', tr: 'Yukarı taşı: %{title}' },
   moveDown: { en: 'Move down: %{title}', tr: 'Aşağı taşı: %{title}' },

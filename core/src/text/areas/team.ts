@@ -37,6 +37,7 @@ export const team = {
     en: 'They can no longer open this workspace, and get no more of its tasks. Their history is kept.',
     tr: 'Artık bu işyerine giremez ve burada görev almaz. Geçmiş kayıtları saklanır.',
   },
+  wasDeactivated: { en: '%{name} has been deactivated.', tr: '%{name} devre dışı bırakıldı.' },
   deactivateYes: { en: 'Yes, deactivate', tr: 'Evet, devre dışı bırak' },
   reactivate: { en: 'Reactivate', tr: 'Yeniden etkinleştir' },
   added: { en: '%{name} is on the team.', tr: '%{name} ekibe eklendi.' },

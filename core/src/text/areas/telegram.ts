@@ -99,7 +99,7 @@ export const telegram = {
   },
   invitationInBrowser: {
     en: "A browser can't ring. On Telegram, reminders reach you with Tıkır closed.",
-    tr: 'Tarayıcı çalamaz. Telegram’da hatırlatmalar Tıkır kapalıyken de size ulaşır.',
+    tr: 'Tarayıcıda bildirim çalmaz. Telegram’da hatırlatmalar Tıkır kapalıyken de size ulaşır.',
   },
   setUp: { en: 'Set up Telegram', tr: 'Telegram’ı bağla' },
   noteSaved: { en: '%{title}\nYour note is saved.', tr: '%{title}\nNotunuz kaydedildi.' },

@@ -1,14 +1,14 @@
 import type { Day } from '@tikir/core/calendar/days';
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { HistoryStep, Instance } from '@tikir/core/contract/instances';
-import type { Definition } from '@tikir/core/contract/tasks';
+import type { Definition, Reading } from '@tikir/core/contract/tasks';
 import type { Generated } from 'kysely';
 
 /** When each of these was last turned on. What was done or fell due before that is not held to it. */
 export type SwitchedOn = Partial<Record<'note' | 'reading' | 'followUp' | 'sharing', Instant>>;
 
 interface TaskDefsTable extends Definition {
-  switchedOn: SwitchedOn;
+  switchedOn: SwitchedOn & { earlierRange?: { reading: Reading; changedOn: Day } };
   /** The library item that it was added from. */
   libraryKey: string | null;
 }

@@ -84,7 +84,7 @@ describe.each([
 
     expect(await owner.inbox('summary')).toMatchObject([
       {
-        body: 'Nobody has these:\n• Order milk (Its people are away today)\n\n1 task is open for 1 person.\n• Ece: 1',
+        body: 'Nobody has these:\n• Order milk (Its people have leave or a day off)\n\n1 task is open for 1 person.\n• Ece: 1',
       },
     ]);
   });

@@ -8,6 +8,7 @@ import type { WorkspaceRow } from '../../db/tables/accounts';
 import type { WorkspaceNow } from '../accounts/identify';
 import { settleInstances } from '../instances/settleInstances';
 import { logUnsentRounds } from '../reminders/sendReminders';
+import { logUnsentSummary } from '../reminders/sendSummaries';
 import { liveTasks } from '../tasks/queries';
 import { lockChecklists, lockWorkspaceRow } from '../workspaces/locks';
 import { generateInstances } from './generateInstances';
@@ -24,6 +25,7 @@ async function openDays(trx: Transaction, current: WorkspaceNow): Promise<void> 
   let lastOpened = workspace.openedDay;
   for (const day of eachDay(firstDay, today)) {
     await logUnsentRounds(trx, { ...current, today: lastOpened });
+    if (tasks.length > 0) await logUnsentSummary(trx, { ...current, today: lastOpened });
     await generateInstances(trx, workspace, tasks, { day, lastOpened });
     lastOpened = day;
   }

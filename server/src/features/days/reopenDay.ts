@@ -5,6 +5,7 @@ import type { WorkspaceNow } from '../accounts/identify';
 import { isListed } from '../instances/conditions';
 import { settleInstances } from '../instances/settleInstances';
 import { spreadToEveryone } from '../news/spreadNews';
+import { readRounds } from '../reminders/findRings';
 import { reapplyTasks } from '../tasks/saveEdits';
 
 /** Running periods end by the present calendar, though never in the past. Ended ones are left alone. */
@@ -53,7 +54,7 @@ async function rewindReminders(
   await sql`
     with forgotten as (
       delete from reminder_log
-      where workspace_id = ${workspace.id} and (day > ${today} or (day = ${today} and silence = 'outage'))
+      where workspace_id = ${workspace.id} and (day > ${today} or (day = ${today} and silence is not null and rounds = '{}'))
       returning message_id)
     delete from messages where id in (select message_id from forgotten)`.execute(trx);
 
@@ -75,4 +76,19 @@ export async function reopenDay(trx: Transaction, current: WorkspaceNow): Promis
   await rewindReminders(trx, current);
   await reopenInstances(trx, current);
   await spreadToEveryone(trx, current);
+}
+
+/** A round that a new zone or day start has put ahead rings after all, unless it has rung for someone. */
+export async function reopenSilentRounds(trx: Transaction, current: WorkspaceNow): Promise<void> {
+  const { workspace, now, today } = current;
+  const ahead = (await readRounds(trx, current))
+    .filter(({ at }) => at > now)
+    .map(({ name }) => name);
+  await sql`
+    update workspaces set rung_times = array(
+      select name from unnest(rung_times) as rung (name)
+      where name <> all(${ahead}) or exists (
+        select from reminder_log
+        where workspace_id = ${workspace.id} and day = ${today} and silence is null and name = any(rounds)))
+    where id = ${workspace.id}`.execute(trx);
 }

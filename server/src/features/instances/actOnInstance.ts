@@ -4,7 +4,7 @@ import { LIMITS } from '@tikir/core/limits';
 import { madePrivate } from '@tikir/core/tasks/editInstance';
 import { instanceId } from '@tikir/core/tasks/instanceId';
 import { judgeAction } from '@tikir/core/tasks/judgeAction';
-import { asSeenBy, isKeptFromOthers } from '@tikir/core/tasks/privacy';
+import { asSeenBy } from '@tikir/core/tasks/privacy';
 import { takeStep } from '@tikir/core/tasks/takeStep';
 import { refusals } from '@tikir/core/text/catalogue';
 import type { Transaction } from '../../db/database';
@@ -12,7 +12,7 @@ import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
 import { shareChecklists } from '../workspaces/locks';
-import { actionAsMade, type ActionRequest } from './actionAsMade';
+import { actionAsMade, withRangeOf, type ActionRequest } from './actionAsMade';
 import { lockInstance, type LockedInstance } from './lockInstance';
 import { mayOpen } from './readInstance';
 import { saveStep } from './saveStep';
@@ -52,7 +52,8 @@ async function act(
   const stored = await lockNamedInstance(trx, caller, request);
   const { action, demands, wasPrivate } = actionAsMade(caller, stored, request);
   const hasWords = action.note !== null || action.value !== null;
-  const locked = wasPrivate && hasWords ? setApart(stored) : stored;
+  const own = wasPrivate && hasWords ? setApart(stored) : stored;
+  const locked = action.value === null ? own : withRangeOf(action.day, own);
   const { instance, group } = locked;
 
   const { step, refusal } = judgeAction(instance, group, action, demands);
@@ -62,8 +63,10 @@ async function act(
 
   const winner = step === 'beaten' ? group.find(({ state }) => state === 'done') : undefined;
   const isOwnTick = winner?.doneBy === caller.member.id;
-  if (winner && !isOwnTick && group.length > 1 && isKeptFromOthers(caller))
-    throw new Refusal('period_ended');
+  const wasSharedByClients = caller.workspace.forClients && instance.completion === 'anyone';
+  // Neither could be answered, or read by its client, without giving another client away.
+  if (wasSharedByClients && (step === 'reply' || (winner && !isOwnTick)))
+    throw new Refusal('period_was_shared');
   if (isOwnTick && !hasWords) return { beatenBy: caller.member.displayName };
   if (locked.stepCount >= LIMITS.historySteps) throw new Refusal('history_full');
 

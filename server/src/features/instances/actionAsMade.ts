@@ -7,10 +7,10 @@ import {
 import { addDays, earlierDay, laterDay, type Day } from '@tikir/core/calendar/days';
 import { addMinutes, MINUTES_IN_DAY, type Instant } from '@tikir/core/calendar/instants';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
-import type { TaskActionInput, TaskActionKind } from '@tikir/core/contract/instances';
+import type { Instance, TaskActionInput, TaskActionKind } from '@tikir/core/contract/instances';
 import { LIMITS } from '@tikir/core/limits';
 import type { Demands } from '@tikir/core/tasks/judgeAction';
-import type { TaskAction } from '@tikir/core/tasks/outcome';
+import { isAnswered, type TaskAction } from '@tikir/core/tasks/outcome';
 import { periodStart } from '@tikir/core/tasks/periods';
 import { splitReading } from '@tikir/core/tasks/readings';
 import type { SwitchedOn } from '../../db/tables/tasks';
@@ -69,4 +69,18 @@ export function actionAsMade(
     sentLater: wasSentLater(at, caller.now),
   };
   return { action, demands, wasPrivate: !wasOn('sharing') };
+}
+
+/** A reading is judged by the range of its day, though the range has been edited on a later one. */
+export function withRangeOf(day: Day, locked: LockedInstance): LockedInstance {
+  const { earlierRange } = locked.task.switchedOn;
+  if (
+    !earlierRange ||
+    day >= earlierRange.changedOn ||
+    locked.instance.periodEnd < earlierRange.changedOn
+  )
+    return locked;
+  const asItWas = (copy: Instance): Instance =>
+    isAnswered(copy) ? copy : { ...copy, reading: earlierRange.reading };
+  return { ...locked, instance: asItWas(locked.instance), group: locked.group.map(asItWas) };
 }

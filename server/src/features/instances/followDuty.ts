@@ -1,4 +1,5 @@
 import { earlierDay, laterDay, type Day } from '@tikir/core/calendar/days';
+import { dayEnd } from '@tikir/core/calendar/workingDay';
 import { unique } from '@tikir/core/collections';
 import { isOnDuty } from '@tikir/core/tasks/duty';
 import { lateFrom } from '@tikir/core/tasks/standing';
@@ -69,8 +70,12 @@ async function rejudgeDuties(
       isOnDuty(instance, attendanceOf(instance.memberId), { ...current, today: day });
     const onDueDay = isOnDutyOn(dueDate);
     const onDuty = isRunning && dueDate < today ? isOnDutyOn(today) : onDueDay;
-    const savedLate = followsShift && lateFrom(workspace, instance) === null;
-    const answerable = onDueDay && !savedLate;
+    // Who missed it is judged on its due day, whatever was edited after that.
+    const isJudged = followsShift && (instance.remindFrom ?? '') >= dayEnd(workspace, dueDate);
+    const savedLate = isJudged
+      ? instance.savedLate
+      : followsShift && lateFrom(workspace, instance) === null;
+    const answerable = isJudged ? instance.answerable : onDueDay && !savedLate;
     const isSame =
       onDuty === instance.onDuty &&
       answerable === instance.answerable &&

@@ -35,7 +35,8 @@ function readHistory(db: Database, caller: Caller, instance: Instance): Promise<
 
   const own = steps.where('instances.id', '=', id);
   if (completion === 'everyone') return own.execute();
-  if (isKeptFromOthers(caller)) return own.where('steps.memberId', '=', caller.member.id).execute();
+  if (isKeptFromOthers(caller, instance))
+    return own.where('steps.memberId', '=', caller.member.id).execute();
   return steps.where((eb) => eb.and({ taskDefId, periodKey, periodEnd, completion })).execute();
 }
 
@@ -80,14 +81,20 @@ export async function readInstance(
 /** Takes an instance's problem off this manager's Home. */
 export async function markOpened(db: Database, caller: Caller, id: string): Promise<void> {
   const { workspace, member, now } = caller;
-  await selectInstances(db, workspace.id)
+  const { taskDefId, periodEnd, periodKey, completion } = await selectInstances(db, workspace.id)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  const sharingItsHistory = db
+    .selectFrom('instances')
+    .select('id')
+    .where((eb) =>
+      eb.and(completion === 'anyone' ? { taskDefId, periodEnd, periodKey, completion } : { id }),
+    );
   await db
     .updateTable('messages')
     .set({ openedAt: now, readAt: sql`coalesce(read_at, ${now})` })
     .where((eb) => eb.and({ memberId: member.id, kind: 'problem' }))
     .where('openedAt', 'is', null)
-    .where(sql<boolean>`${id} = any(instance_ids)`)
+    .where(sql<boolean>`instance_ids && array${sharingItsHistory}`)
     .execute();
 }

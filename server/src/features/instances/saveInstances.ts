@@ -24,7 +24,8 @@ export async function saveInstances(
     ...instance,
     workspaceId: workspace.id,
     endsAt: dayEnd(workspace, instance.periodEnd),
+    answerable: !instance.followsShift,
     withdrawnOn: instance.withdrawnAt && workingDayAt(workspace, instance.withdrawnAt),
   }));
-  await upsertMany(trx, 'instances', rows, { key: ['id'], keep: ['endsAt'] });
+  await upsertMany(trx, 'instances', rows, { key: ['id'], keep: ['endsAt', 'answerable'] });
 }

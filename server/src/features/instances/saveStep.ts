@@ -34,10 +34,38 @@ const insertStep = prepared((db, given: Given<Required<Omit<StepRow, 'sequence'>
     ),
 );
 
-/** A manager's step about a shared tick is filed with that tick, and so stays with it if the task turns private. */
-function filedUnder({ instance, group }: LockedInstance, { actor }: TaskAction): Instance {
-  if (actor.id === instance.memberId) return instance;
-  return group.find(({ memberId }) => memberId === instance.doneFor) ?? instance;
+/** A manager's step about a shared answer is filed with that answer, and so stays with it if the task turns private. */
+export function filedUnder(
+  { instance, group }: LockedInstance,
+  { kind, actor }: TaskAction,
+): Instance {
+  if (actor.id === instance.memberId || instance.state === 'unable') return instance;
+  const unable = kind === 'complete' ? undefined : group.find(({ state }) => state === 'unable');
+  return group.find(({ memberId }) => memberId === instance.doneFor) ?? unable ?? instance;
+}
+
+/** A tick from before a change of frequency was today's answer, so the new frequency doesn't ask again today. */
+async function withdrawReplacement(
+  trx: Transaction,
+  { now, today }: Caller,
+  ticked: Instance,
+): Promise<void> {
+  const { taskDefId, completion, frequency, memberId } = ticked;
+  await trx
+    .updateTable('instances')
+    .set({ withdrawnAt: now, withdrawnOn: today, overdueUntil: null, version: sql`version + 1` })
+    .where((eb) =>
+      eb.and({
+        taskDefId,
+        dueDate: today,
+        state: 'open',
+        ...(completion === 'everyone' && { memberId }),
+      }),
+    )
+    .where('periodEnd', '>=', today)
+    .where('frequency', '!=', frequency)
+    .where('withdrawnAt', 'is', null)
+    .execute();
 }
 
 /** Those that lost their answer may be over by now, or another shift's. Returns the named one as it then is. */
@@ -84,15 +112,20 @@ export async function saveStep(
     workspaceId: caller.workspace.id,
     memberId: action.actor.id,
     kind: step,
+    value: step === 'note' ? (action.value ?? instance.value) : action.value,
     isProblem: reportsProblem(instance, action),
     arrivedAt: caller.now,
   });
 
   const answeredIds = new Set(group.filter(isAnswered).map(({ id }) => id));
   const isReopened = (copy: Instance): boolean => answeredIds.has(copy.id) && !isAnswered(copy);
-  const caughtUp = after.map((copy) => (isReopened(copy) ? reopened(copy, task, caller) : copy));
+  const caughtUp = after.map((copy) =>
+    isReopened(copy) ? reopened(copy, task, caller, copy.id === instanceId) : copy,
+  );
   const changed = changedAmong(caughtUp, group);
   await saveInstances(trx, caller, changed);
+  if (step === 'complete' && instance.withdrawnAt && action.day === caller.today)
+    await withdrawReplacement(trx, caller, instance);
   await noteActivity(trx, caller, action);
   await spreadNews(
     trx,

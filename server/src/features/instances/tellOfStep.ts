@@ -2,7 +2,9 @@ import { unique } from '@tikir/core/collections';
 import type { HistoryStep, Instance } from '@tikir/core/contract/instances';
 import { wordsText } from '@tikir/core/reminders/wording';
 import { isAnswered, isDoneByColleague, type TaskAction } from '@tikir/core/tasks/outcome';
+import { hasLeft } from '@tikir/core/tasks/privacy';
 import { reportsProblem } from '@tikir/core/tasks/takeStep';
+import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Services } from '../../services';
@@ -10,6 +12,7 @@ import type { Caller } from '../accounts/identify';
 import { activeManagerIds } from '../members/queries';
 import { sendMessages, type Draft } from '../messages/sendMessages';
 import type { LockedInstance } from './lockInstance';
+import { filedUnder } from './saveStep';
 
 function memberIdsOf(instances: Instance[]): string[] {
   return instances.map(({ memberId }) => memberId);
@@ -50,6 +53,21 @@ async function whoHearsReply(
   return [...people, ...repliers.map(({ memberId }) => memberId), ...managerIds];
 }
 
+/** A new problem on an instance that has had one makes no second message, but must be seen. */
+async function putBackOnHome(
+  db: Database,
+  managerIds: string[],
+  instanceId: string,
+): Promise<void> {
+  await db
+    .updateTable('messages')
+    .set({ openedAt: null })
+    .where('memberId', '=', anyOf(managerIds))
+    .where('kind', '=', 'problem')
+    .where(sql<boolean>`${instanceId} = any(instance_ids)`)
+    .execute();
+}
+
 /** Tells those whom a send-back, a problem or a reply concerns. `locked` is from before the step. */
 export async function tellOfStep(
   services: Services<Transaction>,
@@ -60,7 +78,10 @@ export async function tellOfStep(
   const { db } = services;
   const { workspace, member } = caller;
   const { instance } = locked;
-  const group = workspace.forClients ? [instance] : locked.group;
+  const isPrivateNow = workspace.forClients || locked.task.completion === 'everyone';
+  const group = isPrivateNow
+    ? [filedUnder(locked, action)]
+    : locked.group.filter((copy) => !hasLeft(copy));
 
   const tell = async (
     kind: 'sentBack' | 'problem' | 'reply',
@@ -85,6 +106,8 @@ export async function tellOfStep(
 
   if (step === 'send-back') await tell('sentBack', [...holders(group), ...answerers(group)]);
   if (step === 'reply') await tell('reply', await whoHearsReply(db, caller, instance, group));
-  if (reportsProblem(instance, action) && !locked.hadProblem)
-    await tell('problem', await activeManagerIds(db, workspace.id));
+  if (!reportsProblem(instance, action)) return;
+  const managerIds = await activeManagerIds(db, workspace.id);
+  if (!locked.hadProblem) await tell('problem', managerIds);
+  else if (step !== 'note') await putBackOnHome(db, managerIds, instance.id);
 }

@@ -1,3 +1,4 @@
+import { dayStart } from '@tikir/core/calendar/workingDay';
 import { byId, unique } from '@tikir/core/collections';
 import type { List } from '@tikir/core/contract/common';
 import type { InboxMessage, Message, ReadMessages, Unread } from '@tikir/core/contract/messages';
@@ -58,12 +59,16 @@ export async function listInbox(
   return { items: withTasks, next };
 }
 
-export function countUnread(db: Database, { member }: Caller): Promise<Unread> {
+/** An earlier day's reminders don't count: people tick from Home, and a reply would drown in them. */
+export function countUnread(db: Database, { workspace, member, today }: Caller): Promise<Unread> {
   return db
     .selectFrom('messages')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('memberId', '=', member.id)
     .where('readAt', 'is', null)
+    .where((eb) =>
+      eb.or([eb('kind', '!=', 'reminder'), eb('createdAt', '>=', dayStart(workspace, today))]),
+    )
     .executeTakeFirstOrThrow();
 }
 

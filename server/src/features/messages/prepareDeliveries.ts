@@ -9,6 +9,7 @@ import type { Channel, Delivery } from '@tikir/core/contract/reminders';
 import {
   followUpText,
   reminderText,
+  titlesOf,
   type MessageText,
   type StillOpen,
 } from '@tikir/core/reminders/wording';
@@ -127,7 +128,7 @@ function refreshed(
 
   const stillOpen = stillTheirs(message, attendance, now);
   if (stillOpen.length === 0) return message.away ? 'away' : 'clocked_out';
-  const titles = stillOpen.map(({ title }) => title);
+  const titles = titlesOf(stillOpen);
   return { ...message, stillOpen, ...reminderText(t, workspaceName, titles, senderName) };
 }
 

@@ -1,8 +1,10 @@
 import { addMinutes, MINUTES_IN_DAY, toInstant, type Instant } from '@tikir/core/calendar/instants';
 import type { AssignedTask } from '@tikir/core/contract/agenda';
 import type { List } from '@tikir/core/contract/common';
-import type { Note, NotesQuery, SeenNotes, UnseenNotes } from '@tikir/core/contract/notes';
+import type { Role } from '@tikir/core/contract/members';
+import type { ListedNote, NotesQuery, SeenNotes, UnseenNotes } from '@tikir/core/contract/notes';
 import { sql, type NotNull } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { whoseRows } from '../members/scope';
@@ -11,6 +13,8 @@ import { selectNotes, selectNotesOf } from './queries';
 const PAGE_SIZE = 50;
 /** How far back an employee's list, and a sheet's last note, reach. */
 const SHARED_NOTE_DAYS = 35;
+/** For how many days a note that they haven't seen counts as new. */
+const NEW_FOR_DAYS: Record<Role, number> = { employee: 1, manager: 14 };
 
 function daysBefore(now: Instant, days: number): Instant {
   return addMinutes(now, -days * MINUTES_IN_DAY);
@@ -27,8 +31,19 @@ export async function listNotes(
   db: Database,
   caller: Caller,
   asked: NotesQuery,
-): Promise<List<Note>> {
+): Promise<List<ListedNote>> {
+  const lastReply = db
+    .selectFrom('instanceSteps as reply')
+    .innerJoin('members as replier', 'replier.id', 'reply.memberId')
+    .select(['replier.displayName as authorName', 'reply.note'])
+    .where('reply.kind', '=', 'reply')
+    .where(sql<boolean>`reply.instance_id = steps.instance_id and reply.sequence > steps.sequence`)
+    .orderBy('reply.sequence', 'desc')
+    .limit(1);
   let query = selectVisibleNotes(db, caller)
+    .$if(caller.member.role === 'manager', (notes) =>
+      notes.select(jsonObjectFrom(lastReply).as('lastReply')),
+    )
     .orderBy('at', 'desc')
     .orderBy('sequence', 'desc')
     .limit(PAGE_SIZE + 1);
@@ -51,7 +66,7 @@ export async function readUnseenNotes(db: Database, caller: Caller): Promise<Uns
   const { member, now } = caller;
   const newest = await selectVisibleNotes(db, caller)
     .select(sql<number>`count(*) over ()`.as('count'))
-    .where('at', '>=', daysBefore(now, 1))
+    .where('at', '>=', daysBefore(now, NEW_FOR_DAYS[member.role]))
     .where('sequence', '>', member.notesSeen)
     .where('steps.memberId', '!=', member.id)
     .$if(member.role !== 'manager', (query) => query.where('completion', '=', 'anyone'))

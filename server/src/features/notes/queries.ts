@@ -11,10 +11,11 @@ type NoteQuery = SelectQueryBuilder<
 >;
 
 /** An edit replaces its author's earlier note, and an undo takes it back. A beaten one stays. */
-const IS_RETRACTED = sql<boolean>`steps.kind in ('complete', 'unable', 'note') and exists (
-  select from instance_steps as later
+const IS_RETRACTED = sql<boolean>`steps.kind in ('complete', 'unable', 'note') and (
+  select later.kind in ('note', 'undo') from instance_steps as later
   where later.instance_id = steps.instance_id and later.sequence > steps.sequence
-    and later.member_id = steps.member_id and later.kind in ('note', 'undo'))`;
+    and later.member_id = steps.member_id and later.kind in ('complete', 'unable', 'note', 'undo')
+  order by later.sequence limit 1) is true`;
 
 /** The workspace's answers that have a note, a reason or a problem. `id` says what each leads to. */
 export function selectNotes(
@@ -55,7 +56,7 @@ export function selectNotesOf(db: Database, { workspace, member }: Caller): Note
     when instances.member_id = ${member.id} then instances.id
     when instances.completion = 'anyone' then (
       select own.id from instances as own
-      where own.member_id = ${member.id} and own.completion = 'anyone'
+      where own.member_id = ${member.id} and own.completion = 'anyone' and own.withdrawn_at is null
         and (own.task_def_id, own.period_end, own.period_key)
           = (instances.task_def_id, instances.period_end, instances.period_key)) end`;
   return selectNotes(db, workspace.id, ownCopy).where(ownCopy, 'is not', null);

@@ -1,6 +1,6 @@
 import { emptyReplySchema, listOf } from '@tikir/core/contract/common';
 import {
-  noteSchema,
+  listedNoteSchema,
   notesQuerySchema,
   seenNotesSchema,
   unseenNotesSchema,
@@ -12,7 +12,7 @@ import { listNotes, markNotesSeen, readUnseenNotes } from './listNotes';
 export function noteRoutes(api: Api, { db }: Services): void {
   api.get('/notes', {
     config: { access: 'member' },
-    schema: { querystring: notesQuerySchema, response: { 200: listOf(noteSchema) } },
+    schema: { querystring: notesQuerySchema, response: { 200: listOf(listedNoteSchema) } },
     handler: ({ caller, query }) => listNotes(db, caller, query),
   });
 

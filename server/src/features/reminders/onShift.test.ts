@@ -166,3 +166,20 @@ test('“Remind now” does not ring the evening shift in the morning', async ()
     "Ece isn't on shift now.",
   );
 });
+
+test.each([
+  ['before its time, nothing', '21:00', []],
+  [
+    'after its time, one line for the list',
+    '22:00',
+    [{ list: 'Closing', why: 'nobodyOnShift', count: 2 }],
+  ],
+])('with no rota and nobody clocked in, Home says %s', async (_name, time, unowned) => {
+  const { owner, clock } = await openCafe();
+  for (const title of ['Mop', 'Lock up'])
+    await owner.addTask([], { title, list: 'Closing', audience: 'onShift', reminderTime: '22:00' });
+
+  await clock.moveTo(`2027-03-08 ${time}`);
+
+  expect(await owner.get('/overview')).toMatchObject({ unowned });
+});

@@ -40,6 +40,7 @@ export async function sendFollowUps(
       kind: 'followUp',
       dueAt: followedUp[0].dueAt,
       titles: unique(open.map(({ title }) => title)),
+      rounds: unique(followedUp.flatMap(({ round }) => round?.name ?? [])),
       instanceIds: open.slice(0, LIMITS.tasks).map(({ id }) => id),
       write: (t) => followUpText(t, workspace.name, open),
     },

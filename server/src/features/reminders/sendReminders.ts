@@ -1,6 +1,6 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { ascending, byId, groupBy, unique } from '@tikir/core/collections';
-import { reminderText } from '@tikir/core/reminders/wording';
+import { reminderText, titlesOf } from '@tikir/core/reminders/wording';
 import type { Insertable } from 'kysely';
 import type { Transaction } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
@@ -35,7 +35,7 @@ function groupRings({ workspace, now, today }: WorkspaceNow, all: Ring[]): Group
       day: today,
       dueAt,
       createdAt: now,
-      titles: tasks.map(({ title }) => title),
+      titles: titlesOf(tasks),
       rounds: unique(rings.flatMap(({ round }) => round?.name ?? [])),
       silence: verdict === 'rings' ? null : verdict,
       setOnPhone: false,
@@ -87,7 +87,7 @@ export async function logUnsentRounds(trx: Transaction, thatDay: WorkspaceNow): 
   await insertMany(
     trx,
     'reminderLog',
-    groups.map(({ entry }) => ({ ...entry, silence: entry.silence ?? 'outage' })),
+    groups.map(({ entry }) => ({ ...entry, rounds: [], silence: entry.silence ?? 'outage' })),
   );
 }
 
@@ -96,7 +96,12 @@ export async function sendToManagers(
   services: Services<Transaction>,
   current: WorkspaceNow,
   managerIds: string[],
-  { dueAt, titles = [], ...draft }: Omit<Draft, 'memberId'> & { dueAt: Instant; titles?: string[] },
+  {
+    dueAt,
+    titles = [],
+    rounds = [],
+    ...draft
+  }: Omit<Draft, 'memberId'> & { dueAt: Instant; titles?: string[]; rounds?: string[] },
 ): Promise<void> {
   const { workspace, now, today } = current;
   const messageIds = await sendMessages(
@@ -111,6 +116,7 @@ export async function sendToManagers(
     dueAt,
     createdAt: now,
     titles,
+    rounds,
     setOnPhone: false,
   };
   await insertMany(

@@ -1,7 +1,9 @@
 import type { Instant } from '@tikir/core/calendar/instants';
+import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import { hasNothingToSay } from '@tikir/core/reminders/summary';
 import { summaryText } from '@tikir/core/reminders/summaryText';
 import type { Transaction } from '../../db/database';
+import { insertMany } from '../../db/insertMany';
 import type { Services } from '../../services';
 import type { WorkspaceNow } from '../accounts/identify';
 import { activeManagerIds } from '../members/queries';
@@ -22,4 +24,27 @@ export async function sendSummaries(
     dueAt,
     write: (t) => summaryText(t, workspace, summary, today),
   });
+}
+
+/** Logs, as not sent, the summary of a day that ended before the server got to it. */
+export async function logUnsentSummary(
+  trx: Transaction,
+  { workspace, now, today: day }: WorkspaceNow,
+): Promise<void> {
+  if (workspace.summaryDay === day) return;
+  const dueAt = ringsAt(workspace, day, workspace.summaryTime);
+  const entry = {
+    workspaceId: workspace.id,
+    day,
+    dueAt,
+    createdAt: now,
+    titles: [],
+    setOnPhone: false,
+  };
+  const managerIds = await activeManagerIds(trx, workspace.id);
+  await insertMany(
+    trx,
+    'reminderLog',
+    managerIds.map((memberId) => ({ ...entry, memberId, kind: 'summary', silence: 'outage' })),
+  );
 }

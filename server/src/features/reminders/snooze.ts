@@ -1,4 +1,5 @@
 import { actionTime } from '@tikir/core/calendar/actionTime';
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { unique } from '@tikir/core/collections';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Snoozed, SnoozeInput } from '@tikir/core/contract/reminders';
@@ -6,6 +7,7 @@ import { snoozeEnd } from '@tikir/core/reminders/ringing';
 import type { Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Caller } from '../accounts/identify';
+import { isListed } from '../instances/conditions';
 import { spreadNews } from '../news/spreadNews';
 import { lockWorkspaceRow } from '../workspaces/locks';
 
@@ -20,11 +22,13 @@ export async function snooze(
   const instanceIds = unique(input.instanceIds);
   const own = await trx
     .selectFrom('instances')
-    .select('id')
+    .select(isListed(workingDayAt(workspace, actionTime(input, now))).as('isListed'))
     .where('id', '=', anyOf(instanceIds))
     .where('memberId', '=', member.id)
     .execute();
   if (own.length !== instanceIds.length) throw new Refusal('not_found');
+
+  if (!own.some((instance) => instance.isListed)) throw new Refusal('period_ended');
 
   const dueAt = snoozeEnd(workspace, actionTime(input, now));
   if (!dueAt) throw new Refusal('day_ends_first');

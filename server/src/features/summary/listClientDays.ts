@@ -33,11 +33,16 @@ export async function listClientDays(
   const lastNote = selectNotes(db, workspace.id)
     .clearSelect()
     .select(sql`left(steps.note, ${NOTE_LENGTH})`.as('note'))
-    .where(sql<boolean>`for_member_id = client.id and steps.note is not null`)
+    .where(
+      sql<boolean>`for_member_id = client.id and steps.member_id = client.id and steps.note is not null`,
+    )
     .orderBy('at', 'desc')
     .limit(1);
-  const { rows } = await sql<Pick<ClientDay, 'id' | 'total' | 'done' | 'lastNote'>>`
-    select client.id, total, done, ${lastNote} as last_note
+  const { rows } = await sql<
+    Pick<ClientDay, 'id' | 'total' | 'done' | 'lastNote' | 'firstAskedOn'>
+  >`
+    select client.id, total, done, ${lastNote} as last_note,
+      (select min(period_end) from instances where member_id = client.id) as first_asked_on
     from unnest(${items.map(({ id }) => id)}::uuid[]) as client (id),
       lateral (select count(*) as total, count(*) filter (where state = 'done') as done ${todays}) as day`.execute(
     db,
@@ -50,6 +55,7 @@ export async function listClientDays(
       total: 0,
       done: 0,
       lastNote: null,
+      firstAskedOn: null,
       ...days.get(client.id),
     })),
     next,

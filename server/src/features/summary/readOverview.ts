@@ -1,11 +1,13 @@
 import { addDays } from '@tikir/core/calendar/days';
 import { sumOf } from '@tikir/core/collections';
 import type { DayOverview } from '@tikir/core/contract/summary';
+import { gapsBehind } from '@tikir/core/reminders/summary';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { selectProblems } from '../notes/queries';
 import { countMissedOn } from '../reports/queries';
+import { selectHours } from '../schedule/selectHours';
 import { liveTasks } from '../tasks/queries';
 import { firstProblems } from './queries';
 import { readDayOfWork } from './readSummary';
@@ -36,16 +38,21 @@ export async function readOverview(db: Database, caller: Caller): Promise<DayOve
       .selectNoFrom((eb) => [
         eb.exists(liveTasks(db, workspace.id).select('id')).$castTo<boolean>().as('hasTasks'),
         eb.exists(others).$castTo<boolean>().as('hasPeople'),
+        eb
+          .exists(selectHours(db).where('workspaceId', '=', workspace.id).where('date', '=', today))
+          .$castTo<boolean>()
+          .as('hasRota'),
       ])
       .executeTakeFirstOrThrow(),
   ]);
+  const gaps = gapsBehind(unowned, start.hasRota, caller);
   return {
     ...start,
     ...problems,
     dueCount,
     doneCount: sumOf(lists, ({ done }) => done),
-    unowned: unowned.slice(0, MOST_UNOWNED),
-    unownedCount: unowned.length,
+    unowned: gaps.slice(0, MOST_UNOWNED),
+    unownedCount: sumOf(gaps, ({ count }) => count),
     lists: lists.slice(0, MOST_LISTS),
     listCount: lists.length,
     missedYesterday: missed.get(workspace.id) ?? 0,

@@ -7,6 +7,7 @@ import { hasSameRecurrence } from '@tikir/core/tasks/periods';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
 import { upsertMany } from '../../db/insertMany';
+import { anyOf } from '../../db/sql';
 import type { WorkspaceNow } from '../accounts/identify';
 import { liveTasks } from './queries';
 
@@ -54,6 +55,18 @@ export async function saveAssignments(
     );
   });
   await upsertMany(trx, 'assignments', renewed, { key: ['taskDefId', 'memberId'] });
+
+  const regrouped = edits
+    .filter(({ before, after }) => before && before.audience !== after.audience)
+    .map(({ after }) => after.id);
+  // Someone who had it as one of everyone was never chosen for it.
+  if (regrouped.length > 0)
+    await trx
+      .updateTable('assignments')
+      .set({ removed: true })
+      .where('taskDefId', '=', anyOf(regrouped))
+      .where('paused', '=', true)
+      .execute();
 
   const ended = edits.flatMap(({ before, after }) => {
     const people = new Set(after.assigneeIds);

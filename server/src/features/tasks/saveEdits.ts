@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 import { addDays } from '@tikir/core/calendar/days';
-import type { Instant } from '@tikir/core/calendar/instants';
 import { groupBy, unique } from '@tikir/core/collections';
 import type { Instance } from '@tikir/core/contract/instances';
 import { LIMITS } from '@tikir/core/limits';
@@ -35,7 +34,10 @@ function inBatches(edits: StoredEdit[]): StoredEdit[][] {
   return [...batches.values()];
 }
 
-function toDefinition({ before, after }: StoredEdit, now: Instant): Insertable<Tables['taskDefs']> {
+function toDefinition(
+  { before, after }: StoredEdit,
+  { now, today }: WorkspaceNow,
+): Insertable<Tables['taskDefs']> {
   const { assigneeIds: _people, ...definition } = after;
   const switchedOn = {
     ...after.switchedOn,
@@ -43,6 +45,11 @@ function toDefinition({ before, after }: StoredEdit, now: Instant): Insertable<T
     ...(after.reading && before?.reading === null && { reading: now }),
     ...(after.followUpMin && after.followUpMin !== before?.followUpMin && { followUp: now }),
     ...(after.completion === 'anyone' && before?.completion === 'everyone' && { sharing: now }),
+    ...(before?.reading &&
+      !isDeepStrictEqual(before.reading, after.reading) &&
+      after.switchedOn.earlierRange?.changedOn !== today && {
+        earlierRange: { reading: before.reading, changedOn: today },
+      }),
   };
   return { ...definition, switchedOn };
 }
@@ -95,7 +102,7 @@ export async function saveEdits(
     await upsertMany(
       trx,
       'taskDefs',
-      batch.map((edit) => toDefinition(edit, current.now)),
+      batch.map((edit) => toDefinition(edit, current)),
       { key: ['id'] },
     );
     await saveAssignments(trx, current, batch);

@@ -64,8 +64,12 @@ export async function pressNote(chat: Chat, id: string): Promise<string> {
   const question = await findThread(db, chat.chatId, chat.context.msgId);
   if (!question) return chat.t('telegram.help');
   if (!question.note) return chat.t('telegram.noteUsed');
-  await saveNote(chat, id, question.note);
+  const beaten = await saveNote(chat, id, question.note).catch((error: unknown) =>
+    error instanceof Refusal && error.code === 'already_done' ? error : Promise.reject(error),
+  );
   await saveThread(db, { ...question, note: null });
   await replaceButtons(chat, () => undefined);
-  return chat.t('common.saved');
+  return beaten
+    ? `${beaten.toReply(chat.t).message} ${chat.t('queue.noteKept')}`
+    : chat.t('common.ok');
 }

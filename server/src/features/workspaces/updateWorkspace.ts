@@ -5,7 +5,7 @@ import type { Workspace, WorkspaceChanges } from '@tikir/core/contract/workspace
 import type { Database, Transaction } from '../../db/database';
 import type { Caller, WorkspaceNow } from '../accounts/identify';
 import { moveToToday } from '../days/openDays';
-import { retimePeriodEnds } from '../days/reopenDay';
+import { reopenSilentRounds, retimePeriodEnds } from '../days/reopenDay';
 import { settleInstances } from '../instances/settleInstances';
 import { spreadToEveryone } from '../news/spreadNews';
 import { stopClocks } from '../shifts/stopClocks';
@@ -71,6 +71,7 @@ export function updateWorkspace(
     }
     if (calendarChanged) {
       await retimePeriodEnds(trx, current);
+      await reopenSilentRounds(trx, current);
       await outdatePhonePlans(trx, current);
       await settleInstances(trx, current, today);
       await moveToToday(trx, workspace, now);
