@@ -1,6 +1,6 @@
 import { CompiledQuery, type Insertable } from 'kysely';
 import type { Database } from './database';
-import { KEEP_PLAN } from './prepared';
+import { named } from './prepared';
 import type { Tables } from './tables';
 
 type Field<Table extends keyof Tables> = keyof Insertable<Tables[Table]> & string;
@@ -23,11 +23,11 @@ export async function insertMany<Table extends keyof Tables>(
     Object.fromEntries(names.map(([field, column]) => [column, row[field]])),
   );
   const columns = names.map(([, column]) => `"${column}"`).join();
-  const statement = `${KEEP_PLAN}
+  const statement = `
     insert into ${inSnakeCase(table)} (${columns})
     select ${columns} from json_populate_recordset(null::${inSnakeCase(table)}, $1)
     ${onConflict}`;
-  await db.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(records)]));
+  await db.executeQuery(CompiledQuery.raw(named(statement), [JSON.stringify(records)]));
 }
 
 /** The same, but a row whose key is taken replaces the stored one, except in the fields to `keep`. */

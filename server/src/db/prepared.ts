@@ -3,15 +3,17 @@ import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysel
 import pg from 'pg';
 import type { Database } from './database';
 
-/** PostgreSQL plans a statement that starts with this once for each connection, not at each call. */
-export const KEEP_PLAN = '/* keep the plan */';
+/** Names a statement, so that PostgreSQL plans it once for each connection and not at each call. */
+export function named(text: string): string {
+  return `/* name ${hash('sha1', text)} */ ${text}`;
+}
 
-/** pg keeps a statement that has a name, and Kysely has no way to give one. */
+/** Hands a statement's name to pg. Kysely passes on only the text, so the name travels in it. */
 export class PreparingClient extends pg.Client {
   // eslint-disable-next-line @typescript-eslint/no-explicit-any -- It passes every overload on.
   override query(text: any, ...rest: any[]): any {
-    const isKept = typeof text === 'string' && text.startsWith(KEEP_PLAN);
-    return super.query(isKept ? { name: hash('sha1', text), text } : text, ...rest);
+    const name = /^\/\* name (\w+)/.exec(text)?.[1];
+    return super.query(name ? { name, text } : text, ...rest);
   }
 }
 
@@ -28,17 +30,15 @@ export function prepared<Values, Row>(
 ): (db: Database, values: Values) => Promise<Row[]> {
   let built: CompiledQuery<Row> | undefined;
   return async (db, values) => {
-    // A gap is a symbol, because no real parameter is one.
-    built ??= build(db, (name) => sql`${Symbol(String(name))}`).compile();
+    if (!built) {
+      // A gap is a symbol, because no real parameter is one.
+      const compiled = build(db, (name) => sql`${Symbol(String(name))}`).compile();
+      built = { ...compiled, sql: named(compiled.sql) };
+    }
     const parameters = built.parameters.map((one) =>
       typeof one === 'symbol' ? values[one.description as keyof Values] : one,
     );
-    const { rows } = await db.executeQuery<Row>({
-      ...built,
-      sql: KEEP_PLAN + built.sql,
-      parameters,
-    });
-    return rows;
+    return (await db.executeQuery<Row>({ ...built, parameters })).rows;
   };
 }
 

@@ -1,9 +1,16 @@
+import type { Instant } from '@tikir/core/calendar/instants';
 import { idSchema } from '@tikir/core/contract/common';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { FastifyRequest, RouteOptions } from 'fastify';
-import { identify, type Caller, type Session } from '../features/accounts/identify';
+import type { Database } from '../db/database';
+import {
+  identify,
+  type Caller,
+  type Credentials,
+  type Session,
+} from '../features/accounts/identify';
+import { hashToken } from '../features/accounts/tokens';
 import { withTodayOpen } from '../features/days/openDays';
-import type { Stamps } from '../features/news/readNews';
 import { inItsTurn } from '../features/workspaces/turns';
 import type { Services } from '../services';
 import type { Api } from './api';
@@ -14,6 +21,8 @@ export type Access = 'public' | 'user' | 'member' | 'manager';
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    /** Checks the caller and answers in one step. When it returns null, the guard and the route run as usual. */
+    shortcut?: (db: Database, credentials: Credentials, now: Instant) => Promise<object | null>;
   }
   interface FastifyInstance {
     routeTable: RouteOptions[];
@@ -23,8 +32,6 @@ declare module 'fastify' {
     session: Session;
     /** Set on member and manager routes. */
     caller: Caller;
-    /** The caller's news, as it stood before the route read anything. */
-    stamps: Stamps;
   }
 }
 
@@ -35,27 +42,31 @@ function isRead({ method }: FastifyRequest): boolean {
   return method === 'GET' || method === 'HEAD';
 }
 
+function credentialsOf({ headers }: FastifyRequest): Credentials {
+  const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  if (!token) throw new Refusal('not_signed_in');
+  const workspaceId = idSchema.safeParse(headers['x-workspace-id']).data ?? null;
+  return { tokenHash: hashToken(token), workspaceId };
+}
+
 async function admit(
   { db, clock }: Services,
   request: FastifyRequest,
   access: Access,
 ): Promise<void> {
   const now = clock.now();
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw new Refusal('not_signed_in');
-  const workspaceId = idSchema.safeParse(request.headers['x-workspace-id']).data ?? null;
-
-  const { session, member, workspace, stamps } = await identify(db, token, workspaceId, now);
+  const credentials = credentialsOf(request);
+  const { session, member, workspace } = await identify(db, credentials, now);
   request.session = session;
   if (access === 'user') return;
 
-  if (!workspaceId) throw new Refusal('workspace_missing');
+  if (!credentials.workspaceId) throw new Refusal('workspace_missing');
   if (!member || !workspace) throw new Refusal('workspace_not_found');
   const { forClients } = workspace;
   if (!member.active) throw new Refusal('account_disabled', { forClients });
   if (access === 'manager' && member.role !== 'manager')
     throw new Refusal('managers_only', { forClients });
-  request.stamps = stamps;
+
   const patienceMs = isRead(request) ? READ_PATIENCE_MS : Infinity;
   request.caller = { member, ...(await withTodayOpen(db, workspace, now, patienceMs)) };
 }
@@ -72,7 +83,6 @@ export function guardRoutes(api: Api, services: Services): void {
   api.decorate('routeTable', []);
   api.decorateRequest('session');
   api.decorateRequest('caller');
-  api.decorateRequest('stamps');
 
   api.addHook('onRoute', (route) => {
     if (!route.config?.access) {
@@ -82,8 +92,10 @@ export function guardRoutes(api: Api, services: Services): void {
       route.handler = takingTurns(route.handler);
     api.routeTable.push(route);
   });
-  api.addHook('onRequest', async (request) => {
-    const { access = 'public' } = request.routeOptions.config;
+  api.addHook('onRequest', async (request, reply) => {
+    const { access = 'public', shortcut } = request.routeOptions.config;
+    const answer = await shortcut?.(services.db, credentialsOf(request), services.clock.now());
+    if (answer) return reply.send(answer);
     if (access !== 'public') await admit(services, request, access);
   });
 }

@@ -10,6 +10,7 @@ import { readAttendance } from '../absences/readAttendance';
 import type { Caller } from '../accounts/identify';
 import { IS_UNANSWERED, isListed, lastsUntil } from '../instances/conditions';
 import { selectInstances } from '../instances/queries';
+import { readNews } from '../news/readNews';
 import { liveTasks, needsPeople } from '../tasks/queries';
 import { readAssignedTasks } from './readAssignedTasks';
 
@@ -49,10 +50,11 @@ async function readOwnInstances(db: Database, caller: Caller): Promise<Instance[
   return instances.map((instance) => asSeenBy(caller, instance));
 }
 
-/** `stamp` was read beforehand, so that a change made while this is read shows as news. */
-export async function readAgenda(db: Database, caller: Caller, stamp: number): Promise<Agenda> {
+export async function readAgenda(db: Database, caller: Caller): Promise<Agenda> {
   const { workspace, member, today } = caller;
 
+  // Read first, so that a change made while the rest is read shows as news.
+  const { agenda: stamp } = await readNews(db, caller);
   const [tasks, instances, attendanceOf, snoozes, summaryDays] = await Promise.all([
     readAssignedTasks(db, caller),
     readOwnInstances(db, caller),

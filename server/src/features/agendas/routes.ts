@@ -7,6 +7,6 @@ export function agendaRoutes(api: Api, { db }: Services): void {
   api.get('/agenda', {
     config: { access: 'member' },
     schema: { response: { 200: agendaSchema } },
-    handler: ({ caller, stamps }) => readAgenda(db, caller, stamps.agenda),
+    handler: ({ caller }) => readAgenda(db, caller),
   });
 }

@@ -1,4 +1,6 @@
-import { cafeWithTask } from '@tikir/dev/testing/cafe';
+import { at, cafeWithTask, openCafe } from '@tikir/dev/testing/cafe';
+import { query } from '@tikir/dev/testing/rows';
+import { testServer } from '@tikir/dev/testing/testServer';
 import { expect, test } from 'vitest';
 
 /** Which of the people's phones would read something again after the change. */
@@ -79,4 +81,18 @@ test.each([
   expect(
     await whoHasNews([owner, deniz, ece], () => change({ ...cafe, mop, leave, announcement })),
   ).toEqual(expected);
+});
+
+test('a check that comes before the sweep opens the new day', async () => {
+  const { deniz } = await openCafe();
+  testServer.clock.set(at('2027-03-09 00:00'));
+
+  expect(await deniz.get('/news')).toMatchObject({ day: '2027-03-09' });
+});
+
+test('a sign-in that has expired gets no news', async () => {
+  const { deniz } = await openCafe();
+  await query("update sessions set last_used_at = '2026-01-01'");
+
+  await expect(deniz.get('/news')).rejects.toMatchObject({ code: 'not_signed_in' });
 });

@@ -3,13 +3,13 @@ import { agendaStampSchema, newsSchema } from '@tikir/core/contract/news';
 import { wholeList } from '../../db/pages';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
-import { listAgendaStamps } from './readNews';
+import { listAgendaStamps, readNews, readNewsAtOnce } from './readNews';
 
 export function newsRoutes(api: Api, { db }: Services): void {
   api.get('/news', {
-    config: { access: 'member' },
+    config: { access: 'member', shortcut: readNewsAtOnce },
     schema: { response: { 200: newsSchema } },
-    handler: ({ caller, stamps }) => ({ day: caller.today, ...stamps }),
+    handler: ({ caller }) => readNews(db, caller),
   });
 
   api.get('/news/agendas', {

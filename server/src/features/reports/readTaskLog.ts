@@ -8,8 +8,8 @@ import { readLines } from './readLines';
 import { readScope } from './readScope';
 
 const PAGE_SIZE = 1000;
-/** A long range is searched in parts, so that its first page doesn't sort all of it. */
-const DAYS_AT_ONCE = 31;
+/** A range is searched in parts that grow from one day to this, so that a page sorts little more than itself. */
+const MOST_DAYS_AT_ONCE = 32;
 
 /** A page of the lines behind a report's totals. */
 export async function readTaskLog(
@@ -24,8 +24,9 @@ export async function readTaskLog(
 
   const lines: LogLine[] = [];
   let from = laterDay(cursorDay, scope.from);
+  let dayCount = 1;
   while (from <= scope.to && lines.length <= limit) {
-    const to = earlierDay(addDays(from, DAYS_AT_ONCE - 1), scope.to);
+    const to = earlierDay(addDays(from, dayCount - 1), scope.to);
     const found = await readLines(db, workspace, {
       ...scope,
       from,
@@ -37,6 +38,7 @@ export async function readTaskLog(
     });
     lines.push(...found);
     from = addDays(to, 1);
+    dayCount = Math.min(2 * dayCount, MOST_DAYS_AT_ONCE);
   }
 
   const items = lines.slice(0, limit);
