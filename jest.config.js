@@ -28,7 +28,8 @@ const project = (platform) => ({
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED})/)`,
     '/node_modules/@testing-library/',
-    '/lib/commonjs/.+\\.js$',
+    // Already compiled, but for the keyboard library's worklets.
+    '(?<!keyboard-controller)/lib/commonjs/.+\\.js$',
   ],
 });
 
