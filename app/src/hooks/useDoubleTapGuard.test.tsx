@@ -1,5 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { touch } from '@tikir/dev/testing/phone';
+import X from 'lucide-react-native/icons/x';
+import { IconButton } from '../components/common/IconButton';
 import { Touchable } from '../components/common/Touchable';
 
 const FIRST = { pageX: 300, pageY: 700, timestamp: 0 };
@@ -21,4 +23,15 @@ test.each([
   touch(screen.getByRole('button'), { ...FIRST, ...second });
 
   expect(onPress).toHaveBeenCalledTimes(presses);
+});
+
+test('an icon button that has come under the finger ignores the second tap too', () => {
+  const onPress = jest.fn();
+  render(<Touchable onPress={() => {}} />);
+  touch(screen.getByRole('button'), { ...FIRST, timestamp: 5000 });
+  render(<IconButton icon={X} label="Close" onPress={onPress} />);
+
+  touch(screen.getByRole('button', { name: 'Close' }), { ...FIRST, timestamp: 5250 });
+
+  expect(onPress).not.toHaveBeenCalled();
 });

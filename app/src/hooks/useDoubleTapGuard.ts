@@ -1,10 +1,11 @@
 import { useId, useRef } from 'react';
-import type { NativeTouchEvent, PressableProps } from 'react-native';
+import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 
 const DOUBLE_TAP_MS = 600;
 /** How far a finger strays between the two halves of a double tap, in points. */
 const SAME_SPOT = 24;
 
+type Handler = (event: GestureResponderEvent) => void;
 type Touch = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;
 
 interface Tap extends Touch {
@@ -33,8 +34,8 @@ function mayAct(tap: Tap): boolean {
  */
 export function useDoubleTapGuard(
   label: string | undefined,
-  onPress: PressableProps['onPress'],
-): Pick<PressableProps, 'onPressIn' | 'onPress'> {
+  onPress: Handler | undefined,
+): Record<'onPressIn' | 'onPress', Handler> {
   const control = `${useId()} ${label}`;
   const touch = useRef<Touch>(null);
 

@@ -17,7 +17,11 @@ export function paperTheme(theme: Theme): typeof paperBase {
     onSurfaceVariant: theme.quiet,
     backdrop: theme.backdrop,
   };
-  return { ...paperBase, dark: theme.dark, colors };
+  const fonts = {
+    ...paperBase.fonts,
+    default: { ...paperBase.fonts.default, fontFamily: 'System' },
+  };
+  return { ...paperBase, dark: theme.dark, colors, fonts };
 }
 
 export function navigationTheme({

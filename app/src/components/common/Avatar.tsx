@@ -1,8 +1,7 @@
 import { initialsOf } from '@tikir/core/text/letters';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
 import { themedStyles } from '../../theme/useTheme';
-import { Text } from './Text';
 
 /** A person's initials in a circle, or a workspace's first letter on a blue tile. */
 export function Avatar({
@@ -14,22 +13,20 @@ export function Avatar({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.avatar, styles[of]]}>
-      <Text
-        variant="row"
-        tone="primary"
-        allowFontScaling={false}
-        style={of === 'workspace' && styles.letter}
-      >
-        {initialsOf(name, of === 'person' ? 2 : 1)}
-      </Text>
-    </View>
+    <PaperAvatar.Text
+      aria-hidden
+      size={44}
+      label={initialsOf(name, of === 'person' ? 2 : 1)}
+      maxFontSizeMultiplier={1}
+      style={styles[of]}
+      labelStyle={of === 'person' ? styles.initials : styles.letter}
+    />
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  avatar: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
-  person: { borderRadius: 22, backgroundColor: theme.tones.primary.wash },
+  person: { backgroundColor: theme.tones.primary.wash },
   workspace: { borderRadius: 10, backgroundColor: theme.tones.primary.ink },
-  letter: { color: theme.onInk, fontSize: 20, fontWeight: '700' },
+  initials: { color: theme.tones.primary.ink, fontSize: 16, lineHeight: 28, fontWeight: '600' },
+  letter: { color: theme.onInk, fontSize: 20, lineHeight: 28, fontWeight: '700' },
 }));

@@ -47,7 +47,12 @@ export function Chip({
 }
 
 const useStyles = themedStyles((theme) => ({
-  target: { minHeight: TOUCH_SIZE, maxWidth: '100%', paddingVertical: 4 },
+  target: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingVertical: 4,
+    borderRadius: RADIUS.sheet,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { TOUCH_SIZE, type Tone } from '../../theme/themes';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
-interface Props extends PropsWithChildren {
+interface Props {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
@@ -13,25 +14,21 @@ interface Props extends PropsWithChildren {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, disabled, children }: Props): ReactNode {
+export function IconButton({ icon, label, onPress, tone, disabled }: Props): ReactNode {
   return (
-    <Touchable
+    <PaperIconButton
+      icon={() => <Icon of={icon} tone={tone} size={22} />}
       aria-label={label}
-      onPress={() => onPress()}
       disabled={disabled}
-      style={styles.button}
-    >
-      <Icon of={icon} tone={tone} size={22} />
-      {children}
-    </Touchable>
+      // Paper's own would reach into the next button.
+      hitSlop={0}
+      style={[styles.button, disabled && styles.dim]}
+      {...useDoubleTapGuard(label, () => onPress())}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_SIZE,
-    minHeight: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: { width: TOUCH_SIZE, height: TOUCH_SIZE, margin: 0 },
+  dim: { opacity: 0.6 },
 });

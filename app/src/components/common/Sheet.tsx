@@ -80,6 +80,8 @@ export function Sheet({
             role={undefined}
             accessible={false}
             tabIndex={-1}
+            rippleColor="transparent"
+            underlayColor="transparent"
             onPress={onClose}
             style={StyleSheet.absoluteFill}
           />

@@ -1,47 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
 import { useT } from '../../hooks/useStore';
 import { useUnreadQuery } from '../../services/api/inbox';
-import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
 
 export function InboxButton(): ReactNode {
   const t = useT();
-  const styles = useStyles();
   const navigation = useNavigation();
   const count = useUnreadQuery().currentData?.count ?? 0;
   return (
-    <IconButton
-      icon={Bell}
-      label={count > 0 ? t('reminders.inboxUnread', { count }) : t('reminders.inbox')}
-      onPress={() => navigation.navigate('Inbox')}
-    >
+    <View>
+      <IconButton
+        icon={Bell}
+        label={count > 0 ? t('reminders.inboxUnread', { count }) : t('reminders.inbox')}
+        onPress={() => navigation.navigate('Inbox')}
+      />
       {count > 0 && (
-        <View style={styles.dot}>
-          <Text variant="badge" allowFontScaling={false} style={styles.count}>
-            {count > 99 ? '99+' : count}
-          </Text>
-        </View>
+        <Badge aria-hidden allowFontScaling={false} style={styles.count}>
+          {count > 99 ? '99+' : count}
+        </Badge>
       )}
-    </IconButton>
+    </View>
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  dot: {
+const styles = StyleSheet.create({
+  count: {
     position: 'absolute',
     top: 3,
     right: 3,
-    minWidth: 20,
-    height: 20,
-    paddingHorizontal: 4,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 10,
-    backgroundColor: theme.tones.danger.ink,
+    fontSize: 12,
+    lineHeight: 20,
+    fontWeight: '600',
+    pointerEvents: 'none',
   },
-  count: { color: theme.onInk },
-}));
+});
