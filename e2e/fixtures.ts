@@ -71,6 +71,8 @@ export const text = (page: Page, words: string | RegExp) =>
 /** Saves a picture under `test-results/screens`, and has axe check the page. */
 export async function lookAt(page: Page, name: string) {
   await expect(page.getByRole('progressbar', { name: /^(Loading|Yükleniyor)$/ })).toHaveCount(0);
+  // A control takes a moment to change colour.
+  await page.waitForFunction(() => document.getAnimations().length === 0);
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ reporter: 'no-passes' }));
   await page.screenshot({ path: `test-results/screens/${name}.png` });
