@@ -5,8 +5,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
+import { TOUCH_SIZE } from '../../theme/themes';
 import { Card } from '../common/Card';
-import { IconButton } from '../common/IconButton';
+import { Icon } from '../common/Icon';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -75,11 +76,13 @@ function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNod
       {hideDetails ? (
         <View style={styles.margin} />
       ) : (
-        <IconButton
-          icon={ChevronRight}
-          label={t('tasks.details', { title: heading ?? title })}
+        <Touchable
+          aria-label={t('tasks.details', { title: heading ?? title })}
           onPress={showDetails}
-        />
+          style={styles.details}
+        >
+          <Icon of={ChevronRight} size={22} />
+        </Touchable>
       )}
       {/* Laid over the corner, so that the row doesn't change size as it comes and goes. */}
       <View style={styles.corner}>{pending && <PendingMark />}</View>
@@ -91,7 +94,7 @@ function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNod
 export const TaskRow = memo(Row, isEqual);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, padding: 0 },
+  card: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
   tick: {
     flex: 1,
     flexDirection: 'row',
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   note: { fontSize: 14, lineHeight: 20 },
+  details: { width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   margin: { width: 32 },
   corner: { position: 'absolute', top: 4, right: 8, pointerEvents: 'none' },
 });
