@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDevice } from '../contexts/device';
-import { openMessage } from '../navigation/openMessage';
+import { openMessage } from '../links/openMessage';
 import { showFailure } from '../services/notices';
 import { answerAlert, switchForAlert } from '../store/alerts/answerAlert';
 import { useAppDispatch } from './useStore';

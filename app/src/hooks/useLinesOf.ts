@@ -1,10 +1,10 @@
 import type { Instance } from '@tikir/core/contract/instances';
-import { personLines, teamLines, type TaskLine } from '../components/tasks/lines';
 import { useWorkspace } from '../contexts/workspace';
 import { useMembersQuery } from '../services/api/members';
 import { useTasksQuery } from '../services/api/tasks';
 import { selectOverlay } from '../store/queue/overlay';
 import { selectAgenda } from '../store/selectors';
+import { personLines, teamLines, type TaskLine } from './taskLines';
 import { useMoment } from './useMoment';
 import { useAppSelector } from './useStore';
 

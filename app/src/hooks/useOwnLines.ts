@@ -1,9 +1,9 @@
 import { instancesOn } from '@tikir/core/tasks/instancesOn';
 import { useMemo } from 'react';
-import { personLines, type TaskLine } from '../components/tasks/lines';
 import { selectWithQueue } from '../store/queue/overlay';
 import { selectAgenda } from '../store/selectors';
 import type { Loadable } from './loadable';
+import { personLines, type TaskLine } from './taskLines';
 import { useMoment } from './useMoment';
 import { useAppSelector } from './useStore';
 import { useStored } from './useStored';

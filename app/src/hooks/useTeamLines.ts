@@ -2,13 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { isAwayOn } from '@tikir/core/tasks/duty';
 import { isListedOn } from '@tikir/core/tasks/standing';
 import { useMemo } from 'react';
-import { teamLines, type TaskLine } from '../components/tasks/lines';
 import { useTeamTodayInfiniteQuery } from '../services/api/instances';
 import { useMembersQuery } from '../services/api/members';
 import { useReachQuery } from '../services/api/reminders';
 import { useTasksQuery } from '../services/api/tasks';
 import { selectOverlay } from '../store/queue/overlay';
 import { allOf, type Loadable } from './loadable';
+import { teamLines, type TaskLine } from './taskLines';
 import { useMoment } from './useMoment';
 import { useAppSelector, useT } from './useStore';
 

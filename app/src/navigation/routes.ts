@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { SignInParams } from '../links/signInLink';
 import { accountScreens, type AccountRoutes } from '../screens/accounts/routes';
 import { announcementScreens, type AnnouncementRoutes } from '../screens/announcements/routes';
 import { branchScreens, type BranchRoutes } from '../screens/branches/routes';
@@ -8,12 +9,11 @@ import { noteScreens, type NoteRoutes } from '../screens/notes/routes';
 import { reminderScreens, type ReminderRoutes } from '../screens/reminders/routes';
 import { reportScreens, type ReportRoutes } from '../screens/reports/routes';
 import { scheduleScreens, type ScheduleRoutes } from '../screens/schedule/routes';
+import type { ScreenEntry } from '../screens/screenTable';
 import { shiftScreens, type ShiftRoutes } from '../screens/shifts/routes';
 import { taskScreens, type TaskRoutes } from '../screens/tasks/routes';
 import { teamScreens, type TeamRoutes } from '../screens/team/routes';
 import { workspaceScreens, type WorkspaceRoutes } from '../screens/workspaces/routes';
-import type { ScreenEntry } from './screenTable';
-import type { SignInParams } from './signInLink';
 
 export type TabRoutes = Record<'Home' | 'Tasks' | 'Time' | 'Team' | 'Leave' | 'More', undefined>;
 

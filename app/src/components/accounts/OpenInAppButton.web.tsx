@@ -1,7 +1,7 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { signInPath, type SignInParams } from '../../navigation/signInLink';
+import { signInPath, type SignInParams } from '../../links/signInLink';
 import { Button } from '../common/Button';
 
 export function OpenInAppButton({ params }: { params: SignInParams }): ReactNode {

@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
 import { passwordPutOff } from '../../store/account';
-import { Invitation } from '../home/Invitation';
+import { Invitation } from '../common/Invitation';
 
 export function PasswordInvitation(): ReactNode {
   const t = useT();

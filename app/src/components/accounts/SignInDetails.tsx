@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useDevice } from '../../contexts/device';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { signInPath } from '../../navigation/signInLink';
+import { signInPath } from '../../links/signInLink';
 import { shareText } from '../../services/device/shareText';
 import { showFailure } from '../../services/notices';
 import { Banner } from '../common/Banner';

@@ -3,8 +3,8 @@ import type { DayOverview } from '@tikir/core/contract/summary';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
+import { Invitation } from '../common/Invitation';
 import { FirstTask } from '../tasks/FirstTask';
-import { Invitation } from './Invitation';
 
 /** Leads a new owner through the two things without which nothing else happens. */
 export function GettingStarted({

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { alertsPutOff } from '../../store/account';
 import { askForAlerts } from '../../store/alerts/permission';
-import { Invitation } from '../home/Invitation';
+import { Invitation } from '../common/Invitation';
 
 /** Says why, before the system asks. A manager with no reminders has only the summary to ring for. */
 export function AlertsInvitation({ hasReminders }: { hasReminders: boolean }): ReactNode {

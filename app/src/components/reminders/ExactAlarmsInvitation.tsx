@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { openExactAlarmSwitch } from '../../services/device/exactAlarms';
 import { exactAlarmsOffered } from '../../store/phone';
-import { Invitation } from '../home/Invitation';
+import { Invitation } from '../common/Invitation';
 
 export function ExactAlarmsInvitation(): ReactNode {
   const t = useT();

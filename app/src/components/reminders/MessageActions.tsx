@@ -2,6 +2,7 @@ import type { InboxMessage } from '@tikir/core/contract/messages';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
+import type { TaskLine } from '../../hooks/taskLines';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { showFailure } from '../../services/notices';
 import { snooze } from '../../store/alerts/snooze';
@@ -9,7 +10,6 @@ import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
 import { RemindNowButton } from '../summary/RemindNowButton';
 import { isOwed } from '../tasks/describeLine';
-import type { TaskLine } from '../tasks/lines';
 
 /** What can be done about a message's open tasks: snooze one's own, or remind those who have them. */
 export function MessageActions({

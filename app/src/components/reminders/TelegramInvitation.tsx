@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { telegramPutOff } from '../../store/account';
-import { Invitation } from '../home/Invitation';
+import { Invitation } from '../common/Invitation';
 
 /** Offered once. It stays under More for whoever says "Not now". */
 export function TelegramInvitation({ inBrowser }: { inBrowser: boolean }): ReactNode {

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import type { TaskLine } from '../../hooks/taskLines';
 import { useT } from '../../hooks/useStore';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
-import type { TaskLine } from './lines';
 import { wordsFor } from './sheetChoices';
 import type { NoteForm } from './useNoteForm';
 

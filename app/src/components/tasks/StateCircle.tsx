@@ -9,11 +9,11 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { TaskLine } from '../../hooks/taskLines';
 import type { Tone } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../common/Icon';
 import { isOwed } from './describeLine';
-import type { TaskLine } from './lines';
 
 const STATE_ICONS: Partial<Record<InstanceState, LucideIcon>> = {
   done: Check,

@@ -2,6 +2,7 @@ import { toggled, unique } from '@tikir/core/collections';
 import { countsToday } from '@tikir/core/tasks/standing';
 import type { Translate } from '@tikir/core/text/translate';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import type { TaskLine } from '../../hooks/taskLines';
 import { useMoment } from '../../hooks/useMoment';
 import { useT } from '../../hooks/useStore';
 import { useVisitStart } from '../../hooks/useVisitStart';
@@ -12,7 +13,6 @@ import { Text } from '../common/Text';
 import { ListScreen, type ListFrameProps } from '../frames/ListScreen';
 import type { Arrange, Fold, Group } from './arrange';
 import { describePeople } from './describeLine';
-import type { TaskLine } from './lines';
 import { TaskRow } from './TaskRow';
 import { useNoteSheet } from './useNoteSheet';
 

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
+import type { TaskLine } from '../../hooks/taskLines';
 import { useT } from '../../hooks/useStore';
 import { TOUCH_SIZE } from '../../theme/themes';
 import { Card } from '../common/Card';
@@ -13,7 +14,6 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { PendingMark } from '../queue/PendingMark';
 import { describeLine, isOwed, ownWords, remarksOn } from './describeLine';
-import type { TaskLine } from './lines';
 import { StateCircle, toneOf } from './StateCircle';
 
 interface Props {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { TaskLine } from './lines';
+import type { TaskLine } from '../../hooks/taskLines';
 import { TaskRow } from './TaskRow';
 import { useNoteSheet } from './useNoteSheet';
 

@@ -5,8 +5,8 @@ import { ascending, groupBy } from '@tikir/core/collections';
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import { countsToday, standingOf, type Standing } from '@tikir/core/tasks/standing';
 import type { Translate } from '@tikir/core/text/translate';
+import { isTheirs, type TaskLine } from '../../hooks/taskLines';
 import type { Tone } from '../../theme/themes';
-import { isTheirs, type TaskLine } from './lines';
 
 const FOLDS = ['answered', 'later', 'answeredEarlier', 'otherShifts'] as const;
 export type Fold = (typeof FOLDS)[number];

@@ -7,8 +7,8 @@ import { formatList, formatNearDay } from '@tikir/core/text/format';
 import { formatWhen } from '@tikir/core/text/formatWhen';
 import type { Translate } from '@tikir/core/text/translate';
 import type { OpenWorkspace } from '../../contexts/workspace';
+import { isTheirs, type TaskLine } from '../../hooks/taskLines';
 import type { Tone } from '../../theme/themes';
-import { isTheirs, type TaskLine } from './lines';
 
 const MOST_NAMES = 2;
 

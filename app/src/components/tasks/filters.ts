@@ -1,6 +1,6 @@
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import { matchesSearch } from '@tikir/core/text/letters';
-import { isTheirs, type TaskLine } from './lines';
+import { isTheirs, type TaskLine } from '../../hooks/taskLines';
 
 export interface Filters {
   search: string;

@@ -4,8 +4,8 @@ import { whyUntimely } from '@tikir/core/tasks/judgeAction';
 import { actionBy, isAnswered, isAnsweredBy } from '@tikir/core/tasks/outcome';
 import type { TextKey } from '@tikir/core/text/translate';
 import type { OpenWorkspace } from '../../contexts/workspace';
+import type { TaskLine } from '../../hooks/taskLines';
 import { isOwed } from './describeLine';
-import type { TaskLine } from './lines';
 
 /** What a person can do to a row now, the sheet's main action first. */
 export function choicesFor(

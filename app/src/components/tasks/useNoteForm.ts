@@ -11,6 +11,7 @@ import { actionBy } from '@tikir/core/tasks/outcome';
 import { parseReading } from '@tikir/core/tasks/readings';
 import { useState } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
+import { isTheirs, type TaskLine } from '../../hooks/taskLines';
 import { NO_WORDS, useActOnTask, type Words } from '../../hooks/useActOnTask';
 import { useDraft, type Draft } from '../../hooks/useDraft';
 import type { Binding } from '../../hooks/useSchemaForm';
@@ -18,7 +19,6 @@ import { useAppDispatch, useT } from '../../hooks/useStore';
 import { readNow } from '../../store/clock';
 import { draftKey, draftTyped } from '../../store/drafts';
 import type { Option } from '../fields/ChoiceField';
-import { isTheirs, type TaskLine } from './lines';
 import { choicesFor } from './sheetChoices';
 
 export interface NoteForm {

@@ -1,6 +1,6 @@
 import type { TaskActionKind } from '@tikir/core/contract/instances';
 import { useCallback, useState, type ReactNode } from 'react';
-import type { TaskLine } from './lines';
+import type { TaskLine } from '../../hooks/taskLines';
 import { NoteSheet } from './NoteSheet';
 
 /** The note sheet for a list of rows, and the function that opens it, on its main action or another. */

@@ -16,8 +16,7 @@ import { FormScreen } from '../../components/frames/FormScreen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useWordsFor } from '../../hooks/useWordsFor';
-import type { Routes } from '../../navigation/routes';
-import { signInPath, type SignInParams } from '../../navigation/signInLink';
+import { signInPath, type SignInParams } from '../../links/signInLink';
 import type { CallError } from '../../services/api/callServer';
 import { signInAsStaff } from '../../store/signIn';
 
@@ -89,7 +88,7 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
 
 export function StaffSignInScreen({
   route: { params = {} },
-}: NativeStackScreenProps<Routes, 'StaffSignIn'>): ReactNode {
+}: NativeStackScreenProps<{ StaffSignIn: SignInParams | undefined }, 'StaffSignIn'>): ReactNode {
   // A link that is opened while the form shows replaces what was typed.
   return <SignInForm key={signInPath(params)} params={params} />;
 }

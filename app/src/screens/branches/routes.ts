@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { AddFromBranchScreen } from './AddFromBranchScreen';
 
 export type BranchRoutes = { AddFromBranch: undefined };

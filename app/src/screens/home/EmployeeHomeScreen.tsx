@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { UnreadAnnouncements } from '../../components/announcements/UnreadAnnouncements';
+import { UnreadAnnouncementsCard } from '../../components/announcements/UnreadAnnouncementsCard';
 import { Invitations } from '../../components/home/Invitations';
 import { FromLastShift } from '../../components/notes/FromLastShift';
 import { ClockCard } from '../../components/shifts/ClockCard';
@@ -15,7 +15,7 @@ export function EmployeeHomeScreen(): ReactNode {
     <OwnTaskList title={t('home.yourTasks')} arrange={byUrgency} afterItems={<Invitations />}>
       <ClockCard compact />
       <LeftFromShift />
-      <UnreadAnnouncements />
+      <UnreadAnnouncementsCard />
       <FromLastShift />
     </OwnTaskList>
   );

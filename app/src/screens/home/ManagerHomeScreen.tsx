@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { UnreadAnnouncements } from '../../components/announcements/UnreadAnnouncements';
+import { UnreadAnnouncementsCard } from '../../components/announcements/UnreadAnnouncementsCard';
 import { Column } from '../../components/common/Layout';
 import { ClientRows } from '../../components/home/ClientRows';
 import { GettingStarted } from '../../components/home/GettingStarted';
@@ -31,7 +31,7 @@ export function ManagerHomeScreen(): ReactNode {
         <>
           <GettingStarted {...overview} />
           <NeedsYou overview={overview} />
-          <UnreadAnnouncements />
+          <UnreadAnnouncementsCard />
           {!forClients && <TodayByList overview={overview} />}
           <LookBack {...overview} />
         </>

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { LeaveRequestsScreen } from './LeaveRequestsScreen';
 import { MyLeaveScreen } from './MyLeaveScreen';
 import { NewLeaveScreen } from './NewLeaveScreen';

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { AssignListScreen } from './AssignListScreen';
 import { LibraryScreen } from './LibraryScreen';
 import { TemplatesScreen } from './TemplatesScreen';

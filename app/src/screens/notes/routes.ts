@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { NotesScreen } from './NotesScreen';
 
 export type NoteRoutes = { Notes: undefined };

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { DeliveryLogScreen } from './DeliveryLogScreen';
 import { InboxScreen } from './InboxScreen';
 import { ReminderScreen } from './ReminderScreen';

@@ -1,6 +1,6 @@
 import type { TaskLogQuery } from '@tikir/core/contract/taskReport';
 import type { ReportChoice } from '../../components/reports/ReportFilters';
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { ReportLinesScreen } from './ReportLinesScreen';
 import { ReportsScreen } from './ReportsScreen';
 

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { ScheduleScreen } from './ScheduleScreen';
 
 export type ScheduleRoutes = { Schedule: undefined };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { TeamHours } from '../../components/shifts/TeamHours';
-import { Timesheet } from '../../components/shifts/Timesheet';
+import { TimesheetPage } from '../../components/shifts/TimesheetPage';
 import { useWorkspace } from '../../contexts/workspace';
 
 export function TimeScreen(): ReactNode {
-  return useWorkspace().isManager ? <TeamHours /> : <Timesheet />;
+  return useWorkspace().isManager ? <TeamHours /> : <TimesheetPage />;
 }

@@ -3,7 +3,7 @@ import type { DayRange } from '@tikir/core/contract/common';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../components/common/Avatar';
 import { Caption } from '../../components/common/Caption';
-import { Timesheet } from '../../components/shifts/Timesheet';
+import { TimesheetPage } from '../../components/shifts/TimesheetPage';
 import { WithMember } from '../../components/team/WithMember';
 import { useT } from '../../hooks/useStore';
 
@@ -18,14 +18,14 @@ export function TimesheetScreen({
   return (
     <WithMember id={memberId}>
       {({ displayName }) => (
-        <Timesheet
+        <TimesheetPage
           memberId={memberId}
           from={from}
           to={to}
           add={{ label: t('shifts.add'), onPress: addShift }}
         >
           <Caption picture={<Avatar name={displayName} />} title={displayName} />
-        </Timesheet>
+        </TimesheetPage>
       )}
     </WithMember>
   );

@@ -1,6 +1,6 @@
 import type { BoardStatus } from '@tikir/core/contract/board';
 import type { DayRange } from '@tikir/core/contract/common';
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { BoardGroupScreen } from './BoardGroupScreen';
 import { CorrectShiftScreen } from './CorrectShiftScreen';
 import { NewShiftScreen } from './NewShiftScreen';

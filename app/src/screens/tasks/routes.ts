@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { AllTasksScreen } from './AllTasksScreen';
 import { EditListScreen } from './EditListScreen';
 import { EditTaskScreen } from './EditTaskScreen';

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { EditPersonScreen } from './EditPersonScreen';
 import { NewPersonScreen } from './NewPersonScreen';
 import { PersonScreen } from './PersonScreen';

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/screenTable';
+import type { ScreenTable } from '../screenTable';
 import { NewWorkspaceScreen } from './NewWorkspaceScreen';
 import { WorkspaceSettingsScreen } from './WorkspaceSettingsScreen';
 

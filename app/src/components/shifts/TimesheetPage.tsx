@@ -1,5 +1,5 @@
 import { ascending } from '@tikir/core/collections';
-import type { TimeReportQuery, Timesheet as TimesheetReply } from '@tikir/core/contract/timeReport';
+import type { TimeReportQuery, Timesheet } from '@tikir/core/contract/timeReport';
 import { timeOffLines } from '@tikir/core/reports/timeLines';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import type { Translate } from '@tikir/core/text/translate';
@@ -23,7 +23,7 @@ import { Totals } from './Totals';
 type Props = PropsWithChildren<Partial<TimeReportQuery> & Pick<FrameProps, 'add'>>;
 
 /** A card for each day worked, spell of leave, absence and voided shift, newest first. */
-function cardsOf(t: Translate, timesheet: TimesheetReply): ReactElement[] {
+function cardsOf(t: Translate, timesheet: Timesheet): ReactElement[] {
   const dated = [
     ...timesheet.days.map((day) => ({
       date: day.date,
@@ -42,7 +42,7 @@ function cardsOf(t: Translate, timesheet: TimesheetReply): ReactElement[] {
 }
 
 /** One person's days, newest first. Its children stand above them. */
-export function Timesheet({ memberId, from, to, add, children }: Props): ReactNode {
+export function TimesheetPage({ memberId, from, to, add, children }: Props): ReactNode {
   const t = useT();
   const [range, setRange] = useDayRange({ from, to });
   const query = useTimesheetQuery({ ...range, memberId });

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { Button } from '../common/Button';
-import { Caption } from '../common/Caption';
-import { Card } from '../common/Card';
-import { IconTile } from '../common/IconTile';
-import { Row } from '../common/Layout';
+import { Button } from './Button';
+import { Caption } from './Caption';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { Row } from './Layout';
 
 interface Props {
   icon: LucideIcon;

@@ -7,7 +7,7 @@ import { useUnreadAnnouncementsQuery } from '../../services/api/announcements';
 import { LinkCard } from '../common/LinkCard';
 
 /** One line for the newest unread announcement, however many there are. */
-export function UnreadAnnouncements(): ReactNode {
+export function UnreadAnnouncementsCard(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const { count = 0, newest: [first] = [] } = useUnreadAnnouncementsQuery().currentData ?? {};
