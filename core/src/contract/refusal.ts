@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { refusals } from '../text/catalogue';
+import type { refusals } from '../text/catalogue';
 import type { TextValues, Translate } from '../text/translate';
 
 export type RefusalCode = keyof typeof refusals;
@@ -23,13 +23,11 @@ export interface RefusalDetails {
 /** A "no" that the user can understand, as opposed to a fault of ours. */
 export class Refusal extends Error {
   readonly code: RefusalCode;
-  readonly status: number;
   readonly details: RefusalDetails;
 
   constructor(code: RefusalCode, details: RefusalDetails = {}) {
     super(code);
     this.code = code;
-    this.status = refusals[code].status;
     this.details = details;
   }
 

@@ -7,6 +7,7 @@ import Negotiator from 'negotiator';
 import { ZodError } from 'zod';
 import { isConnectionError, isMissingParent } from '../db/errors';
 import type { Api } from './api';
+import { STATUSES } from './statuses';
 
 function readersLanguage(request: FastifyRequest): Language {
   const preferred = new Negotiator(request).language(['en', 'tr']);
@@ -35,8 +36,9 @@ export function answerError(
     return reply.status(400).send({ code: 'bad_input', message, fields });
   }
   const refusal = asRefusal(error);
-  if (refusal.status >= 500) request.log.error({ err: error }, 'request failed');
-  return reply.status(refusal.status).send(refusal.toReply(t));
+  const status = STATUSES[refusal.code];
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  return reply.status(status).send(refusal.toReply(t));
 }
 
 /** Makes every failure answer `{ code, message }` in the reader's language. */

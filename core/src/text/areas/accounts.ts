@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const accounts = {
   tagline: { en: 'The day’s work, like clockwork.', tr: 'Günün işleri tıkır tıkır.' },
@@ -147,85 +147,60 @@ export const accounts = {
 } satisfies Phrases;
 
 export const accountRefusals = {
-  not_signed_in: { status: 401, en: 'Please sign in again.', tr: 'Lütfen yeniden giriş yapın.' },
+  not_signed_in: { en: 'Please sign in again.', tr: 'Lütfen yeniden giriş yapın.' },
   wrong_credentials: {
-    status: 401,
     en: 'Username or password incorrect.',
     tr: 'Kullanıcı adı veya şifre hatalı.',
   },
   identity_rejected: {
-    status: 401,
     en: "That sign-in couldn't be confirmed. Please try again.",
     tr: 'Giriş doğrulanamadı. Lütfen tekrar deneyin.',
   },
   provider_off: {
-    status: 401,
     en: 'This way of signing in is not set up on this server.',
     tr: 'Bu giriş yöntemi bu sunucuda açık değil.',
   },
   provider_unreachable: {
-    status: 503,
     en: "The sign-in service can't be reached. Please try again shortly.",
     tr: 'Giriş hizmetine ulaşılamıyor. Lütfen biraz sonra tekrar deneyin.',
   },
   account_disabled: {
-    status: 403,
     en: 'Account disabled by your manager.',
     tr: 'Hesabınız yöneticiniz tarafından devre dışı bırakıldı.',
   },
-  managers_only: {
-    status: 403,
-    en: 'Only a manager can do this.',
-    tr: 'Bunu yalnızca bir yönetici yapabilir.',
-  },
+  managers_only: { en: 'Only a manager can do this.', tr: 'Bunu yalnızca bir yönetici yapabilir.' },
   own_password_first: {
-    status: 403,
     en: 'Choose your own password first, under More.',
     tr: 'Önce Diğer bölümünden kendi şifrenizi belirleyin.',
   },
   workspace_missing: {
-    status: 400,
     en: "Send the workspace's id in the X-Workspace-Id header.",
     tr: 'İşyerinin kimliğini X-Workspace-Id başlığında gönderin.',
   },
   workspace_not_found: {
-    status: 404,
     en: "This workspace isn't one of yours.",
     tr: 'Bu işyeri sizin işyerlerinizden biri değil.',
   },
-  workspace_required: {
-    status: 409,
-    en: 'Enter your workspace code too.',
-    tr: 'İşyeri kodunuzu da girin.',
-  },
+  workspace_required: { en: 'Enter your workspace code too.', tr: 'İşyeri kodunuzu da girin.' },
   unknown_code: {
-    status: 401,
     en: 'No workspace has this code. Check it, or leave it empty.',
     tr: 'Bu koda ait bir işyeri yok. Kodu kontrol edin ya da boş bırakın.',
   },
   too_many_sign_ins: {
-    status: 429,
     en: 'Too many failed sign-ins: the limit is 10 in 15 minutes. Try again later.',
     tr: 'Çok fazla hatalı giriş: 15 dakikada en fazla 10 deneme yapılabilir. Biraz sonra tekrar deneyin.',
   },
-  wrong_password: {
-    status: 400,
-    en: "This isn't your current password.",
-    tr: 'Şimdiki şifreniz bu değil.',
-  },
+  wrong_password: { en: "This isn't your current password.", tr: 'Şimdiki şifreniz bu değil.' },
   too_many_guesses: {
-    status: 429,
     en: 'Too many wrong passwords: the limit is 10 in 15 minutes. Try again later.',
     tr: 'Çok fazla hatalı şifre: 15 dakikada en fazla 10 deneme yapılabilir. Biraz sonra tekrar deneyin.',
   },
   action_id_too_long: {
-    status: 400,
     en: 'An Idempotency-Key can be at most 200 characters.',
     tr: 'Idempotency-Key en fazla 200 karakter olabilir.',
   },
   action_id_reused: {
-    status: 409,
     en: 'This was already saved, without your last changes. Go back to see it.',
     tr: 'Bu zaten kaydedilmişti, ama son değişiklikleriniz olmadan. Görmek için geri dönün.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const branches = {
   addFrom: { en: 'Add from another branch', tr: 'Başka şubeden ekle' },
@@ -60,33 +60,27 @@ export const branches = {
 
 export const branchRefusals = {
   their_password_first: {
-    status: 409,
     en: 'They can be added once they have replaced their temporary password.',
     tr: 'Geçici şifresini değiştirdikten sonra eklenebilir.',
   },
   already_member: {
-    status: 409,
     en: 'This person is already in this workspace.',
     tr: 'Bu kişi zaten bu işyerinde.',
   },
   creator_deletes: {
-    status: 403,
     en: 'Only the person who created this workspace can delete it.',
     tr: 'Bu işyerini yalnızca onu oluşturan kişi silebilir.',
   },
   too_many_workspaces: {
-    status: 409,
     en: 'One owner can have at most 1,000 workspaces.',
     tr: 'Bir kişinin en fazla 1.000 işyeri olabilir.',
   },
   only_manager: {
-    status: 409,
     en: 'You are the only manager of %{name}. First make someone else its manager, or delete it.',
     tr: '%{name} işyerinin tek yöneticisi sizsiniz. Önce başka birini yönetici yapın ya da işyerini silin.',
   },
   staff_account_stays: {
-    status: 403,
     en: 'A staff login belongs to its workspace. Ask your manager to deactivate it.',
     tr: 'Personel hesabı işyerine aittir. Yöneticinizden devre dışı bırakmasını isteyin.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const common = {
   appName: { en: 'Tıkır', tr: 'Tıkır' },
@@ -67,29 +67,21 @@ export const common = {
 
 export const commonRefusals = {
   bad_input: {
-    status: 400,
     en: 'Please check what you entered.',
     tr: 'Lütfen girdiğiniz bilgileri kontrol edin.',
   },
   unreadable_request: {
-    status: 400,
     en: 'The request could not be read. Send a JSON object.',
     tr: 'İstek okunamadı. Bir JSON nesnesi gönderin.',
   },
-  not_found: { status: 404, en: "This isn't here any more.", tr: 'Bu kayıt artık yok.' },
-  too_large: {
-    status: 413,
-    en: 'A request can be at most 256 KB.',
-    tr: 'Bir istek en fazla 256 KB olabilir.',
-  },
+  not_found: { en: "This isn't here any more.", tr: 'Bu kayıt artık yok.' },
+  too_large: { en: 'A request can be at most 256 KB.', tr: 'Bir istek en fazla 256 KB olabilir.' },
   server_error: {
-    status: 500,
     en: 'Something went wrong on our side. Please try again.',
     tr: 'Bizim tarafımızda bir sorun oldu. Lütfen tekrar deneyin.',
   },
   unavailable: {
-    status: 503,
     en: 'Tıkır is not available right now. Please try again shortly.',
     tr: 'Tıkır şu anda yanıt veremiyor. Lütfen biraz sonra tekrar deneyin.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

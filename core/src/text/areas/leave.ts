@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const leave = {
   sent: { en: 'Request sent', tr: 'Talebiniz gönderildi' },
@@ -84,38 +84,31 @@ export const leave = {
 
 export const leaveRefusals = {
   leave_overlaps: {
-    status: 409,
     en: 'Some of these days overlap your pending or approved leave. Choose other days.',
     tr: 'Bu günler, onay bekleyen ya da onaylanmış bir izninizle çakışıyor. Başka günler seçin.',
   },
   their_leave_overlaps: {
-    status: 409,
     en: 'They have leave, or a waiting request, on some of these days. Answer that request, or choose other days.',
     tr: 'Bu günlerde kişinin izni ya da bekleyen bir talebi var. Talebi yanıtlayın ya da başka günler seçin.',
   },
   leave_ends_earlier: {
-    status: 409,
     en: 'This leave ends before that day. Choose one of its own days.',
     tr: 'Bu izin o günden önce bitiyor. İznin günlerinden birini seçin.',
   },
   too_many_leave_requests: {
-    status: 429,
     en: 'You can ask for leave at most 20 times a day. Try again tomorrow.',
     tr: 'Günde en fazla 20 izin talebi gönderebilirsiniz. Yarın yeniden deneyin.',
   },
   leave_already_decided: {
-    status: 409,
     en: 'A manager has already decided on this request.',
     tr: 'Bir yönetici bu talebi zaten yanıtladı.',
   },
   leave_not_decided: {
-    status: 409,
     en: "This request hasn't been approved. Decline it instead.",
     tr: 'Bu talep henüz onaylanmadı. İsterseniz reddedebilirsiniz.',
   },
   leave_already_cancelled: {
-    status: 409,
     en: 'This request has been cancelled.',
     tr: 'Bu talep iptal edilmiş.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

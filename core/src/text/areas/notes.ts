@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const notes = {
   notes: { en: 'Notes', tr: 'Notlar' },
@@ -40,40 +40,30 @@ export const notes = {
 } satisfies Phrases;
 
 export const noteRefusals = {
-  reading_required: {
-    status: 400,
-    en: 'This task needs a number.',
-    tr: 'Bu görev için bir sayı yazın.',
-  },
+  reading_required: { en: 'This task needs a number.', tr: 'Bu görev için bir sayı yazın.' },
   reading_not_number: {
-    status: 400,
     en: 'That is not a number. Write it in digits, such as 4 or -18.5.',
     tr: 'Bu bir sayı değil. Rakamla yazın, örneğin 4 ya da -18,5.',
   },
   reading_ambiguous: {
-    status: 400,
     en: 'That could be two numbers. Leave out spaces and thousands signs: write 1250 or 1.25, not 1.250.',
     tr: 'Bu iki ayrı sayı olabilir. Boşluk ya da binlik ayırıcı koymayın: 1.250 değil, 1250 ya da 1,25 yazın.',
   },
   reading_too_large: {
-    status: 400,
     en: 'A reading can be at most one billion.',
     tr: 'Ölçüm en fazla bir milyar olabilir.',
   },
-  reply_required: { status: 400, en: 'Write your reply.', tr: 'Yanıtınızı yazın.' },
+  reply_required: { en: 'Write your reply.', tr: 'Yanıtınızı yazın.' },
   replies_closed: {
-    status: 409,
     en: 'A task takes replies for 30 days after it ends.',
     tr: 'Bir göreve, bitiminden sonra en fazla 30 gün yanıt yazılabilir.',
   },
   period_was_shared: {
-    status: 409,
     en: "This task was shared on that day, so nothing more can be written on it. Write on today's instead.",
     tr: 'Bu görev o gün ortaktı, bu yüzden üzerine artık yazılamaz. Bugünküne yazabilirsiniz.',
   },
   history_full: {
-    status: 409,
     en: "This task's history is full: it holds at most 200 steps.",
     tr: 'Bu görevin geçmişi doldu: en fazla 200 işlem tutulur.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const reminders = {
   reminders: { en: 'Reminders', tr: 'Hatırlatmalar' },
@@ -78,34 +78,22 @@ export const reminders = {
 
 export const reminderRefusals = {
   reminded_recently: {
-    status: 429,
     en: '%{name} was just reminded. It works once in 10 minutes.',
     tr: '%{name} için az önce hatırlatma gitti. 10 dakikada bir gönderilebilir.',
   },
-  person_away: { status: 409, en: '%{name} is away today.', tr: '%{name} bugün izinli.' },
-  person_off_shift: {
-    status: 409,
-    en: "%{name} isn't on shift now.",
-    tr: '%{name} şu anda vardiyada değil.',
-  },
+  person_away: { en: '%{name} is away today.', tr: '%{name} bugün izinli.' },
+  person_off_shift: { en: "%{name} isn't on shift now.", tr: '%{name} şu anda vardiyada değil.' },
   day_ends_first: {
-    status: 409,
     en: "The day ends in less than 30 minutes, so we can't remind you again.",
     tr: 'Gün 30 dakika dolmadan bitiyor, bu yüzden yeniden hatırlatamayız.',
   },
   too_many_test_reminders: {
-    status: 429,
     en: 'You can have at most 20 test reminders a day.',
     tr: 'Günde en fazla 20 deneme hatırlatması gönderebilirsiniz.',
   },
-  nothing_open: {
-    status: 409,
-    en: '%{name} has no open tasks.',
-    tr: '%{name} için açık görev yok.',
-  },
+  nothing_open: { en: '%{name} has no open tasks.', tr: '%{name} için açık görev yok.' },
   push_unavailable: {
-    status: 409,
     en: 'This server sends no push notifications.',
     tr: 'Bu sunucu anlık bildirim göndermiyor.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

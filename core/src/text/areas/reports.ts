@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const reports = {
   title: { en: 'Reports', tr: 'Raporlar' },
@@ -66,13 +66,11 @@ export const reports = {
 
 export const reportRefusals = {
   too_many_shifts: {
-    status: 413,
     en: 'A time report can hold at most 100,000 shifts. Choose fewer days or one person.',
     tr: 'Bir mesai raporunda en fazla 100.000 vardiya olabilir. Daha az gün ya da tek bir kişi seçin.',
   },
   too_many_lines: {
-    status: 413,
     en: 'A report or its PDF can list at most 10,000 lines. Choose fewer days, one person or one task.',
     tr: 'Rapor ve PDF en fazla 10.000 satır listeleyebilir. Daha az gün, tek bir kişi ya da tek bir görev seçin.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

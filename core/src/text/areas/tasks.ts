@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const tasks = {
   open: { en: 'Open', tr: 'Açık' },
@@ -120,80 +120,53 @@ export const tasks = {
 } satisfies Phrases;
 
 export const taskRefusals = {
-  already_done: {
-    status: 409,
-    en: 'Already done by %{name}.',
-    tr: '%{name} zaten yapmış.',
-  },
-  period_ended: {
-    status: 409,
-    en: 'That day has ended.',
-    tr: 'O gün bitti.',
-  },
+  already_done: { en: 'Already done by %{name}.', tr: '%{name} zaten yapmış.' },
+  period_ended: { en: 'That day has ended.', tr: 'O gün bitti.' },
   period_not_started: {
-    status: 409,
     en: "This task wasn't open yet. Check your phone's date.",
     tr: 'Bu görev henüz açılmamıştı. Telefonunuzun tarihini kontrol edin.',
   },
   task_withdrawn: {
-    status: 404,
     en: 'This task was changed or removed by a manager.',
     tr: 'Bu görev yönetici tarafından değiştirildi ya da kaldırıldı.',
   },
-  not_finished: {
-    status: 409,
-    en: "This task hasn't been ticked.",
-    tr: 'Bu görev işaretlenmemiş.',
-  },
+  not_finished: { en: "This task hasn't been ticked.", tr: 'Bu görev işaretlenmemiş.' },
   not_your_tick: {
-    status: 403,
     en: 'Only whoever ticked it can undo it.',
     tr: 'Yalnızca işaretleyen kişi geri alabilir.',
   },
-  note_required: {
-    status: 400,
-    en: 'This task needs a note.',
-    tr: 'Bu görev için not yazmanız gerekiyor.',
-  },
+  note_required: { en: 'This task needs a note.', tr: 'Bu görev için not yazmanız gerekiyor.' },
   correction_needs_note: {
-    status: 400,
     en: 'Changing a past day needs a note.',
     tr: 'Geçmiş bir günü değiştirmek için not yazın.',
   },
-  reason_required: { status: 400, en: 'Write a short reason.', tr: 'Kısaca nedenini yazın.' },
+  reason_required: { en: 'Write a short reason.', tr: 'Kısaca nedenini yazın.' },
   date_in_past: {
-    status: 400,
     en: 'That date has passed. Choose today or later.',
     tr: 'Bu tarih geçti. Bugünü ya da sonrasını seçin.',
   },
   unknown_assignee: {
-    status: 400,
     en: 'Choose active people from this workspace.',
     tr: 'Bu işyerindeki etkin kişilerden seçin.',
   },
   shift_needs_time: {
-    status: 400,
     en: 'Choose a reminder time. It decides whose shift the task is in.',
     tr: 'Bir hatırlatma saati seçin. Görevin hangi vardiyaya düştüğünü o belirler.',
   },
   clients_share_nothing: {
-    status: 400,
     en: "Clients can't share a task: each does their own.",
     tr: 'Danışanlar görev paylaşamaz: herkes kendi görevini yapar.',
   },
   clients_have_no_shifts: {
-    status: 400,
     en: 'Clients have no shifts. Choose people, or everyone.',
     tr: 'Danışanların vardiyası yoktur. Kişileri ya da herkesi seçin.',
   },
   too_many_assignments: {
-    status: 409,
     en: 'A workspace can have at most 100,000 pairs of task and person. Give some tasks to fewer people.',
     tr: 'Bir işyerinde en fazla 100.000 görev–kişi eşleşmesi olabilir. Bazı görevleri daha az kişiye verin.',
   },
   too_many_tasks: {
-    status: 409,
     en: 'A workspace can have at most 2,000 tasks. Delete some that you no longer need.',
     tr: 'Bir işyerinde en fazla 2.000 görev olabilir. Artık gerekmeyenleri silin.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const team = {
   manager: { en: 'Manager', tr: 'Yönetici' },
@@ -68,43 +68,35 @@ export const team = {
 
 export const teamRefusals = {
   username_taken: {
-    status: 409,
     en: 'Someone in this workspace has that username. Choose another.',
     tr: 'Bu kullanıcı adı bu işyerinde kullanılıyor. Başka bir ad seçin.',
   },
   too_many_members: {
-    status: 409,
     en: 'A workspace can have at most 1,000 people.',
     tr: 'Bir işyerinde en fazla 1.000 kişi olabilir.',
   },
   creator_stays: {
-    status: 409,
     en: 'Whoever created the workspace stays one of its managers.',
     tr: 'İşyerini oluşturan kişi yönetici olarak kalır.',
   },
   last_manager: {
-    status: 409,
     en: 'A workspace needs at least one active manager.',
     tr: 'İşyerinde en az bir etkin yönetici olmalı.',
   },
   owner_has_no_password: {
-    status: 403,
     en: 'This person signs in with Google or Apple, and has no username or password.',
     tr: 'Bu kişi Google ya da Apple ile giriş yapıyor; kullanıcı adı ve şifresi olmaz.',
   },
   reset_needs_all_workspaces: {
-    status: 403,
     en: "Only someone who manages all of this person's workspaces can reset their password.",
     tr: 'Bu kişinin şifresini yalnızca onun bütün işyerlerini yöneten biri sıfırlayabilir.',
   },
   reset_own_password: {
-    status: 403,
     en: 'Change your own password under More, with your current one.',
     tr: 'Kendi şifrenizi Diğer bölümünden, şimdiki şifrenizi girerek değiştirin.',
   },
   account_deleted: {
-    status: 409,
     en: 'This person has deleted their account. Add them as a new person.',
     tr: 'Bu kişi hesabını sildi. Onu yeni bir kişi olarak ekleyin.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

@@ -1,4 +1,4 @@
-import type { Phrases, Refusals } from '../phrases';
+import type { Phrases } from '../phrases';
 
 export const telegram = {
   telegram: { en: 'Telegram', tr: 'Telegram' },
@@ -123,13 +123,11 @@ export const telegram = {
 
 export const telegramRefusals = {
   telegram_unavailable: {
-    status: 409,
     en: 'Telegram is not set up on this server.',
     tr: 'Bu sunucuda Telegram kurulu değil.',
   },
   telegram_not_yours: {
-    status: 403,
     en: "This Telegram account isn't linked to that task.",
     tr: 'Bu Telegram hesabı o göreve bağlı değil.',
   },
-} satisfies Refusals;
+} satisfies Phrases;

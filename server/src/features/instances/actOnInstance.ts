@@ -6,8 +6,8 @@ import { instanceId } from '@tikir/core/tasks/instanceId';
 import { judgeAction } from '@tikir/core/tasks/judgeAction';
 import { asSeenBy } from '@tikir/core/tasks/privacy';
 import { takeStep } from '@tikir/core/tasks/takeStep';
-import { refusals } from '@tikir/core/text/catalogue';
 import type { Transaction } from '../../db/database';
+import { STATUSES } from '../../http/statuses';
 import type { Services } from '../../services';
 import type { Caller } from '../accounts/identify';
 import { runOnce, type ActionKey } from '../actions/runOnce';
@@ -58,7 +58,7 @@ async function act(
 
   const { step, refusal } = judgeAction(instance, group, action, demands);
   if (refusal)
-    throw new Refusal(refusal, { field: refusals[refusal].status === 400 ? 'note' : undefined });
+    throw new Refusal(refusal, { field: STATUSES[refusal] === 400 ? 'note' : undefined });
   if (!step) return { instance: asSeenBy(caller, instance) };
 
   const winner = step === 'beaten' ? group.find(({ state }) => state === 'done') : undefined;
