@@ -16,7 +16,7 @@ import { usePageLanguage } from './hooks/usePageLanguage';
 import { useAppDispatch, useAppSelector, useT } from './hooks/useStore';
 import { Navigation } from './navigation/Navigation';
 import type { Device } from './services/device/device';
-import { restore } from './store/copies';
+import { restore } from './store/copies/copies';
 import type { AppStore } from './store/createStore';
 import { COLUMN_WIDTH } from './theme/themes';
 import { themedStyles } from './theme/useTheme';

@@ -1,6 +1,6 @@
-import { api } from '@tikir/app/src/services/api/api';
 import type { Device } from '@tikir/app/src/services/device/device';
 import { systemAlerts as noAlerts } from '@tikir/app/src/services/device/systemAlerts.web';
+import { api } from '@tikir/app/src/store/api/api';
 import { createStore } from '@tikir/app/src/store/createStore';
 import { addMinutes } from '@tikir/core/calendar/instants';
 import { fakeProviders } from '../app/fakeProviders';

@@ -1,7 +1,7 @@
-import { restore, saveCopies } from '@tikir/app/src/store/copies';
+import { restore, saveCopies } from '@tikir/app/src/store/copies/copies';
+import { refreshEverything } from '@tikir/app/src/store/copies/refresh';
 import { enqueue } from '@tikir/app/src/store/queue/enqueue';
-import { refreshEverything } from '@tikir/app/src/store/refresh';
-import { selectAgenda, selectMembership } from '@tikir/app/src/store/selectors';
+import { selectAgenda, selectMembership } from '@tikir/app/src/store/state/selectors';
 import { afterEach, vi } from 'vitest';
 import { createTestDevice, putPhonesAway } from './device';
 

@@ -6,7 +6,7 @@ import type { Task } from '@tikir/core/contract/tasks';
 import { isAnswered, isDoneByColleague } from '@tikir/core/tasks/outcome';
 import { standingOf, type Standing } from '@tikir/core/tasks/standing';
 import { compareNames } from '@tikir/core/text/letters';
-import type { ShownInstance } from '../store/queue/overlay';
+import type { ShownInstance } from '../store/queue/overlayInstances';
 
 /** What a row needs of a task's definition. */
 export type TaskFacts = Pick<Task, 'id' | 'note' | 'noteRequired' | 'list' | 'position'>;

@@ -4,9 +4,9 @@ import { actionBy, type TaskAction } from '@tikir/core/tasks/outcome';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useWorkspace } from '../contexts/workspace';
 import { showFailure, showNotice } from '../services/notices';
-import { readNow } from '../store/clock';
-import { draftKey, draftTyped } from '../store/drafts';
 import { enqueue } from '../store/queue/enqueue';
+import { readNow } from '../store/state/clock';
+import { draftKey, draftTyped } from '../store/state/drafts';
 import { useAppDispatch, useT } from './useStore';
 
 export type Words = Pick<TaskAction, 'note' | 'value'>;

@@ -1,4 +1,4 @@
-import { draftTyped, draftUsed } from '../store/drafts';
+import { draftTyped, draftUsed } from '../store/state/drafts';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 export interface Draft {

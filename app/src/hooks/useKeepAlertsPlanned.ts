@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { selectClockErrorMin } from '../store/alerts/localAlert';
 import { registerForPush } from '../store/alerts/permission';
 import { replan } from '../store/alerts/replan';
-import { selectWaiting } from '../store/queue/slice';
-import { selectMemberships } from '../store/selectors';
+import { selectMemberships, selectWaiting } from '../store/state/selectors';
 import { useAppDispatch, useAppSelector, useT } from './useStore';
 
 /** Replans the phone's alerts after each refresh, tick and undo, and registers it for pushes. */

@@ -2,12 +2,12 @@ import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../contexts/device';
-import { api } from '../services/api/api';
+import { api } from '../store/api/api';
 import { catchUp } from '../store/catchUp';
-import { keepTime } from '../store/clock';
-import { saveCopies } from '../store/copies';
+import { saveCopies } from '../store/copies/copies';
+import { checkForNews } from '../store/copies/refresh';
 import { sendQueue } from '../store/queue/sendQueue';
-import { checkForNews } from '../store/refresh';
+import { keepTime } from '../store/state/clock';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const LONGEST_BACK_OFF_MS = 60_000;

@@ -1,9 +1,9 @@
 import type { Instance } from '@tikir/core/contract/instances';
 import { useWorkspace } from '../contexts/workspace';
-import { useMembersQuery } from '../services/api/members';
-import { useTasksQuery } from '../services/api/tasks';
-import { selectOverlay } from '../store/queue/overlay';
-import { selectAgenda } from '../store/selectors';
+import { useMembersQuery } from '../store/api/members';
+import { useTasksQuery } from '../store/api/tasks';
+import { selectOverlay } from '../store/queue/overlayInstances';
+import { selectAgenda } from '../store/state/selectors';
 import { personLines, teamLines, type TaskLine } from './taskLines';
 import { useMoment } from './useMoment';
 import { useAppSelector } from './useStore';

@@ -1,7 +1,7 @@
 import { instancesOn } from '@tikir/core/tasks/instancesOn';
 import { useMemo } from 'react';
-import { selectWithQueue } from '../store/queue/overlay';
-import { selectAgenda } from '../store/selectors';
+import { selectWithQueue } from '../store/queue/overlayInstances';
+import { selectAgenda } from '../store/state/selectors';
 import type { Loadable } from './loadable';
 import { personLines, type TaskLine } from './taskLines';
 import { useMoment } from './useMoment';

@@ -1,4 +1,4 @@
-import { selectOwnShift, type OwnShift } from '../store/shifts/overlay';
+import { selectOwnShift, type OwnShift } from '../store/queue/overlayShift';
 import { useAppSelector } from './useStore';
 
 /** The signed-in person's latest shift. It comes from the stored copy, so it needs no network. */

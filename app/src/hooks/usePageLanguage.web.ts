@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { selectLanguage } from '../store/selectors';
+import { selectLanguage } from '../store/state/selectors';
 import { useAppSelector } from './useStore';
 
 export function usePageLanguage(): void {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { api, EVERY_READ } from '../services/api/api';
+import { api, EVERY_READ } from '../store/api/api';
 import { catchUp } from '../store/catchUp';
 import { useTheme } from '../theme/useTheme';
 import { useAppDispatch } from './useStore';

@@ -1,7 +1,7 @@
 import type { Translate } from '@tikir/core/text/translate';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectTranslate } from '../store/selectors';
-import type { AppDispatch, RootState } from '../store/types';
+import { selectTranslate } from '../store/state/selectors';
+import type { AppDispatch, RootState } from '../store/state/types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,4 +1,4 @@
-import { refreshEverything } from '../store/refresh';
+import { refreshEverything } from '../store/copies/refresh';
 import type { Loadable } from './loadable';
 import { useAppDispatch, useAppSelector, useT } from './useStore';
 

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { Instant } from '@tikir/core/calendar/instants';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
-import { readNow } from '../store/clock';
+import { readNow } from '../store/state/clock';
 import { useAppDispatch } from './useStore';
 
 /** When the screen last came into view, or the app to the front. */

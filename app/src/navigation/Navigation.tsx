@@ -4,7 +4,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo, type ReactNode } from 'react';
 import { WorkspaceContext } from '../contexts/workspace';
 import { useAppSelector, useT } from '../hooks/useStore';
-import { selectMembership } from '../store/selectors';
+import { selectMembership } from '../store/state/selectors';
 import { navigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/useTheme';
 import { linking } from './linking';

@@ -1,10 +1,10 @@
+import { tellOfSignOuts } from './accounts/signOut';
 import { replan } from './alerts/replan';
-import { keepTime } from './clock';
-import { restore, saveCopies } from './copies';
+import { restore, saveCopies } from './copies/copies';
+import { refreshEverything } from './copies/refresh';
 import { sendQueue } from './queue/sendQueue';
-import { refreshEverything } from './refresh';
-import { tellOfSignOuts } from './signOut';
-import type { Thunk } from './types';
+import { keepTime } from './state/clock';
+import type { Thunk } from './state/types';
 
 /** All that is owed after time away: on launch, on coming to the front, and in the background task. */
 export function catchUp(): Thunk {

@@ -1,16 +1,18 @@
-import { configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
-import { api } from '../services/api/api';
-import { createClient } from '../services/api/callServer';
 import type { Device } from '../services/device/device';
-import { restored } from './copies';
+import { api } from './api/api';
+import { createClient } from './api/callServer';
+import { restored } from './copies/copies';
 import { createReactions } from './reactions';
-import { slices } from './slices';
-import type { AppDispatch, RootState, Tools } from './types';
+import { SLICES } from './state/slices';
+import type { AppDispatch, RootState, Tools } from './state/types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-const reducer: Reducer<RootState> = (state, action) =>
+const slices = combineSlices(api, ...SLICES);
+
+const reducer: Reducer<ReturnType<typeof slices>> = (state, action) =>
   restored.match(action) ? { ...slices(state, action), ...action.payload } : slices(state, action);
 
 export function createStore(device: Device): AppStore {

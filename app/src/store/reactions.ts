@@ -1,16 +1,16 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
-import { api, changeSaved, EVERY_READ, READS_OF_ACTIONS } from '../services/api/api';
-import { accessDoubted } from './account';
-import { saveCopies } from './copies';
+import { forgetSignIn } from './accounts/signIn';
+import { tellOfSignOuts } from './accounts/signOut';
+import { api, changeSaved, EVERY_READ, READS_OF_ACTIONS } from './api/api';
+import { saveCopies } from './copies/copies';
+import { refreshAccount, refreshOpenAgenda } from './copies/refresh';
 import { sendQueue } from './queue/sendQueue';
-import { actionConfirmed } from './queue/slice';
-import { refreshAccount, refreshOpenAgenda } from './refresh';
-import { selectWorkspaceId } from './selectors';
-import { signedOut } from './session';
-import { forgetSignIn } from './signIn';
-import { tellOfSignOuts } from './signOut';
-import { COPIED_SLICES } from './slices';
-import type { AppDispatch, RootState } from './types';
+import { accessDoubted } from './state/account';
+import { actionConfirmed } from './state/queue';
+import { selectWorkspaceId } from './state/selectors';
+import { signedOut } from './state/session';
+import { COPIED_SLICES } from './state/slices';
+import type { AppDispatch, RootState } from './state/types';
 
 /** What the store does by itself when its state changes. */
 export function createReactions(): Middleware {

@@ -3,8 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { showFailure } from '../../services/notices';
-import { restore } from '../../store/copies';
-import { forgetSignIn } from '../../store/signIn';
+import { forgetSignIn } from '../../store/accounts/signIn';
+import { restore } from '../../store/copies/copies';
 import { Button } from '../common/Button';
 import { CannotStart } from '../common/CannotStart';
 

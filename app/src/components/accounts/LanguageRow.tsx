@@ -2,10 +2,10 @@ import { LANGUAGES, type Language } from '@tikir/core/text/phrases';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
-import { useChangeAccountMutation } from '../../services/api/accounts';
 import { showFailure } from '../../services/notices';
-import { languageChosen } from '../../store/phone';
-import { selectLanguage } from '../../store/selectors';
+import { useChangeAccountMutation } from '../../store/api/accounts';
+import { languageChosen } from '../../store/state/phone';
+import { selectLanguage } from '../../store/state/selectors';
 import { MenuRow } from '../common/MenuRow';
 import { PickerSheet } from '../fields/PickerSheet';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
-import { passwordPutOff } from '../../store/account';
+import { passwordPutOff } from '../../store/state/account';
 import { Invitation } from '../common/Invitation';
 
 export function PasswordInvitation(): ReactNode {

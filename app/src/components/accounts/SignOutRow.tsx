@@ -1,8 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
-import { selectWaiting } from '../../store/queue/slice';
-import { signOut } from '../../store/signOut';
+import { signOut } from '../../store/accounts/signOut';
+import { selectWaiting } from '../../store/state/selectors';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { MenuRow } from '../common/MenuRow';
 

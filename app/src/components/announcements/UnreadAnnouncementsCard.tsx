@@ -3,7 +3,7 @@ import { tidyLine } from '@tikir/core/text/tidy';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { useUnreadAnnouncementsQuery } from '../../services/api/announcements';
+import { useUnreadAnnouncementsQuery } from '../../store/api/announcements';
 import { LinkCard } from '../common/LinkCard';
 
 /** One line for the newest unread announcement, however many there are. */

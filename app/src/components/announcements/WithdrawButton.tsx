@@ -2,7 +2,7 @@ import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import { useState, type ReactNode } from 'react';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useT } from '../../hooks/useStore';
-import { useWithdrawAnnouncementMutation } from '../../services/api/announcements';
+import { useWithdrawAnnouncementMutation } from '../../store/api/announcements';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { selectMemberships } from '../../store/selectors';
+import { selectMemberships } from '../../store/state/selectors';
 import { MenuGroup } from '../common/MenuGroup';
 import { MenuRow } from '../common/MenuRow';
 

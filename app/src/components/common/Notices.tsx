@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAppSelector } from '../../hooks/useStore';
 import { hideNotice, type Notice } from '../../services/notices';
-import { selectRefused } from '../../store/queue/slice';
+import { selectRefused } from '../../store/state/selectors';
 import { COLUMN_WIDTH, darkTheme, GUTTER, lightTheme, RADIUS } from '../../theme/themes';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { Button } from './Button';

@@ -5,9 +5,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { useCopyTasksMutation } from '../../services/api/tasks';
 import { showFailure, showNotice } from '../../services/notices';
-import { selectMemberships } from '../../store/selectors';
+import { useCopyTasksMutation } from '../../store/api/tasks';
+import { selectMemberships } from '../../store/state/selectors';
 import { Button } from '../common/Button';
 import { PickerSheet } from '../fields/PickerSheet';
 

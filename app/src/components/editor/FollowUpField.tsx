@@ -5,7 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { useTelegramStatusQuery } from '../../services/api/telegram';
+import { useTelegramStatusQuery } from '../../store/api/telegram';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Column } from '../common/Layout';

@@ -3,7 +3,7 @@ import { shortWeekdayName, weekdayName } from '@tikir/core/text/format';
 import { useState, type ReactNode } from 'react';
 import type { Binding, SchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useTasksQuery } from '../../services/api/tasks';
+import { useTasksQuery } from '../../store/api/tasks';
 import { Chip } from '../common/Chip';
 import { Chips } from '../common/Chips';
 import { FoldButton } from '../common/FoldButton';

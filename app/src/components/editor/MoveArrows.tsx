@@ -3,8 +3,8 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { useReorderTasksMutation } from '../../services/api/tasks';
 import { showFailure } from '../../services/notices';
+import { useReorderTasksMutation } from '../../store/api/tasks';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Layout';
 

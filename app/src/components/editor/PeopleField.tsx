@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import type { FormFields } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useMembersQuery } from '../../services/api/members';
+import { useMembersQuery } from '../../store/api/members';
 import { Chip } from '../common/Chip';
 import { Chips } from '../common/Chips';
 import { Field } from '../fields/Field';

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useLive } from '../../hooks/useLive';
 import { useT } from '../../hooks/useStore';
-import { useReachQuery } from '../../services/api/reminders';
+import { useReachQuery } from '../../store/api/reminders';
 import { Banner } from '../common/Banner';
 import { namesOf } from './assignees';
 

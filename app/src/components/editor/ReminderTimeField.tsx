@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useTasksQuery } from '../../services/api/tasks';
+import { useTasksQuery } from '../../store/api/tasks';
 import { ChoiceChips } from '../fields/ChoiceField';
 import { DateTimeBox } from '../fields/DateTimeBox';
 import { Field } from '../fields/Field';

@@ -6,7 +6,7 @@ import { useContext, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { WorkspaceContext } from '../../contexts/workspace';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { selectLanguage } from '../../store/selectors';
+import { selectLanguage } from '../../store/state/selectors';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import type { DateTimeProps } from './dateTimeProps';

@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { useClientDaysInfiniteQuery } from '../../services/api/summary';
+import { useClientDaysInfiniteQuery } from '../../store/api/summary';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Caption } from '../common/Caption';

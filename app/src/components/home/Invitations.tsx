@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../hooks/useStore';
-import { useTelegramStatusQuery } from '../../services/api/telegram';
 import { hasExactAlarmSwitch } from '../../services/device/exactAlarms';
-import { selectAgenda } from '../../store/selectors';
+import { useTelegramStatusQuery } from '../../store/api/telegram';
+import { selectAgenda } from '../../store/state/selectors';
 import { PasswordInvitation } from '../accounts/PasswordInvitation';
 import { AlertsInvitation } from '../reminders/AlertsInvitation';
 import { ExactAlarmsInvitation } from '../reminders/ExactAlarmsInvitation';

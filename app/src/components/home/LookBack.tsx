@@ -6,7 +6,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { useUnseenNotesQuery } from '../../services/api/notes';
+import { useUnseenNotesQuery } from '../../store/api/notes';
 import { Chip } from '../common/Chip';
 import { Chips } from '../common/Chips';
 

@@ -5,7 +5,7 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { usePendingLeaveQuery } from '../../services/api/leave';
+import { usePendingLeaveQuery } from '../../store/api/leave';
 import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
 import { LinkCard } from '../common/LinkCard';

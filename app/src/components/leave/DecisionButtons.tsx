@@ -4,8 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { useApproveLeaveMutation } from '../../services/api/leave';
 import { showFailure } from '../../services/notices';
+import { useApproveLeaveMutation } from '../../store/api/leave';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useDeclineLeaveMutation, useTakeLeaveBackMutation } from '../../services/api/leave';
+import { useDeclineLeaveMutation, useTakeLeaveBackMutation } from '../../store/api/leave';
 import { Caption } from '../common/Caption';
 import { DateTimeField } from '../fields/DateTimeField';
 import { TextField } from '../fields/TextField';

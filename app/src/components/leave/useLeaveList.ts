@@ -2,7 +2,7 @@ import type { Leave, LeaveQuery } from '@tikir/core/contract/leave';
 import type { Loadable } from '../../hooks/loadable';
 import { useLive } from '../../hooks/useLive';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
-import { useLeaveInfiniteQuery } from '../../services/api/leave';
+import { useLeaveInfiniteQuery } from '../../store/api/leave';
 
 interface LeaveList extends Loadable<Leave[]> {
   /** Missing once the last page has come. */

@@ -7,7 +7,7 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useChangeTasksMutation } from '../../services/api/tasks';
+import { useChangeTasksMutation } from '../../store/api/tasks';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Caption } from '../common/Caption';

@@ -4,7 +4,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { useUnseenNotesQuery } from '../../services/api/notes';
+import { useUnseenNotesQuery } from '../../store/api/notes';
 import { LinkCard } from '../common/LinkCard';
 
 /** Colleagues' notes on shared tasks from the last 24 hours, until they have been seen. */

@@ -3,7 +3,7 @@ import type { Note, NotesQuery } from '@tikir/core/contract/notes';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { useMarkNotesSeenMutation, useNotesInfiniteQuery } from '../../services/api/notes';
+import { useMarkNotesSeenMutation, useNotesInfiniteQuery } from '../../store/api/notes';
 import { EmptyState } from '../common/EmptyState';
 import { Waiting } from '../common/Waiting';
 import { ListScreen, type ListFrameProps } from '../frames/ListScreen';

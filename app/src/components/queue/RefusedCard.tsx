@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
 import { showFailure } from '../../services/notices';
+import { retryAction } from '../../store/queue/enqueue';
 import {
   describeAction,
   describeRefusal,
   isTaskAction,
   type QueuedAction,
-} from '../../store/queue/actions';
-import { retryAction } from '../../store/queue/enqueue';
-import { dropAction } from '../../store/queue/storedQueue';
+} from '../../store/state/queuedActions';
+import { dropAction } from '../../store/storage/storedQueue';
 import { Button } from '../common/Button';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';

@@ -1,8 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
-import { alertsPutOff } from '../../store/account';
 import { askForAlerts } from '../../store/alerts/permission';
+import { alertsPutOff } from '../../store/state/account';
 import { Invitation } from '../common/Invitation';
 
 /** Says why, before the system asks. A manager with no reminders has only the summary to ring for. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { useSetPushMutation } from '../../services/api/reminders';
 import { showFailure } from '../../services/notices';
+import { useSetPushMutation } from '../../store/api/reminders';
 import { Card } from '../common/Card';
 import { SwitchField } from '../fields/SwitchField';
 

@@ -2,7 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { openExactAlarmSwitch } from '../../services/device/exactAlarms';
-import { exactAlarmsOffered } from '../../store/phone';
+import { exactAlarmsOffered } from '../../store/state/phone';
 import { Invitation } from '../common/Invitation';
 
 export function ExactAlarmsInvitation(): ReactNode {

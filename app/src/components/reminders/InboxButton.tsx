@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
 import { useT } from '../../hooks/useStore';
-import { useUnreadQuery } from '../../services/api/inbox';
+import { useUnreadQuery } from '../../store/api/inbox';
 import { IconButton } from '../common/IconButton';
 
 export function InboxButton(): ReactNode {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
-import { telegramPutOff } from '../../store/account';
+import { telegramPutOff } from '../../store/state/account';
 import { Invitation } from '../common/Invitation';
 
 /** Offered once. It stays under More for whoever says "Not now". */

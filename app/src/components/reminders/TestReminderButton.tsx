@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useDevice } from '../../contexts/device';
 import { useWorkspace } from '../../contexts/workspace';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { useSendTestReminderMutation } from '../../services/api/reminders';
 import { showFailure, showNotice } from '../../services/notices';
 import { ringsItself } from '../../store/alerts/replan';
+import { useSendTestReminderMutation } from '../../store/api/reminders';
 import { Button } from '../common/Button';
 
 /** Tries every way that a real reminder would take. */

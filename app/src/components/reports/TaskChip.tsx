@@ -4,7 +4,7 @@ import { foldCase } from '@tikir/core/text/letters';
 import type { ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useTasksQuery } from '../../services/api/tasks';
+import { useTasksQuery } from '../../store/api/tasks';
 import { PickerChip } from '../fields/PickerField';
 
 export type TaskChoice = Pick<TaskReportQuery, 'taskDefId' | 'list'>;

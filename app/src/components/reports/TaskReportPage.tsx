@@ -4,7 +4,7 @@ import { taskOverview } from '@tikir/core/reports/taskOverview';
 import type { ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useTaskReportQuery } from '../../services/api/reports';
+import { useTaskReportQuery } from '../../store/api/reports';
 import { Waiting } from '../common/Waiting';
 import { OutcomesChart } from './OutcomesChart';
 import type { ReportChoice } from './ReportFilters';

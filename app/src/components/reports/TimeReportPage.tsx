@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useTimeReportQuery } from '../../services/api/reports';
+import { useTimeReportQuery } from '../../store/api/reports';
 import { HoursChart } from './HoursChart';
 import type { ReportChoice } from './ReportFilters';
 import { ReportPage, type ReportContent } from './ReportPage';

@@ -4,7 +4,7 @@ import { formatDayWithWeekday } from '@tikir/core/text/format';
 import type { ReactElement } from 'react';
 import type { Loadable } from '../../hooks/loadable';
 import { useT } from '../../hooks/useStore';
-import { useTaskLogInfiniteQuery } from '../../services/api/reports';
+import { useTaskLogInfiniteQuery } from '../../store/api/reports';
 import { Text } from '../common/Text';
 import { Waiting } from '../common/Waiting';
 import { TaskLineCard } from './TaskLineCard';

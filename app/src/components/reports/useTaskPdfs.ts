@@ -7,7 +7,7 @@ import { logDocument, taskDocument } from '@tikir/core/reports/taskDocument';
 import { chosenName, countAll } from '@tikir/core/reports/taskOverview';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { useTaskLogForPdfMutation, useTaskReportForPdfMutation } from '../../services/api/reports';
+import { useTaskLogForPdfMutation, useTaskReportForPdfMutation } from '../../store/api/reports';
 
 /** Each takes the figures on the screen, by which too long a PDF is refused at once, and reads its own afresh. */
 interface TaskPdfs {

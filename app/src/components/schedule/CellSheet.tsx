@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useClearCellMutation, useFillCellMutation } from '../../services/api/schedule';
+import { useClearCellMutation, useFillCellMutation } from '../../store/api/schedule';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';

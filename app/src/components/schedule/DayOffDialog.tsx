@@ -2,7 +2,7 @@ import type { Day } from '@tikir/core/calendar/days';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { useGiveDayOffMutation } from '../../services/api/schedule';
+import { useGiveDayOffMutation } from '../../store/api/schedule';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
 export function DayOffDialog({ date, onClose }: { date: Day; onClose: () => void }): ReactNode {

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useDevice } from '../../contexts/device';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { useCopyLastWeekMutation, useLazyScheduleQuery } from '../../services/api/schedule';
 import { showFailure, showNotice } from '../../services/notices';
+import { useCopyLastWeekMutation, useLazyScheduleQuery } from '../../store/api/schedule';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
 

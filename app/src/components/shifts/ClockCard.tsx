@@ -7,7 +7,7 @@ import { useOwnShift } from '../../hooks/useOwnShift';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
 import { useTapClock } from '../../hooks/useTapClock';
 import { useWhen } from '../../hooks/useWhen';
-import { readNow } from '../../store/clock';
+import { readNow } from '../../store/state/clock';
 import { FinishSheet } from './FinishSheet';
 import { ForgottenShiftCard } from './ForgottenShiftCard';
 import { RunningClock } from './RunningClock';

@@ -5,7 +5,7 @@ import { timerSeconds } from '@tikir/core/shifts/times';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch } from '../../hooks/useStore';
-import { readNow } from '../../store/clock';
+import { readNow } from '../../store/state/clock';
 import { Text } from '../common/Text';
 
 // Several times a second, so that no second is skipped. It renders only when one has passed.

@@ -6,7 +6,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactNode } from 'react';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
-import { useShiftsToReviewQuery } from '../../services/api/shifts';
+import { useShiftsToReviewQuery } from '../../store/api/shifts';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';

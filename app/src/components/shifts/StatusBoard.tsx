@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useLive } from '../../hooks/useLive';
 import { useT } from '../../hooks/useStore';
-import { useBoardGroupsQuery } from '../../services/api/shifts';
+import { useBoardGroupsQuery } from '../../store/api/shifts';
 import { Button } from '../common/Button';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';

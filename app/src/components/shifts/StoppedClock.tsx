@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useAppSelector, useT } from '../../hooks/useStore';
 import { useTapClock } from '../../hooks/useTapClock';
-import { selectOwnCells, type OwnShift, type TappedShift } from '../../store/shifts/overlay';
+import { selectOwnCells, type OwnShift, type TappedShift } from '../../store/queue/overlayShift';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ClockButton } from './ClockButton';

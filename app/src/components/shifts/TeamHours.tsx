@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useDayRange } from '../../hooks/useDayRange';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
-import { useTimeReportQuery } from '../../services/api/reports';
+import { useTimeReportQuery } from '../../store/api/reports';
 import { EmptyState } from '../common/EmptyState';
 import { NoMatches } from '../common/NoMatches';
 import { Waiting } from '../common/Waiting';

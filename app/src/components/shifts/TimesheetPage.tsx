@@ -8,7 +8,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useDayRange } from '../../hooks/useDayRange';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
-import { useTimesheetQuery } from '../../services/api/reports';
+import { useTimesheetQuery } from '../../store/api/reports';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { Text } from '../common/Text';

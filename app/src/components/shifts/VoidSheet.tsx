@@ -2,7 +2,7 @@ import { voidingSchema } from '@tikir/core/contract/shifts';
 import type { ReactNode } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useVoidShiftMutation } from '../../services/api/shifts';
+import { useVoidShiftMutation } from '../../store/api/shifts';
 import { Text } from '../common/Text';
 import { TextField } from '../fields/TextField';
 import { FormSheet } from '../frames/FormSheet';

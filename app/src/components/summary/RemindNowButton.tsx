@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { useReachQuery, useRemindNowMutation } from '../../services/api/reminders';
 import { showFailure, showNotice } from '../../services/notices';
+import { useReachQuery, useRemindNowMutation } from '../../store/api/reminders';
 import { Button } from '../common/Button';
 
 export function RemindNowButton({

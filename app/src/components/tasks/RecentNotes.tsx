@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useAppSelector, useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
-import { selectAgenda } from '../../store/selectors';
+import { selectAgenda } from '../../store/state/selectors';
 import { Chip } from '../common/Chip';
 import { ChipLine } from '../common/Chips';
 import { Column } from '../common/Layout';

@@ -16,8 +16,8 @@ import { NO_WORDS, useActOnTask, type Words } from '../../hooks/useActOnTask';
 import { useDraft, type Draft } from '../../hooks/useDraft';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useAppDispatch, useT } from '../../hooks/useStore';
-import { readNow } from '../../store/clock';
-import { draftKey, draftTyped } from '../../store/drafts';
+import { readNow } from '../../store/state/clock';
+import { draftKey, draftTyped } from '../../store/state/drafts';
 import type { Option } from '../fields/ChoiceField';
 import { choicesFor } from './sheetChoices';
 

@@ -3,8 +3,8 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
-import { useChangeMemberMutation } from '../../services/api/members';
 import { showFailure } from '../../services/notices';
+import { useChangeMemberMutation } from '../../store/api/members';
 import { Button } from '../common/Button';
 import { DeactivateDialog } from './DeactivateDialog';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useMembersQuery } from '../../services/api/members';
+import { useMembersQuery } from '../../store/api/members';
 import { PickerChip } from '../fields/PickerField';
 
 /** A manager's filter: everyone (null), or one person's member id. */

@@ -8,7 +8,7 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useLinesOf } from '../../hooks/useLinesOf';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
-import { useWholeTaskLogQuery } from '../../services/api/reports';
+import { useWholeTaskLogQuery } from '../../store/api/reports';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { NoteList } from '../notes/NoteList';

@@ -1,6 +1,6 @@
 import type { Member } from '@tikir/core/contract/members';
 import type { ReactNode } from 'react';
-import { useMembersQuery } from '../../services/api/members';
+import { useMembersQuery } from '../../store/api/members';
 import { Gone } from '../common/Gone';
 import { Loaded } from '../common/Loaded';
 

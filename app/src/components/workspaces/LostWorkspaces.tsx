@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useWordsFor } from '../../hooks/useWordsFor';
-import { lossRead } from '../../store/account';
-import type { LostWorkspace } from '../../store/lostWorkspaces';
+import { lossRead } from '../../store/state/account';
+import type { LostWorkspace } from '../../store/state/lostWorkspaces';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { selectMayCreateWorkspace } from '../../store/account';
+import { selectMayCreateWorkspace } from '../../store/state/account';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { WorkspaceCards } from './WorkspaceCards';

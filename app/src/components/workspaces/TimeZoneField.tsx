@@ -6,7 +6,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, type ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { selectLanguage } from '../../store/selectors';
+import { selectLanguage } from '../../store/state/selectors';
 import type { Option } from '../fields/ChoiceField';
 import { PickerField } from '../fields/PickerField';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectMemberships } from '../../store/selectors';
+import { selectMemberships } from '../../store/state/selectors';
 import { LARGEST_HEADER_TEXT } from '../../theme/themes';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';

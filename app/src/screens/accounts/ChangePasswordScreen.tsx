@@ -6,7 +6,7 @@ import { FormScreen } from '../../components/frames/FormScreen';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useChangePasswordMutation } from '../../services/api/accounts';
+import { useChangePasswordMutation } from '../../store/api/accounts';
 
 export function ChangePasswordScreen(): ReactNode {
   const t = useT();

@@ -7,9 +7,9 @@ import { Waiting } from '../../components/common/Waiting';
 import { Screen } from '../../components/frames/Screen';
 import { ManagedAlone } from '../../components/workspaces/ManagedAlone';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
-import { useManagedAloneQuery } from '../../services/api/workspaces';
-import { selectMemberships } from '../../store/selectors';
-import { deleteAccount } from '../../store/signIn';
+import { deleteAccount } from '../../store/accounts/signIn';
+import { useManagedAloneQuery } from '../../store/api/workspaces';
+import { selectMemberships } from '../../store/state/selectors';
 
 /** Asks before deleting an account, or says which workspaces must first be handed over. */
 export function DeleteAccountScreen(): ReactNode {

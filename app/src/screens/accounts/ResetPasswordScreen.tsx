@@ -10,7 +10,7 @@ import { suggestPassword } from '../../components/team/suggestPassword';
 import { WithMember } from '../../components/team/WithMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useChangeMemberMutation } from '../../services/api/members';
+import { useChangeMemberMutation } from '../../store/api/members';
 
 function ResetForm({ member }: { member: Member }): ReactNode {
   const t = useT();

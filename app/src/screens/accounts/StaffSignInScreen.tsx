@@ -17,8 +17,8 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useWordsFor } from '../../hooks/useWordsFor';
 import { signInPath, type SignInParams } from '../../links/signInLink';
-import type { CallError } from '../../services/api/callServer';
-import { signInAsStaff } from '../../store/signIn';
+import { signInAsStaff } from '../../store/accounts/signIn';
+import type { CallError } from '../../store/api/callServer';
 
 function SignInForm({ params }: { params: SignInParams }): ReactNode {
   const t = useWordsFor({ forClients: params.for === 'clients' });

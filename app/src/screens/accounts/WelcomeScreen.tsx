@@ -14,8 +14,8 @@ import { Text } from '../../components/common/Text';
 import { useOpenPrivacyPolicy } from '../../hooks/useOpenPrivacyPolicy';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
 import { useWordsFor } from '../../hooks/useWordsFor';
-import { languageChosen } from '../../store/phone';
-import { selectLanguage } from '../../store/selectors';
+import { languageChosen } from '../../store/state/phone';
+import { selectLanguage } from '../../store/state/selectors';
 import { GUTTER } from '../../theme/themes';
 
 export function WelcomeScreen(): ReactNode {

@@ -18,7 +18,7 @@ import {
   useAnnouncementQuery,
   useMarkAnnouncementReadMutation,
   useUnreadAnnouncementsQuery,
-} from '../../services/api/announcements';
+} from '../../store/api/announcements';
 
 export function AnnouncementScreen({ id }: { id: string }): ReactNode {
   const t = useT();

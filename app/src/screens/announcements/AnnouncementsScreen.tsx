@@ -11,7 +11,7 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useLive } from '../../hooks/useLive';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
-import { useAnnouncementsInfiniteQuery } from '../../services/api/announcements';
+import { useAnnouncementsInfiniteQuery } from '../../store/api/announcements';
 
 export function AnnouncementsScreen(): ReactNode {
   const t = useT();

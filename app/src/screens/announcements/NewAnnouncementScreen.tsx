@@ -8,7 +8,7 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { usePostAnnouncementMutation } from '../../services/api/announcements';
+import { usePostAnnouncementMutation } from '../../store/api/announcements';
 
 export function NewAnnouncementScreen(): ReactNode {
   const t = useT();

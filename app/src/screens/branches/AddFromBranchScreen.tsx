@@ -10,7 +10,7 @@ import { Waiting } from '../../components/common/Waiting';
 import { SearchBox } from '../../components/fields/SearchBox';
 import { ListScreen } from '../../components/frames/ListScreen';
 import { useT } from '../../hooks/useStore';
-import { useBranchPeopleQuery } from '../../services/api/branches';
+import { useBranchPeopleQuery } from '../../store/api/branches';
 
 export function AddFromBranchScreen(): ReactNode {
   const t = useT();

@@ -15,7 +15,7 @@ import { TaskList } from '../../components/tasks/TaskList';
 import { useWorkspace } from '../../contexts/workspace';
 import { useOwnLines } from '../../hooks/useOwnLines';
 import { useT } from '../../hooks/useStore';
-import { useOverviewQuery } from '../../services/api/summary';
+import { useOverviewQuery } from '../../store/api/summary';
 
 /** Answers "what needs me?" */
 export function ManagerHomeScreen(): ReactNode {

@@ -17,7 +17,7 @@ import { MemberCaption } from '../../components/team/MemberCaption';
 import { useWorkspace } from '../../contexts/workspace';
 import { useLive } from '../../hooks/useLive';
 import { useT } from '../../hooks/useStore';
-import { useTelegramStatusQuery } from '../../services/api/telegram';
+import { useTelegramStatusQuery } from '../../store/api/telegram';
 
 export function MoreScreen(): ReactNode {
   const t = useT();

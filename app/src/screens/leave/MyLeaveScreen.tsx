@@ -12,7 +12,7 @@ import { LeaveCard } from '../../components/leave/LeaveCard';
 import { useLeaveList } from '../../components/leave/useLeaveList';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { useCancelLeaveMutation } from '../../services/api/leave';
+import { useCancelLeaveMutation } from '../../store/api/leave';
 
 export function MyLeaveScreen(): ReactNode {
   const t = useT();

@@ -6,7 +6,7 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useRequestLeaveMutation } from '../../services/api/leave';
+import { useRequestLeaveMutation } from '../../store/api/leave';
 
 export function NewLeaveScreen(): ReactNode {
   const t = useT();

@@ -10,8 +10,8 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useRequestLeaveMutation } from '../../services/api/leave';
-import { useMembersQuery } from '../../services/api/members';
+import { useRequestLeaveMutation } from '../../store/api/leave';
+import { useMembersQuery } from '../../store/api/members';
 
 const recordSchema = newLeaveSchema.safeExtend({ memberId: chosenPersonSchema });
 

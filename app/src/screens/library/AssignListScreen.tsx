@@ -3,8 +3,8 @@ import { Gone } from '../../components/common/Gone';
 import { Waiting } from '../../components/common/Waiting';
 import { AssignListForm } from '../../components/library/AssignListForm';
 import { allOf } from '../../hooks/loadable';
-import { useMembersQuery } from '../../services/api/members';
-import { useTasksQuery } from '../../services/api/tasks';
+import { useMembersQuery } from '../../store/api/members';
+import { useTasksQuery } from '../../store/api/tasks';
 
 export function AssignListScreen({ ids = '' }: { ids?: string }): ReactNode {
   const tasksQuery = useTasksQuery();

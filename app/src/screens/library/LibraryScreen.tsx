@@ -8,8 +8,8 @@ import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/frames/Screen';
 import { pictureOf } from '../../components/library/pictures';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { useTemplatesQuery } from '../../services/api/library';
-import { selectLanguage } from '../../store/selectors';
+import { useTemplatesQuery } from '../../store/api/library';
+import { selectLanguage } from '../../store/state/selectors';
 
 export function LibraryScreen(): ReactNode {
   const t = useT();

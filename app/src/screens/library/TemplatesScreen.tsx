@@ -10,8 +10,8 @@ import { pictureOf } from '../../components/library/pictures';
 import { TemplateActions } from '../../components/library/TemplateActions';
 import { TemplatePreview } from '../../components/library/TemplatePreview';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { useTemplatesQuery } from '../../services/api/library';
-import { selectLanguage } from '../../store/selectors';
+import { useTemplatesQuery } from '../../store/api/library';
+import { selectLanguage } from '../../store/state/selectors';
 
 /** A business type's lists, previewed one at a time. */
 export function TemplatesScreen({ businessType }: { businessType: string }): ReactNode {

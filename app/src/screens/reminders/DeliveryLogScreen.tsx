@@ -12,7 +12,7 @@ import { PersonChip } from '../../components/team/PersonChip';
 import { useWorkspace } from '../../contexts/workspace';
 import { useLive } from '../../hooks/useLive';
 import { useT } from '../../hooks/useStore';
-import { useDeliveryLogQuery } from '../../services/api/reminders';
+import { useDeliveryLogQuery } from '../../store/api/reminders';
 
 export function DeliveryLogScreen(): ReactNode {
   const t = useT();

@@ -7,8 +7,8 @@ import { MessageCard } from '../../components/reminders/MessageCard';
 import { useNoteSheet } from '../../components/tasks/useNoteSheet';
 import { useLinesOf } from '../../hooks/useLinesOf';
 import { useAppDispatch, useT } from '../../hooks/useStore';
-import { useInboxInfiniteQuery, useMarkReadMutation } from '../../services/api/inbox';
-import { readNow } from '../../store/clock';
+import { useInboxInfiniteQuery, useMarkReadMutation } from '../../store/api/inbox';
+import { readNow } from '../../store/state/clock';
 
 export function InboxScreen(): ReactNode {
   const t = useT();

@@ -22,7 +22,7 @@ import { ProblemCard, UnownedCard } from '../../components/summary/AttentionCard
 import { RemindNowButton } from '../../components/summary/RemindNowButton';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
-import { useSummaryQuery } from '../../services/api/summary';
+import { useSummaryQuery } from '../../store/api/summary';
 import { TOUCH_SIZE } from '../../theme/themes';
 
 function LateCard({ task }: { task: LateTask }): ReactNode {

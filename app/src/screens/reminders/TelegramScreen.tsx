@@ -8,12 +8,12 @@ import { Screen } from '../../components/frames/Screen';
 import { TelegramLinkCard } from '../../components/reminders/TelegramLinkCard';
 import { useLive } from '../../hooks/useLive';
 import { useAppSelector, useT } from '../../hooks/useStore';
+import { showFailure } from '../../services/notices';
 import {
   useCreateTelegramLinkMutation,
   useTelegramStatusQuery,
   useUnlinkTelegramMutation,
-} from '../../services/api/telegram';
-import { showFailure } from '../../services/notices';
+} from '../../store/api/telegram';
 
 const WATCH_MS = 2000;
 const TONES = {

@@ -17,7 +17,7 @@ import { useTaskPdfs } from '../../components/reports/useTaskPdfs';
 import { allOf } from '../../hooks/loadable';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
-import { useTaskReportQuery } from '../../services/api/reports';
+import { useTaskReportQuery } from '../../store/api/reports';
 
 /** The lines behind one figure of the task report. */
 export function ReportLinesScreen(params: TaskLogQuery): ReactNode {

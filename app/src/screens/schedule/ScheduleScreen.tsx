@@ -10,8 +10,8 @@ import { OwnWeek } from '../../components/schedule/OwnWeek';
 import { TeamWeek } from '../../components/schedule/TeamWeek';
 import { useWorkspace } from '../../contexts/workspace';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { useScheduleQuery } from '../../services/api/schedule';
-import { selectOwnCells } from '../../store/shifts/overlay';
+import { useScheduleQuery } from '../../store/api/schedule';
+import { selectOwnCells } from '../../store/queue/overlayShift';
 
 export function ScheduleScreen(): ReactNode {
   const t = useT();

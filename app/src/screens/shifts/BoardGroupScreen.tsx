@@ -13,7 +13,7 @@ import { BoardRow } from '../../components/shifts/BoardRow';
 import { STATUS_LOOKS } from '../../components/shifts/statusLooks';
 import { useLive } from '../../hooks/useLive';
 import { useT } from '../../hooks/useStore';
-import { useBoardQuery } from '../../services/api/shifts';
+import { useBoardQuery } from '../../store/api/shifts';
 
 /** Everyone in a group that is too long for Home. */
 export function BoardGroupScreen({ status }: { status: BoardStatus }): ReactNode {

@@ -8,7 +8,7 @@ import { FormScreen } from '../../components/frames/FormScreen';
 import { ShiftFields } from '../../components/shifts/ShiftFields';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useCorrectShiftMutation, useShiftQuery } from '../../services/api/shifts';
+import { useCorrectShiftMutation, useShiftQuery } from '../../store/api/shifts';
 
 function CorrectionForm({ shift }: { shift: NamedShift }): ReactNode {
   const closeSaved = useCloseSaved();

@@ -9,8 +9,8 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useMembersQuery } from '../../services/api/members';
-import { useAddShiftMutation } from '../../services/api/shifts';
+import { useMembersQuery } from '../../store/api/members';
+import { useAddShiftMutation } from '../../store/api/shifts';
 
 function NewShiftForm({ members, memberId }: { members: Member[]; memberId: string }): ReactNode {
   const t = useT();

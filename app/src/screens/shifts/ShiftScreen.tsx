@@ -15,8 +15,8 @@ import { VoidSheet } from '../../components/shifts/VoidSheet';
 import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useT } from '../../hooks/useStore';
-import { useConfirmShiftMutation, useShiftQuery } from '../../services/api/shifts';
 import { showFailure } from '../../services/notices';
+import { useConfirmShiftMutation, useShiftQuery } from '../../store/api/shifts';
 
 function ManagerActions({ shift }: { shift: Shift }): ReactNode {
   const { id, needsReview, clockOut, endUnknown } = shift;

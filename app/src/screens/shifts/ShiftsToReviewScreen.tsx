@@ -12,7 +12,7 @@ import { Text } from '../../components/common/Text';
 import { Waiting } from '../../components/common/Waiting';
 import { ListScreen } from '../../components/frames/ListScreen';
 import { useT } from '../../hooks/useStore';
-import { useShiftsToReviewQuery } from '../../services/api/shifts';
+import { useShiftsToReviewQuery } from '../../store/api/shifts';
 
 export function ShiftsToReviewScreen(): ReactNode {
   const t = useT();

@@ -18,8 +18,8 @@ import { ListScreen } from '../../components/frames/ListScreen';
 import { FirstTask } from '../../components/tasks/FirstTask';
 import { allOf } from '../../hooks/loadable';
 import { useT } from '../../hooks/useStore';
-import { useMembersQuery } from '../../services/api/members';
-import { useTasksQuery } from '../../services/api/tasks';
+import { useMembersQuery } from '../../store/api/members';
+import { useTasksQuery } from '../../store/api/tasks';
 
 /** A list's heading when it has no `task`, else one of the list's rows. */
 interface Entry {

@@ -16,7 +16,7 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useChangeTasksMutation, useTasksQuery } from '../../services/api/tasks';
+import { useChangeTasksMutation, useTasksQuery } from '../../store/api/tasks';
 
 /** The value that all of them have, or undefined where they differ. */
 function inCommon<Value>(values: Value[]): Value | undefined {

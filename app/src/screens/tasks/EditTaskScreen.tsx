@@ -14,11 +14,7 @@ import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useLeaveTask } from '../../hooks/useLeaveTask';
 import type { Saving } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import {
-  useChangeTaskMutation,
-  useDeleteTaskMutation,
-  useTasksQuery,
-} from '../../services/api/tasks';
+import { useChangeTaskMutation, useDeleteTaskMutation, useTasksQuery } from '../../store/api/tasks';
 
 export function EditTaskScreen({ id }: { id: string }): ReactNode {
   const t = useT();

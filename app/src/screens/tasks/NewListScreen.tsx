@@ -19,7 +19,7 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useAddTasksMutation } from '../../services/api/tasks';
+import { useAddTasksMutation } from '../../store/api/tasks';
 
 const titlesSchema = z
   .string()

@@ -6,10 +6,10 @@ import { TaskForm } from '../../components/editor/TaskForm';
 import { allOf } from '../../hooks/loadable';
 import { useLeaveTask } from '../../hooks/useLeaveTask';
 import { useT } from '../../hooks/useStore';
-import type { Creation } from '../../services/api/api';
-import { useMembersQuery } from '../../services/api/members';
-import { useAddTasksMutation, useTasksQuery } from '../../services/api/tasks';
 import { showNotice } from '../../services/notices';
+import type { Creation } from '../../store/api/api';
+import { useMembersQuery } from '../../store/api/members';
+import { useAddTasksMutation, useTasksQuery } from '../../store/api/tasks';
 
 export function NewTaskScreen({
   copyOf,

@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ListScreen } from '../../components/frames/ListScreen';
 import { RefusedCard } from '../../components/queue/RefusedCard';
 import { useAppSelector, useT } from '../../hooks/useStore';
-import { selectRefused } from '../../store/queue/slice';
+import { selectRefused } from '../../store/state/selectors';
 
 export function NotSentScreen(): ReactNode {
   const t = useT();

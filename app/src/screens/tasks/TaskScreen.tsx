@@ -23,7 +23,7 @@ import {
   useInstanceQuery,
   useInstancesQuery,
   useMarkOpenedMutation,
-} from '../../services/api/instances';
+} from '../../store/api/instances';
 
 const CHART_DAYS = { daily: 30, weekly: 180, monthly: 365, once: 0 };
 

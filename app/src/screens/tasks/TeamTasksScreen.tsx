@@ -17,8 +17,8 @@ import { TaskFilters } from '../../components/tasks/TaskFilters';
 import { TaskList } from '../../components/tasks/TaskList';
 import { useT } from '../../hooks/useStore';
 import { useTeamLines } from '../../hooks/useTeamLines';
-import { useOverviewQuery } from '../../services/api/summary';
-import { useTasksQuery } from '../../services/api/tasks';
+import { useOverviewQuery } from '../../store/api/summary';
+import { useTasksQuery } from '../../store/api/tasks';
 import { TOUCH_SIZE } from '../../theme/themes';
 
 const SCREENFUL = 10;

@@ -9,7 +9,7 @@ import { WithMember } from '../../components/team/WithMember';
 import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useChangeMemberMutation } from '../../services/api/members';
+import { useChangeMemberMutation } from '../../store/api/members';
 
 function PersonForm({ member }: { member: Member }): ReactNode {
   const closeSaved = useCloseSaved();

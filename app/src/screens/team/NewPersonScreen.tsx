@@ -10,8 +10,8 @@ import { NameField, RoleField, TemporaryPasswordField } from '../../components/t
 import { suggestPassword } from '../../components/team/suggestPassword';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useAddMemberMutation, useMembersQuery } from '../../services/api/members';
-import { useTakeOverTasksMutation, useTasksQuery } from '../../services/api/tasks';
+import { useAddMemberMutation, useMembersQuery } from '../../store/api/members';
+import { useTakeOverTasksMutation, useTasksQuery } from '../../store/api/tasks';
 
 export function NewPersonScreen(): ReactNode {
   const t = useT();

@@ -11,7 +11,7 @@ import { ListScreen } from '../../components/frames/ListScreen';
 import { MemberCaption } from '../../components/team/MemberCaption';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
-import { useMembersQuery } from '../../services/api/members';
+import { useMembersQuery } from '../../store/api/members';
 
 export function TeamScreen(): ReactNode {
   const t = useT();

@@ -10,10 +10,10 @@ import { FormScreen } from '../../components/frames/FormScreen';
 import { WorkspaceFields } from '../../components/workspaces/WorkspaceFields';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';
-import { useCreateWorkspaceMutation } from '../../services/api/workspaces';
-import { workspaceChosen } from '../../store/account';
-import { refreshAccount } from '../../store/refresh';
-import { selectLanguage, selectMembership } from '../../store/selectors';
+import { useCreateWorkspaceMutation } from '../../store/api/workspaces';
+import { refreshAccount } from '../../store/copies/refresh';
+import { workspaceChosen } from '../../store/state/account';
+import { selectLanguage, selectMembership } from '../../store/state/selectors';
 
 export function NewWorkspaceScreen(): ReactNode {
   const t = useT();

@@ -16,8 +16,8 @@ import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useMoment } from '../../hooks/useMoment';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAppDispatch, useT } from '../../hooks/useStore';
-import { useChangeWorkspaceMutation } from '../../services/api/workspaces';
-import { refreshAccount } from '../../store/refresh';
+import { useChangeWorkspaceMutation } from '../../store/api/workspaces';
+import { refreshAccount } from '../../store/copies/refresh';
 
 export function WorkspaceSettingsScreen(): ReactNode {
   const t = useT();

@@ -12,7 +12,7 @@ import { LostWorkspaces } from '../../components/workspaces/LostWorkspaces';
 import { WorkspaceCards } from '../../components/workspaces/WorkspaceCards';
 import { useAppSelector, useT } from '../../hooks/useStore';
 import { useStored } from '../../hooks/useStored';
-import { selectMayCreateWorkspace } from '../../store/account';
+import { selectMayCreateWorkspace } from '../../store/state/account';
 
 export function WorkspacesScreen(): ReactNode {
   const t = useT();

@@ -4,9 +4,9 @@ import { cafeWithTask } from '@tikir/dev/testing/cafe';
 import { createTestDevice } from '@tikir/dev/testing/device';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { agendaRead } from '../../store/agendas';
-import { restore, saveCopies } from '../../store/copies';
-import { signOut } from '../../store/signOut';
+import { signOut } from '../../store/accounts/signOut';
+import { restore, saveCopies } from '../../store/copies/copies';
+import { agendaRead } from '../../store/state/agendas';
 import { storage } from './storage';
 
 const LONGEST_NOTE = 'ş'.repeat(LIMITS.noteLength);

@@ -3,12 +3,17 @@ import { taskActionSchema } from '@tikir/core/contract/instances';
 import { instancesOn } from '@tikir/core/tasks/instancesOn';
 import { splitReading } from '@tikir/core/tasks/readings';
 import type { AlertAnswer } from '../../services/device/alertTypes';
-import { workspaceChosen } from '../account';
-import { readNow } from '../clock';
-import { draftKey, draftTyped } from '../drafts';
 import { enqueue } from '../queue/enqueue';
-import { selectAgenda, selectMembership, selectMemberships, selectWorkspaceId } from '../selectors';
-import type { Thunk } from '../types';
+import { workspaceChosen } from '../state/account';
+import { readNow } from '../state/clock';
+import { draftKey, draftTyped } from '../state/drafts';
+import {
+  selectAgenda,
+  selectMembership,
+  selectMemberships,
+  selectWorkspaceId,
+} from '../state/selectors';
+import type { Thunk } from '../state/types';
 import { snooze } from './snooze';
 
 /** Opens the notification's workspace if it is another of theirs. Returns whether it did. */

@@ -4,7 +4,7 @@ import type { Alert } from '@tikir/core/reminders/phonePlan';
 import { phoneReminderText, type MessageText } from '@tikir/core/reminders/wording';
 import type { Translate } from '@tikir/core/text/translate';
 import type { LocalAlert } from '../../services/device/alertTypes';
-import type { RootState } from '../types';
+import type { RootState } from '../state/types';
 
 /** How far the phone's clock is behind the server's. A small difference counts as none. */
 export function selectClockErrorMin({ phone }: RootState): number {

@@ -1,9 +1,9 @@
 import type { Account } from '@tikir/core/contract/accounts';
-import { callServer } from '../../services/api/callServer';
-import { accountRead } from '../account';
-import { selectTranslate } from '../selectors';
-import type { Thunk } from '../types';
-import { permissionRead } from './slice';
+import { callServer } from '../api/callServer';
+import { accountRead } from '../state/account';
+import { permissionRead } from '../state/alerts';
+import { selectTranslate } from '../state/selectors';
+import type { Thunk } from '../state/types';
 
 export function askForAlerts(): Thunk {
   return async (dispatch, getState, { device }) => {

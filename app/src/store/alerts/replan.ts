@@ -4,14 +4,14 @@ import type { Agenda } from '@tikir/core/contract/agenda';
 import { planAlerts, planReportOf, type PhonePlan } from '@tikir/core/reminders/phonePlan';
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import isEqual from 'fast-deep-equal';
-import { callServer } from '../../services/api/callServer';
-import { readNow } from '../clock';
-import { selectWithQueue } from '../queue/overlay';
-import { selectTranslate, selectWorkspaceId } from '../selectors';
-import type { RootState, Thunk } from '../types';
-import { warned } from '../warnings';
+import { callServer } from '../api/callServer';
+import { selectWithQueue } from '../queue/overlayInstances';
+import { permissionRead, planReported } from '../state/alerts';
+import { readNow } from '../state/clock';
+import { selectTranslate, selectWorkspaceId } from '../state/selectors';
+import type { RootState, Thunk } from '../state/types';
+import { warned } from '../state/warnings';
 import { selectClockErrorMin, toLocalAlert } from './localAlert';
-import { permissionRead, planReported } from './slice';
 
 /** A phone that the server pushes to schedules nothing, so that there is one alert either way. */
 export function ringsItself({ alerts, account }: RootState, { member }: Membership): boolean {

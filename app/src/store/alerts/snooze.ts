@@ -3,10 +3,10 @@ import type { Membership } from '@tikir/core/contract/accounts';
 import { snoozeEnd } from '@tikir/core/reminders/ringing';
 import { instancesOn } from '@tikir/core/tasks/instancesOn';
 import { showNotice } from '../../services/notices';
-import { readNow } from '../clock';
 import { enqueue } from '../queue/enqueue';
-import { selectTranslate } from '../selectors';
-import type { Thunk } from '../types';
+import { readNow } from '../state/clock';
+import { selectTranslate } from '../state/selectors';
+import type { Thunk } from '../state/types';
 
 export function snooze(
   { workspace, member }: Membership,

@@ -1,9 +1,9 @@
 import { CLOCK_TOLERANCE_MIN, type DeviceTimes } from '@tikir/core/calendar/actionTime';
 import { addSeconds, MINUTE_MS } from '@tikir/core/calendar/instants';
-import { callServer } from '../../services/api/callServer';
-import { readNow } from '../clock';
-import type { Thunk } from '../types';
-import type { QueuedAction } from './actions';
+import { callServer } from '../api/callServer';
+import { readNow } from '../state/clock';
+import type { QueuedAction } from '../state/queuedActions';
+import type { Thunk } from '../state/types';
 
 function isWrongClock(offsetMs: number): boolean {
   return Math.abs(offsetMs) > CLOCK_TOLERANCE_MIN * MINUTE_MS;

@@ -1,10 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { Member } from '@tikir/core/contract/members';
-import { readNow } from '../clock';
-import type { Thunk } from '../types';
-import type { Intent, QueuedAction } from './actions';
+import { readNow } from '../state/clock';
+import type { Intent, QueuedAction } from '../state/queuedActions';
+import type { Thunk } from '../state/types';
+import { storeAction } from '../storage/storedQueue';
 import { sendQueue } from './sendQueue';
-import { storeAction } from './storedQueue';
 
 /**
  * Queues something that the member did, and starts sending. It resolves once the action is stored.

@@ -3,8 +3,8 @@ import { historyOf, phoneOf, run } from '@tikir/dev/testing/headlessApp';
 import { TROUBLES } from '@tikir/dev/testing/network';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { selectRefused, selectWaiting } from '../state/selectors';
 import { sendQueue } from './sendQueue';
-import { selectRefused, selectWaiting } from './slice';
 
 const step = fc.record({
   task: fc.nat(1),

@@ -1,8 +1,8 @@
 import { cafeWithTask } from '@tikir/dev/testing/cafe';
 import { phoneOf } from '@tikir/dev/testing/headlessApp';
 import { expect, test } from 'vitest';
+import { selectRefused } from '../state/selectors';
 import { sendQueue } from './sendQueue';
-import { selectRefused } from './slice';
 
 test('a manager is told when a newer “Couldn’t do it” overtakes their send-back', async () => {
   const { owner, deniz, clock } = await cafeWithTask();

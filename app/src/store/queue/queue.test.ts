@@ -2,12 +2,11 @@ import { cafeWithTask, STAFF_PASSWORD } from '@tikir/dev/testing/cafe';
 import { historyOf, phoneOf, run } from '@tikir/dev/testing/headlessApp';
 import { TROUBLES } from '@tikir/dev/testing/network';
 import { expect, test, vi } from 'vitest';
-import { refreshOpenAgenda } from '../refresh';
-import { selectAgenda } from '../selectors';
-import { signInAsStaff } from '../signIn';
-import { signOut, tellOfSignOuts } from '../signOut';
+import { signInAsStaff } from '../accounts/signIn';
+import { signOut, tellOfSignOuts } from '../accounts/signOut';
+import { refreshOpenAgenda } from '../copies/refresh';
+import { selectAgenda, selectWaiting } from '../state/selectors';
 import { sendQueue } from './sendQueue';
-import { selectWaiting } from './slice';
 
 test.each(TROUBLES)('an action is kept when the network %s', async (trouble) => {
   const { deniz } = await cafeWithTask();

@@ -1,16 +1,21 @@
 import type { Instance } from '@tikir/core/contract/instances';
 import { isAnswered } from '@tikir/core/tasks/outcome';
 import type { TextKey } from '@tikir/core/text/translate';
-import { callServer, type CallError } from '../../services/api/callServer';
-import { saveCopies } from '../copies';
-import { refreshAgenda } from '../refresh';
-import { selectTranslate } from '../selectors';
-import type { Thunk } from '../types';
-import { warned } from '../warnings';
-import { isTaskAction, requestOf, type QueuedAction, type TaskIntent } from './actions';
+import { callServer, type CallError } from '../api/callServer';
+import { saveCopies } from '../copies/copies';
+import { refreshAgenda } from '../copies/refresh';
+import { actionConfirmed, sendingFinished, sendingStalled } from '../state/queue';
+import {
+  isTaskAction,
+  requestOf,
+  type QueuedAction,
+  type TaskIntent,
+} from '../state/queuedActions';
+import { selectTranslate, selectWaiting } from '../state/selectors';
+import type { Thunk } from '../state/types';
+import { warned } from '../state/warnings';
+import { dropAction, loadQueue, storeAction } from '../storage/storedQueue';
 import { readDeviceTimes } from './deviceTimes';
-import { actionConfirmed, selectWaiting, sendingFinished, sendingStalled } from './slice';
-import { dropAction, loadQueue, storeAction } from './storedQueue';
 
 function isWorthRepeating({ status }: CallError): boolean {
   return status === null || status === 401 || status === 429 || status >= 500;

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { Instance } from '@tikir/core/contract/instances';
-import { isTaskAction } from './queue/actions';
-import { actionConfirmed } from './queue/slice';
+import { actionConfirmed } from './queue';
+import { isTaskAction } from './queuedActions';
 import { signedOut } from './session';
 
 /** The server's replies to this phone's task actions, by instance id. */

@@ -3,10 +3,10 @@ import { planAlerts } from '@tikir/core/reminders/phonePlan';
 import { at, cafeWithTask, Person, serverUrl, trueTime } from '@tikir/dev/testing/cafe';
 import { phoneOf, run } from '@tikir/dev/testing/headlessApp';
 import { expect, test, vi } from 'vitest';
+import { sendQueue } from '../queue/sendQueue';
+import { selectAgenda } from '../state/selectors';
 import { saveCopies } from './copies';
-import { sendQueue } from './queue/sendQueue';
 import { checkForNews, refreshEverything, refreshOpenAgenda } from './refresh';
-import { selectAgenda } from './selectors';
 import { COPY_VERSION, upgradeCopy } from './upgradeCopies';
 
 /** The paths of the calls that the phone makes during some work. */

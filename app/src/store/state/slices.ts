@@ -1,19 +1,16 @@
-import { combineSlices } from '@reduxjs/toolkit';
-import { api } from '../services/api/api';
 import { accountSlice } from './account';
 import { agendasSlice } from './agendas';
-import { alertsSlice } from './alerts/slice';
+import { alertsSlice } from './alerts';
 import { confirmedSlice } from './confirmed';
 import { draftsSlice } from './drafts';
+import { hoursSlice } from './hours';
 import { phoneSlice } from './phone';
-import { queueSlice } from './queue/slice';
+import { queueSlice } from './queue';
 import { sessionSlice } from './session';
-import { hoursSlice } from './shifts/hoursSlice';
-import { shiftsSlice } from './shifts/slice';
+import { shiftsSlice } from './shifts';
 import { warningsSlice } from './warnings';
 
-export const slices = combineSlices(
-  api,
+export const SLICES = [
   accountSlice,
   agendasSlice,
   alertsSlice,
@@ -25,7 +22,7 @@ export const slices = combineSlices(
   sessionSlice,
   shiftsSlice,
   warningsSlice,
-);
+] as const;
 
 /** The slices that are copied to storage, so that the app opens with no network. */
 export const COPIED_SLICES = [

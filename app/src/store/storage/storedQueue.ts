@@ -1,8 +1,8 @@
-import { readStored } from '../readStored';
-import { selectTranslate } from '../selectors';
-import type { Thunk } from '../types';
-import type { QueuedAction } from './actions';
-import { actionDropped, actionsStored, queueLoaded } from './slice';
+import { actionDropped, actionsStored, queueLoaded } from '../state/queue';
+import type { QueuedAction } from '../state/queuedActions';
+import { selectTranslate } from '../state/selectors';
+import type { Thunk } from '../state/types';
+import { readStored } from './readStored';
 
 // Each action has a key of its own, so two browser tabs can't overwrite each other's.
 const KEY_PREFIX = 'tikir.queue.';

@@ -36,3 +36,17 @@ function selectForClients(state: RootState): boolean {
 }
 
 export const selectTranslate = createSelector([selectLanguage, selectForClients], translator);
+
+// Nobody sees or sends what another person left on the phone.
+const selectOwn = createSelector(
+  [(state: RootState) => state.queue.actions, (state: RootState) => state.session.signIn],
+  (actions, signIn) => actions.filter((action) => action.userId === signIn?.userId),
+);
+
+export const selectWaiting = createSelector([selectOwn], (actions) =>
+  actions.filter((action) => !action.refusal),
+);
+
+export const selectRefused = createSelector([selectOwn], (actions) =>
+  actions.filter((action) => action.refusal),
+);

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PhonePlanReport } from '@tikir/core/contract/reminders';
 import type { AlertPermission } from '../../services/device/alertTypes';
-import { signedOut } from '../session';
+import { signedOut } from './session';
 
 interface Alerts {
   /** Null until the system has been asked. */

@@ -4,8 +4,8 @@ import type { Agenda, Snooze } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
 import type { Snoozed } from '@tikir/core/contract/reminders';
 import { newerOf } from './confirmed';
-import { isTaskAction } from './queue/actions';
-import { actionConfirmed } from './queue/slice';
+import { actionConfirmed } from './queue';
+import { isTaskAction } from './queuedActions';
 import { signedOut } from './session';
 import { withSameParts } from './withSameParts';
 

@@ -5,16 +5,15 @@ import type {
   SignInReply,
   StaffSignIn,
 } from '@tikir/core/contract/accounts';
-import { callServer, type Call } from '../services/api/callServer';
-import type { KeyValueStore } from '../services/device/device';
-import { accountRead } from './account';
-import { workspaceCodeUsed } from './phone';
-import { selectRefused, selectWaiting } from './queue/slice';
-import { dropAction } from './queue/storedQueue';
-import { parseStored } from './readStored';
-import { selectLanguage, selectTranslate } from './selectors';
-import { signedIn, signedOut, type SignIn } from './session';
-import type { Thunk } from './types';
+import type { KeyValueStore } from '../../services/device/device';
+import { callServer, type Call } from '../api/callServer';
+import { accountRead } from '../state/account';
+import { workspaceCodeUsed } from '../state/phone';
+import { selectLanguage, selectRefused, selectTranslate, selectWaiting } from '../state/selectors';
+import { signedIn, signedOut, type SignIn } from '../state/session';
+import type { Thunk } from '../state/types';
+import { parseStored } from '../storage/readStored';
+import { dropAction } from '../storage/storedQueue';
 
 const SECRET_KEY = 'tikir.signIn';
 

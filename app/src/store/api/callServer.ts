@@ -1,11 +1,11 @@
-import { errorReplySchema, type ErrorReply } from '@tikir/core/contract/refusal';
 import { SERVER_TIME_HEADER } from '@tikir/core/contract/common';
+import { errorReplySchema, type ErrorReply } from '@tikir/core/contract/refusal';
 import { create, type AxiosInstance } from 'axios';
-import { accessDoubted } from '../../store/account';
-import { keepTime } from '../../store/clock';
-import { selectLanguage, selectTranslate, selectWorkspaceId } from '../../store/selectors';
-import { serverAnswered, serverUnreachable, signedOut } from '../../store/session';
-import type { Thunk } from '../../store/types';
+import { accessDoubted } from '../state/account';
+import { keepTime } from '../state/clock';
+import { selectLanguage, selectTranslate, selectWorkspaceId } from '../state/selectors';
+import { serverAnswered, serverUnreachable, signedOut } from '../state/session';
+import type { Thunk } from '../state/types';
 
 const TIMEOUT_MS = 15_000;
 

@@ -1,7 +1,7 @@
 import { cafeWithTask } from '@tikir/dev/testing/cafe';
 import { phoneOf, run } from '@tikir/dev/testing/headlessApp';
 import { expect, test } from 'vitest';
-import { sendQueue } from './sendQueue';
+import { sendQueue } from '../queue/sendQueue';
 
 async function tickOffline({ phone, app }, instance) {
   phone.network.set('down');

@@ -12,12 +12,11 @@ import { instancesOn } from '@tikir/core/tasks/instancesOn';
 import { judgeAction } from '@tikir/core/tasks/judgeAction';
 import { actionBy, type TaskAction } from '@tikir/core/tasks/outcome';
 import { takeStep } from '@tikir/core/tasks/takeStep';
-import { latestSnoozes } from '../agendas';
-import { newerOf } from '../confirmed';
-import { selectAgenda, selectMemberships } from '../selectors';
-import type { RootState } from '../types';
-import { isClockAction, isTaskAction } from './actions';
-import { selectWaiting } from './slice';
+import { latestSnoozes } from '../state/agendas';
+import { newerOf } from '../state/confirmed';
+import { isClockAction, isTaskAction } from '../state/queuedActions';
+import { selectAgenda, selectMemberships, selectWaiting } from '../state/selectors';
+import type { RootState } from '../state/types';
 
 // Screens show the server's data with the queue laid over it. Nothing is changed ahead of the
 // server, so nothing ever has to be rolled back.

@@ -5,10 +5,9 @@ import type { Cell } from '@tikir/core/contract/schedule';
 import type { Shift, ShiftTimes } from '@tikir/core/contract/shifts';
 import { dayOfShift } from '@tikir/core/shifts/slots';
 import { afterTap, isDoubtfulEnd, tapConflict, type ClockTap } from '@tikir/core/shifts/taps';
-import { isClockAction } from '../queue/actions';
-import { selectWaiting } from '../queue/slice';
-import { selectMembership, selectWorkspaceId } from '../selectors';
-import type { RootState } from '../types';
+import { isClockAction } from '../state/queuedActions';
+import { selectMembership, selectWaiting, selectWorkspaceId } from '../state/selectors';
+import type { RootState } from '../state/types';
 
 /** As much of a shift as a phone can work out before the server has seen it. */
 export type TappedShift = ShiftTimes & Pick<Shift, 'date' | 'slotEnd' | 'needsReview'>;

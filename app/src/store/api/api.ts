@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { List } from '@tikir/core/contract/common';
-import type { AppDispatch } from '../../store/types';
+import type { AppDispatch } from '../state/types';
 import { callServer, type Call, type CallError, type CallResult } from './callServer';
 
 interface Request extends Call {

@@ -3,14 +3,19 @@ import type { Agenda } from '@tikir/core/contract/agenda';
 import type { List } from '@tikir/core/contract/common';
 import type { AgendaStamp, News } from '@tikir/core/contract/news';
 import isEqual from 'fast-deep-equal';
-import { api, READS_OF_ACTIONS, READS_OF_INBOX } from '../services/api/api';
-import { callServer } from '../services/api/callServer';
-import { accountRead } from './account';
-import { agendaRead, latestSnoozes, workspaceLeft } from './agendas';
-import { selectAgenda, selectMembership, selectMemberships, selectWorkspaceId } from './selectors';
-import { newsRead, signedOut } from './session';
-import { refreshShift } from './shifts/refreshShift';
-import type { Thunk } from './types';
+import { api, READS_OF_ACTIONS, READS_OF_INBOX } from '../api/api';
+import { callServer } from '../api/callServer';
+import { accountRead } from '../state/account';
+import { agendaRead, latestSnoozes, workspaceLeft } from '../state/agendas';
+import {
+  selectAgenda,
+  selectMembership,
+  selectMemberships,
+  selectWorkspaceId,
+} from '../state/selectors';
+import { newsRead, signedOut } from '../state/session';
+import type { Thunk } from '../state/types';
+import { refreshShift } from './refreshShift';
 
 export function refreshAccount(): Thunk {
   return async (dispatch, getState) => {

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../services/device/device';
+import type { KeyValueStore } from '../../services/device/device';
 
 /** The value that a stored text holds, or null if the text is missing or garbled. */
 export function parseStored<Value>(text: string | null): Value | null {

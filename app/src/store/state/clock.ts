@@ -1,5 +1,5 @@
 import { addSeconds, type Instant } from '@tikir/core/calendar/instants';
-import type { Device } from '../services/device/device';
+import type { Device } from '../../services/device/device';
 import { clockRead } from './session';
 import type { RootState, Thunk } from './types';
 

@@ -1,15 +1,15 @@
 import { createAction } from '@reduxjs/toolkit';
 import { startOfMinute } from '@tikir/core/calendar/instants';
-import { correctedNow } from './clock';
-import { loadQueue } from './queue/storedQueue';
-import { readStored } from './readStored';
-import { selectTranslate } from './selectors';
-import { keystoreFailed } from './session';
-import { readSignIn } from './signIn';
-import { COPIED_SLICES } from './slices';
-import type { RootState, Thunk } from './types';
+import { readSignIn } from '../accounts/signIn';
+import { correctedNow } from '../state/clock';
+import { selectTranslate } from '../state/selectors';
+import { keystoreFailed } from '../state/session';
+import { COPIED_SLICES } from '../state/slices';
+import type { RootState, Thunk } from '../state/types';
+import { warned } from '../state/warnings';
+import { readStored } from '../storage/readStored';
+import { loadQueue } from '../storage/storedQueue';
 import { COPY_VERSION, upgradeCopy } from './upgradeCopies';
-import { warned } from './warnings';
 
 /** A slice as it lies in storage. */
 interface Copy {

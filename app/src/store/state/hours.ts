@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LatestShift, Shift } from '@tikir/core/contract/shifts';
-import { workspaceLeft } from '../agendas';
-import { isClockAction } from '../queue/actions';
-import { actionConfirmed } from '../queue/slice';
-import { signedOut } from '../session';
-import { withSameParts } from '../withSameParts';
-import { isNewer, shiftsRead } from './slice';
+import { workspaceLeft } from './agendas';
+import { actionConfirmed } from './queue';
+import { isClockAction } from './queuedActions';
+import { signedOut } from './session';
+import { isNewer, shiftsRead } from './shifts';
+import { withSameParts } from './withSameParts';
 
 type OwnHours = Omit<LatestShift, 'shift'>;
 

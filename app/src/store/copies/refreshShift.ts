@@ -1,8 +1,8 @@
 import type { LatestShift } from '@tikir/core/contract/shifts';
-import { callServer } from '../../services/api/callServer';
-import type { Thunk } from '../types';
-import { cellsRead } from './hoursSlice';
-import { isNewer, shiftsRead } from './slice';
+import { callServer } from '../api/callServer';
+import { cellsRead } from '../state/hours';
+import { isNewer, shiftsRead } from '../state/shifts';
+import type { Thunk } from '../state/types';
 
 /** Stores one's own shifts and week, without undoing a tap that was confirmed while it was on its way. */
 export function refreshShift(workspaceId: string): Thunk {

@@ -1,10 +1,11 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { combineSlices, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
-import type { Device } from '../services/device/device';
-import type { slices } from './slices';
+import type { Device } from '../../services/device/device';
+import type { SLICES } from './slices';
 
-export type RootState = ReturnType<typeof slices>;
+/** All but the API's cache, which only its own hooks read. */
+export type RootState = ReturnType<ReturnType<typeof combineSlices<[...typeof SLICES]>>>;
 
 /** What every thunk is given. */
 export interface Tools {

@@ -1,8 +1,8 @@
-import { callServer } from '../services/api/callServer';
-import type { KeyValueStore } from '../services/device/device';
-import { readStored } from './readStored';
-import { signedOut } from './session';
-import type { Thunk } from './types';
+import type { KeyValueStore } from '../../services/device/device';
+import { callServer } from '../api/callServer';
+import { signedOut } from '../state/session';
+import type { Thunk } from '../state/types';
+import { readStored } from '../storage/readStored';
 
 // Until the server hears of a sign-out, it believes that this phone still rings for that person.
 // So their token is kept, for this one use, until it has heard.

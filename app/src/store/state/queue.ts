@@ -1,6 +1,5 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RootState } from '../types';
-import type { QueuedAction } from './actions';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { QueuedAction } from './queuedActions';
 
 interface Queue {
   /** Everyone's who has used this phone, oldest first. */
@@ -53,17 +52,3 @@ export const {
   sendingStalled,
   sendingFinished,
 } = queueSlice.actions;
-
-// Nobody sees or sends what another person left on the phone.
-const selectOwn = createSelector(
-  [(state: RootState) => state.queue.actions, (state: RootState) => state.session.signIn],
-  (actions, signIn) => actions.filter((action) => action.userId === signIn?.userId),
-);
-
-export const selectWaiting = createSelector([selectOwn], (actions) =>
-  actions.filter((action) => !action.refusal),
-);
-
-export const selectRefused = createSelector([selectOwn], (actions) =>
-  actions.filter((action) => action.refusal),
-);

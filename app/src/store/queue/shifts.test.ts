@@ -2,14 +2,14 @@ import { at, openCafe, Person, serverUrl } from '@tikir/dev/testing/cafe';
 import { phoneOf } from '@tikir/dev/testing/headlessApp';
 import { schedule } from '@tikir/dev/testing/shifts';
 import { expect, test } from 'vitest';
-import { workspaceChosen } from '../account';
-import { enqueue } from '../queue/enqueue';
-import { sendQueue } from '../queue/sendQueue';
-import { refreshEverything } from '../refresh';
-import { selectMembership } from '../selectors';
-import { signedOut } from '../session';
-import { selectOwnShift } from './overlay';
-import { refreshShift } from './refreshShift';
+import { refreshEverything } from '../copies/refresh';
+import { refreshShift } from '../copies/refreshShift';
+import { workspaceChosen } from '../state/account';
+import { selectMembership } from '../state/selectors';
+import { signedOut } from '../state/session';
+import { enqueue } from './enqueue';
+import { selectOwnShift } from './overlayShift';
+import { sendQueue } from './sendQueue';
 
 async function tapClock(app, kind) {
   await app.dispatch(enqueue(app.select(selectMembership).member, { kind }));

@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LatestShift, Shift } from '@tikir/core/contract/shifts';
-import { workspaceLeft } from '../agendas';
-import { isClockAction } from '../queue/actions';
-import { actionConfirmed } from '../queue/slice';
-import { signedOut } from '../session';
-import { withSameParts } from '../withSameParts';
+import { workspaceLeft } from './agendas';
+import { actionConfirmed } from './queue';
+import { isClockAction } from './queuedActions';
+import { signedOut } from './session';
+import { withSameParts } from './withSameParts';
 
 /** The server's word on the signed-in person's latest shift, by workspace id. */
 const initialState: Record<string, Shift> = {};
