@@ -19,7 +19,7 @@ export function FromLastShift(): ReactNode {
       icon={MessageSquare}
       tone={newest.isProblem ? 'warning' : 'primary'}
       title={t('notes.fromLastShift', { count })}
-      help={`${newest.title}: ${describeAnswer(t, newest)}`}
+      help={`${describeAnswer(t, newest)} · ${newest.title}`}
       onPress={() => navigation.navigate('Notes')}
     />
   );

@@ -1,5 +1,5 @@
 import { toggled, unique } from '@tikir/core/collections';
-import { countsToday } from '@tikir/core/tasks/standing';
+import { countsToday, isBehind } from '@tikir/core/tasks/standing';
 import type { Translate } from '@tikir/core/text/translate';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { TaskLine } from '../../hooks/taskLines';
@@ -22,14 +22,21 @@ type Entry = { key: string } & (
   | { kind: 'line'; line: TaskLine; hideNames: boolean }
 );
 
+function foldTitle(t: Translate, fold: Fold, lines: TaskLine[]): string {
+  const count = lines.length;
+  const late = lines.filter(({ standing }) => isBehind(standing)).length;
+  if (fold === 'otherShifts' && late > 0) return t('tasks.otherShiftsLate', { count, late });
+
+  const isAllDone = fold === 'answered' && lines.every(({ instance }) => instance.state === 'done');
+  return t(isAllDone ? 'tasks.doneFold' : `tasks.${fold}`, { count });
+}
+
 function entriesOf(t: Translate, group: Group, openFolds: Fold[]): Entry[] {
   const rows = (hideNames: boolean): Entry[] =>
     group.lines.map((line) => ({ kind: 'line', key: line.key, line, hideNames }));
   if ('fold' in group) {
     const { fold, lines } = group;
-    const isAllDone =
-      fold === 'answered' && lines.every(({ instance }) => instance.state === 'done');
-    const title = t(isAllDone ? 'tasks.doneFold' : `tasks.${fold}`, { count: lines.length });
+    const title = foldTitle(t, fold, lines);
     return [
       { kind: 'fold', key: fold, fold, title },
       ...(openFolds.includes(fold) ? rows(false) : []),

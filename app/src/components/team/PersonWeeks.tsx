@@ -13,6 +13,7 @@ import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { NoteList } from '../notes/NoteList';
 import { ReadingsChart } from '../notes/ReadingsChart';
+import { isOwed } from '../tasks/describeLine';
 import { TaskRows } from '../tasks/TaskRows';
 import { WeeksGrid } from './WeeksGrid';
 
@@ -35,6 +36,9 @@ export function PersonWeeks({
 
   const instances = query.currentData?.items ?? [];
   const byDay = groupBy(instances, ({ dueDate }) => dueDate);
+  const overdue = instances.filter(
+    (instance) => instance.dueDate < today && isOwed(instance, today),
+  );
   const readings = groupBy(
     instances.filter(({ value }) => value !== null),
     ({ taskDefId }) => taskDefId,
@@ -52,6 +56,11 @@ export function PersonWeeks({
           <Section title={t('tasks.lastFourWeeks')} link={toReport}>
             <WeeksGrid days={eachDay(from, to)} byDay={byDay} chosen={day} onChoose={setDay} />
           </Section>
+          {day === today && overdue.length > 0 && (
+            <Section title={t('tasks.overdue')}>
+              <TaskRows lines={linesOf(overdue)} />
+            </Section>
+          )}
           <Section title={formatDayWithWeekday(t, day)}>
             <TaskRows lines={linesOf(byDay.get(day) ?? [])} />
             {!byDay.has(day) && <Text variant="quiet">{t('tasks.nothingThatDay')}</Text>}

@@ -33,6 +33,15 @@ test('another shift’s task is folded away, and can still be ticked', async () 
   await tick('Close the till');
 });
 
+test('someone who comes in after a task’s time sees that another shift’s task is late', async () => {
+  const { ece, clock } = await morningShift();
+  await clock.moveTo('2027-03-08 09:40');
+
+  await openApp({ as: ece });
+
+  expect(await screen.findByText('Other shifts (2, 1 late)')).toBeOnTheScreen();
+});
+
 test('clocking in with no signal sets the shift’s reminders on the phone', async () => {
   const phone = await openApp({ as: (await morningShift()).ece });
   await screen.findByText('Other shifts (2)');

@@ -1,22 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@tikir/core/calendar/days';
-import type { Instance } from '@tikir/core/contract/instances';
-import { takesRepliesOn } from '@tikir/core/tasks/judgeAction';
+import type { Instance, TaskActionKind } from '@tikir/core/contract/instances';
+import { hasEnded, takesRepliesOn } from '@tikir/core/tasks/judgeAction';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/common/Button';
+import { Row } from '../../components/common/Layout';
 import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
 import { Waiting } from '../../components/common/Waiting';
 import { Screen } from '../../components/frames/Screen';
 import { ReadingsChart } from '../../components/notes/ReadingsChart';
+import { choicesFor, wordsFor } from '../../components/tasks/sheetChoices';
 import { TaskHistory } from '../../components/tasks/TaskHistory';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useNoteSheet } from '../../components/tasks/useNoteSheet';
 import { useWorkspace } from '../../contexts/workspace';
+import type { TaskLine } from '../../hooks/taskLines';
 import { useLinesOf } from '../../hooks/useLinesOf';
+import { useMoment } from '../../hooks/useMoment';
 import { useOwnLines } from '../../hooks/useOwnLines';
 import { useT } from '../../hooks/useStore';
 import {
@@ -35,6 +39,42 @@ function Readings({ taskDefId, memberId, dueDate, frequency }: Instance): ReactN
     to: dueDate,
   });
   return <ReadingsChart instances={query.currentData?.items ?? []} />;
+}
+
+/** Names what the row's mark leads to, where that would otherwise have to be guessed. */
+function Actions({
+  line,
+  onChoose,
+}: {
+  line: TaskLine;
+  onChoose: (kind: TaskActionKind) => void;
+}): ReactNode {
+  const t = useT();
+  const open = useWorkspace();
+  const { now, today } = useMoment();
+  const choices = choicesFor(line, open, now);
+  const main = choices.find((kind) => kind === 'complete' || kind === 'send-back');
+  const isOver = hasEnded(line.instance, { at: now, day: today });
+
+  return (
+    <Row wrap gap={8}>
+      <Button
+        label={t('notes.reply')}
+        icon={MessageSquare}
+        look="soft"
+        fill
+        onPress={() => onChoose('reply')}
+      />
+      {main && (
+        <Button
+          label={t(wordsFor(main, line, isOver).link)}
+          look="soft"
+          fill
+          onPress={() => onChoose(main)}
+        />
+      )}
+    </Row>
+  );
 }
 
 export function TaskScreen({ id }: { id: string }): ReactNode {
@@ -59,17 +99,12 @@ export function TaskScreen({ id }: { id: string }): ReactNode {
   const stored = useOwnLines().currentData?.find(({ instance }) => instance.id === id);
   const [line = stored] = linesOf(detail ? [detail] : []);
   const task = line?.task;
-  const reply = line && takesRepliesOn(line.instance, today) && (
-    <Button
-      label={t('notes.reply')}
-      icon={MessageSquare}
-      look="soft"
-      onPress={() => openSheet(line, 'reply')}
-    />
+  const actions = line && takesRepliesOn(line.instance, today) && (
+    <Actions line={line} onChoose={(kind) => openSheet(line, kind)} />
   );
 
   return (
-    <Screen footer={reply}>
+    <Screen footer={actions}>
       {line && (
         <>
           <Text variant="quiet">{formatDayWithWeekday(t, line.instance.dueDate)}</Text>

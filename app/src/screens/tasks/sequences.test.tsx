@@ -130,6 +130,16 @@ async function openTaskPage({ owner }) {
   await tap('Details of Close the till');
 }
 
+test('a task’s page names what a manager can do to an answer', async () => {
+  const cafe = await cafeWithTask();
+  await cafe.deniz.tick();
+  await openTaskPage(cafe);
+
+  await tap('Send back');
+
+  expect(await screen.findByLabelText('What needs doing again?')).toBeOnTheScreen();
+});
+
 test('a manager puts yesterday right from the task’s page, which names whose it was', async () => {
   const cafe = await cafeWithTask({ completion: 'everyone' });
   await cafe.clock.moveTo('2027-03-09 09:00');

@@ -13,6 +13,10 @@ export const tasks = {
   answered: { en: 'Answered (%{count})', tr: 'Yanıtlananlar (%{count})' },
   doneFold: { en: 'Done (%{count})', tr: 'Yapılanlar (%{count})' },
   otherShifts: { en: 'Other shifts (%{count})', tr: 'Diğer vardiyalar (%{count})' },
+  otherShiftsLate: {
+    en: 'Other shifts (%{count}, %{late} late)',
+    tr: 'Diğer vardiyalar (%{count}, %{late} geciken)',
+  },
   later: { en: 'Later (%{count})', tr: 'Daha sonra (%{count})' },
   answeredEarlier: { en: 'Answered earlier (%{count})', tr: 'Daha önce yanıtlananlar (%{count})' },
   doneFor: { en: '%{name} for %{other}', tr: '%{other} adına %{name}' },
@@ -116,7 +120,10 @@ export const tasks = {
   lastFourWeeks: { en: 'Last 4 weeks', tr: 'Son 4 hafta' },
   notes: { en: 'Notes', tr: 'Notlar' },
   noNotes: { en: 'No notes in these weeks.', tr: 'Bu haftalarda not yok.' },
-  nothingThatDay: { en: 'No tasks that day.', tr: 'O gün görev yok.' },
+  nothingThatDay: {
+    en: 'No task counts for them that day.',
+    tr: 'O gün ona sayılan bir görev yok.',
+  },
 } satisfies Phrases;
 
 export const taskRefusals = {

@@ -17,7 +17,19 @@ export async function savePhonePlan(
   { tokenHash }: Session,
   { revision, coversUntil, alerts = [], turnedOff = false }: PhonePlanReport,
 ): Promise<void> {
-  const plan = { revision, coversUntil, turnedOff, alerts: JSON.stringify(alerts), plannedAt: now };
+  // A later day's instance isn't stored yet, so an unknown id stays. Only someone else's is dropped.
+  const others = await db
+    .selectFrom('instances')
+    .select('id')
+    .where('id', '=', anyOf(alerts.flatMap(({ instanceIds }) => instanceIds)))
+    .where('memberId', '!=', member.id)
+    .execute()
+    .then(byId);
+  const own = alerts.map(({ at, instanceIds }) => ({
+    at,
+    instanceIds: instanceIds.filter((id) => !others.has(id)),
+  }));
+  const plan = { revision, coversUntil, turnedOff, alerts: JSON.stringify(own), plannedAt: now };
   await db
     .insertInto('phonePlans')
     .values({ ...plan, memberId: member.id, tokenHash })
