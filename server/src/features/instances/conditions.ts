@@ -1,4 +1,5 @@
 import type { Day } from '@tikir/core/calendar/days';
+import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
 import { sql, type RawBuilder } from 'kysely';
 
 // Conditions on a table named `instances`, for queries that count or pick rows without reading them all.
@@ -10,9 +11,15 @@ export function lastsUntil(day: Today): RawBuilder<boolean> {
   return sql`(instances.period_end >= ${day} or instances.overdue_until >= ${day})`;
 }
 
+/** The same, less the periods that cannot have begun by `today`. It is narrow on any day, so one plan serves all. */
+export function runsSince(day: Today, today: Today): RawBuilder<boolean> {
+  return sql`(instances.period_end between ${day} and ${today}::date + ${sql.lit(LONGEST_PERIOD_DAYS)}
+    or instances.overdue_until is not null and instances.overdue_until >= ${day})`;
+}
+
 /** Core's `isListedOn`. */
 export function isListed(today: Today): RawBuilder<boolean> {
-  return sql`(${lastsUntil(today)} and case
+  return sql`(${runsSince(today, today)} and case
     when instances.frequency = 'once' then instances.overdue_until is not null
       and (instances.answered_on is null or greatest(instances.period_end, instances.answered_on) >= ${today})
     else (instances.withdrawn_at is null or instances.answered_on is not null)

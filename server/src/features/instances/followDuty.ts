@@ -9,7 +9,7 @@ import { prepared, type Given } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { readAttendance } from '../absences/readAttendance';
 import type { WorkspaceNow } from '../accounts/identify';
-import { lastsUntil } from './conditions';
+import { lastsUntil, runsSince } from './conditions';
 
 const DUTY_COLUMNS = [
   'id',
@@ -30,13 +30,13 @@ type Duty = Pick<Selectable<Tables['instances']>, (typeof DUTY_COLUMNS)[number]>
 // Locked before the hours are read, so that of two changes at once the later one's verdict stays.
 function lockDuties(
   db: Database,
-  since: Day | RawBuilder<Day>,
+
   today: Day | RawBuilder<Day>,
 ): SelectQueryBuilder<Tables, 'instances', Duty> {
   return db
     .selectFrom('instances')
     .select([...DUTY_COLUMNS, lastsUntil(today).as('isRunning')])
-    .where(lastsUntil(since))
+
     .where(sql<boolean>`(follows_shift or not answerable)`)
     .orderBy('id')
     .forNoKeyUpdate();
@@ -44,7 +44,9 @@ function lockDuties(
 
 const lockDutiesOfPerson = prepared(
   (db, given: Given<{ memberId: string; since: Day; today: Day }>) =>
-    lockDuties(db, given('since'), given('today')).where('memberId', '=', given('memberId')),
+    lockDuties(db, given('today'))
+      .where(runsSince(given('since'), given('today')))
+      .where('memberId', '=', given('memberId')),
 );
 
 async function rejudgeDuties(
@@ -100,7 +102,8 @@ export async function followDuty(
   since: Day,
   only: RawBuilder<boolean>,
 ): Promise<void> {
-  const instances = await lockDuties(trx, since, current.today)
+  const instances = await lockDuties(trx, current.today)
+    .where(lastsUntil(since))
     .where('workspaceId', '=', current.workspace.id)
     .where(only)
     .execute();

@@ -9,6 +9,9 @@ export function newsRoutes(api: Api, { db }: Services): void {
   api.get('/news', {
     config: { access: 'member', shortcut: readNewsAtOnce },
     schema: { response: { 200: newsSchema } },
+    // Its four fields leave nothing to trim or compress.
+    serializerCompiler: () => JSON.stringify,
+    compress: false,
     handler: ({ caller }) => readNews(db, caller),
   });
 
