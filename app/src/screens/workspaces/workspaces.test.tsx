@@ -1,3 +1,4 @@
+import { translator } from '@tikir/core/text/translate';
 import { addManager, openTwoBranches, shareDeniz } from '@tikir/dev/testing/accounts';
 import { openCafe } from '@tikir/dev/testing/cafe';
 import { act, openApp, row, screen, tap, tick, type, waitFor } from '@tikir/dev/testing/phone';
@@ -124,6 +125,20 @@ test('deleting one of two branches opens the other', async () => {
   await deleteTyping('kadıköy branch ');
 
   expect(await header('Moda Branch')).toBeOnTheScreen();
+});
+
+test('deleting again after a lost reply reads as a success', async () => {
+  const { owner } = await openTwoBranches();
+  const phone = await openKadikoy(owner);
+  await openSettings();
+  phone.network.set('losesReply');
+  await deleteTyping('Kadıköy Branch');
+  await screen.findByText(translator('en')('common.needsNetwork'));
+  phone.network.set((path) => (path.startsWith('/workspaces/') ? 'fine' : 'down'));
+
+  await tap('Delete for good');
+
+  expect(await screen.findByText('Workspace deleted')).toBeOnTheScreen();
 });
 
 test('a promoted manager is not offered to delete the owner’s workspace', async () => {

@@ -7,6 +7,7 @@ import { askedBy } from '@tikir/core/tasks/newInstance';
 import { periodOn, periodStart } from '@tikir/core/tasks/periods';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
+import { anyOf } from '../../db/sql';
 
 /** Makes the instances of the periods that hold `day` and began after `lastOpened`. */
 export async function generateInstances(
@@ -41,6 +42,7 @@ export async function generateInstances(
       "endsAt" timestamptz, title text, frequency text, completion text, "reminderTime" text,
       reading jsonb, "followsShift" boolean)
     join live_assignments on task_def_id = "taskDefId"
+    where task_def_id = ${anyOf(periods.map(({ taskDefId }) => taskDefId))}
     -- A withdrawn instance comes back: one of a day that was opened too early, or a former one-off
     -- of this date. If it has private history, it stays private.
     on conflict (id) do update
