@@ -2,7 +2,7 @@ import countries from 'i18n-iso-countries';
 import en from 'i18n-iso-countries/langs/en.json';
 import tr from 'i18n-iso-countries/langs/tr.json';
 import moment from 'moment-timezone';
-import { LANGUAGES, type Language } from '../text/phrases';
+import { LANGUAGES, type Language } from '../languages';
 
 countries.registerLocale(en);
 countries.registerLocale(tr);

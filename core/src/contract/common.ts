@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { daysBetween, type Day } from '../calendar/days';
 import { toInstant } from '../calendar/instants';
+import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
-import { LANGUAGES } from '../text/phrases';
 import { tidyLine, tidyText } from '../text/tidy';
 import { explain } from './fieldErrors';
 

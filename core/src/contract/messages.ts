@@ -60,3 +60,8 @@ const inboxMessageSchema = messageSchema.extend({
 });
 export type InboxMessage = z.infer<typeof inboxMessageSchema>;
 export const inboxSchema = listOf(inboxMessageSchema);
+
+export interface MessageText {
+  title: string;
+  body: string;
+}

@@ -1,13 +1,13 @@
 import { html, type Html } from './html';
 
-export interface Column {
+export interface TableColumn {
   label: string;
   /** Its share of the page's width, in percent. */
   width: number;
   isFigure?: boolean;
 }
 
-export interface Cell {
+export interface TableCell {
   text: string;
   /** One of the colour classes that every document has. */
   tone?: string;
@@ -17,8 +17,8 @@ export interface Cell {
 
 interface Table {
   title: string;
-  columns: Column[];
-  rows: Cell[][];
+  columns: TableColumn[];
+  rows: TableCell[][];
 }
 
 /** A table of more has smaller letters. */
@@ -69,11 +69,11 @@ export function table({ title, columns, rows }: Table): Html {
         ${columns.map(({ label }, index) => html`<th class="${alignments[index] ?? ''}">${label}</th>`)}
       </tr>
     </thead>`;
-  const cell = ({ text, tone = '', isMarked }: Cell, index: number): Html =>
+  const cell = ({ text, tone = '', isMarked }: TableCell, index: number): Html =>
     html`<td class="${alignments[index] ?? ''} ${tone} ${isMarked ? 'marked' : ''}">
       <span>${text}</span>
     </td>`;
-  const row = (cells: Cell[]): Html =>
+  const row = (cells: TableCell[]): Html =>
     html`<tr>
       ${cells.map(cell)}
     </tr>`;

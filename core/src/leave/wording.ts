@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from '../calendar/days';
 import type { DayRange } from '../contract/common';
 import type { Leave } from '../contract/leave';
-import type { MessageText } from '../reminders/wording';
+import type { MessageText } from '../contract/messages';
 import { formatDays } from '../text/formatDays';
 import type { Translate } from '../text/translate';
 

@@ -11,9 +11,9 @@ import { office } from './businessTypes/office';
 import { pharmacy } from './businessTypes/pharmacy';
 import { restaurant } from './businessTypes/restaurant';
 import { salon } from './businessTypes/salon';
+import type { BusinessType } from './businessTypes/types';
 import { warehouse } from './businessTypes/warehouse';
 import { yearEnd } from './businessTypes/yearEnd';
-import type { BusinessType } from './types';
 
 /** The ready-made checklists of Get Inspired, in the order they are shown. */
 export const businessTypes: BusinessType[] = [

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { summaryText } from '../summary/summaryText';
 import { translator } from '../text/translate';
-import { summaryText } from './summaryText';
 import { reminderText } from './wording';
 
 const t = translator('en');

@@ -1,16 +1,12 @@
 import { groupBy } from '../collections';
 import type { Instance } from '../contract/instances';
+import type { MessageText } from '../contract/messages';
 import type { Workspace } from '../contract/workspaces';
 import { describeAnswer } from '../tasks/describeReading';
 import { formatList } from '../text/format';
 import { compareNames } from '../text/letters';
 import type { Translate } from '../text/translate';
 import { bullet, fitLines } from './fitLines';
-
-export interface MessageText {
-  title: string;
-  body: string;
-}
 
 // With its title, any body stays within Telegram's 4,096 characters.
 const LIST_CHARACTERS = 2400;

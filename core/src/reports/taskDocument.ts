@@ -9,15 +9,15 @@ import type {
 } from '../contract/taskReport';
 import type { PdfDocument } from '../documents/a4Document';
 import type { Html } from '../documents/html';
-import { table, type Cell, type Column } from '../documents/table';
+import { table, type TableCell, type TableColumn } from '../documents/table';
 import type { Translate } from '../text/translate';
 import { formatLineDay } from './formatLineDay';
 import { reportDocument, type Subject } from './reportDocument';
 import { describeWhose, narrowedTo, wordsOfLine, type LineWords } from './taskLines';
 import { countStates, taskFigures, taskOverview } from './taskOverview';
 
-interface LineColumn<Line> extends Column {
-  cellOf: (line: Line, words: LineWords) => Cell;
+interface LineColumn<Line> extends TableColumn {
+  cellOf: (line: Line, words: LineWords) => TableCell;
 }
 
 /** Where the lines of a table differ from a person's own. */

@@ -1,6 +1,6 @@
 import type { TimeReport } from '../contract/timeReport';
 import type { PdfDocument } from '../documents/a4Document';
-import { table, type Cell } from '../documents/table';
+import { table, type TableCell } from '../documents/table';
 import { formatDuration } from '../text/format';
 import type { Translate } from '../text/translate';
 import { checkTimeLines } from './lineLimit';
@@ -17,7 +17,7 @@ export function timeDocument(t: Translate, subject: Subject, report: TimeReport)
     { label: t('shifts.breaks'), width: 14, isFigure: true },
     { label: t('reports.note'), width: 38 },
   ];
-  const rowOf = ({ when, times, minutes, note, tone }: TimeLine): Cell[] => [
+  const rowOf = ({ when, times, minutes, note, tone }: TimeLine): TableCell[] => [
     { text: when },
     { text: times.join('\n') },
     { text: minutes ? formatDuration(t, minutes.workedMin) : '' },

@@ -1,7 +1,7 @@
 import { wallClockAt } from '../calendar/workingDay';
+import type { MessageText } from '../contract/messages';
 import type { Shift } from '../contract/shifts';
 import type { Workspace } from '../contract/workspaces';
-import type { MessageText } from '../reminders/wording';
 import { formatDayWithWeekday } from '../text/format';
 import type { Translate } from '../text/translate';
 import { formatSpan } from './format';

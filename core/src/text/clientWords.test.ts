@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { LANGUAGES } from '../languages';
 import { catalogue } from './catalogue';
 import { SAME_FOR_CLIENTS, wordingForClients } from './clientWords';
-import { LANGUAGES } from './phrases';
 import { translator } from './translate';
 
 const STAFF_WORD = /\b(manager|staff|employee|team)|yönetici|personel|çalışanl|\beki[pb]|işyer/;

@@ -1,4 +1,5 @@
-import type { Language, Phrase } from './phrases';
+import type { Language } from '../languages';
+import type { Phrase } from './areas/phrases';
 import type { TextKey } from './translate';
 
 /** A coach's workspace says each phrase with these words swapped, so a new phrase is written once. */

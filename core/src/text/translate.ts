@@ -1,7 +1,8 @@
 import { I18n } from 'i18n-js';
+import type { Language } from '../languages';
+import type { Phrase, Phrases } from './areas/phrases';
 import { catalogue } from './catalogue';
 import { wordingForClients } from './clientWords';
-import type { Language, Phrase, Phrases } from './phrases';
 
 type Catalogue = typeof catalogue;
 

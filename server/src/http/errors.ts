@@ -1,6 +1,6 @@
 import { fieldErrors } from '@tikir/core/contract/fieldErrors';
 import { Refusal } from '@tikir/core/contract/refusal';
-import { LANGUAGES, type Language } from '@tikir/core/text/phrases';
+import { LANGUAGES, type Language } from '@tikir/core/languages';
 import { translator } from '@tikir/core/text/translate';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';

@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@tikir/core/text/phrases';
+import { LANGUAGES, type Language } from '@tikir/core/languages';
 import type { ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';

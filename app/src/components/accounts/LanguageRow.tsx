@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@tikir/core/text/phrases';
+import { LANGUAGES, type Language } from '@tikir/core/languages';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector, useT } from '../../hooks/useStore';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Problem, UnownedTask } from '@tikir/core/contract/summary';
-import { describeUnowned } from '@tikir/core/reminders/summaryText';
+import { describeUnowned } from '@tikir/core/summary/summaryText';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserX from 'lucide-react-native/icons/user-x';

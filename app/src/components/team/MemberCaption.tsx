@@ -1,5 +1,5 @@
 import type { Member } from '@tikir/core/contract/members';
-import { roleName } from '@tikir/core/text/roleName';
+import { roleName } from '@tikir/core/members/roleName';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';

@@ -1,5 +1,5 @@
 import { ROLES, type Role } from '@tikir/core/contract/members';
-import { roleName } from '@tikir/core/text/roleName';
+import { roleName } from '@tikir/core/members/roleName';
 import Lock from 'lucide-react-native/icons/lock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';

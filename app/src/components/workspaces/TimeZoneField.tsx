@@ -1,7 +1,7 @@
 import { timeZoneNames } from '@tikir/core/calendar/workingDay';
 import { listZoneCountries } from '@tikir/core/calendar/zoneCountries';
 import { groupBy } from '@tikir/core/collections';
-import type { Language } from '@tikir/core/text/phrases';
+import type { Language } from '@tikir/core/languages';
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, type ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';

@@ -1,4 +1,4 @@
-import { roleName } from '@tikir/core/text/roleName';
+import { roleName } from '@tikir/core/members/roleName';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { groupBy } from '@tikir/core/collections';
 import type { LateTask, PersonProgress, Summary } from '@tikir/core/contract/summary';
-import { hasNothingToSay } from '@tikir/core/reminders/summary';
-import { describeLate, summaryHeadline } from '@tikir/core/reminders/summaryText';
+import { hasNothingToSay } from '@tikir/core/summary/summary';
+import { describeLate, summaryHeadline } from '@tikir/core/summary/summaryText';
 import type { Translate } from '@tikir/core/text/translate';
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';

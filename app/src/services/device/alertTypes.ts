@@ -1,6 +1,5 @@
 import type { Instant } from '@tikir/core/calendar/instants';
-import type { AlertSubject } from '@tikir/core/contract/messages';
-import type { MessageText } from '@tikir/core/reminders/wording';
+import type { AlertSubject, MessageText } from '@tikir/core/contract/messages';
 import type { Translate } from '@tikir/core/text/translate';
 
 export type AlertPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';

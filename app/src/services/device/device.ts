@@ -1,7 +1,7 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { Provider, ProviderSignIn } from '@tikir/core/contract/accounts';
 import type { PdfDocument } from '@tikir/core/documents/a4Document';
-import type { Language } from '@tikir/core/text/phrases';
+import type { Language } from '@tikir/core/languages';
 import type { SystemAlerts } from './alertTypes';
 
 export interface KeyValueStore {

@@ -1,6 +1,5 @@
 import { addSeconds } from '@tikir/core/calendar/instants';
-import { alertSubjectSchema } from '@tikir/core/contract/messages';
-import type { MessageText } from '@tikir/core/reminders/wording';
+import { alertSubjectSchema, type MessageText } from '@tikir/core/contract/messages';
 import type { Translate } from '@tikir/core/text/translate';
 import * as Notifications from 'expo-notifications';
 import isEqual from 'fast-deep-equal';

@@ -1,7 +1,8 @@
 import { CLOCK_TOLERANCE_MIN } from '@tikir/core/calendar/actionTime';
 import { addMinutes, MINUTE_MS } from '@tikir/core/calendar/instants';
+import type { MessageText } from '@tikir/core/contract/messages';
 import type { Alert } from '@tikir/core/reminders/phonePlan';
-import { phoneReminderText, type MessageText } from '@tikir/core/reminders/wording';
+import { phoneReminderText } from '@tikir/core/reminders/wording';
 import type { Translate } from '@tikir/core/text/translate';
 import type { LocalAlert } from '../../services/device/alertTypes';
 import type { RootState } from '../state/types';

@@ -1,7 +1,7 @@
 import type { List } from '@tikir/core/contract/common';
 import type { AddTemplate, Template } from '@tikir/core/contract/library';
 import type { Task } from '@tikir/core/contract/tasks';
-import type { Language } from '@tikir/core/text/phrases';
+import type { Language } from '@tikir/core/languages';
 import { api, reading, writing, type Creation } from './api';
 
 export const { useTemplatesQuery, useAddTemplateMutation } = api.injectEndpoints({

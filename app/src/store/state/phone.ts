@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Language } from '@tikir/core/text/phrases';
+import type { Language } from '@tikir/core/languages';
 import { serverAnswered } from './session';
 
 /** What belongs to the phone rather than to a person, and so outlives a sign-out. */

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Membership } from '@tikir/core/contract/accounts';
 import type { Agenda } from '@tikir/core/contract/agenda';
-import type { Language } from '@tikir/core/text/phrases';
+import type { Language } from '@tikir/core/languages';
 import { translator } from '@tikir/core/text/translate';
 import type { RootState } from './types';
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { startOfMinute, toInstant, type Instant } from '@tikir/core/calendar/instants';
 import type { News } from '@tikir/core/contract/news';
-import type { Language } from '@tikir/core/text/phrases';
+import type { Language } from '@tikir/core/languages';
 
 export interface SignIn {
   token: string;

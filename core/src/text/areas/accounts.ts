@@ -1,4 +1,4 @@
-import type { Phrases } from '../phrases';
+import type { Phrases } from './phrases';
 
 export const accounts = {
   tagline: { en: 'The day’s work, like clockwork.', tr: 'Günün işleri tıkır tıkır.' },

@@ -1,4 +1,4 @@
-import type { Phrases } from '../phrases';
+import type { Phrases } from './phrases';
 
 export const announcements = {
   title: { en: 'Announcements', tr: 'Duyurular' },

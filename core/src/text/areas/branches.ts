@@ -1,4 +1,4 @@
-import type { Phrases } from '../phrases';
+import type { Phrases } from './phrases';
 
 export const branches = {
   addFrom: { en: 'Add from another branch', tr: 'Başka şubeden ekle' },

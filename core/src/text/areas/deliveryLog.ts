@@ -1,4 +1,4 @@
-import type { Phrases } from '../phrases';
+import type { Phrases } from './phrases';
 
 export const deliveryLog = {
   title: { en: 'Reminder log', tr: 'Hatırlatma kaydı' },

@@ -1,4 +1,4 @@
-import type { Phrases } from '../phrases';
+import type { Phrases } from './phrases';
 
 export const device = {
   keystoreFailed: { en: "Your sign-in couldn't be read", tr: 'Giriş bilginiz okunamadı' },

@@ -1,4 +1,4 @@
-import type { Phrases } from '../phrases';
+import type { Phrases } from './phrases';
 
 export const fields = {
   required: { en: 'Fill this in.', tr: 'Bu alanı doldurun.' },

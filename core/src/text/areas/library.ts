@@ -1,4 +1,4 @@
-import type { Phrases } from '../phrases';
+import type { Phrases } from './phrases';
 
 export const library = {
   title: { en: 'Get Inspired', tr: 'İlham al' },

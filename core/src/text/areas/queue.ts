@@ -1,4 +1,4 @@
-import type { Phrases } from '../phrases';
+import type { Phrases } from './phrases';
 
 export const queue = {
   pending: { en: 'Waiting to send', tr: 'Gönderilmeyi bekliyor' },

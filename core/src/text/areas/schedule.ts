@@ -1,4 +1,4 @@
-import type { Phrases } from '../phrases';
+import type { Phrases } from './phrases';
 
 export const schedule = {
   title: { en: 'Schedule', tr: 'Vardiya planı' },

@@ -4,7 +4,7 @@ import type { Time } from '@tikir/core/calendar/workingDay';
 import type { Provider } from '@tikir/core/contract/accounts';
 import type { Role } from '@tikir/core/contract/members';
 import type { Workspace } from '@tikir/core/contract/workspaces';
-import type { Language } from '@tikir/core/text/phrases';
+import type { Language } from '@tikir/core/languages';
 import type { ColumnType, Generated, Selectable } from 'kysely';
 
 interface WorkspacesTable extends Omit<Workspace, 'id'> {

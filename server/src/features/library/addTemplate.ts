@@ -1,8 +1,8 @@
 import type { AddTemplate } from '@tikir/core/contract/library';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Task } from '@tikir/core/contract/tasks';
+import type { LibraryList } from '@tikir/core/library/businessTypes/types';
 import { businessTypes } from '@tikir/core/library/catalogue';
-import type { LibraryList } from '@tikir/core/library/types';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { insertTasks } from '../tasks/createTask';

@@ -1,9 +1,9 @@
 import { addDays } from '@tikir/core/calendar/days';
 import { unique } from '@tikir/core/collections';
-import type { LibraryItem, LibraryList, Wording } from '@tikir/core/library/types';
+import { LANGUAGES } from '@tikir/core/languages';
+import type { LibraryItem, LibraryList, Wording } from '@tikir/core/library/businessTypes/types';
 import { LIMITS } from '@tikir/core/limits';
 import { foldCase } from '@tikir/core/text/letters';
-import { LANGUAGES } from '@tikir/core/text/phrases';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';

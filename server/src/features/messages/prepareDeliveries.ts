@@ -4,17 +4,16 @@ import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import type { Calendar } from '@tikir/core/calendar/workingDay';
 import type { Attendance } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
-import type { MessageKind } from '@tikir/core/contract/messages';
+import type { MessageKind, MessageText } from '@tikir/core/contract/messages';
 import type { Channel, Delivery } from '@tikir/core/contract/reminders';
+import type { Language } from '@tikir/core/languages';
 import {
   followUpText,
   reminderText,
   titlesOf,
-  type MessageText,
   type StillOpen,
 } from '@tikir/core/reminders/wording';
 import { hasClockedOut } from '@tikir/core/tasks/duty';
-import type { Language } from '@tikir/core/text/phrases';
 import { translator } from '@tikir/core/text/translate';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';

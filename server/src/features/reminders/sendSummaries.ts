@@ -1,7 +1,7 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { ringsAt } from '@tikir/core/calendar/ringsAt';
-import { hasNothingToSay } from '@tikir/core/reminders/summary';
-import { summaryText } from '@tikir/core/reminders/summaryText';
+import { hasNothingToSay } from '@tikir/core/summary/summary';
+import { summaryText } from '@tikir/core/summary/summaryText';
 import type { Transaction } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
 import type { Services } from '../../services';

@@ -2,7 +2,7 @@ import { addDays } from '@tikir/core/calendar/days';
 import type { Instant } from '@tikir/core/calendar/instants';
 import { groupBy, sumOf } from '@tikir/core/collections';
 import type { BranchStatus } from '@tikir/core/contract/summary';
-import { summarise } from '@tikir/core/reminders/summary';
+import { summarise } from '@tikir/core/summary/summary';
 import type { Database } from '../../db/database';
 import { workspacesManagedBy } from '../members/queries';
 import { countMissedOn } from '../reports/queries';

@@ -1,6 +1,6 @@
 import type { Day } from '@tikir/core/calendar/days';
 import type { PersonProgress, Summary } from '@tikir/core/contract/summary';
-import type { Tally } from '@tikir/core/reminders/summary';
+import type { Tally } from '@tikir/core/summary/summary';
 import { compareNames } from '@tikir/core/text/letters';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';

@@ -1,7 +1,7 @@
 import { addDays } from '@tikir/core/calendar/days';
 import { sumOf } from '@tikir/core/collections';
 import type { DayOverview } from '@tikir/core/contract/summary';
-import { gapsBehind } from '@tikir/core/reminders/summary';
+import { gapsBehind } from '@tikir/core/summary/summary';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';

@@ -1,6 +1,6 @@
 import { dayStart } from '@tikir/core/calendar/workingDay';
 import type { Summary, UnownedTask } from '@tikir/core/contract/summary';
-import { summarise, type DayOfWork } from '@tikir/core/reminders/summary';
+import { summarise, type DayOfWork } from '@tikir/core/summary/summary';
 import type { Database } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { selectProblems } from '../notes/queries';

@@ -1,5 +1,4 @@
-export const LANGUAGES = ['tr', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import type { Language } from '../../languages';
 
 /** A string with `%{name}` places, or two of them chosen by the `count` value. */
 type Wording = string | { one: string; other: string };

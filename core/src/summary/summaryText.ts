@@ -1,12 +1,13 @@
 import type { Day } from '../calendar/days';
 import { groupBy } from '../collections';
+import type { MessageText } from '../contract/messages';
 import type { LateTask, Summary, UnownedTask } from '../contract/summary';
 import type { Workspace } from '../contract/workspaces';
+import { bullet, fitLines } from '../reminders/fitLines';
+import { namesText } from '../reminders/wording';
 import { describeAnswer } from '../tasks/describeReading';
 import { formatNearDay } from '../text/format';
 import type { TextKey, Translate } from '../text/translate';
-import { bullet, fitLines } from './fitLines';
-import { namesText, type MessageText } from './wording';
 
 // Together, with their headings and the title, these stay within Telegram's 4,096 characters.
 const ROOM = { problems: 900, unowned: 600, late: 1200, people: 700 };

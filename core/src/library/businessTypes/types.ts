@@ -1,4 +1,4 @@
-import type { Reading } from '../contract/tasks';
+import type { Reading } from '../../contract/tasks';
 
 export type Wording = { en: string; tr: string };
 
