@@ -19,10 +19,10 @@ import { EmployeeHomeScreen } from '../screens/home/EmployeeHomeScreen';
 import { ManagerHomeScreen } from '../screens/home/ManagerHomeScreen';
 import { MoreScreen } from '../screens/home/MoreScreen';
 import { MyLeaveScreen } from '../screens/leave/MyLeaveScreen';
+import { MembersScreen } from '../screens/members/MembersScreen';
 import { TimeScreen } from '../screens/shifts/TimeScreen';
 import { MyTasksScreen } from '../screens/tasks/MyTasksScreen';
 import { TeamTasksScreen } from '../screens/tasks/TeamTasksScreen';
-import { TeamScreen } from '../screens/team/TeamScreen';
 import { useTheme } from '../theme/useTheme';
 import type { TabRoutes } from './routes';
 import { WorkspaceHeader } from './WorkspaceHeader';
@@ -74,7 +74,7 @@ export function Tabs(): ReactNode {
         <Tab.Screen name="Time" component={TimeScreen} options={tab('home.time', Clock)} />
       )}
       {isManager && (
-        <Tab.Screen name="Team" component={TeamScreen} options={tab('home.team', Users)} />
+        <Tab.Screen name="Team" component={MembersScreen} options={tab('home.team', Users)} />
       )}
       {!isManager && keepsHours && (
         <Tab.Screen name="Leave" component={MyLeaveScreen} options={tab('home.leave', TreePalm)} />

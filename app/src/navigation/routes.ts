@@ -5,6 +5,7 @@ import { announcementScreens, type AnnouncementRoutes } from '../screens/announc
 import { branchScreens, type BranchRoutes } from '../screens/branches/routes';
 import { leaveScreens, type LeaveRoutes } from '../screens/leave/routes';
 import { libraryScreens, type LibraryRoutes } from '../screens/library/routes';
+import { memberScreens, type MemberRoutes } from '../screens/members/routes';
 import { noteScreens, type NoteRoutes } from '../screens/notes/routes';
 import { reminderScreens, type ReminderRoutes } from '../screens/reminders/routes';
 import { reportScreens, type ReportRoutes } from '../screens/reports/routes';
@@ -12,7 +13,6 @@ import { scheduleScreens, type ScheduleRoutes } from '../screens/schedule/routes
 import type { ScreenEntry } from '../screens/screenTable';
 import { shiftScreens, type ShiftRoutes } from '../screens/shifts/routes';
 import { taskScreens, type TaskRoutes } from '../screens/tasks/routes';
-import { teamScreens, type TeamRoutes } from '../screens/team/routes';
 import { workspaceScreens, type WorkspaceRoutes } from '../screens/workspaces/routes';
 
 export type TabRoutes = Record<'Home' | 'Tasks' | 'Time' | 'Team' | 'Leave' | 'More', undefined>;
@@ -33,7 +33,7 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & En
   ScheduleRoutes &
   ShiftRoutes &
   TaskRoutes &
-  TeamRoutes &
+  MemberRoutes &
   WorkspaceRoutes;
 
 declare global {
@@ -56,6 +56,6 @@ export const STACKED_SCREENS = {
   ...scheduleScreens,
   ...shiftScreens,
   ...taskScreens,
-  ...teamScreens,
+  ...memberScreens,
   ...workspaceScreens,
 } as Record<string, ScreenEntry<never>> as Record<string, ScreenEntry<object>>;

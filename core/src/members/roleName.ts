@@ -3,6 +3,6 @@ import type { Workspace } from '../contract/workspaces';
 import type { Translate } from '../text/translate';
 
 export function roleName(t: Translate, { forClients }: Workspace, role: Role): string {
-  if (role === 'manager') return t(forClients ? 'team.coach' : 'team.manager');
-  return t(forClients ? 'team.client' : 'team.employee');
+  if (role === 'manager') return t(forClients ? 'members.coach' : 'members.manager');
+  return t(forClients ? 'members.client' : 'members.employee');
 }

@@ -2,9 +2,9 @@ import { sumOf } from '../collections';
 import { LEAVE_TYPES } from '../contract/leave';
 import type { TimeFigures, TimeReport, TimeReportPerson } from '../contract/timeReport';
 import { totalOf } from '../shifts/countDay';
-import { countTimeLines } from './countRange';
 import { formatDuration } from '../text/format';
 import type { TextKey, Translate } from '../text/translate';
+import { countTimeLines } from './countRange';
 import type { Figure, Overview, ReportTone } from './overview';
 
 /** A count of days away from work. */
@@ -51,7 +51,7 @@ function figuresOf(t: Translate, people: TimeFigures[], timeOff: TimeOff[]): Fig
 
 /** "Deniz", or "Deniz (Deactivated)". */
 export function markedName(t: Translate, { displayName, active }: TimeReportPerson): string {
-  return active ? displayName : `${displayName} (${t('team.deactivated')})`;
+  return active ? displayName : `${displayName} (${t('members.deactivated')})`;
 }
 
 export function timeOverview(t: Translate, { people }: TimeReport): Overview {

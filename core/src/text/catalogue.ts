@@ -10,6 +10,7 @@ import { home } from './areas/home';
 import { leave, leaveRefusals } from './areas/leave';
 import { library } from './areas/library';
 import { lists } from './areas/lists';
+import { memberRefusals, members } from './areas/members';
 import { messages } from './areas/messages';
 import { noteRefusals, notes } from './areas/notes';
 import { queue } from './areas/queue';
@@ -18,7 +19,6 @@ import { reportRefusals, reports } from './areas/reports';
 import { schedule } from './areas/schedule';
 import { shiftRefusals, shifts } from './areas/shifts';
 import { taskRefusals, tasks } from './areas/tasks';
-import { team, teamRefusals } from './areas/team';
 import { telegram, telegramRefusals } from './areas/telegram';
 
 export const refusals = {
@@ -26,12 +26,12 @@ export const refusals = {
   ...branchRefusals,
   ...commonRefusals,
   ...leaveRefusals,
+  ...memberRefusals,
   ...noteRefusals,
   ...reminderRefusals,
   ...reportRefusals,
   ...shiftRefusals,
   ...taskRefusals,
-  ...teamRefusals,
   ...telegramRefusals,
 };
 
@@ -48,6 +48,7 @@ export const catalogue = {
   leave,
   library,
   lists,
+  members,
   messages,
   notes,
   queue,
@@ -57,6 +58,5 @@ export const catalogue = {
   schedule,
   shifts,
   tasks,
-  team,
   telegram,
 };

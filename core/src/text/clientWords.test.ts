@@ -35,7 +35,7 @@ test.each([
 });
 
 test('what a user typed keeps its own words', () => {
-  expect(translator('en', true)('team.added', { name: 'Staff manager' })).toBe(
+  expect(translator('en', true)('members.added', { name: 'Staff manager' })).toBe(
     'Staff manager has been added.',
   );
 });

@@ -36,8 +36,8 @@ const CLIENT_WORDS: Record<Language, Record<string, string>> = {
 /** These speak of both kinds of workspace, or of another than the open one. */
 export const SAME_FOR_CLIENTS: TextKey[] = [
   'accounts.staff',
-  'team.manager',
-  'team.employee',
+  'members.manager',
+  'members.employee',
   'branches.handOverFirst',
   'branches.workspacesStay',
   'refusals.staff_account_stays',
@@ -67,9 +67,9 @@ const CLIENT_PHRASES: Partial<Record<TextKey, Phrase>> = {
   'home.team': { en: 'Clients', tr: 'Danışanlar' },
   'home.work': { en: 'Progress', tr: 'Takip' },
   'home.announcementsHelp': { en: 'News from the coach', tr: 'Koçtan haberler' },
-  'team.search': { en: 'Search your clients', tr: 'Danışanlarda ara' },
-  'team.added': { en: '%{name} has been added.', tr: '%{name} eklendi.' },
-  'team.aloneHelp': {
+  'members.search': { en: 'Search your clients', tr: 'Danışanlarda ara' },
+  'members.added': { en: '%{name} has been added.', tr: '%{name} eklendi.' },
+  'members.aloneHelp': {
     en: "Add your clients. They don't register: you give them a username and password.",
     tr: 'Danışanlarınızı ekleyin. Kayıt olmaları gerekmez; kullanıcı adını ve şifreyi siz verirsiniz.',
   },

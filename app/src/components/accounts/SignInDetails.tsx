@@ -38,9 +38,9 @@ export function SignInDetails({ member, password, outcome }: Props): ReactNode {
   });
   const details: [TextKey, string | null | undefined][] = [
     ['accounts.username', member.username],
-    ['team.temporaryPassword', password],
+    ['members.temporaryPassword', password],
     ['accounts.workspaceCode', workspace.code],
-    ['team.signInLink', `${serverUrl}/${path}`],
+    ['members.signInLink', `${serverUrl}/${path}`],
   ];
   const known = details.filter(([, value]) => value);
 
@@ -53,13 +53,13 @@ export function SignInDetails({ member, password, outcome }: Props): ReactNode {
       button: write('accounts.staffSignIn'),
     };
     const lines = known.map(([label, value]) => `${write(label)}: ${value}`);
-    shareText(t, [write('team.detailsGreeting', names), '', ...lines].join('\n')).catch(
+    shareText(t, [write('members.detailsGreeting', names), '', ...lines].join('\n')).catch(
       showFailure,
     );
   };
   const buttons = (
     <>
-      <Button label={t('team.shareDetails')} icon={Share2} onPress={share} />
+      <Button label={t('members.shareDetails')} icon={Share2} onPress={share} />
       <Button label={t('common.close')} look="plain" onPress={navigation.goBack} />
     </>
   );
@@ -71,14 +71,14 @@ export function SignInDetails({ member, password, outcome }: Props): ReactNode {
         {known.map(([label, value]) => (
           <Column key={label} gap={0}>
             <Text variant="quiet">{t(label)}</Text>
-            <Text variant={label === 'team.signInLink' ? 'label' : 'row'} selectable>
+            <Text variant={label === 'members.signInLink' ? 'label' : 'row'} selectable>
               {value}
             </Text>
           </Column>
         ))}
       </Card>
       <Text variant="quiet">
-        {t(password ? 'team.passwordShownOnce' : 'team.passwordNotShown')}
+        {t(password ? 'members.passwordShownOnce' : 'members.passwordNotShown')}
       </Text>
     </Screen>
   );

@@ -14,15 +14,15 @@ export function SignInRows({ memberId: id }: { memberId: string }): ReactNode {
     <MenuGroup>
       <MenuRow
         icon={Share2}
-        title={t('team.shareDetails')}
-        help={t('team.detailsHelp')}
+        title={t('members.shareDetails')}
+        help={t('members.detailsHelp')}
         onPress={() => navigation.navigate('SignInDetails', { id })}
       />
       <MenuRow
         icon={KeyRound}
         tone="warning"
-        title={t('team.resetPassword')}
-        help={t('team.resetPasswordHelp')}
+        title={t('members.resetPassword')}
+        help={t('members.resetPasswordHelp')}
         onPress={() => navigation.navigate('ResetPassword', { id })}
       />
     </MenuGroup>

@@ -8,7 +8,7 @@ import { Caption } from '../common/Caption';
 export function Byline({ announcement }: { announcement: Announcement }): ReactNode {
   const t = useT();
   const when = useWhen();
-  const name = announcement.createdByName ?? t('team.manager');
+  const name = announcement.createdByName ?? t('members.manager');
   return (
     <Caption picture={<Avatar name={name} />} title={name} help={when(announcement.createdAt)} />
   );

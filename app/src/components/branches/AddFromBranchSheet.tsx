@@ -8,7 +8,7 @@ import { useAddFromBranchMutation } from '../../store/api/branches';
 import { UsernameField } from '../accounts/UsernameField';
 import { Text } from '../common/Text';
 import { FormSheet } from '../frames/FormSheet';
-import { RoleField } from '../team/PersonFields';
+import { RoleField } from '../members/MemberFields';
 
 interface Props {
   person: BranchPerson;
@@ -24,7 +24,7 @@ export function AddFromBranchSheet({ person, onClose }: Props): ReactNode {
     initial: { memberId, username: username ?? undefined, role: 'employee' as Role },
     save: async (addition, { actionId }) => {
       await addFromBranch({ ...addition, actionId }).unwrap();
-      showNotice({ text: t('team.added', { name: displayName }) });
+      showNotice({ text: t('members.added', { name: displayName }) });
       onClose();
     },
   });

@@ -76,8 +76,8 @@ export function PeopleField({ form }: { form: FormFields<AssignmentValues> }): R
         {isSmallTeam && (
           <Chip
             icon={UserPlus}
-            label={t('team.add')}
-            onPress={() => navigation.navigate('NewPerson')}
+            label={t('members.add')}
+            onPress={() => navigation.navigate('NewMember')}
           />
         )}
       </Chips>

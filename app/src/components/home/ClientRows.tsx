@@ -40,7 +40,7 @@ function ClientRow({
   return (
     <Card
       tone={isSilent ? 'warning' : undefined}
-      onPress={() => navigation.navigate('Person', { id })}
+      onPress={() => navigation.navigate('Member', { id })}
     >
       <Caption
         picture={<Avatar name={displayName} />}

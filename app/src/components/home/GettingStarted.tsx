@@ -22,8 +22,8 @@ export function GettingStarted({
           icon={UserPlus}
           title={t('home.firstPerson')}
           help={t('home.firstPersonHelp')}
-          acceptLabel={t('team.add')}
-          onAccept={() => navigation.navigate('NewPerson')}
+          acceptLabel={t('members.add')}
+          onAccept={() => navigation.navigate('NewMember')}
         />
       )}
     </>

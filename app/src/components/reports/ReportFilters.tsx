@@ -6,7 +6,7 @@ import { useT } from '../../hooks/useStore';
 import { Chips } from '../common/Chips';
 import { Column } from '../common/Layout';
 import { ChoiceChips } from '../fields/ChoiceField';
-import { PersonChip } from '../team/PersonChip';
+import { MemberChip } from '../members/MemberChip';
 import { RangeChip } from './RangeChip';
 import { TaskChip, type TaskChoice } from './TaskChip';
 
@@ -34,7 +34,7 @@ export function ReportFilters({ value, onChange }: Binding<ReportChoice>): React
       )}
       <Chips>
         <RangeChip value={{ from: value.from, to: value.to }} onChange={change} />
-        <PersonChip
+        <MemberChip
           value={value.memberId ?? null}
           onChange={(memberId) => change({ memberId: memberId ?? undefined })}
         />

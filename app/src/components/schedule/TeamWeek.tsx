@@ -47,7 +47,7 @@ export function TeamWeek({ week, query, header }: Props): ReactNode {
           <Column style={styles.header}>
             {header}
             {people.length > MOST_WITHOUT_SEARCH || search !== '' ? (
-              <SearchBox label={t('team.search')} value={search} onChange={setSearch} />
+              <SearchBox label={t('members.search')} value={search} onChange={setSearch} />
             ) : (
               <Text variant="quiet" centred>
                 {t('schedule.howTo')}

@@ -47,7 +47,7 @@ export function BoardRow({ entry }: { entry: BoardEntry }): ReactNode {
   const open = (): void => {
     if (unendedShift) return navigation.navigate('Shift', { id: unendedShift.id });
     // Someone who isn't on the clock, such as a coach's client, has tasks to look at rather than hours.
-    if (isAwaited && !entry.needsReview) return navigation.navigate('Person', { id: memberId });
+    if (isAwaited && !entry.needsReview) return navigation.navigate('Member', { id: memberId });
     // On the first of a month, last night's shift lies in the month before.
     const from = startOfMonth(addDays(today, -1));
     navigation.navigate('Timesheet', { memberId, from, to: endOfMonth(today) });

@@ -32,7 +32,7 @@ export function TeamHours(): ReactNode {
       <ReviewLink />
       <RangeRow value={range} onChange={setRange} />
       {(people.length > MOST_WITHOUT_SEARCH || search !== '') && (
-        <SearchBox label={t('team.search')} value={search} onChange={setSearch} />
+        <SearchBox label={t('members.search')} value={search} onChange={setSearch} />
       )}
     </>
   );

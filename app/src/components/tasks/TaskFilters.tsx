@@ -5,7 +5,7 @@ import { Chip } from '../common/Chip';
 import { ChipLine } from '../common/Chips';
 import { Column } from '../common/Layout';
 import { SearchBox } from '../fields/SearchBox';
-import { PersonChip } from '../team/PersonChip';
+import { MemberChip } from '../members/MemberChip';
 import type { Filters } from './filters';
 
 const STATES = ['open', 'done', 'unable'] as const;
@@ -35,7 +35,7 @@ export function TaskFilters({
           chosen={isSearching}
           onPress={toggleSearch}
         />
-        <PersonChip value={filters.memberId} onChange={(memberId) => change({ memberId })} />
+        <MemberChip value={filters.memberId} onChange={(memberId) => change({ memberId })} />
         {STATES.map((state) => (
           <Chip
             key={state}

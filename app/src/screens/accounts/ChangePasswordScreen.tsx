@@ -31,7 +31,7 @@ export function ChangePasswordScreen(): ReactNode {
       />
       <PasswordField
         label={t('accounts.newPassword')}
-        help={t('team.passwordHelp')}
+        help={t('members.passwordHelp')}
         autoComplete="new-password"
         onSubmitEditing={form.submit}
         {...form.field('newPassword')}

@@ -4,10 +4,10 @@ import { SignInDetails } from '../../components/accounts/SignInDetails';
 import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { FormScreen } from '../../components/frames/FormScreen';
-import { MemberCaption } from '../../components/team/MemberCaption';
-import { TemporaryPasswordField } from '../../components/team/PersonFields';
-import { suggestPassword } from '../../components/team/suggestPassword';
-import { WithMember } from '../../components/team/WithMember';
+import { MemberCaption } from '../../components/members/MemberCaption';
+import { TemporaryPasswordField } from '../../components/members/MemberFields';
+import { suggestPassword } from '../../components/members/suggestPassword';
+import { WithMember } from '../../components/members/WithMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { useChangeMemberMutation } from '../../store/api/members';
@@ -27,15 +27,15 @@ function ResetForm({ member }: { member: Member }): ReactNode {
   });
 
   if (given) {
-    return <SignInDetails member={member} password={given} outcome={t('team.passwordReset')} />;
+    return <SignInDetails member={member} password={given} outcome={t('members.passwordReset')} />;
   }
   return (
-    <FormScreen form={form} submitLabel={t('team.resetPassword')}>
+    <FormScreen form={form} submitLabel={t('members.resetPassword')}>
       <Card>
         <MemberCaption member={member} />
       </Card>
       <TemporaryPasswordField {...form.field('password')} />
-      <Banner tone="warning" text={t('team.resetWarning')} />
+      <Banner tone="warning" text={t('members.resetWarning')} />
     </FormScreen>
   );
 }

@@ -24,13 +24,13 @@ export const accountScreens: ScreenTable<AccountRoutes> = {
   },
   ResetPassword: {
     component: ResetPasswordScreen,
-    title: 'team.resetPassword',
+    title: 'members.resetPassword',
     path: 'team/:id/password',
     managersOnly: true,
   },
   SignInDetails: {
     component: SignInDetailsScreen,
-    title: 'team.signInDetails',
+    title: 'members.signInDetails',
     path: 'team/:id/sign-in',
     managersOnly: true,
   },

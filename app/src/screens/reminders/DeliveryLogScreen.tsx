@@ -7,8 +7,8 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Stepper } from '../../components/common/Stepper';
 import { Waiting } from '../../components/common/Waiting';
 import { ListScreen } from '../../components/frames/ListScreen';
+import { MemberChip } from '../../components/members/MemberChip';
 import { DeliveryCard } from '../../components/reminders/DeliveryCard';
-import { PersonChip } from '../../components/team/PersonChip';
 import { useWorkspace } from '../../contexts/workspace';
 import { useLive } from '../../hooks/useLive';
 import { useT } from '../../hooks/useStore';
@@ -34,7 +34,7 @@ export function DeliveryLogScreen(): ReactNode {
       />
       {isManager && (
         <Chips>
-          <PersonChip value={memberId} onChange={setMemberId} />
+          <MemberChip value={memberId} onChange={setMemberId} />
         </Chips>
       )}
     </>

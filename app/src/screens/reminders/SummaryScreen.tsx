@@ -48,7 +48,7 @@ function PersonCard({ memberId, displayName, openCount: count }: PersonProgress)
   return (
     <Card style={styles.card}>
       <Touchable
-        onPress={() => navigation.navigate('Person', { id: memberId })}
+        onPress={() => navigation.navigate('Member', { id: memberId })}
         style={styles.person}
       >
         <Caption title={displayName} help={t('reminders.openCount', { count })} />

@@ -28,7 +28,7 @@ export function BoardGroupScreen({ status }: { status: BoardStatus }): ReactNode
     <>
       <Text variant="section">{`${t(`shifts.${status}`)} (${entries.length})`}</Text>
       {entries.length > 0 && (
-        <SearchBox label={t('team.search')} value={search} onChange={setSearch} />
+        <SearchBox label={t('members.search')} value={search} onChange={setSearch} />
       )}
     </>
   );

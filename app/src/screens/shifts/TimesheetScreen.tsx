@@ -3,8 +3,8 @@ import type { DayRange } from '@tikir/core/contract/common';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../components/common/Avatar';
 import { Caption } from '../../components/common/Caption';
+import { WithMember } from '../../components/members/WithMember';
 import { TimesheetPage } from '../../components/shifts/TimesheetPage';
-import { WithMember } from '../../components/team/WithMember';
 import { useT } from '../../hooks/useStore';
 
 export function TimesheetScreen({

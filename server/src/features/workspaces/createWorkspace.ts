@@ -54,7 +54,7 @@ function asFounder({ userId, name, memberships }: Account, input: NewWorkspace):
     displayName:
       elsewhere?.displayName ??
       name ??
-      translator(input.language)(input.forClients ? 'team.coach' : 'team.manager'),
+      translator(input.language)(input.forClients ? 'members.coach' : 'members.manager'),
     username: elsewhere?.username ?? null,
   };
 }

@@ -8,12 +8,12 @@ import { NoMatches } from '../../components/common/NoMatches';
 import { Waiting } from '../../components/common/Waiting';
 import { SearchBox } from '../../components/fields/SearchBox';
 import { ListScreen } from '../../components/frames/ListScreen';
-import { MemberCaption } from '../../components/team/MemberCaption';
+import { MemberCaption } from '../../components/members/MemberCaption';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
 import { useMembersQuery } from '../../store/api/members';
 
-export function TeamScreen(): ReactNode {
+export function MembersScreen(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const query = useMembersQuery();
@@ -26,22 +26,22 @@ export function TeamScreen(): ReactNode {
   );
   const header =
     members.length === 1 ? (
-      <EmptyState icon={Users} title={t('team.alone')} help={t('team.aloneHelp')} />
+      <EmptyState icon={Users} title={t('members.alone')} help={t('members.aloneHelp')} />
     ) : (
-      <SearchBox label={t('team.search')} value={search} onChange={setSearch} />
+      <SearchBox label={t('members.search')} value={search} onChange={setSearch} />
     );
   return (
     <ListScreen
       items={found.sort((a, b) => Number(b.active) - Number(a.active))}
       keyOf={({ id }) => id}
       render={(member) => (
-        <Card onPress={() => navigation.navigate('Person', { id: member.id })}>
+        <Card onPress={() => navigation.navigate('Member', { id: member.id })}>
           <MemberCaption member={member} />
         </Card>
       )}
       header={header}
       empty={query.currentData ? <NoMatches /> : <Waiting query={query} />}
-      add={{ label: t('team.add'), onPress: () => navigation.navigate('NewPerson') }}
+      add={{ label: t('members.add'), onPress: () => navigation.navigate('NewMember') }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { Phrases } from './phrases';
 
-export const team = {
+export const members = {
   manager: { en: 'Manager', tr: 'Yönetici' },
   employee: { en: 'Employee', tr: 'Çalışan' },
   coach: { en: 'Coach', tr: 'Koç' },
@@ -66,7 +66,7 @@ export const team = {
   passwordReset: { en: 'The password has been reset.', tr: 'Şifre sıfırlandı.' },
 } satisfies Phrases;
 
-export const teamRefusals = {
+export const memberRefusals = {
   username_taken: {
     en: 'Someone in this workspace has that username. Choose another.',
     tr: 'Bu kullanıcı adı bu işyerinde kullanılıyor. Başka bir ad seçin.',

@@ -13,7 +13,7 @@ export function NameField(binding: Binding<string>): ReactNode {
   const t = useT();
   return (
     <TextField
-      label={t('team.displayName')}
+      label={t('members.displayName')}
       icon={UserRound}
       autoCapitalize="words"
       autoComplete="off"
@@ -27,8 +27,8 @@ export function TemporaryPasswordField(binding: Binding<string>): ReactNode {
   const t = useT();
   return (
     <TextField
-      label={t('team.temporaryPassword')}
-      help={t('team.temporaryPasswordHelp')}
+      label={t('members.temporaryPassword')}
+      help={t('members.temporaryPasswordHelp')}
       icon={Lock}
       autoCapitalize="none"
       autoCorrect={false}
@@ -45,8 +45,8 @@ export function RoleField(binding: Binding<Role>): ReactNode {
   const options = ROLES.map((value) => ({ value, label: roleName(t, workspace, value) }));
   return (
     <ChoiceField
-      label={t('team.role')}
-      help={t(`team.${binding.value}Help`)}
+      label={t('members.role')}
+      help={t(`members.${binding.value}Help`)}
       options={options}
       {...binding}
     />

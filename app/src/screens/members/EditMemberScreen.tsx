@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { SignInRows } from '../../components/accounts/SignInRows';
 import { UsernameField } from '../../components/accounts/UsernameField';
 import { FormScreen } from '../../components/frames/FormScreen';
-import { ActivityButton } from '../../components/team/ActivityButton';
-import { NameField, RoleField } from '../../components/team/PersonFields';
-import { WithMember } from '../../components/team/WithMember';
+import { ActivityButton } from '../../components/members/ActivityButton';
+import { NameField, RoleField } from '../../components/members/MemberFields';
+import { WithMember } from '../../components/members/WithMember';
 import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -38,6 +38,6 @@ function PersonForm({ member }: { member: Member }): ReactNode {
   );
 }
 
-export function EditPersonScreen({ id }: { id: string }): ReactNode {
+export function EditMemberScreen({ id }: { id: string }): ReactNode {
   return <WithMember id={id}>{(member) => <PersonForm member={member} />}</WithMember>;
 }

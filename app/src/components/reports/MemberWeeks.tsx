@@ -20,7 +20,7 @@ import { WeeksGrid } from './WeeksGrid';
 const WEEKS = 4;
 
 /** A person's last four weeks as the report counts them, one day's tasks, and their notes. Its children stand on top. */
-export function PersonWeeks({
+export function MemberWeeks({
   memberId,
   children,
 }: PropsWithChildren<{ memberId: string }>): ReactNode {

@@ -20,7 +20,7 @@ export function MemberCaption({
       picture={<Avatar name={displayName} />}
       title={displayName}
       help={help}
-      badge={!active && <Badge label={t('team.deactivated')} />}
+      badge={!active && <Badge label={t('members.deactivated')} />}
     />
   );
 }

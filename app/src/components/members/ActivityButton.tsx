@@ -20,7 +20,7 @@ export function ActivityButton({ member }: { member: Member }): ReactNode {
     <>
       {member.active ? (
         <Button
-          label={t('team.deactivate')}
+          label={t('members.deactivate')}
           icon={UserX}
           look="soft"
           tone="danger"
@@ -28,7 +28,7 @@ export function ActivityButton({ member }: { member: Member }): ReactNode {
         />
       ) : (
         <Button
-          label={t('team.reactivate')}
+          label={t('members.reactivate')}
           icon={UserCheck}
           look="soft"
           busy={isLoading}

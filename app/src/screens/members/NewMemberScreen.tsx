@@ -5,15 +5,19 @@ import { SignInDetails } from '../../components/accounts/SignInDetails';
 import { UsernameField } from '../../components/accounts/UsernameField';
 import { AddFromBranchRow } from '../../components/branches/AddFromBranchRow';
 import { FormScreen } from '../../components/frames/FormScreen';
-import { ColleagueField } from '../../components/team/ColleagueField';
-import { NameField, RoleField, TemporaryPasswordField } from '../../components/team/PersonFields';
-import { suggestPassword } from '../../components/team/suggestPassword';
+import { ColleagueField } from '../../components/members/ColleagueField';
+import {
+  NameField,
+  RoleField,
+  TemporaryPasswordField,
+} from '../../components/members/MemberFields';
+import { suggestPassword } from '../../components/members/suggestPassword';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { useAddMemberMutation, useMembersQuery } from '../../store/api/members';
 import { useTakeOverTasksMutation, useTasksQuery } from '../../store/api/tasks';
 
-export function NewPersonScreen(): ReactNode {
+export function NewMemberScreen(): ReactNode {
   const t = useT();
   const [addMember] = useAddMemberMutation();
   const members = useMembersQuery().currentData?.items ?? [];
@@ -53,14 +57,14 @@ export function NewPersonScreen(): ReactNode {
 
   if (added) {
     return (
-      <SignInDetails {...added} outcome={t('team.added', { name: added.member.displayName })} />
+      <SignInDetails {...added} outcome={t('members.added', { name: added.member.displayName })} />
     );
   }
   return (
     <FormScreen form={form}>
       <AddFromBranchRow />
       <NameField {...name} onChange={changeName} />
-      <UsernameField help={t('team.usernameHelp')} {...username} />
+      <UsernameField help={t('members.usernameHelp')} {...username} />
       <TemporaryPasswordField {...form.field('password')} />
       <RoleField {...form.field('role')} />
       <ColleagueField

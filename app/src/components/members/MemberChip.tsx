@@ -5,7 +5,7 @@ import { useMembersQuery } from '../../store/api/members';
 import { PickerChip } from '../fields/PickerField';
 
 /** A manager's filter: everyone (null), or one person's member id. */
-export function PersonChip(binding: Binding<string | null>): ReactNode {
+export function MemberChip(binding: Binding<string | null>): ReactNode {
   const t = useT();
   const members = useMembersQuery().currentData?.items ?? [];
   const options = [

@@ -43,13 +43,13 @@ export function DeactivateDialog({
   const deactivate = async (): Promise<void> => {
     if (heirId) await takeOverTasks({ id: heirId, fromMemberId: id, handOver: true }).unwrap();
     await changeMember({ id, active: false }).unwrap();
-    showNotice({ text: t('team.wasDeactivated', { name }) });
+    showNotice({ text: t('members.wasDeactivated', { name }) });
   };
   return (
     <ConfirmDialog
-      title={t('team.deactivateTitle', { name })}
-      help={t('team.deactivateHelp')}
-      confirmLabel={t('team.deactivateYes')}
+      title={t('members.deactivateTitle', { name })}
+      help={t('members.deactivateHelp')}
+      confirmLabel={t('members.deactivateYes')}
       onConfirm={deactivate}
       onClose={onClose}
     >

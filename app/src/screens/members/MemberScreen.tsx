@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Row } from '../../components/common/Layout';
-import { MemberCaption } from '../../components/team/MemberCaption';
-import { PersonWeeks } from '../../components/team/PersonWeeks';
-import { WithMember } from '../../components/team/WithMember';
+import { MemberCaption } from '../../components/members/MemberCaption';
+import { WithMember } from '../../components/members/WithMember';
+import { MemberWeeks } from '../../components/reports/MemberWeeks';
 import { useT } from '../../hooks/useStore';
 
 function PersonCard({ member }: { member: Member }): ReactNode {
@@ -20,11 +20,11 @@ function PersonCard({ member }: { member: Member }): ReactNode {
       <MemberCaption member={member} />
       <Row wrap gap={8}>
         <Button
-          label={t('team.edit')}
+          label={t('members.edit')}
           icon={Pencil}
           look="soft"
           fill
-          onPress={() => navigation.navigate('EditPerson', { id })}
+          onPress={() => navigation.navigate('EditMember', { id })}
         />
         {active && (
           <Button
@@ -40,13 +40,13 @@ function PersonCard({ member }: { member: Member }): ReactNode {
   );
 }
 
-export function PersonScreen({ id }: { id: string }): ReactNode {
+export function MemberScreen({ id }: { id: string }): ReactNode {
   return (
     <WithMember id={id}>
       {(member) => (
-        <PersonWeeks memberId={id}>
+        <MemberWeeks memberId={id}>
           <PersonCard member={member} />
-        </PersonWeeks>
+        </MemberWeeks>
       )}
     </WithMember>
   );
