@@ -54,10 +54,10 @@ export function useActOnTask(): ActOnTask {
     };
     showNotice({
       tone: kind === 'complete' ? 'success' : 'warning',
-      text: t(kind === 'complete' ? 'tasks.doneNotice' : 'tasks.unableNotice', {
+      text: t(kind === 'complete' ? 'instances.doneNotice' : 'instances.unableNotice', {
         title: instance.title,
       }),
-      action: { label: t('tasks.undo'), onPress: undo },
+      action: { label: t('instances.undo'), onPress: undo },
     });
   };
 }

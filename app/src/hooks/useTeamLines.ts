@@ -36,7 +36,7 @@ export function useTeamLines(): Loadable<TaskLine[]> & { readMore?: () => void }
     );
     const people = members.items.map(({ id, displayName: name }) => ({
       id,
-      displayName: awayIds.has(id) ? t('tasks.awayName', { name }) : name,
+      displayName: awayIds.has(id) ? t('instances.awayName', { name }) : name,
     }));
     const listed = instances.pages
       .flatMap(({ items }) => items.map(overlay))

@@ -3,6 +3,7 @@ import type { SignInParams } from '../links/signInLink';
 import { accountScreens, type AccountRoutes } from '../screens/accounts/routes';
 import { announcementScreens, type AnnouncementRoutes } from '../screens/announcements/routes';
 import { branchScreens, type BranchRoutes } from '../screens/branches/routes';
+import { instanceScreens, type InstanceRoutes } from '../screens/instances/routes';
 import { leaveScreens, type LeaveRoutes } from '../screens/leave/routes';
 import { libraryScreens, type LibraryRoutes } from '../screens/library/routes';
 import { memberScreens, type MemberRoutes } from '../screens/members/routes';
@@ -25,6 +26,7 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & En
   AccountRoutes &
   AnnouncementRoutes &
   BranchRoutes &
+  InstanceRoutes &
   LeaveRoutes &
   LibraryRoutes &
   NoteRoutes &
@@ -48,6 +50,7 @@ export const STACKED_SCREENS = {
   ...accountScreens,
   ...announcementScreens,
   ...branchScreens,
+  ...instanceScreens,
   ...leaveScreens,
   ...libraryScreens,
   ...noteScreens,

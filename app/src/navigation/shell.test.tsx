@@ -16,7 +16,7 @@ import { defineTask } from 'expo-task-manager';
 import { BackHandler, Linking, Modal, Platform, RefreshControl } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import * as history from '../components/tasks/TaskHistory';
+import * as history from '../components/instances/TaskHistory';
 import { launch } from '../launch';
 import { HeaderBar } from './HeaderBar';
 

@@ -44,7 +44,7 @@ const newReadingSchema = z
   })
   .refine(
     ({ min, max }) => (min ?? -Infinity) <= (max ?? Infinity),
-    explain('editor.rangeBackwards'),
+    explain('tasks.rangeBackwards'),
   );
 
 const weekdaySchema = z.int().min(1).max(7);

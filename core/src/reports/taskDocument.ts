@@ -40,10 +40,14 @@ function columnsOf<Line extends TaskReportLine>(
       cellOf: ({ dueDate }) => ({ text: formatLineDay(t, dueDate) }),
     },
     { label: t('reports.timeOfDay'), width: 14, cellOf: (_line, { time }) => ({ text: time }) },
-    !isOneTask && { label: t('tasks.task'), width: 27, cellOf: ({ title }) => ({ text: title }) },
+    !isOneTask && {
+      label: t('instances.task'),
+      width: 27,
+      cellOf: ({ title }) => ({ text: title }),
+    },
     whoOf && { label: t('reports.who'), width: 23, cellOf: (line) => ({ text: whoOf(line) }) },
     {
-      label: t('tasks.state'),
+      label: t('instances.state'),
       width: 16,
       cellOf: (_line, { state, tone, isProblem }) => ({ text: state, tone, isMarked: isProblem }),
     },

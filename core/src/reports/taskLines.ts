@@ -29,7 +29,7 @@ function describeTime(t: Translate, calendar: Calendar, line: TaskReportLine): s
 
 export function wordsOfLine(t: Translate, calendar: Calendar, line: TaskReportLine): LineWords {
   const { value, reading, outOfRange, tickedBy } = line;
-  const state = t(outOfRange ? 'notes.outOfRange' : `tasks.${line.state}`);
+  const state = t(outOfRange ? 'notes.outOfRange' : `instances.${line.state}`);
   return {
     time: describeTime(t, calendar, line),
     state: tickedBy ? `${state} · ${t('reports.tickedBy', { name: tickedBy })}` : state,
@@ -49,7 +49,7 @@ export function wordsOfLine(t: Translate, calendar: Calendar, line: TaskReportLi
 
 /** "Deniz and Ece", or "Nobody on shift". */
 export function describeWhose(t: Translate, { names, peopleCount }: LogLine): string {
-  if (peopleCount === 0) return t('tasks.nobodyHasIt');
+  if (peopleCount === 0) return t('instances.nobodyHasIt');
   const count = peopleCount - names.length;
   return formatList(t, count > 0 ? [...names, t('common.more', { count })] : names);
 }

@@ -27,7 +27,7 @@ export function countStates(lines: { state: InstanceState }[]): TaskCounts {
 export function taskFigures(t: Translate, counts: TaskCounts): Figure[] {
   return REPORTED_STATES.map((state) => ({
     state,
-    label: t(`tasks.${state}`),
+    label: t(`instances.${state}`),
     text: String(counts[state]),
     tone: counts[state] > 0 ? STATE_TONES[state] : undefined,
   }));

@@ -27,13 +27,13 @@ export function summaryHeadline(t: Translate, summary: Summary): string {
 export function describeLate(t: Translate, task: LateTask, today: Day): string {
   const when =
     task.dueDate < today
-      ? t('tasks.wasDue', { day: formatNearDay(t, task.dueDate, today) })
-      : t('tasks.since', { time: task.reminderTime ?? '' });
+      ? t('instances.wasDue', { day: formatNearDay(t, task.dueDate, today) })
+      : t('instances.since', { time: task.reminderTime ?? '' });
   return `${when} · ${namesText(t, task.names, task.peopleCount)}`;
 }
 
 export function describeUnowned(t: Translate, { why, reminderTime }: UnownedTask): string {
-  return t(`tasks.${why}`, { time: reminderTime ?? '' });
+  return t(`instances.${why}`, { time: reminderTime ?? '' });
 }
 
 /** A bullet for each task. The first of each list carries the list's name above it. */
@@ -44,7 +44,7 @@ function byList<Named extends { title: string; list: string | null }>(
 ): string[] {
   const lists = groupBy(tasks, ({ list }) => list);
   return [...lists].flatMap(([list, listed]) => {
-    const heading = list || lists.size > 1 ? `${list ?? t('tasks.noList')}\n` : '';
+    const heading = list || lists.size > 1 ? `${list ?? t('instances.noList')}\n` : '';
     return listed.map(
       (task, place) => (place === 0 ? heading : '') + bullet(`${task.title} (${describe(task)})`),
     );

@@ -6,12 +6,12 @@ import { tidyRecurrence } from './periods';
 /** "Every day", "Every Monday and Friday", "Every month on day 31" or "Once, on 8 March 2027". */
 export function describeRecurrence(t: Translate, recurrence: Recurrence): string {
   const { weekday, weekdays, monthDay, dueDate } = tidyRecurrence(recurrence);
-  if (dueDate) return t('editor.onceOn', { day: formatDayWithYear(t, dueDate) });
-  if (monthDay) return t('editor.everyMonth', { day: monthDay });
+  if (dueDate) return t('tasks.onceOn', { day: formatDayWithYear(t, dueDate) });
+  if (monthDay) return t('tasks.everyMonth', { day: monthDay });
 
   const days = weekday ? [weekday] : weekdays;
-  if (!days) return t('editor.everyDay');
-  return t('editor.everyWeekday', {
+  if (!days) return t('tasks.everyDay');
+  return t('tasks.everyWeekday', {
     days: formatList(
       t,
       days.map((day) => weekdayName(t, day)),

@@ -4,9 +4,9 @@ import { branches, branchRefusals } from './areas/branches';
 import { common, commonRefusals } from './areas/common';
 import { deliveryLog } from './areas/deliveryLog';
 import { device } from './areas/device';
-import { editor } from './areas/editor';
 import { fields } from './areas/fields';
 import { home } from './areas/home';
+import { instanceRefusals, instances } from './areas/instances';
 import { leave, leaveRefusals } from './areas/leave';
 import { library } from './areas/library';
 import { lists } from './areas/lists';
@@ -25,6 +25,7 @@ export const refusals = {
   ...accountRefusals,
   ...branchRefusals,
   ...commonRefusals,
+  ...instanceRefusals,
   ...leaveRefusals,
   ...memberRefusals,
   ...noteRefusals,
@@ -42,9 +43,9 @@ export const catalogue = {
   common,
   deliveryLog,
   device,
-  editor,
   fields,
   home,
+  instances,
   leave,
   library,
   lists,

@@ -6,7 +6,7 @@ import { wordingForClients } from './clientWords';
 
 type Catalogue = typeof catalogue;
 
-/** An area and one of its phrases, such as `tasks.overdue`. */
+/** An area and one of its phrases, such as `instances.overdue`. */
 export type TextKey = {
   [Area in keyof Catalogue]: `${Area}.${keyof Catalogue[Area] & string}`;
 }[keyof Catalogue];

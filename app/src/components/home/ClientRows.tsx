@@ -33,7 +33,7 @@ function ClientRow({
   const silentDays = daysBetween(lastAnsweredOn ?? firstAskedOn ?? today, today);
   const isSilent = silentDays >= QUIET_DAYS;
   const facts = [
-    total > 0 ? t('tasks.progress', { done, total }) : t('tasks.none'),
+    total > 0 ? t('instances.progress', { done, total }) : t('instances.none'),
     isSilent && t('home.silentFor', { count: silentDays }),
     !lastAnsweredOn && done === 0 && t('home.neverAnswered'),
   ];

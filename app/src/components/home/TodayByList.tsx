@@ -34,7 +34,7 @@ export function TodayByList({
       <Card onPress={() => navigation.navigate('Tabs', { screen: 'Tasks' })}>
         {lists.map((progress) => {
           const { list, done, total, late } = progress;
-          const name = list ?? t(listCount > 1 ? 'tasks.noList' : 'home.tasks');
+          const name = list ?? t(listCount > 1 ? 'instances.noList' : 'home.tasks');
           return (
             <Column key={name} gap={0}>
               <Row spread>

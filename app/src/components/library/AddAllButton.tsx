@@ -32,7 +32,7 @@ function DateSheet({ save, ...sheet }: DateSheetProps): ReactNode {
     <FormSheet form={form} title={t('library.whichDay')} {...sheet}>
       <DateTimeField
         mode="date"
-        label={t('editor.dueDate')}
+        label={t('tasks.dueDate')}
         {...dueDate}
         onChange={(day) => dueDate.onChange(day || null)}
       />

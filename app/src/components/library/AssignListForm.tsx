@@ -15,10 +15,10 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
-import { AssignmentFields } from '../editor/AssignmentFields';
-import { askingWhoMustDoIt } from '../editor/CompletionField';
-import { assignmentOf } from '../editor/taskValues';
 import { FormScreen } from '../frames/FormScreen';
+import { AssignmentFields } from '../tasks/AssignmentFields';
+import { askingWhoMustDoIt } from '../tasks/CompletionField';
+import { assignmentOf } from '../tasks/taskValues';
 
 const assignmentSchema = givenToSomeone(bulkTaskChangesSchema.omit({ taskIds: true }));
 

@@ -17,8 +17,8 @@ import { Text } from '../common/Text';
 
 function describeItem(t: Translate, item: TemplateItem): string {
   return [
-    item.frequency === 'once' ? t('editor.once') : describeRecurrence(t, item),
-    item.noteRequired && t('tasks.noteNeeded'),
+    item.frequency === 'once' ? t('tasks.once') : describeRecurrence(t, item),
+    item.noteRequired && t('instances.noteNeeded'),
     item.added && t('library.added'),
   ]
     .filter(Boolean)
@@ -38,7 +38,9 @@ export function TemplatePreview({ template }: { template: Template }): ReactNode
     <>
       <Row spread wrap>
         <Text variant="label">{t('library.taskCount', { count: items.length })}</Text>
-        {unassignedTaskIds.length > 0 && <Badge tone="warning" label={t('tasks.needsPeople')} />}
+        {unassignedTaskIds.length > 0 && (
+          <Badge tone="warning" label={t('instances.needsPeople')} />
+        )}
       </Row>
       <MenuGroup>
         {items.map((item) => (

@@ -24,7 +24,7 @@ export function NoteCard({ note, onReply }: Props): ReactNode {
   const navigation = useNavigation();
   const { today } = useWorkspace();
   const { id, title, authorName, at, isProblem, value, periodEnd, lastReply } = note;
-  const problem = isProblem && t(value === null ? 'tasks.unable' : 'notes.outOfRange');
+  const problem = isProblem && t(value === null ? 'instances.unable' : 'notes.outOfRange');
 
   return (
     <Card tone={isProblem ? 'warning' : undefined} style={styles.card}>

@@ -8,8 +8,8 @@ import { showFailure } from '../../services/notices';
 import { snooze } from '../../store/alerts/snooze';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
+import { isOwed } from '../instances/describeLine';
 import { RemindNowButton } from '../summary/RemindNowButton';
-import { isOwed } from '../tasks/describeLine';
 
 /** What can be done about a message's open tasks: snooze one's own, or remind those who have them. */
 export function MessageActions({

@@ -16,7 +16,7 @@ import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
-import { TaskRow } from '../tasks/TaskRow';
+import { TaskRow } from '../instances/TaskRow';
 import { MessageActions } from './MessageActions';
 
 const TONES: Record<MessageKind, Tone> = {

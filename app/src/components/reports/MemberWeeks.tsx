@@ -11,10 +11,10 @@ import { useT } from '../../hooks/useStore';
 import { useWholeTaskLogQuery } from '../../store/api/reports';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+import { isOwed } from '../instances/describeLine';
+import { TaskRows } from '../instances/TaskRows';
 import { NoteList } from '../notes/NoteList';
 import { ReadingsChart } from '../notes/ReadingsChart';
-import { isOwed } from '../tasks/describeLine';
-import { TaskRows } from '../tasks/TaskRows';
 import { WeeksGrid } from './WeeksGrid';
 
 const WEEKS = 4;
@@ -53,17 +53,17 @@ export function MemberWeeks({
       {children}
       {query.currentData && (
         <>
-          <Section title={t('tasks.lastFourWeeks')} link={toReport}>
+          <Section title={t('instances.lastFourWeeks')} link={toReport}>
             <WeeksGrid days={eachDay(from, to)} byDay={byDay} chosen={day} onChoose={setDay} />
           </Section>
           {day === today && overdue.length > 0 && (
-            <Section title={t('tasks.overdue')}>
+            <Section title={t('instances.overdue')}>
               <TaskRows lines={linesOf(overdue)} />
             </Section>
           )}
           <Section title={formatDayWithWeekday(t, day)}>
             <TaskRows lines={linesOf(byDay.get(day) ?? [])} />
-            {!byDay.has(day) && <Text variant="quiet">{t('tasks.nothingThatDay')}</Text>}
+            {!byDay.has(day) && <Text variant="quiet">{t('instances.nothingThatDay')}</Text>}
           </Section>
           {[...readings].map(([taskDefId, ofTask]) => (
             <ReadingsChart key={taskDefId} instances={ofTask} />

@@ -40,7 +40,7 @@ export function OutcomesChart({ totals }: { totals: TaskCounts }): ReactNode {
             <Row key={state} gap={6} accessible>
               <View style={[styles.dot, { backgroundColor: color }]} />
               <Row wrap spread fill gap={0}>
-                <Text variant="quiet">{t(`tasks.${state}`)}</Text>
+                <Text variant="quiet">{t(`instances.${state}`)}</Text>
                 <Text variant="label">{formatShare(t, totals, state)}</Text>
               </Row>
             </Row>

@@ -11,7 +11,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
-import { StateCircle } from '../tasks/StateCircle';
+import { StateCircle } from '../instances/StateCircle';
 
 export function TaskLineCard({ line }: { line: LogLine }): ReactNode {
   const t = useT();

@@ -49,8 +49,8 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
     const { done, total, tone } = tally(byDay.get(day) ?? []);
     const inWords =
       total > 0
-        ? t('tasks.progress', { done, total })
-        : t(tone === 'away' ? 'tasks.excused' : 'tasks.nothingThatDay');
+        ? t('instances.progress', { done, total })
+        : t(tone === 'away' ? 'instances.excused' : 'instances.nothingThatDay');
     return (
       <Touchable
         key={day}
@@ -93,7 +93,7 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Row wrap gap={0} role="radiogroup" aria-label={t('tasks.lastFourWeeks')}>
+      <Row wrap gap={0} role="radiogroup" aria-label={t('instances.lastFourWeeks')}>
         {days.slice(0, DAYS_IN_WEEK).map((day) => (
           <Text
             key={`name ${day}`}
@@ -110,7 +110,7 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
       </Row>
       {soFar.total > 0 && (
         <Text variant="quiet" centred>
-          {t('tasks.progress', { done: soFar.done, total: soFar.total })}
+          {t('instances.progress', { done: soFar.done, total: soFar.total })}
         </Text>
       )}
     </Card>

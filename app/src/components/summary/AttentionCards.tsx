@@ -19,9 +19,11 @@ export function ProblemCard({ problem }: { problem: Problem }): ReactNode {
       icon={TriangleAlert}
       tone="warning"
       title={`${title}: ${describeAnswer(t, problem)}`}
-      help={[t(value === null ? 'tasks.unable' : 'notes.outOfRange'), displayName, when(at)].join(
-        ' · ',
-      )}
+      help={[
+        t(value === null ? 'instances.unable' : 'notes.outOfRange'),
+        displayName,
+        when(at),
+      ].join(' · ')}
       lines={4}
       onPress={() => navigation.navigate('Task', { id })}
     />

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { UnreadAnnouncementsCard } from '../../components/announcements/UnreadAnnouncementsCard';
 import { Invitations } from '../../components/home/Invitations';
+import { byUrgency } from '../../components/instances/arrange';
+import { LeftFromShift } from '../../components/instances/LeftFromShift';
+import { OwnTaskList } from '../../components/instances/OwnTaskList';
 import { FromLastShift } from '../../components/notes/FromLastShift';
 import { ClockCard } from '../../components/shifts/ClockCard';
-import { byUrgency } from '../../components/tasks/arrange';
-import { LeftFromShift } from '../../components/tasks/LeftFromShift';
-import { OwnTaskList } from '../../components/tasks/OwnTaskList';
 import { useT } from '../../hooks/useStore';
 
 /** Answers "what do I do next?" */

@@ -47,7 +47,7 @@ export function ReportLinesScreen(params: TaskLogQuery): ReactNode {
   const header = (
     <Column gap={2}>
       <Text variant="section">
-        {state ? `${t(`tasks.${state}`)}: ${figures.totals[state]}` : t('reports.taskLines')}
+        {state ? `${t(`instances.${state}`)}: ${figures.totals[state]}` : t('reports.taskLines')}
       </Text>
       {about.some(Boolean) && <Text variant="quiet">{about.filter(Boolean).join(' · ')}</Text>}
     </Column>

@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { Gone } from '../../components/common/Gone';
 import { Loaded } from '../../components/common/Loaded';
 import { Text } from '../../components/common/Text';
-import { AssignmentFields } from '../../components/editor/AssignmentFields';
-import { asksWhoMustDoIt } from '../../components/editor/CompletionField';
-import { CopyListButton } from '../../components/editor/CopyListButton';
-import { assignmentOf, type AssignmentValues } from '../../components/editor/taskValues';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/frames/FormScreen';
+import { AssignmentFields } from '../../components/tasks/AssignmentFields';
+import { asksWhoMustDoIt } from '../../components/tasks/CompletionField';
+import { CopyListButton } from '../../components/tasks/CopyListButton';
+import { assignmentOf, type AssignmentValues } from '../../components/tasks/taskValues';
 import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -72,7 +72,7 @@ function ListForm({ tasks }: { tasks: Task[] }): ReactNode {
       <Text variant="quiet">{t('lists.appliesToAll', { count: tasks.length })}</Text>
       <TextField
         label={t('lists.name')}
-        placeholder={t('editor.listExample')}
+        placeholder={t('tasks.listExample')}
         {...form.field('list')}
       />
       {dates.length > 0 && (

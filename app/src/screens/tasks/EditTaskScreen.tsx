@@ -9,7 +9,7 @@ import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { Gone } from '../../components/common/Gone';
 import { Row } from '../../components/common/Layout';
 import { Waiting } from '../../components/common/Waiting';
-import { TaskForm } from '../../components/editor/TaskForm';
+import { TaskForm } from '../../components/tasks/TaskForm';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useLeaveTask } from '../../hooks/useLeaveTask';
 import type { Saving } from '../../hooks/useSchemaForm';
@@ -44,7 +44,7 @@ export function EditTaskScreen({ id }: { id: string }): ReactNode {
     <TaskForm task={task} save={save}>
       <Row wrap gap={8}>
         <Button
-          label={t('editor.duplicate')}
+          label={t('tasks.duplicate')}
           icon={Copy}
           look="soft"
           fill
@@ -61,9 +61,9 @@ export function EditTaskScreen({ id }: { id: string }): ReactNode {
       </Row>
       {isAsking && (
         <ConfirmDialog
-          title={t('editor.deleteTitle', { title: task.title })}
-          help={t('editor.deleteHelp')}
-          confirmLabel={t('editor.deleteTask')}
+          title={t('tasks.deleteTitle', { title: task.title })}
+          help={t('tasks.deleteHelp')}
+          confirmLabel={t('tasks.deleteTask')}
           onConfirm={() => deleteTask(id).unwrap()}
           onClose={() => setIsAsking(false)}
         />

@@ -9,12 +9,12 @@ import { LIMITS } from '@tikir/core/limits';
 import { titlesIn } from '@tikir/core/tasks/listLines';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { AssignmentFields } from '../../components/editor/AssignmentFields';
-import { askingWhoMustDoIt } from '../../components/editor/CompletionField';
-import { RecurrenceFields } from '../../components/editor/RecurrenceFields';
-import { valuesOf } from '../../components/editor/taskValues';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/frames/FormScreen';
+import { AssignmentFields } from '../../components/tasks/AssignmentFields';
+import { askingWhoMustDoIt } from '../../components/tasks/CompletionField';
+import { RecurrenceFields } from '../../components/tasks/RecurrenceFields';
+import { valuesOf } from '../../components/tasks/taskValues';
 import { useWorkspace } from '../../contexts/workspace';
 import { useCloseSaved } from '../../hooks/useCloseSaved';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -58,7 +58,7 @@ export function NewListScreen(): ReactNode {
     <FormScreen form={form}>
       <TextField
         label={t('lists.name')}
-        placeholder={t('editor.listExample')}
+        placeholder={t('tasks.listExample')}
         autoFocus
         {...form.field('list')}
       />

@@ -2,7 +2,7 @@ import type { Time } from '@tikir/core/calendar/workingDay';
 import type { NewTask } from '@tikir/core/contract/tasks';
 import type { ReactNode } from 'react';
 import { Loaded } from '../../components/common/Loaded';
-import { TaskForm } from '../../components/editor/TaskForm';
+import { TaskForm } from '../../components/tasks/TaskForm';
 import { allOf } from '../../hooks/loadable';
 import { useLeaveTask } from '../../hooks/useLeaveTask';
 import { useT } from '../../hooks/useStore';

@@ -4,8 +4,6 @@ import { EditListScreen } from './EditListScreen';
 import { EditTaskScreen } from './EditTaskScreen';
 import { NewListScreen } from './NewListScreen';
 import { NewTaskScreen } from './NewTaskScreen';
-import { NotSentScreen } from './NotSentScreen';
-import { TaskScreen } from './TaskScreen';
 
 export type TaskRoutes = {
   AllTasks: undefined;
@@ -13,9 +11,6 @@ export type TaskRoutes = {
   EditTask: { id: string };
   NewList: undefined;
   EditList: { taskId: string };
-  /** One person's task in one period, by instance id. */
-  Task: { id: string };
-  NotSent: undefined;
 };
 
 export const taskScreens: ScreenTable<TaskRoutes> = {
@@ -27,13 +22,13 @@ export const taskScreens: ScreenTable<TaskRoutes> = {
   },
   NewTask: {
     component: NewTaskScreen,
-    title: 'editor.newTask',
+    title: 'tasks.newTask',
     path: 'all-tasks/new',
     managersOnly: true,
   },
   EditTask: {
     component: EditTaskScreen,
-    title: 'editor.editTask',
+    title: 'tasks.editTask',
     path: 'all-tasks/:id',
     managersOnly: true,
   },
@@ -49,6 +44,4 @@ export const taskScreens: ScreenTable<TaskRoutes> = {
     path: 'lists/:taskId',
     managersOnly: true,
   },
-  Task: { component: TaskScreen, title: 'tasks.task', path: 'tasks/:id' },
-  NotSent: { component: NotSentScreen, title: 'queue.notSent', path: 'not-sent' },
 };

@@ -40,9 +40,9 @@ async function prepare(channel: AlertChannel, t: Translate): Promise<void> {
   await channel.create(t('reminders.reminders'));
   // A closed app never hears a button that doesn't open it.
   const options = { opensAppToForeground: true };
-  const textInput = { submitButtonTitle: t('tasks.done'), placeholder: t('messages.addNote') };
+  const textInput = { submitButtonTitle: t('instances.done'), placeholder: t('messages.addNote') };
   await Notifications.setNotificationCategoryAsync(ONE_TASK, [
-    { identifier: 'done', buttonTitle: t('tasks.done'), options },
+    { identifier: 'done', buttonTitle: t('instances.done'), options },
     { identifier: 'note', buttonTitle: t('messages.addNote'), options, textInput },
     { identifier: 'snooze', buttonTitle: t('messages.snooze'), options },
   ]);

@@ -33,7 +33,7 @@ export async function pressDone(chat: Chat, id: string): Promise<string> {
   if (refusal && doneBy === caller.member.id) return chat.t('telegram.alreadyTicked');
   if (refusal) throw refusal;
   await say(chat, caller, { text: chat.t('telegram.done', { title }), instanceIds: [id] });
-  return chat.t('tasks.done');
+  return chat.t('instances.done');
 }
 
 export async function pressSnooze(chat: Chat, messageId: string): Promise<string> {

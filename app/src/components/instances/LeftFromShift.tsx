@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { addMinutes } from '@tikir/core/calendar/instants';
+import { ringsAt } from '@tikir/core/calendar/ringsAt';
+import type { Instance } from '@tikir/core/contract/instances';
+import { isAnswered } from '@tikir/core/tasks/outcome';
+import { countsToday } from '@tikir/core/tasks/standing';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useMoment } from '../../hooks/useMoment';
+import { useOwnLines } from '../../hooks/useOwnLines';
+import { useOwnShift } from '../../hooks/useOwnShift';
+import { useT } from '../../hooks/useStore';
+import { LinkCard } from '../common/LinkCard';
+
+/** How long after a shift it is still worth saying, and how near its end a chosen person's task still belongs to it. */
+const AROUND_THE_END_MIN = 60;
+
+/** Just after End: whichever of that shift's tasks are open. */
+export function LeftFromShift(): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const { workspace, now, today } = useMoment();
+  const lines = useOwnLines().currentData ?? [];
+  const endedAt = useOwnShift().shift?.clockOut;
+  const until = endedAt && addMinutes(endedAt, AROUND_THE_END_MIN);
+  if (!until || until < now) return null;
+
+  const isOfTheShift = ({ followsShift, reminderTime }: Instance): boolean =>
+    followsShift || !reminderTime || ringsAt(workspace, today, reminderTime) <= until;
+  const open = lines
+    .filter(({ standing }) => countsToday(standing))
+    .map(({ instance }) => instance)
+    .filter((instance) => instance.onDuty && !isAnswered(instance) && isOfTheShift(instance));
+  if (open.length === 0) return null;
+
+  return (
+    <LinkCard
+      icon={CircleAlert}
+      tone="warning"
+      title={t('instances.stillOpenFromShift', { count: open.length })}
+      help={open.map(({ title }) => title).join(', ')}
+      lines={3}
+      onPress={() => navigation.navigate('Reminder', { ids: open.map(({ id }) => id).join() })}
+    />
+  );
+}

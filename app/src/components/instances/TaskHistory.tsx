@@ -1,0 +1,60 @@
+import { wasSentLater } from '@tikir/core/calendar/actionTime';
+import type { HistoryStep, Instance, InstanceDetail } from '@tikir/core/contract/instances';
+import { describeAnswer } from '@tikir/core/tasks/describeReading';
+import type { TextKey } from '@tikir/core/text/translate';
+import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
+import { useT } from '../../hooks/useStore';
+import { useWhen } from '../../hooks/useWhen';
+import { Card } from '../common/Card';
+import { Column } from '../common/Layout';
+import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+
+const STEP_WORDS: Record<HistoryStep['kind'], TextKey> = {
+  complete: 'instances.stepComplete',
+  unable: 'instances.stepUnable',
+  note: 'instances.stepNote',
+  undo: 'instances.stepUndo',
+  'send-back': 'instances.stepSendBack',
+  beaten: 'instances.stepBeaten',
+  overtaken: 'instances.stepOvertaken',
+  'overtaken-send-back': 'instances.stepOvertakenSendBack',
+  reply: 'instances.stepReply',
+};
+
+function Step(step: HistoryStep & Pick<Instance, 'reading'>): ReactNode {
+  const t = useT();
+  const { kind, memberName, at, arrivedAt } = step;
+  const words = describeAnswer(t, step);
+  const when = useWhen();
+  const cameLate = useWorkspace().isManager && wasSentLater(at, arrivedAt);
+  return (
+    <Column gap={2}>
+      <Text variant="label">{t(STEP_WORDS[kind], { name: memberName })}</Text>
+      <Text variant="quiet">
+        {cameLate ? `${when(at)} · ${t('common.sentLater')} (${when(arrivedAt)})` : when(at)}
+      </Text>
+      {words ? <Text selectable>{words}</Text> : null}
+    </Column>
+  );
+}
+
+export function TaskHistory({
+  history: steps,
+  reading,
+}: Pick<InstanceDetail, 'history' | 'reading'>): ReactNode {
+  const t = useT();
+  return (
+    <Section title={t('instances.history')}>
+      <Card>
+        <Column gap={16}>
+          {steps.length === 0 && <Text variant="quiet">{t('instances.noHistory')}</Text>}
+          {steps.map((step, index) => (
+            <Step key={index} {...step} reading={reading} />
+          ))}
+        </Column>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Instant } from '@tikir/core/calendar/instants';
+import type { TaskActionKind } from '@tikir/core/contract/instances';
+import { whyUntimely } from '@tikir/core/tasks/judgeAction';
+import { actionBy, isAnswered, isAnsweredBy } from '@tikir/core/tasks/outcome';
+import type { TextKey } from '@tikir/core/text/translate';
+import type { OpenWorkspace } from '../../contexts/workspace';
+import type { TaskLine } from '../../hooks/taskLines';
+import { isOwed } from './describeLine';
+
+/** What a person can do to a row now, the sheet's main action first. */
+export function choicesFor(
+  { instance, people }: TaskLine,
+  open: OpenWorkspace,
+  now: Instant,
+): TaskActionKind[] {
+  const { member, isManager } = open;
+  const isOwn = instance.memberId === member.id;
+  const isOwnAnswer = isAnsweredBy(instance, member.id);
+  const colleagueCouldNot =
+    people?.some((person) => person.instance.state === 'unable') ||
+    instance.asides.some(({ kind }) => kind === 'unable');
+
+  const takesReply =
+    isAnswered(instance) ||
+    instance.asides.length > 0 ||
+    instance.sentBackReason ||
+    !isOwed(instance, open.today);
+  // What is typed under someone else's note is most often an answer, and must not reopen the task.
+  const repliesFirst = instance.note !== null && !isOwnAnswer;
+  const offered: [TaskActionKind, unknown][] = [
+    ['note', isOwnAnswer && instance.state === 'done'],
+    ['complete', !isAnswered(instance) || (instance.state === 'unable' && isOwn)],
+    ['unable', !isAnswered(instance) && isOwn],
+    ['note', isOwnAnswer && instance.state === 'unable'],
+    ['reply', repliesFirst],
+    ['send-back', isManager && (isAnswered(instance) || colleagueCouldNot)],
+    ['complete', instance.state === 'unable' && !isOwn],
+    ['undo', isOwnAnswer],
+    ['reply', takesReply && !repliesFirst],
+  ];
+  const isTimely = (kind: TaskActionKind): boolean =>
+    !whyUntimely(instance, actionBy(open, { kind, note: null, at: now }));
+  const choices = offered
+    .filter(([kind, isOffered]) => isOffered && isTimely(kind))
+    .map(([kind]) => kind);
+  // One's own answer is undone rather than sent back.
+  return isOwn && choices.includes('undo')
+    ? choices.filter((kind) => kind !== 'send-back')
+    : choices;
+}
+
+export interface SheetWords {
+  /** The label of the note field. */
+  question: TextKey;
+  button: TextKey;
+  /** What leads to it from another action. */
+  link: TextKey;
+}
+
+export function wordsFor(
+  kind: TaskActionKind,
+  { instance, task }: TaskLine,
+  isOver: boolean,
+): SheetWords {
+  const addNote = task?.noteRequired ? 'instances.noteRequired' : 'instances.noteOptional';
+  switch (kind) {
+    case 'complete':
+      return {
+        question: isOver ? 'instances.putRight' : addNote,
+        button: 'instances.done',
+        link: 'instances.tickIt',
+      };
+    case 'unable':
+      return {
+        question: 'instances.whyNot',
+        button: 'instances.saveReason',
+        link: 'instances.unable',
+      };
+    case 'note':
+      if (instance.state === 'unable')
+        return {
+          question: 'instances.whyNot',
+          button: 'instances.saveReason',
+          link: 'instances.changeReason',
+        };
+      return {
+        question: addNote,
+        button: instance.reading ? 'common.save' : 'instances.saveNote',
+        link: 'instances.saveNote',
+      };
+    case 'undo':
+      return { question: addNote, button: 'instances.undo', link: 'instances.undo' };
+    case 'send-back': {
+      const cannotBeRedone = instance.withdrawnAt || (isOver && !instance.overdueUntil);
+      const label = cannotBeRedone ? 'instances.markMissed' : 'instances.sendBack';
+      const whyMissed = instance.reading ? 'instances.whyMisread' : 'instances.whyMissed';
+      return {
+        question: cannotBeRedone ? whyMissed : 'instances.whySendBack',
+        button: label,
+        link: label,
+      };
+    }
+    case 'reply':
+      return { question: 'notes.yourReply', button: 'notes.sendReply', link: 'notes.reply' };
+  }
+}
