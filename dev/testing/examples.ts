@@ -1,7 +1,7 @@
 import { instantAt } from '@tikir/core/calendar/workingDay';
 import type { Instance } from '@tikir/core/contract/instances';
 import type { Task } from '@tikir/core/contract/tasks';
-import { newInstance } from '@tikir/core/tasks/newInstance';
+import { newInstance } from '@tikir/core/instances/newInstance';
 import { periodOn, tidyRecurrence } from '@tikir/core/tasks/periods';
 
 export const ISTANBUL = { timeZone: 'Europe/Istanbul', dayStartsAt: '00:00' };

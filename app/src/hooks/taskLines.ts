@@ -3,8 +3,8 @@ import { ascending, byId, groupBy } from '@tikir/core/collections';
 import type { Instance } from '@tikir/core/contract/instances';
 import type { Member } from '@tikir/core/contract/members';
 import type { Task } from '@tikir/core/contract/tasks';
-import { isAnswered, isDoneByColleague } from '@tikir/core/tasks/outcome';
-import { standingOf, type Standing } from '@tikir/core/tasks/standing';
+import { isAnswered, isDoneByColleague } from '@tikir/core/instances/outcome';
+import { standingOf, type Standing } from '@tikir/core/instances/standing';
 import { compareNames } from '@tikir/core/text/letters';
 import type { ShownInstance } from '../store/queue/overlayInstances';
 

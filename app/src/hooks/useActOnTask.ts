@@ -1,6 +1,6 @@
 import type { Instance, TaskActionKind } from '@tikir/core/contract/instances';
-import { whyUntimely } from '@tikir/core/tasks/judgeAction';
-import { actionBy, type TaskAction } from '@tikir/core/tasks/outcome';
+import { whyUntimely } from '@tikir/core/instances/judgeAction';
+import { actionBy, type TaskAction } from '@tikir/core/instances/outcome';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useWorkspace } from '../contexts/workspace';
 import { showFailure, showNotice } from '../services/notices';

@@ -1,4 +1,5 @@
-import { dayRangeSchema, type DayRange } from '@tikir/core/contract/common';
+import type { DayRange } from '@tikir/core/calendar/days';
+import { dayRangeSchema } from '@tikir/core/contract/common';
 import { quickRanges } from '@tikir/core/reports/quickRanges';
 import { useState } from 'react';
 import { useWorkspace } from '../contexts/workspace';

@@ -1,4 +1,4 @@
-import { instancesOn } from '@tikir/core/tasks/instancesOn';
+import { instancesOn } from '@tikir/core/instances/instancesOn';
 import { useMemo } from 'react';
 import { selectWithQueue } from '../store/queue/overlayInstances';
 import { selectAgenda } from '../store/state/selectors';

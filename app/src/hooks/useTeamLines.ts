@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { isAwayOn } from '@tikir/core/tasks/duty';
-import { isListedOn } from '@tikir/core/tasks/standing';
+import { isAwayOn } from '@tikir/core/instances/duty';
+import { isListedOn } from '@tikir/core/instances/standing';
 import { useMemo } from 'react';
 import { useTeamTodayInfiniteQuery } from '../store/api/instances';
 import { useMembersQuery } from '../store/api/members';

@@ -3,6 +3,11 @@ import moment from 'moment';
 /** A calendar day, `YYYY-MM-DD`. Days compare correctly as strings. */
 export type Day = string;
 
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
 const DAY_MS = 86_400_000;
 
 export function addDays(day: Day, count: number): Day {

@@ -1,5 +1,4 @@
-import { addDays, startOfWeek, type Day } from './days';
-import type { DayRange } from '../contract/common';
+import { addDays, startOfWeek, type Day, type DayRange } from './days';
 
 export const DAYS_IN_WEEK = 7;
 

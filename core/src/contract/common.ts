@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daysBetween, type Day } from '../calendar/days';
+import { daysBetween } from '../calendar/days';
 import { toInstant } from '../calendar/instants';
 import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
@@ -81,11 +81,6 @@ export const deviceTimesSchema = z.object({
   deviceTime: instantSchema.optional(),
   sentAt: instantSchema.optional(),
 });
-
-export interface DayRange {
-  from: Day;
-  to: Day;
-}
 
 /** Add fields with `.safeExtend`, which keeps these checks. */
 export const dayRangeSchema = z

@@ -1,5 +1,4 @@
-import { daysBetween, type Day } from '../calendar/days';
-import type { DayRange } from '../contract/common';
+import { daysBetween, type Day, type DayRange } from '../calendar/days';
 import type { Leave } from '../contract/leave';
 import type { MessageText } from '../contract/messages';
 import { formatDays } from '../text/formatDays';

@@ -4,14 +4,14 @@ import { groupBy, unique } from '../collections';
 import type { Attendance } from '../contract/agenda';
 import type { Instance } from '../contract/instances';
 import type { Outlook, Task } from '../contract/tasks';
-import { isOnShiftAt } from '../tasks/duty';
+import { isOnShiftAt } from '../instances/duty';
 import {
   instancesAfterEdit,
   type InstanceWithSteps,
   type TaskEdit,
-} from '../tasks/instancesAfterEdit';
-import { instancesOn } from '../tasks/instancesOn';
-import { isAnswered } from '../tasks/outcome';
+} from '../instances/instancesAfterEdit';
+import { instancesOn } from '../instances/instancesOn';
+import { isAnswered } from '../instances/outcome';
 import { dayAfterPeriod, lastOverdueDay, periodOn } from '../tasks/periods';
 import { PLAN_DAYS } from './phonePlan';
 import { isCalledFor, ringVerdict, roundsOf } from './ringing';

@@ -6,8 +6,8 @@ import { ascending, byId, groupBy, unique } from '../collections';
 import type { Agenda, AssignedTask } from '../contract/agenda';
 import type { Instance } from '../contract/instances';
 import type { PhonePlanReport } from '../contract/reminders';
+import { instancesOn } from '../instances/instancesOn';
 import { LIMITS } from '../limits';
-import { instancesOn } from '../tasks/instancesOn';
 import { ringVerdict, roundsOf, snoozeSilence } from './ringing';
 
 /** iOS keeps 64 waiting notifications and silently drops the rest. */

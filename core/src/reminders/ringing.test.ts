@@ -7,7 +7,7 @@ import {
   tickedAt,
 } from '@tikir/dev/testing/examples';
 import { expect, test } from 'vitest';
-import { isOnShiftAt } from '../tasks/duty';
+import { isOnShiftAt } from '../instances/duty';
 import { ringVerdict, roundsOf } from './ringing';
 
 const AWAY = { away: [{ from: '2027-03-10', to: '2027-03-10' }] };

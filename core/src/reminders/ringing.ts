@@ -6,8 +6,8 @@ import type { Attendance } from '../contract/agenda';
 import type { Instance } from '../contract/instances';
 import type { Silence } from '../contract/reminders';
 import type { Task } from '../contract/tasks';
-import { hasClockedOut, isAwayOn, isOnShiftAt } from '../tasks/duty';
-import { isAnswered } from '../tasks/outcome';
+import { hasClockedOut, isAwayOn, isOnShiftAt } from '../instances/duty';
+import { isAnswered } from '../instances/outcome';
 
 const SNOOZE_MIN = 30;
 

@@ -6,9 +6,9 @@ import {
   startOfWeek,
   weekdayOf,
   type Day,
+  type DayRange,
 } from '../calendar/days';
 import { groupBy, unique } from '../collections';
-import type { DayRange } from '../contract/common';
 import type { TimeReport } from '../contract/timeReport';
 import { totalOf } from '../shifts/countDay';
 import { monthName, shortWeekdayName } from '../text/format';

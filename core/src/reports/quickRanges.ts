@@ -1,6 +1,5 @@
-import { addDays, endOfMonth, startOfMonth, type Day } from '../calendar/days';
+import { addDays, endOfMonth, startOfMonth, type Day, type DayRange } from '../calendar/days';
 import { DAYS_IN_WEEK, weekAround } from '../calendar/weeks';
-import type { DayRange } from '../contract/common';
 
 export const QUICK_RANGES = [
   'today',

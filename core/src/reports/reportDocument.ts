@@ -1,5 +1,5 @@
+import type { DayRange } from '../calendar/days';
 import { sumOf } from '../collections';
-import type { DayRange } from '../contract/common';
 import type { Workspace } from '../contract/workspaces';
 import { a4Document, type PdfDocument } from '../documents/a4Document';
 import { html, type Html } from '../documents/html';

@@ -1,6 +1,5 @@
-import type { Day } from '../calendar/days';
+import type { Day, DayRange } from '../calendar/days';
 import { ascending } from '../collections';
-import type { DayRange } from '../contract/common';
 import type { TimeFigures, TimeReportDay } from '../contract/timeReport';
 import { describeLength } from '../leave/wording';
 import { describeFlags, toneOfFlags } from '../shifts/flags';

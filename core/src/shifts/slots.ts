@@ -1,8 +1,7 @@
-import { addDays, type Day } from '../calendar/days';
+import { addDays, type Day, type DayRange } from '../calendar/days';
 import type { Instant } from '../calendar/instants';
 import { instantAt, workingDayAt, type Calendar } from '../calendar/workingDay';
 import { ascending } from '../collections';
-import type { DayRange } from '../contract/common';
 import type { Shift, ShiftTimes } from '../contract/shifts';
 import { runsOvernight, type Hours } from '../schedule/describeCell';
 import { minuteOf } from './times';

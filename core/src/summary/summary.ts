@@ -10,8 +10,14 @@ import type {
   Summary,
   UnownedTask,
 } from '../contract/summary';
-import { isAnswered } from '../tasks/outcome';
-import { countsToday, isBehind, lateFrom, standingOf, type StandingFacts } from '../tasks/standing';
+import { isAnswered } from '../instances/outcome';
+import {
+  countsToday,
+  isBehind,
+  lateFrom,
+  standingOf,
+  type StandingFacts,
+} from '../instances/standing';
 import { compareNames } from '../text/letters';
 
 /** The instances of one task and period on today's list that stand alike, counted together. */

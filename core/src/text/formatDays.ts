@@ -1,5 +1,4 @@
-import { monthDayOf, startOfMonth, type Day } from '../calendar/days';
-import type { DayRange } from '../contract/common';
+import { monthDayOf, startOfMonth, type Day, type DayRange } from '../calendar/days';
 import { formatDay, formatDayWithYear } from './format';
 import type { Translate } from './translate';
 

@@ -1,7 +1,7 @@
-import { isAwayOn, isOnDuty } from '@tikir/core/tasks/duty';
-import { instancesOn } from '@tikir/core/tasks/instancesOn';
-import { isAnswered, isDoneByColleague } from '@tikir/core/tasks/outcome';
-import { countsToday, standingOf } from '@tikir/core/tasks/standing';
+import { isAwayOn, isOnDuty } from '@tikir/core/instances/duty';
+import { instancesOn } from '@tikir/core/instances/instancesOn';
+import { isAnswered, isDoneByColleague } from '@tikir/core/instances/outcome';
+import { countsToday, standingOf } from '@tikir/core/instances/standing';
 import { expect } from 'vitest';
 
 const DAYS = 'from=2027-03-01&to=2027-05-31';

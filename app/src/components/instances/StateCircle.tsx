@@ -1,7 +1,7 @@
 import type { Day } from '@tikir/core/calendar/days';
 import type { InstanceState } from '@tikir/core/contract/instances';
+import { isBehind } from '@tikir/core/instances/standing';
 import { STATE_TONES } from '@tikir/core/reports/taskOverview';
-import { isBehind } from '@tikir/core/tasks/standing';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';

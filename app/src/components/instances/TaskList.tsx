@@ -1,5 +1,5 @@
 import { toggled, unique } from '@tikir/core/collections';
-import { countsToday, isBehind } from '@tikir/core/tasks/standing';
+import { countsToday, isBehind } from '@tikir/core/instances/standing';
 import type { Translate } from '@tikir/core/text/translate';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { TaskLine } from '../../hooks/taskLines';

@@ -1,8 +1,8 @@
 import type { Day } from '@tikir/core/calendar/days';
 import type { Aside, Instance } from '@tikir/core/contract/instances';
+import { isAnswered } from '@tikir/core/instances/outcome';
+import { isListedOn } from '@tikir/core/instances/standing';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
-import { isAnswered } from '@tikir/core/tasks/outcome';
-import { isListedOn } from '@tikir/core/tasks/standing';
 import { formatList, formatNearDay } from '@tikir/core/text/format';
 import { formatWhen } from '@tikir/core/text/formatWhen';
 import type { Translate } from '@tikir/core/text/translate';

@@ -1,4 +1,4 @@
-import { isAnswered } from '@tikir/core/tasks/outcome';
+import { isAnswered } from '@tikir/core/instances/outcome';
 import { matchesSearch } from '@tikir/core/text/letters';
 import { isTheirs, type TaskLine } from '../../hooks/taskLines';
 

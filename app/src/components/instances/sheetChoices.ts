@@ -1,7 +1,7 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { TaskActionKind } from '@tikir/core/contract/instances';
-import { whyUntimely } from '@tikir/core/tasks/judgeAction';
-import { actionBy, isAnswered, isAnsweredBy } from '@tikir/core/tasks/outcome';
+import { whyUntimely } from '@tikir/core/instances/judgeAction';
+import { actionBy, isAnswered, isAnsweredBy } from '@tikir/core/instances/outcome';
 import type { TextKey } from '@tikir/core/text/translate';
 import type { OpenWorkspace } from '../../contexts/workspace';
 import type { TaskLine } from '../../hooks/taskLines';

@@ -5,9 +5,9 @@ import {
   type Instance,
   type TaskActionKind,
 } from '@tikir/core/contract/instances';
+import { hasEnded, whatIsMissing, whyUntimely } from '@tikir/core/instances/judgeAction';
+import { actionBy } from '@tikir/core/instances/outcome';
 import { formatNumber } from '@tikir/core/tasks/describeReading';
-import { hasEnded, whatIsMissing, whyUntimely } from '@tikir/core/tasks/judgeAction';
-import { actionBy } from '@tikir/core/tasks/outcome';
 import { parseReading } from '@tikir/core/tasks/readings';
 import { useState } from 'react';
 import { useWorkspace } from '../../contexts/workspace';

@@ -1,5 +1,5 @@
-import type { Day } from '@tikir/core/calendar/days';
-import { dayRangeSchema, type DayRange } from '@tikir/core/contract/common';
+import type { Day, DayRange } from '@tikir/core/calendar/days';
+import { dayRangeSchema } from '@tikir/core/contract/common';
 import { LEAVE_TYPES, type LeaveType } from '@tikir/core/contract/leave';
 import { describeLength } from '@tikir/core/leave/wording';
 import type { ReactNode } from 'react';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ListedNote, Note } from '@tikir/core/contract/notes';
+import { takesRepliesOn } from '@tikir/core/instances/judgeAction';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
-import { takesRepliesOn } from '@tikir/core/tasks/judgeAction';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import type { InboxMessage, MessageKind } from '@tikir/core/contract/messages';
-import { isAnswered } from '@tikir/core/tasks/outcome';
+import { isAnswered } from '@tikir/core/instances/outcome';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';

@@ -1,4 +1,4 @@
-import type { DayRange } from '@tikir/core/contract/common';
+import type { DayRange } from '@tikir/core/calendar/days';
 import type { TimeReport } from '@tikir/core/contract/timeReport';
 import { formatBarHours, hoursChart } from '@tikir/core/reports/hoursChart';
 import { formatDuration } from '@tikir/core/text/format';

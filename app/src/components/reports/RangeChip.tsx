@@ -1,4 +1,4 @@
-import type { DayRange } from '@tikir/core/contract/common';
+import type { DayRange } from '@tikir/core/calendar/days';
 import { quickRangeOf } from '@tikir/core/reports/quickRanges';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactNode } from 'react';

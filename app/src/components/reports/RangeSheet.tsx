@@ -1,4 +1,5 @@
-import { dayRangeSchema, type DayRange } from '@tikir/core/contract/common';
+import type { DayRange } from '@tikir/core/calendar/days';
+import { dayRangeSchema } from '@tikir/core/contract/common';
 import { QUICK_RANGES, quickRangeOf, quickRanges } from '@tikir/core/reports/quickRanges';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';

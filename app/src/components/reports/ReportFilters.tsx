@@ -1,4 +1,4 @@
-import type { DayRange } from '@tikir/core/contract/common';
+import type { DayRange } from '@tikir/core/calendar/days';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { DayRange } from '@tikir/core/contract/common';
+import type { DayRange } from '@tikir/core/calendar/days';
 import type { TimeReportPerson } from '@tikir/core/contract/timeReport';
 import { markedName } from '@tikir/core/reports/timeOverview';
 import { formatDuration } from '@tikir/core/text/format';

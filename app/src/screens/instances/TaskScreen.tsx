@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@tikir/core/calendar/days';
 import type { Instance, TaskActionKind } from '@tikir/core/contract/instances';
-import { hasEnded, takesRepliesOn } from '@tikir/core/tasks/judgeAction';
+import { hasEnded, takesRepliesOn } from '@tikir/core/instances/judgeAction';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';

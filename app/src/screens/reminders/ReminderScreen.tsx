@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isAnswered } from '@tikir/core/tasks/outcome';
+import { isAnswered } from '@tikir/core/instances/outcome';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useEffect, useState, type ReactNode } from 'react';

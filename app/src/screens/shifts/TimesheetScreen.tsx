@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { DayRange } from '@tikir/core/contract/common';
+import type { DayRange } from '@tikir/core/calendar/days';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../components/common/Avatar';
 import { Caption } from '../../components/common/Caption';

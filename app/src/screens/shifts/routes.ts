@@ -1,5 +1,5 @@
+import type { DayRange } from '@tikir/core/calendar/days';
 import type { BoardStatus } from '@tikir/core/contract/board';
-import type { DayRange } from '@tikir/core/contract/common';
 import type { ScreenTable } from '../screenTable';
 import { BoardGroupScreen } from './BoardGroupScreen';
 import { CorrectShiftScreen } from './CorrectShiftScreen';

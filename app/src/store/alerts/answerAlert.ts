@@ -1,6 +1,6 @@
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { taskActionSchema } from '@tikir/core/contract/instances';
-import { instancesOn } from '@tikir/core/tasks/instancesOn';
+import { instancesOn } from '@tikir/core/instances/instancesOn';
 import { splitReading } from '@tikir/core/tasks/readings';
 import type { AlertAnswer } from '../../services/device/alertTypes';
 import { enqueue } from '../queue/enqueue';

@@ -1,8 +1,8 @@
 import { addMinutes } from '@tikir/core/calendar/instants';
 import type { Membership } from '@tikir/core/contract/accounts';
 import type { Agenda } from '@tikir/core/contract/agenda';
+import { isAnswered } from '@tikir/core/instances/outcome';
 import { planAlerts, planReportOf, type PhonePlan } from '@tikir/core/reminders/phonePlan';
-import { isAnswered } from '@tikir/core/tasks/outcome';
 import isEqual from 'fast-deep-equal';
 import { callServer } from '../api/callServer';
 import { selectWithQueue } from '../queue/overlayInstances';

@@ -1,7 +1,7 @@
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import type { Membership } from '@tikir/core/contract/accounts';
+import { instancesOn } from '@tikir/core/instances/instancesOn';
 import { snoozeEnd } from '@tikir/core/reminders/ringing';
-import { instancesOn } from '@tikir/core/tasks/instancesOn';
 import { showNotice } from '../../services/notices';
 import { enqueue } from '../queue/enqueue';
 import { readNow } from '../state/clock';

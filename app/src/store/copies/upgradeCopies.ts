@@ -3,7 +3,7 @@ import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { byId } from '@tikir/core/collections';
 import type { Agenda, AssignedTask } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
-import { UNTOUCHED } from '@tikir/core/tasks/outcome';
+import { UNTOUCHED } from '@tikir/core/instances/outcome';
 import { lastOverdueDay } from '@tikir/core/tasks/periods';
 
 /** Of the copied slices' stored shape. A change to a shape needs a new version, and an upgrade below. */

@@ -1,5 +1,5 @@
 import type { Instance } from '@tikir/core/contract/instances';
-import { isAnswered } from '@tikir/core/tasks/outcome';
+import { isAnswered } from '@tikir/core/instances/outcome';
 import type { TextKey } from '@tikir/core/text/translate';
 import { callServer, type CallError } from '../api/callServer';
 import { saveCopies } from '../copies/copies';

@@ -1,7 +1,6 @@
-import { addDays, type Day } from '@tikir/core/calendar/days';
+import { addDays, type Day, type DayRange } from '@tikir/core/calendar/days';
 import { toInstant, type Instant } from '@tikir/core/calendar/instants';
 import type { Attendance } from '@tikir/core/contract/agenda';
-import type { DayRange } from '@tikir/core/contract/common';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';

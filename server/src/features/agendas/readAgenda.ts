@@ -1,9 +1,9 @@
 import { addDays, eachDay, type Day } from '@tikir/core/calendar/days';
 import type { Agenda } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
+import { asSeenBy } from '@tikir/core/instances/privacy';
 import { PLAN_DAYS } from '@tikir/core/reminders/phonePlan';
 import { periodOn } from '@tikir/core/tasks/periods';
-import { asSeenBy } from '@tikir/core/tasks/privacy';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { readAttendance } from '../absences/readAttendance';

@@ -1,11 +1,11 @@
 import type { Instance } from '@tikir/core/contract/instances';
 import { Refusal } from '@tikir/core/contract/refusal';
+import { madePrivate } from '@tikir/core/instances/editInstance';
+import { instanceId } from '@tikir/core/instances/instanceId';
+import { judgeAction } from '@tikir/core/instances/judgeAction';
+import { asSeenBy } from '@tikir/core/instances/privacy';
+import { takeStep } from '@tikir/core/instances/takeStep';
 import { LIMITS } from '@tikir/core/limits';
-import { madePrivate } from '@tikir/core/tasks/editInstance';
-import { instanceId } from '@tikir/core/tasks/instanceId';
-import { judgeAction } from '@tikir/core/tasks/judgeAction';
-import { asSeenBy } from '@tikir/core/tasks/privacy';
-import { takeStep } from '@tikir/core/tasks/takeStep';
 import type { Transaction } from '../../db/database';
 import { STATUSES } from '../../http/statuses';
 import type { Services } from '../../services';

@@ -8,9 +8,9 @@ import { addDays, earlierDay, laterDay, type Day } from '@tikir/core/calendar/da
 import { addMinutes, MINUTES_IN_DAY, type Instant } from '@tikir/core/calendar/instants';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import type { Instance, TaskActionInput, TaskActionKind } from '@tikir/core/contract/instances';
+import type { Demands } from '@tikir/core/instances/judgeAction';
+import { isAnswered, type TaskAction } from '@tikir/core/instances/outcome';
 import { LIMITS } from '@tikir/core/limits';
-import type { Demands } from '@tikir/core/tasks/judgeAction';
-import { isAnswered, type TaskAction } from '@tikir/core/tasks/outcome';
 import { periodStart } from '@tikir/core/tasks/periods';
 import { splitReading } from '@tikir/core/tasks/readings';
 import type { SwitchedOn } from '../../db/tables/tasks';

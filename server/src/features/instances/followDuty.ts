@@ -1,8 +1,8 @@
 import { earlierDay, laterDay, type Day } from '@tikir/core/calendar/days';
 import { dayEnd } from '@tikir/core/calendar/workingDay';
 import { unique } from '@tikir/core/collections';
-import { isOnDuty } from '@tikir/core/tasks/duty';
-import { lateFrom } from '@tikir/core/tasks/standing';
+import { isOnDuty } from '@tikir/core/instances/duty';
+import { lateFrom } from '@tikir/core/instances/standing';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';

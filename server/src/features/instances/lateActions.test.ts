@@ -1,4 +1,4 @@
-import { instanceId } from '@tikir/core/tasks/instanceId';
+import { instanceId } from '@tikir/core/instances/instanceId';
 import { at, cafeWithTask, offline, tickOffline } from '@tikir/dev/testing/cafe';
 import { testServer } from '@tikir/dev/testing/testServer';
 import { expect, test } from 'vitest';

@@ -1,8 +1,8 @@
 import { addDays } from '@tikir/core/calendar/days';
 import type { List } from '@tikir/core/contract/common';
 import type { Instance, InstanceQuery, Today, TodayQuery } from '@tikir/core/contract/instances';
+import { asSeenBy } from '@tikir/core/instances/privacy';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
-import { asSeenBy } from '@tikir/core/tasks/privacy';
 import type { Database } from '../../db/database';
 import { pageOf, wholeList } from '../../db/pages';
 import { prepared, type Given } from '../../db/prepared';

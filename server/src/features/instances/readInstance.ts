@@ -1,8 +1,8 @@
 import { addDays } from '@tikir/core/calendar/days';
 import type { HistoryStep, Instance, InstanceDetail } from '@tikir/core/contract/instances';
 import { Refusal } from '@tikir/core/contract/refusal';
+import { asSeenBy, isKeptFromOthers } from '@tikir/core/instances/privacy';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
-import { asSeenBy, isKeptFromOthers } from '@tikir/core/tasks/privacy';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';

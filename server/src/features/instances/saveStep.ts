@@ -1,7 +1,7 @@
 import type { HistoryStep, Instance } from '@tikir/core/contract/instances';
-import { reopened } from '@tikir/core/tasks/editInstance';
-import { isAnswered, type TaskAction } from '@tikir/core/tasks/outcome';
-import { reportsProblem } from '@tikir/core/tasks/takeStep';
+import { reopened } from '@tikir/core/instances/editInstance';
+import { isAnswered, type TaskAction } from '@tikir/core/instances/outcome';
+import { reportsProblem } from '@tikir/core/instances/takeStep';
 import { sql, type Insertable } from 'kysely';
 import type { Transaction } from '../../db/database';
 import { columns, prepared, type Given } from '../../db/prepared';

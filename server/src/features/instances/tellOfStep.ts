@@ -1,9 +1,9 @@
 import { unique } from '@tikir/core/collections';
 import type { HistoryStep, Instance } from '@tikir/core/contract/instances';
+import { isAnswered, isDoneByColleague, type TaskAction } from '@tikir/core/instances/outcome';
+import { hasLeft } from '@tikir/core/instances/privacy';
+import { reportsProblem } from '@tikir/core/instances/takeStep';
 import { wordsText } from '@tikir/core/reminders/wording';
-import { isAnswered, isDoneByColleague, type TaskAction } from '@tikir/core/tasks/outcome';
-import { hasLeft } from '@tikir/core/tasks/privacy';
-import { reportsProblem } from '@tikir/core/tasks/takeStep';
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';

@@ -2,7 +2,7 @@ import { dayStart } from '@tikir/core/calendar/workingDay';
 import { byId, unique } from '@tikir/core/collections';
 import type { List } from '@tikir/core/contract/common';
 import type { InboxMessage, Message, ReadMessages, Unread } from '@tikir/core/contract/messages';
-import { asSeenBy } from '@tikir/core/tasks/privacy';
+import { asSeenBy } from '@tikir/core/instances/privacy';
 import type { Database } from '../../db/database';
 import { pageOf } from '../../db/pages';
 import { anyOf } from '../../db/sql';

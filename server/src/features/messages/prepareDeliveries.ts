@@ -6,6 +6,7 @@ import type { Attendance } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
 import type { MessageKind, MessageText } from '@tikir/core/contract/messages';
 import type { Channel, Delivery } from '@tikir/core/contract/reminders';
+import { hasClockedOut } from '@tikir/core/instances/duty';
 import type { Language } from '@tikir/core/languages';
 import {
   followUpText,
@@ -13,7 +14,6 @@ import {
   titlesOf,
   type StillOpen,
 } from '@tikir/core/reminders/wording';
-import { hasClockedOut } from '@tikir/core/tasks/duty';
 import { translator } from '@tikir/core/text/translate';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';

@@ -5,6 +5,8 @@ import type { Attendance } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
 import type { Member } from '@tikir/core/contract/members';
 import type { Task } from '@tikir/core/contract/tasks';
+import { hasClockedOut, isOnShiftAt } from '@tikir/core/instances/duty';
+import { isAnswered } from '@tikir/core/instances/outcome';
 import {
   isCalledFor,
   ringVerdict,
@@ -13,8 +15,6 @@ import {
   type RingFacts,
   type Round,
 } from '@tikir/core/reminders/ringing';
-import { hasClockedOut, isOnShiftAt } from '@tikir/core/tasks/duty';
-import { isAnswered } from '@tikir/core/tasks/outcome';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database, Transaction } from '../../db/database';
 import { readAttendance } from '../absences/readAttendance';

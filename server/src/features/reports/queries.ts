@@ -1,5 +1,4 @@
-import { addDays, type Day } from '@tikir/core/calendar/days';
-import type { DayRange } from '@tikir/core/contract/common';
+import { addDays, type Day, type DayRange } from '@tikir/core/calendar/days';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';

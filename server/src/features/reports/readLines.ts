@@ -1,7 +1,6 @@
-import { eachDay } from '@tikir/core/calendar/days';
+import { eachDay, type DayRange } from '@tikir/core/calendar/days';
 import { instantAt, type Calendar } from '@tikir/core/calendar/workingDay';
 import { byId } from '@tikir/core/collections';
-import type { DayRange } from '@tikir/core/contract/common';
 import type { InstanceState } from '@tikir/core/contract/instances';
 import type { LogLine } from '@tikir/core/contract/taskReport';
 import type { Workspace } from '@tikir/core/contract/workspaces';

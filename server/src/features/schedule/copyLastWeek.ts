@@ -1,6 +1,5 @@
-import { addDays, type Day } from '@tikir/core/calendar/days';
+import { addDays, type Day, type DayRange } from '@tikir/core/calendar/days';
 import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
-import type { DayRange } from '@tikir/core/contract/common';
 import type { Filled } from '@tikir/core/contract/schedule';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';

@@ -1,5 +1,5 @@
+import type { DayRange } from '@tikir/core/calendar/days';
 import { unique } from '@tikir/core/collections';
-import type { DayRange } from '@tikir/core/contract/common';
 import type { Transaction } from '../../db/database';
 import type { WorkspaceNow } from '../accounts/identify';
 import { followAbsences } from '../instances/settleInstances';

@@ -1,9 +1,8 @@
-import { eachDay, type Day } from '@tikir/core/calendar/days';
+import { eachDay, type Day, type DayRange } from '@tikir/core/calendar/days';
 import { weekAround } from '@tikir/core/calendar/weeks';
 import { groupBy } from '@tikir/core/collections';
-import type { DayRange } from '@tikir/core/contract/common';
 import type { Cell, Schedule, Slot } from '@tikir/core/contract/schedule';
-import { isAwayOn } from '@tikir/core/tasks/duty';
+import { isAwayOn } from '@tikir/core/instances/duty';
 import type { Database } from '../../db/database';
 import type { Caller } from '../accounts/identify';
 import { listMembers } from '../members/queries';

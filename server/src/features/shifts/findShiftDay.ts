@@ -1,5 +1,5 @@
+import type { DayRange } from '@tikir/core/calendar/days';
 import type { Calendar } from '@tikir/core/calendar/workingDay';
-import type { DayRange } from '@tikir/core/contract/common';
 import { dayOfShift, daysAround, type ShiftDay } from '@tikir/core/shifts/slots';
 import type { Database } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';

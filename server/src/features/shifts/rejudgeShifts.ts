@@ -1,6 +1,5 @@
-import { addDays } from '@tikir/core/calendar/days';
+import { addDays, type DayRange } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
-import type { DayRange } from '@tikir/core/contract/common';
 import { dayOfShift, type ShiftDay } from '@tikir/core/shifts/slots';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';

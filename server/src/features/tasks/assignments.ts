@@ -1,8 +1,8 @@
 import { sumOf } from '@tikir/core/collections';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Task } from '@tikir/core/contract/tasks';
+import type { TaskEdit } from '@tikir/core/instances/instancesAfterEdit';
 import { LIMITS } from '@tikir/core/limits';
-import type { TaskEdit } from '@tikir/core/tasks/instancesAfterEdit';
 import { hasSameRecurrence } from '@tikir/core/tasks/periods';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';

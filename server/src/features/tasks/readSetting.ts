@@ -1,9 +1,9 @@
 import { addDays, type Day } from '@tikir/core/calendar/days';
 import { groupBy } from '@tikir/core/collections';
 import type { HistoryStep } from '@tikir/core/contract/instances';
+import type { InstanceWithSteps } from '@tikir/core/instances/instancesAfterEdit';
 import { LIMITS } from '@tikir/core/limits';
 import type { TaskSetting } from '@tikir/core/tasks/changedTask';
-import type { InstanceWithSteps } from '@tikir/core/tasks/instancesAfterEdit';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { anyOf } from '../../db/sql';

@@ -1,5 +1,5 @@
 import { unique } from '@tikir/core/collections';
-import { instanceId } from '@tikir/core/tasks/instanceId';
+import { instanceId } from '@tikir/core/instances/instanceId';
 import { at, cafeWithTask, openRival, TelegramChat } from '@tikir/dev/testing/cafe';
 import { holdLock } from '@tikir/dev/testing/holdLock';
 import { databaseUrl, testServer } from '@tikir/dev/testing/testServer';

@@ -4,7 +4,7 @@ import { workingDayAt } from '../calendar/workingDay';
 import type { Membership } from '../contract/accounts';
 import type { Instance, TaskActionKind } from '../contract/instances';
 import type { Member } from '../contract/members';
-import { isOutOfRange } from './readings';
+import { isOutOfRange } from '../tasks/readings';
 
 /** The part of an instance that an answer sets. */
 export type Outcome = Pick<

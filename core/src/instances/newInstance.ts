@@ -1,8 +1,8 @@
 import type { Instance } from '../contract/instances';
 import type { Definition } from '../contract/tasks';
+import { lastOverdueDay, type Period } from '../tasks/periods';
 import { instanceId } from './instanceId';
 import { UNTOUCHED } from './outcome';
-import { lastOverdueDay, type Period } from './periods';
 
 type Asked = Pick<
   Instance,

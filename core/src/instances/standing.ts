@@ -3,8 +3,8 @@ import type { Instant } from '../calendar/instants';
 import { ringsAt } from '../calendar/ringsAt';
 import type { Calendar, Moment } from '../calendar/workingDay';
 import type { Instance } from '../contract/instances';
+import { periodStart } from '../tasks/periods';
 import { isAnswered } from './outcome';
-import { periodStart } from './periods';
 
 export type Standing = 'later' | 'today' | 'late' | 'overdue' | 'answeredEarlier';
 

@@ -2,11 +2,11 @@ import type { Day } from '../calendar/days';
 import type { Moment } from '../calendar/workingDay';
 import type { HistoryStep, Instance } from '../contract/instances';
 import type { Completion, Task } from '../contract/tasks';
+import { hasSameRecurrence, periodOn, periodStart, type Period } from '../tasks/periods';
 import { editedDueDate, type EditedPeriod } from './editedDueDate';
 import { asked, madePrivate, reopened, withdrawn } from './editInstance';
 import { newInstance } from './newInstance';
 import { isAnswered } from './outcome';
-import { hasSameRecurrence, periodOn, periodStart, type Period } from './periods';
 import { isListedOn, lastDayOf } from './standing';
 import { sharingTheTick } from './takeStep';
 

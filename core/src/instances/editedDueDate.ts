@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/days';
 import type { Instance } from '../contract/instances';
+import type { Period } from '../tasks/periods';
 import { isAnswered } from './outcome';
-import type { Period } from './periods';
 
 /** An edit, as seen from the period that the task now asks for. */
 export interface EditedPeriod {

@@ -1,9 +1,9 @@
 import type { Moment } from '../calendar/workingDay';
 import type { Instance } from '../contract/instances';
 import type { Definition } from '../contract/tasks';
+import { lastOverdueDay, periodOn, type Period } from '../tasks/periods';
 import { askedBy } from './newInstance';
 import { isAnswered, isDoneByColleague, UNTOUCHED } from './outcome';
-import { lastOverdueDay, periodOn, type Period } from './periods';
 import { withoutOthersWords } from './privacy';
 import { isListedOn } from './standing';
 

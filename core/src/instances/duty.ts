@@ -1,9 +1,8 @@
-import { laterDay, type Day } from '../calendar/days';
+import { laterDay, type Day, type DayRange } from '../calendar/days';
 import { startOfMinute, type Instant } from '../calendar/instants';
 import { ringsAt } from '../calendar/ringsAt';
 import type { Calendar, Moment } from '../calendar/workingDay';
 import type { Attendance } from '../contract/agenda';
-import type { DayRange } from '../contract/common';
 import type { Instance } from '../contract/instances';
 import { isNear, slotSpan } from '../shifts/slots';
 import { forgottenBefore } from '../shifts/times';

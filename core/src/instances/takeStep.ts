@@ -1,7 +1,7 @@
 import type { Aside, HistoryStep, Instance } from '../contract/instances';
+import { isOutOfRange } from '../tasks/readings';
 import { wasAnsweredAfter } from './judgeAction';
 import { isAnswered, outcomeAfter, outcomeOf, type TaskAction } from './outcome';
-import { isOutOfRange } from './readings';
 
 /** A row has room for few. The history has them all. */
 const MOST_ASIDES = 10;

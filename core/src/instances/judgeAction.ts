@@ -3,9 +3,9 @@ import type { Instant } from '../calendar/instants';
 import type { HistoryStep, Instance } from '../contract/instances';
 import type { RefusalCode } from '../contract/refusal';
 import { LIMITS } from '../limits';
+import { periodStart } from '../tasks/periods';
+import { splitReading } from '../tasks/readings';
 import { isAnswered, isAnsweredBy, type TaskAction } from './outcome';
-import { periodStart } from './periods';
-import { splitReading } from './readings';
 import { lastDayOf } from './standing';
 
 /** The step that an action adds to the history, if any, or why it is refused. */

@@ -2,8 +2,8 @@ import { laterDay, type Day } from '../calendar/days';
 import type { Agenda, AssignedTask } from '../contract/agenda';
 import type { Instance } from '../contract/instances';
 import type { Definition } from '../contract/tasks';
+import { periodOn } from '../tasks/periods';
 import { newInstance } from './newInstance';
-import { periodOn } from './periods';
 import { isListedOn } from './standing';
 
 /** As much of an agenda as says what one person has to do. */
