@@ -1,5 +1,7 @@
+import { posix } from 'node:path';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { LAYERS } from './layers.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'dev/testing/**'];
 
@@ -23,6 +25,27 @@ function mayNotImport(workspace, others) {
     files: [`${workspace}/**/*.{ts,tsx}`],
     ignores: TESTS,
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns, paths }] },
+  };
+}
+
+/** Refuses a cycle between a source tree's folders, or between the files of one. */
+function importsRunOneWay([root, folders]) {
+  const layers = folders.map((folder) => posix.join(root, folder, '*'));
+  const zones = layers.map((layer, index) => ({
+    target: layer,
+    from: `${root}/**`,
+    except: layers.slice(0, index + 1).map((earlier) => `${import.meta.dirname}/${earlier}`),
+    message: 'A folder may import only those before it in layers.js.',
+  }));
+  return {
+    files: [`${root}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    // Or the search for cycles would parse every library.
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
   };
 }
 
@@ -86,4 +109,5 @@ export default defineConfig(
   mayNotImport('core', ['app', 'server']),
   mayNotImport('app', ['server']),
   mayNotImport('server', ['app']),
+  Object.entries(LAYERS).map(importsRunOneWay),
 );
