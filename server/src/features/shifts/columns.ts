@@ -1,11 +1,4 @@
-export const FIXED = [
-  'id',
-  'workspaceId',
-  'memberId',
-  'timeZone',
-  'dayStartsAt',
-  'lateGraceMin',
-] as const;
+const FIXED = ['id', 'workspaceId', 'memberId', 'timeZone', 'dayStartsAt', 'lateGraceMin'] as const;
 export const RECORDED = ['clockIn', 'clockOut', 'breaks', 'date', 'slotStart', 'slotEnd'] as const;
 export const MARKS = ['unconfirmed', 'endUnknown', 'corrected', 'sentLater'] as const;
 export const DERIVED = [
