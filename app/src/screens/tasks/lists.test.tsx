@@ -44,7 +44,7 @@ test('a list’s heading renames it and sets its follow-up, and leaves what diff
 });
 
 test('a second branch has a list in four taps', async () => {
-  const cafe = await cafeWithTask({ list: 'Closing', audience: 'onShift', reminderTime: '22:00' });
+  await cafeWithTask({ list: 'Closing', audience: 'onShift', reminderTime: '22:00' });
   const moda = await Person.newOwner(serverUrl(), { name: 'Moda' });
   await openApp();
   await tap(/Google/);
