@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { describeStartFailure } from '@tikir/server/runUntilSignalled';
+import { describeStartFailure } from '@tikir/server/jobs/runUntilSignalled';
 import pg from 'pg';
 
 export const DATABASE_URL =

@@ -1,9 +1,9 @@
 import { generateKeyPairSync } from 'node:crypto';
 import formBody from '@fastify/formbody';
+import type { Clock } from '@tikir/server/context/clock';
 import type { AppleSettings } from '@tikir/server/gateways/apple';
 import Fastify from 'fastify';
 import { jwtVerify } from 'jose';
-import type { Clock } from '@tikir/server/clock';
 
 type Form = Record<string, string>;
 

@@ -1,5 +1,5 @@
 import { toInstant, type Instant } from '@tikir/core/calendar/instants';
-import { systemClock, type Clock } from '@tikir/server/clock';
+import { systemClock, type Clock } from '@tikir/server/context/clock';
 
 export interface FakeClock extends Clock {
   set(now: Instant): void;

@@ -1,4 +1,4 @@
-import { runUntilSignalled } from '@tikir/server/runUntilSignalled';
+import { runUntilSignalled } from '@tikir/server/jobs/runUntilSignalled';
 import { startFromEnvironment } from './startFromEnvironment';
 
 await runUntilSignalled(async () => (await startFromEnvironment('127.0.0.1')).stop);

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { runUntilSignalled } from '@tikir/server/runUntilSignalled';
+import { runUntilSignalled } from '@tikir/server/jobs/runUntilSignalled';
 import { setClock } from './client/controls';
 import { startFromEnvironment } from './startFromEnvironment';
 

@@ -1,12 +1,12 @@
 import type { AddressInfo } from 'node:net';
+import type { Services } from '@tikir/server/context/services';
 import { createServer } from '@tikir/server/createServer';
 import { openDatabase, type DatabaseOptions } from '@tikir/server/db/database';
 import { createTelegramGateway } from '@tikir/server/gateways/telegram';
 import type { Api } from '@tikir/server/http/api';
+import type { Stop } from '@tikir/server/jobs/runUntilSignalled';
 import { startJobs } from '@tikir/server/jobs/startJobs';
 import { createLog } from '@tikir/server/log';
-import type { Stop } from '@tikir/server/runUntilSignalled';
-import type { Services } from '@tikir/server/services';
 import { addControls, type StandIns } from './controls/routes';
 import { createFakeClock } from './fakeClock';
 import { fakeIdentity } from './fakeIdentity';

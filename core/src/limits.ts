@@ -25,5 +25,5 @@ export const LIMITS = {
   overdueDays: 30,
   replyDays: 30,
   /** How many past days generation makes up for after an outage. */
-  catchUpDays: 7,
+  backfillDays: 7,
 } as const;

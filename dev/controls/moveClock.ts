@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { addSeconds, type Instant } from '@tikir/core/calendar/instants';
+import type { Services } from '@tikir/server/context/services';
 import { runJob } from '@tikir/server/jobs/runJob';
 import { dueWork, type DueWork } from '@tikir/server/jobs/sweep';
-import type { Services } from '@tikir/server/services';
 import pMap from 'p-map';
 import type { FakeClock } from '../fakeClock';
 

@@ -1,8 +1,8 @@
 import { instantSchema } from '@tikir/core/contract/common';
+import type { Services } from '@tikir/server/context/services';
 import { wholeList } from '@tikir/server/db/pages';
 import { TELEGRAM_WEBHOOK_PATH } from '@tikir/server/gateways/telegram';
 import type { Api } from '@tikir/server/http/api';
-import type { Services } from '@tikir/server/services';
 import { z } from 'zod';
 import type { FakeClock } from '../fakeClock';
 import type { FakePush } from '../fakePush';

@@ -4,7 +4,7 @@ import type { Day } from '@tikir/core/calendar/days';
 import type { Time } from '@tikir/core/calendar/workingDay';
 import type { NewTask } from '@tikir/core/contract/tasks';
 import { instanceId } from '@tikir/core/instances/instanceId';
-import type { JobName } from '@tikir/server/jobs/queue';
+import type { JobName } from '@tikir/server/db/jobQueue';
 import { openBranch, through, type Reader } from './branch';
 import type { ServerProcess } from './serverProcess';
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { toInstant } from '@tikir/core/calendar/instants';
 import { migrate } from '@tikir/server/db/migrate';
-import { runUntilSignalled } from '@tikir/server/runUntilSignalled';
+import { runUntilSignalled } from '@tikir/server/jobs/runUntilSignalled';
 import { DATABASE_URL } from '../databases';
 import { createFakePush, type FakePush } from '../fakePush';
 import { startDevServer } from '../startDevServer';

@@ -1,5 +1,5 @@
 import { addDays } from '@tikir/core/calendar/days';
-import type { JobName } from '@tikir/server/jobs/queue';
+import type { JobName } from '@tikir/server/db/jobQueue';
 import fc from 'fast-check';
 import { MOMENTS, openChain, type Moment } from './chain';
 import { Cluster } from './cluster';

@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { JobName } from '@tikir/server/jobs/queue';
+import type { JobName } from '@tikir/server/db/jobQueue';
 import type { SentPush } from '../fakePush';
 import type { FakeTelegram } from '../fakeTelegram';
 import type { DevServerOptions } from '../startDevServer';

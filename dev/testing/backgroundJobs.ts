@@ -1,6 +1,6 @@
+import type { Services } from '@tikir/server/context/services';
 import { startJobs } from '@tikir/server/jobs/startJobs';
 import { createLog } from '@tikir/server/log';
-import type { Services } from '@tikir/server/services';
 import { onTestFinished } from 'vitest';
 import { at } from '../client/controls';
 import { createSteppedClock } from '../faults/steppedClock';

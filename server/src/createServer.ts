@@ -4,14 +4,14 @@ import { SERVER_TIME_HEADER } from '@tikir/core/contract/common';
 import { LIMITS } from '@tikir/core/limits';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { guardRoutes } from './http/access';
+import type { Services } from './context/services';
 import type { Api } from './http/api';
-import { answerErrors, answerError } from './http/errors';
-import { publishOpenApi } from './http/openApi';
-import { addRoutes } from './http/routes';
+import { answerError, answerErrors } from './http/errors';
 import { checkWithSchemas } from './http/schemas';
-import { serveWebApp } from './http/webApp';
-import type { Services } from './services';
+import { guardRoutes } from './router/access';
+import { publishOpenApi } from './router/openApi';
+import { addRoutes } from './router/routes';
+import { serveWebApp } from './router/webApp';
 
 // A phone that loses its signal in mid-request would otherwise keep its socket for ever.
 const UPLOAD_TIMEOUT_MS = 60_000;

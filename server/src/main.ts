@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { systemClock } from './clock';
+import { systemClock } from './context/clock';
+import type { Services } from './context/services';
 import { createServer } from './createServer';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
@@ -7,10 +8,9 @@ import { hashPassword } from './features/accounts/passwords';
 import { createAppleGateway, type AppleGateway } from './gateways/apple';
 import { createIdentityGateway } from './gateways/identity';
 import { createTelegramGateway, type TelegramGateway } from './gateways/telegram';
+import { runUntilSignalled, type Stop } from './jobs/runUntilSignalled';
 import { startJobs } from './jobs/startJobs';
 import { createLog } from './log';
-import { runUntilSignalled, type Stop } from './runUntilSignalled';
-import type { Services } from './services';
 import { readSettings, type Settings } from './settings';
 
 const WEB_APP_FOLDER = fileURLToPath(new URL('../../app/dist', import.meta.url));

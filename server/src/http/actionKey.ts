@@ -1,8 +1,8 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { FastifyRequest } from 'fastify';
 import type { Database, Transaction } from '../db/database';
-import { hashToken } from '../features/accounts/tokens';
-import { runOnce, type ActionKey } from '../features/actions/runOnce';
+import { runOnce, type ActionKey } from '../locking/runOnce';
+import { hashToken } from './tokens';
 
 const LONGEST_ID = 200;
 

@@ -1,11 +1,11 @@
 import { addMinutes, MINUTES_IN_DAY, type Instant } from '@tikir/core/calendar/instants';
 import { sql, type RawBuilder } from 'kysely';
+import type { Services } from '../context/services';
 import type { Database } from '../db/database';
+import { clearSpentJobs } from '../db/jobQueue';
 import type { Tables } from '../db/tables';
 import { endSessions, oldestLiveUse } from '../features/accounts/sessions';
 import { IS_SUPERSEDED } from '../features/news/readNews';
-import type { Services } from '../services';
-import { clearSpentJobs } from './queue';
 
 // Well past the 7 days in which a queued action may still arrive.
 const ACTION_DAYS = 30;

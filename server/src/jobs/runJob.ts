@@ -1,12 +1,12 @@
+import type { Services } from '../context/services';
+import type { JobName } from '../db/jobQueue';
 import { revokeAppleTokens } from '../features/accounts/appleTokens';
 import { withTodayOpen } from '../features/days/openDays';
-import { sendPushes } from '../features/messages/sendPushes';
+import { sendPushes } from '../features/deliveries/sendPushes';
 import { ringDueReminders } from '../features/reminders/ringDueReminders';
 import { sendTelegramRound } from '../features/telegram/sendTelegramRound';
 import { eraseHistory } from '../features/workspaces/eraseHistory';
-import type { Services } from '../services';
 import { cleanUp } from './cleanUp';
-import type { JobName } from './queue';
 import type { DueWork } from './sweep';
 
 async function runWorkspace(services: Services, workspaceId: string): Promise<void> {

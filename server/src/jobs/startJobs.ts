@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@tikir/core/calendar/instants';
+import type { Services } from '../context/services';
+import { queueJob } from '../db/jobQueue';
 import type { DatabaseTimeouts } from '../db/pool';
-import type { Stop } from '../runUntilSignalled';
-import type { Services } from '../services';
-import { queueJob } from './queue';
+import type { Stop } from './runUntilSignalled';
 import { startWorkers } from './startWorkers';
 import { sweep } from './sweep';
 

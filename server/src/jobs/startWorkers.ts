@@ -1,10 +1,10 @@
 import { Logger, runTaskList } from 'graphile-worker';
+import type { Services } from '../context/services';
 import { isConnectionError } from '../db/errors';
+import type { JobName } from '../db/jobQueue';
 import { openPool, type DatabaseTimeouts } from '../db/pool';
-import type { Stop } from '../runUntilSignalled';
-import type { Services } from '../services';
-import type { JobName } from './queue';
 import { runJob } from './runJob';
+import type { Stop } from './runUntilSignalled';
 
 // Each lane has its own workers, so a slow gateway delays neither the other one nor the checklists.
 const LANES: { jobs: JobName[]; concurrency: number }[] = [

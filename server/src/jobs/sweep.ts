@@ -1,8 +1,8 @@
 import { addMinutes, type Instant } from '@tikir/core/calendar/instants';
 import { sql, type RawBuilder } from 'kysely';
+import type { Services } from '../context/services';
+import { addJob, type JobName } from '../db/jobQueue';
 import { CLOCK_SLACK_MIN } from '../features/days/openDays';
-import type { Services } from '../services';
-import { addJob, type JobName } from './queue';
 
 export interface DueWork {
   name: JobName;

@@ -1,7 +1,7 @@
 import { addMinutes } from '@tikir/core/calendar/instants';
 import type { ProviderSignIn } from '@tikir/core/contract/accounts';
-import { queueJob } from '../../jobs/queue';
-import type { Services } from '../../services';
+import type { Services } from '../../context/services';
+import { queueJob } from '../../db/jobQueue';
 
 // Apple asks that deleting an account revokes its token. The token is kept for nothing else.
 

@@ -1,13 +1,13 @@
 import type { PasswordChange } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
 import { Semaphore } from 'async-mutex';
+import type { Session } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
-import type { Services } from '../../services';
-import { runOnce, type ActionKey } from '../actions/runOnce';
-import type { Session } from './identify';
+import { runOnce, type ActionKey } from '../../locking/runOnce';
 import { LAST_TEMPORARY_HASH, passwordMatches } from './passwords';
 import { endSessions } from './sessions';
-import { forgiveAttempt, takeAttempt, type Attempt } from './signInAttempts';
+import { forgiveAttempt, takeAttempt, type SignInAttempt } from './signInAttempts';
 
 // A change keeps a connection while it waits to hash, which is long when many are signing in.
 const changing = new Semaphore(2);
@@ -52,7 +52,7 @@ export async function changePassword(
   const { userId } = session;
   const now = services.clock.now();
 
-  const attempt: Attempt = { kind: 'passwordChange', userId };
+  const attempt: SignInAttempt = { kind: 'passwordChange', userId };
   if (!(await takeAttempt(db, attempt, now))) throw new Refusal('too_many_guesses');
   await changing.runExclusive(() =>
     runOnce(db, { userId, now }, key, async (trx) => {

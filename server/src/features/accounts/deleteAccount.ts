@@ -1,15 +1,15 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { Refusal } from '@tikir/core/contract/refusal';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
 import type { MemberRow } from '../../db/tables/accounts';
-import type { Services } from '../../services';
+import { lockChecklists } from '../../locking/locks';
+import { startRevision } from '../../locking/reviseWorkspace';
 import { followMemberActivity } from '../tasks/followMemberActivity';
 import { forgetChats } from '../telegram/linking';
-import { listManagedAlone } from '../workspaces/listManagedAlone';
-import { lockChecklists } from '../workspaces/locks';
-import { startRevision } from '../workspaces/reviseWorkspace';
 import { giveUpAppleTokens } from './appleTokens';
 import { dropUnusedLogins } from './dropUnusedLogins';
+import { listManagedAlone } from './listManagedAlone';
 import { endSessions } from './sessions';
 
 /** Their row stays, deactivated, because the workspace's history names them. */

@@ -1,33 +1,10 @@
-import type { Day } from '@tikir/core/calendar/days';
-import { MINUTES_IN_DAY, minutesBetween, type Instant } from '@tikir/core/calendar/instants';
+import type { Instant } from '@tikir/core/calendar/instants';
 import { Refusal } from '@tikir/core/contract/refusal';
+import { isUseNoted, type Credentials, type Session } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
 import type { MemberRow, WorkspaceRow } from '../../db/tables/accounts';
 import { oldestLiveUse } from './sessions';
-
-export interface Session {
-  tokenHash: string;
-  userId: string;
-}
-
-/** A workspace at one moment, with that moment's working day already open. */
-export interface WorkspaceNow {
-  workspace: WorkspaceRow;
-  now: Instant;
-  today: Day;
-}
-
-/** Who is asking, where and when. */
-export interface Caller extends WorkspaceNow {
-  member: MemberRow;
-}
-
-/** What a request says of who is asking, and where. */
-export interface Credentials {
-  tokenHash: string;
-  workspaceId: string | null;
-}
 
 interface Identified {
   session: Session;
@@ -72,11 +49,6 @@ const findSession = prepared((db, given: Given<Credentials>) =>
     ])
     .where('tokenHash', '=', given('tokenHash')),
 );
-
-/** Noting use once a day keeps a write out of nearly every call. */
-export function isUseNoted(lastUsedAt: Instant, now: Instant): boolean {
-  return minutesBetween(lastUsedAt, now) <= MINUTES_IN_DAY;
-}
 
 /** A session that is being ended is skipped, so that no read waits for that. */
 async function noteUse(db: Database, tokenHash: string, now: Instant): Promise<void> {

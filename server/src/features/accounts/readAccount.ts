@@ -2,11 +2,11 @@ import { byId } from '@tikir/core/collections';
 import type { Account, Membership } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
 import { compareNames } from '@tikir/core/text/letters';
+import type { Session } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Database } from '../../db/database';
 import { anyOf } from '../../db/sql';
-import type { Services } from '../../services';
-import { ownerOver } from '../workspaces/ownerOver';
-import type { Session } from './identify';
+import { ownerOver } from './ownerOver';
 
 /** The user's place in each of their workspaces, active or not, by the workspace's name. */
 async function listPlaces(db: Database, userId: string): Promise<Membership[]> {

@@ -9,9 +9,11 @@ import {
   staffSignInSchema,
 } from '@tikir/core/contract/accounts';
 import { emptyReplySchema } from '@tikir/core/contract/common';
+import { pushRegistrationSchema } from '@tikir/core/contract/messages';
+import type { Services } from '../../context/services';
 import { formKeyOf } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
+import { registerDevice } from '../messages/pushDevices';
 import { appleReturnRoutes } from './appleReturn';
 import { changePassword } from './changePassword';
 import { deleteAccount } from './deleteAccount';
@@ -85,6 +87,15 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
     handler: async ({ session }) => {
       await deleteAccount(services, session.userId);
       return {};
+    },
+  });
+
+  api.post('/push/register', {
+    config: { access: 'user' },
+    schema: { body: pushRegistrationSchema, response: { 200: accountSchema } },
+    handler: async ({ session, body }) => {
+      await registerDevice(services, session, body.deviceToken);
+      return readAccount(services, session);
     },
   });
 }

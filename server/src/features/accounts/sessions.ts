@@ -1,11 +1,11 @@
 import { addMinutes, MINUTES_IN_DAY, type Instant } from '@tikir/core/calendar/instants';
 import type { SignInReply } from '@tikir/core/contract/accounts';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import type { Services } from '../../context/services';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import type { Services } from '../../services';
+import { hashToken, newToken } from '../../http/tokens';
 import { unregisterDevice } from '../messages/pushDevices';
-import { hashToken, newToken } from './tokens';
 
 const UNUSED_DAYS = 180;
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 
 /** What is counted. Each has the same limit. */
-export type Attempt =
+export type SignInAttempt =
   | { kind: 'signIn'; username: string; address: string }
   /** A right password that was tried on other accounts with that username too. */
   | { kind: 'amongNamesakes'; username: string; address: string }
@@ -24,7 +24,11 @@ export function windowStart(now: Instant): Instant {
  * Counts an attempt as failed before it is checked, so that guesses sent together count too.
  * False when the limit is used up.
  */
-export async function takeAttempt(db: Database, attempt: Attempt, now: Instant): Promise<boolean> {
+export async function takeAttempt(
+  db: Database,
+  attempt: SignInAttempt,
+  now: Instant,
+): Promise<boolean> {
   const startsAnew = sql`(sign_in_attempts.first_at <= ${windowStart(now)} or sign_in_attempts.count = 0)`;
   const { count } = await db
     .insertInto('signInAttempts')
@@ -43,7 +47,7 @@ export async function takeAttempt(db: Database, attempt: Attempt, now: Instant):
 }
 
 /** Takes back one attempt. Not all: someone may hold the same username in a workspace of their own. */
-export async function forgiveAttempt(db: Database, attempt: Attempt): Promise<void> {
+export async function forgiveAttempt(db: Database, attempt: SignInAttempt): Promise<void> {
   await db
     .updateTable('signInAttempts')
     .set({ count: sql`greatest(count - 1, 0)` })

@@ -1,6 +1,6 @@
 import type { Provider, ProviderSignIn, SignInReply } from '@tikir/core/contract/accounts';
 import { sql } from 'kysely';
-import type { Services } from '../../services';
+import type { Services } from '../../context/services';
 import { keepAppleToken } from './appleTokens';
 import { startSession } from './sessions';
 

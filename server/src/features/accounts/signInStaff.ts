@@ -1,12 +1,12 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { SignInReply, StaffSignIn } from '@tikir/core/contract/accounts';
 import { Refusal } from '@tikir/core/contract/refusal';
+import type { Services } from '../../context/services';
 import type { Database } from '../../db/database';
-import type { Services } from '../../services';
 import { findCandidates, withPassword, type Candidate } from './candidates';
 import { spellingsOf } from './passwords';
 import { startSession } from './sessions';
-import { forgiveAttempt, takeAttempt, windowStart, type Attempt } from './signInAttempts';
+import { forgiveAttempt, takeAttempt, windowStart, type SignInAttempt } from './signInAttempts';
 
 /** A code may be mistyped, or remembered by a phone after its workspace was deleted. */
 async function checkCodeExists(db: Database, code: string): Promise<void> {
@@ -26,17 +26,17 @@ async function takeAttemptsAfterReset(
   candidates: Candidate[],
   address: string,
   now: Instant,
-): Promise<Attempt[]> {
-  const taken: Attempt[] = [];
+): Promise<SignInAttempt[]> {
+  const taken: SignInAttempt[] = [];
   for (const { id, passwordResetAt } of candidates) {
-    const attempt: Attempt = { kind: 'afterReset', userId: id, address };
+    const attempt: SignInAttempt = { kind: 'afterReset', userId: id, address };
     const wasJustReset = passwordResetAt !== null && passwordResetAt > windowStart(now);
     if (wasJustReset && (await takeAttempt(db, attempt, now))) taken.push(attempt);
   }
   return taken;
 }
 
-function mayOpen(attempts: Attempt[], { id }: Candidate): boolean {
+function mayOpen(attempts: SignInAttempt[], { id }: Candidate): boolean {
   return attempts.some((attempt) => attempt.kind !== 'afterReset' || attempt.userId === id);
 }
 
@@ -64,7 +64,7 @@ export async function signInStaff(
   const candidates = await findCandidates(db, input);
 
   const attempts = await takeAttemptsAfterReset(db, candidates, address, now);
-  const byUsername: Attempt = { kind: 'signIn', username, address };
+  const byUsername: SignInAttempt = { kind: 'signIn', username, address };
   if (await takeAttempt(db, byUsername, now)) attempts.push(byUsername);
   if (attempts.length === 0) throw new Refusal('too_many_sign_ins');
 

@@ -3,8 +3,8 @@ import { groupBy, unique } from '@tikir/core/collections';
 import type { AssignedTask } from '@tikir/core/contract/agenda';
 import { dayAfterPeriod } from '@tikir/core/tasks/periods';
 import type { NotNull } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
 import { readLastSharedNotes } from '../notes/listNotes';
 import { liveTasks } from '../tasks/queries';
 

@@ -1,6 +1,6 @@
 import { agendaSchema } from '@tikir/core/contract/agenda';
+import type { Services } from '../../context/services';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { readAgenda } from './readAgenda';
 
 export function agendaRoutes(api: Api, { db }: Services): void {

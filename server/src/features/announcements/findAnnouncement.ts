@@ -1,8 +1,8 @@
 import type { AnnouncementDetails, Recipient } from '@tikir/core/contract/announcements';
 import { Refusal } from '@tikir/core/contract/refusal';
 import { compareNames } from '@tikir/core/text/letters';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
 import { IS_COUNTED, selectAnnouncements } from './queries';
 
 async function listAudience(db: Database, announcementId: string): Promise<Recipient[]> {

@@ -1,8 +1,8 @@
 import type { Announcement, UnreadAnnouncements } from '@tikir/core/contract/announcements';
 import type { List } from '@tikir/core/contract/common';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { pageOf } from '../../db/pages';
-import type { Caller } from '../accounts/identify';
 import { selectAnnouncements } from './queries';
 
 const PAGE_SIZE = 20;

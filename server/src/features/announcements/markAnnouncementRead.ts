@@ -1,9 +1,9 @@
 import type { AnnouncementDetails } from '@tikir/core/contract/announcements';
 import { sql } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
-import type { Caller } from '../accounts/identify';
-import { shareChecklists } from '../workspaces/locks';
+import { shareChecklists } from '../../locking/locks';
 import { findAnnouncement } from './findAnnouncement';
 
 /** Keeps the time of the first reading. The inbox message about it stops being new as well. */

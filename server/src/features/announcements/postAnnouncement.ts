@@ -1,9 +1,9 @@
 import type { AnnouncementDetails, NewAnnouncement } from '@tikir/core/contract/announcements';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
-import { listMembers } from '../members/queries';
-import { shareChecklists } from '../workspaces/locks';
+import { listMembers } from '../../db/queries/members';
+import { shareChecklists } from '../../locking/locks';
 import { findAnnouncement } from './findAnnouncement';
 import { sendAnnouncement } from './sendAnnouncement';
 

@@ -1,8 +1,8 @@
 import type { Announcement } from '@tikir/core/contract/announcements';
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import type { Caller } from '../accounts/identify';
 
 /** A deactivated person can no longer read it, so they count only if they already have. */
 export const IS_COUNTED = sql<boolean>`(members.active or announcement_recipients.read_at is not null)`;

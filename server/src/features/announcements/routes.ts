@@ -6,9 +6,9 @@ import {
   unreadAnnouncementsSchema,
 } from '@tikir/core/contract/announcements';
 import { idParamsSchema, listOf } from '@tikir/core/contract/common';
+import type { Services } from '../../context/services';
 import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { findAnnouncement } from './findAnnouncement';
 import { listAnnouncements, listUnreadAnnouncements } from './listAnnouncements';
 import { markAnnouncementRead } from './markAnnouncementRead';

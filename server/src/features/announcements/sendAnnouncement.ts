@@ -1,9 +1,9 @@
 import { addMinutes, MINUTES_IN_DAY } from '@tikir/core/calendar/instants';
 import type { Announcement } from '@tikir/core/contract/announcements';
+import type { WorkspaceNow } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
-import type { Services } from '../../services';
-import type { WorkspaceNow } from '../accounts/identify';
-import { sendMessages, type Draft } from '../messages/sendMessages';
+import { sendMessages, type MessageDraft } from '../messages/sendMessages';
 
 const DAYS_WORTH_CATCHING_UP = 7;
 
@@ -17,7 +17,7 @@ export async function sendAnnouncement(
   memberIds: string[],
 ): Promise<void> {
   const names = { workspace: current.workspace.name, name: authorName };
-  const drafts = memberIds.map((memberId): Draft => ({
+  const drafts = memberIds.map((memberId): MessageDraft => ({
     memberId,
     kind: 'announcement',
     write: (t) => ({ title: t('announcements.messageTitle', names), body }),

@@ -1,10 +1,10 @@
 import type { Announcement } from '@tikir/core/contract/announcements';
 import { Refusal } from '@tikir/core/contract/refusal';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
-import type { Caller } from '../accounts/identify';
+import { shareChecklists } from '../../locking/locks';
 import { spreadToEveryone } from '../news/spreadNews';
-import { shareChecklists } from '../workspaces/locks';
 import { selectEvenWithdrawn } from './queries';
 
 /** Takes it off every list and out of every inbox, and stops what is yet to be sent. Twice is harmless. */

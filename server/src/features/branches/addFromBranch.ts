@@ -1,12 +1,12 @@
 import type { BranchAddition } from '@tikir/core/contract/branches';
 import type { Member } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import { refuseOn } from '../../db/errors';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
+import { CAN_SIGN_IN, workspacesManagedBy } from '../../db/queries/members';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { admitMember } from '../members/admitMember';
-import { CAN_SIGN_IN, workspacesManagedBy } from '../members/queries';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 
 /** Gives someone from another of the manager's workspaces a place in this one, under one login. */
 export function addFromBranch(

@@ -1,8 +1,8 @@
 import type { BranchPerson } from '@tikir/core/contract/branches';
 import { compareNames } from '@tikir/core/text/letters';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
-import { workspacesManagedBy } from '../members/queries';
+import { workspacesManagedBy } from '../../db/queries/members';
 
 /** The active people of the manager's other workspaces who are not in this one, once each. */
 export async function listBranchPeople(

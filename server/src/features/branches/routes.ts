@@ -1,10 +1,10 @@
 import { branchAdditionSchema, branchPersonSchema } from '@tikir/core/contract/branches';
 import { listOf } from '@tikir/core/contract/common';
 import { memberSchema } from '@tikir/core/contract/members';
+import type { Services } from '../../context/services';
 import { wholeList } from '../../db/pages';
 import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { addFromBranch } from './addFromBranch';
 import { listBranchPeople } from './listBranchPeople';
 

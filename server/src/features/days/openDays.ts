@@ -3,14 +3,14 @@ import { addMinutes, type Instant } from '@tikir/core/calendar/instants';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { LIMITS } from '@tikir/core/limits';
 import pTimeout from 'p-timeout';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Database, Transaction } from '../../db/database';
 import type { WorkspaceRow } from '../../db/tables/accounts';
-import type { WorkspaceNow } from '../accounts/identify';
+import { lockChecklists, lockWorkspaceRow } from '../../locking/locks';
 import { settleInstances } from '../instances/settleInstances';
 import { logUnsentRounds } from '../reminders/sendReminders';
 import { logUnsentSummary } from '../reminders/sendSummaries';
 import { liveTasks } from '../tasks/queries';
-import { lockChecklists, lockWorkspaceRow } from '../workspaces/locks';
 import { generateInstances } from './generateInstances';
 import { reopenDay } from './reopenDay';
 
@@ -20,7 +20,7 @@ export const CLOCK_SLACK_MIN = 10;
 async function openDays(trx: Transaction, current: WorkspaceNow): Promise<void> {
   const { workspace, now, today } = current;
   const tasks = await liveTasks(trx, workspace.id).selectAll().execute();
-  const firstDay = laterDay(addDays(workspace.openedDay, 1), addDays(today, -LIMITS.catchUpDays));
+  const firstDay = laterDay(addDays(workspace.openedDay, 1), addDays(today, -LIMITS.backfillDays));
 
   let lastOpened = workspace.openedDay;
   for (const day of eachDay(firstDay, today)) {

@@ -1,7 +1,7 @@
 import { dayEnd } from '@tikir/core/calendar/workingDay';
 import { sql } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
 import { isListed } from '../instances/conditions';
 import { settleInstances } from '../instances/settleInstances';
 import { spreadToEveryone } from '../news/spreadNews';

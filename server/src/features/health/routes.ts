@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import type { Services } from '../../context/services';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 
 export function healthRoutes(api: Api, { db }: Services): void {
   api.get('/health', {

@@ -13,8 +13,8 @@ import { isAnswered, type TaskAction } from '@tikir/core/instances/outcome';
 import { LIMITS } from '@tikir/core/limits';
 import { periodStart } from '@tikir/core/tasks/periods';
 import { splitReading } from '@tikir/core/tasks/readings';
+import type { Caller } from '../../context/caller';
 import type { SwitchedOn } from '../../db/tables/tasks';
-import type { Caller } from '../accounts/identify';
 import type { LockedInstance } from './lockInstance';
 
 export interface ActionRequest extends TaskActionInput {

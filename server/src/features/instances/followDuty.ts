@@ -4,11 +4,11 @@ import { unique } from '@tikir/core/collections';
 import { isOnDuty } from '@tikir/core/instances/duty';
 import { lateFrom } from '@tikir/core/instances/standing';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Database, Transaction } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
-import { readAttendance } from '../absences/readAttendance';
-import type { WorkspaceNow } from '../accounts/identify';
+import { readAttendance } from '../attendance/readAttendance';
 import { lastsUntil, runsSince } from './conditions';
 
 const DUTY_COLUMNS = [

@@ -3,11 +3,10 @@ import type { List } from '@tikir/core/contract/common';
 import type { Instance, InstanceQuery, Today, TodayQuery } from '@tikir/core/contract/instances';
 import { asSeenBy } from '@tikir/core/instances/privacy';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
+import { whoseRows, type Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { pageOf, wholeList } from '../../db/pages';
 import { prepared, type Given } from '../../db/prepared';
-import type { Caller } from '../accounts/identify';
-import { whoseRows } from '../members/scope';
 import { isListed } from './conditions';
 import { selectInstances, type InstanceQueryBuilder } from './queries';
 

@@ -1,9 +1,9 @@
 import type { List } from '@tikir/core/contract/common';
 import type { Instance } from '@tikir/core/contract/instances';
 import { sql } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { anyOf } from '../../db/sql';
-import type { Caller } from '../accounts/identify';
 import { isListed } from './conditions';
 import { selectInstances } from './queries';
 

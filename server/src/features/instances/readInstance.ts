@@ -4,8 +4,8 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import { asSeenBy, isKeptFromOthers } from '@tikir/core/instances/privacy';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
 import { sql } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
 import { INSTANCE_COLUMNS, selectInstances } from './queries';
 
 const EARLIER_PERIODS = 7;

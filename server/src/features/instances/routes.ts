@@ -13,9 +13,9 @@ import {
   todayQuerySchema,
   todaySchema,
 } from '@tikir/core/contract/instances';
+import type { Services } from '../../context/services';
 import { actionKeyOf } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { actOnInstance } from './actOnInstance';
 import { listInstances, listToday } from './listInstances';
 import { listTeamToday } from './listTeamToday';

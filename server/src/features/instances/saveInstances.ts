@@ -2,9 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { dayEnd, workingDayAt } from '@tikir/core/calendar/workingDay';
 import { byId } from '@tikir/core/collections';
 import type { Instance } from '@tikir/core/contract/instances';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
 import { upsertMany } from '../../db/insertMany';
-import type { WorkspaceNow } from '../accounts/identify';
 
 /** The instances that differ from their stored copy or have none, each with its next version. */
 export function changedAmong(instances: Instance[], stored: Instance[]): Instance[] {

@@ -1,8 +1,8 @@
 import { addDays, type Day } from '@tikir/core/calendar/days';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
 import { sql, type RawBuilder } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
 import { spreadNews } from '../news/spreadNews';
 import { followDuty, followDutyOf } from './followDuty';
 

@@ -5,12 +5,12 @@ import { hasLeft } from '@tikir/core/instances/privacy';
 import { reportsProblem } from '@tikir/core/instances/takeStep';
 import { wordsText } from '@tikir/core/reminders/wording';
 import { sql } from 'kysely';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Database, Transaction } from '../../db/database';
+import { activeManagerIds } from '../../db/queries/members';
 import { anyOf } from '../../db/sql';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
-import { activeManagerIds } from '../members/queries';
-import { sendMessages, type Draft } from '../messages/sendMessages';
+import { sendMessages, type MessageDraft } from '../messages/sendMessages';
 import type { LockedInstance } from './lockInstance';
 import { filedUnder } from './saveStep';
 
@@ -94,7 +94,7 @@ export async function tellOfStep(
       ...(kind === 'problem' ? [] : group.map(({ memberId, id }) => [memberId, id] as const)),
     ]);
     const words = { ...instance, note: action.note, value: action.value, name: member.displayName };
-    const drafts = unique(memberIds).flatMap((memberId): Draft[] => {
+    const drafts = unique(memberIds).flatMap((memberId): MessageDraft[] => {
       const link = linkFor.get(memberId);
       if (!link || memberId === member.id) return [];
       return [

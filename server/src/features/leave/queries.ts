@@ -1,10 +1,9 @@
 import type { List } from '@tikir/core/contract/common';
 import type { Leave, LeaveQuery, PendingCount } from '@tikir/core/contract/leave';
 import { sql } from 'kysely';
+import { whoseRows, type Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { pageOf } from '../../db/pages';
-import type { Caller } from '../accounts/identify';
-import { whoseRows } from '../members/scope';
 
 const PAGE_SIZE = 50;
 

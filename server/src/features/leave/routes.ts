@@ -7,9 +7,9 @@ import {
   pendingCountSchema,
   takeBackSchema,
 } from '@tikir/core/contract/leave';
+import type { Services } from '../../context/services';
 import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { countPending, listLeave } from './queries';
 import { requestLeave } from './requestLeave';
 import { approveLeave, cancelLeave, declineLeave, takeLeaveBack } from './settleLeave';

@@ -1,13 +1,13 @@
 import { addDays, type Day } from '@tikir/core/calendar/days';
 import type { Decline, Leave, LeaveState, TakeBack } from '@tikir/core/contract/leave';
 import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Database, Transaction } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { followAbsences } from '../instances/settleInstances';
 import { spreadNews } from '../news/spreadNews';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { REQUESTER_NAME } from './queries';
 import { tellOfLeave } from './tellOfLeave';
 

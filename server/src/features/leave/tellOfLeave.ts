@@ -1,9 +1,9 @@
 import type { Leave } from '@tikir/core/contract/leave';
 import { leaveText } from '@tikir/core/leave/wording';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
-import { sendMessages, type Draft } from '../messages/sendMessages';
+import { sendMessages, type MessageDraft } from '../messages/sendMessages';
 
 /** Tells these people what the caller just did with a request. The caller needs no telling. */
 export async function tellOfLeave(
@@ -14,7 +14,7 @@ export async function tellOfLeave(
 ): Promise<void> {
   const drafts = memberIds
     .filter((memberId) => memberId !== caller.member.id)
-    .map((memberId): Draft => ({
+    .map((memberId): MessageDraft => ({
       memberId,
       kind: leave.state === 'pending' ? 'leaveRequested' : 'leaveDecided',
       write: (t) => leaveText(t, caller.workspace.name, leave, caller.today),

@@ -3,11 +3,11 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import type { Task } from '@tikir/core/contract/tasks';
 import type { LibraryList } from '@tikir/core/library/businessTypes/types';
 import { businessTypes } from '@tikir/core/library/catalogue';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { insertTasks } from '../tasks/createTask';
 import { updateTask } from '../tasks/updateTask';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { libraryKeyOf, readOwnTasks, tasksFrom } from './addedTasks';
 
 function findList(id: string): LibraryList {

@@ -5,8 +5,8 @@ import type { LibraryItem, LibraryList, Wording } from '@tikir/core/library/busi
 import { LIMITS } from '@tikir/core/limits';
 import { foldCase } from '@tikir/core/text/letters';
 import { sql } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
 import { liveTasks } from '../tasks/queries';
 
 export interface OwnTask {

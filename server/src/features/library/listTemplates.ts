@@ -2,8 +2,8 @@ import type { Template } from '@tikir/core/contract/library';
 import type { Language } from '@tikir/core/languages';
 import type { BusinessType, LibraryList } from '@tikir/core/library/businessTypes/types';
 import { businessTypes } from '@tikir/core/library/catalogue';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
 import { readOwnTasks, tasksFrom, type OwnTask } from './addedTasks';
 
 function toTemplate(

@@ -6,10 +6,10 @@ import {
   templatesQuerySchema,
 } from '@tikir/core/contract/library';
 import { taskSchema } from '@tikir/core/contract/tasks';
+import type { Services } from '../../context/services';
 import { wholeList } from '../../db/pages';
 import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { addTemplate } from './addTemplate';
 import { listTemplates } from './listTemplates';
 

@@ -1,7 +1,7 @@
 import type { Member, NewMember } from '@tikir/core/contract/members';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { admitMember } from './admitMember';
 
 export function addMember(

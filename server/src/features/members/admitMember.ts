@@ -1,14 +1,14 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { LIMITS } from '@tikir/core/limits';
 import type { Insertable } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
+import { refuseTakenUsername } from '../../db/queries/members';
 import type { Tables } from '../../db/tables';
 import type { MemberRow } from '../../db/tables/accounts';
-import type { Services } from '../../services';
-import type { WorkspaceNow } from '../accounts/identify';
 import { sendRecentAnnouncements } from '../announcements/sendAnnouncement';
 import { followMemberActivity } from '../tasks/followMemberActivity';
-import { refuseTakenUsername } from './queries';
 
 /**
  * Gives a login a place in the workspace. Call it inside `reviseWorkspace`, so that two additions

@@ -1,11 +1,11 @@
 import type { Member } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
+import type { Services } from '../../context/services';
 import type { Database, Transaction } from '../../db/database';
-import type { Services } from '../../services';
+import { workspacesManagedBy } from '../../db/queries/members';
 import { LAST_TEMPORARY_HASH } from '../accounts/passwords';
 import { endSessions } from '../accounts/sessions';
 import { forgetChats } from '../telegram/linking';
-import { workspacesManagedBy } from './queries';
 
 async function managesEveryWorkspaceOf(
   db: Database,

@@ -1,11 +1,12 @@
 import { idParamsSchema, listOf } from '@tikir/core/contract/common';
 import { memberChangesSchema, memberSchema, newMemberSchema } from '@tikir/core/contract/members';
+import { pushSettingSchema } from '@tikir/core/contract/messages';
+import type { Services } from '../../context/services';
 import { wholeList } from '../../db/pages';
+import { listMembers } from '../../db/queries/members';
 import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { addMember } from './addMember';
-import { listMembers } from './queries';
 import { updateMember } from './updateMember';
 
 export function memberRoutes(api: Api, services: Services): void {
@@ -33,5 +34,14 @@ export function memberRoutes(api: Api, services: Services): void {
     config: { access: 'manager' },
     schema: { params: idParamsSchema, body: memberChangesSchema, response: { 200: memberSchema } },
     handler: ({ caller, params, body }) => updateMember(services, caller, params.id, body),
+  });
+
+  api.put('/push/setting', {
+    config: { access: 'member' },
+    schema: { body: pushSettingSchema, response: { 200: memberSchema } },
+    handler: async ({ caller, body }) => {
+      await db.updateTable('members').set(body).where('id', '=', caller.member.id).execute();
+      return { ...caller.member, ...body };
+    },
   });
 }

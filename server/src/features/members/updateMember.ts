@@ -1,15 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Member, MemberChanges } from '@tikir/core/contract/members';
 import { Refusal } from '@tikir/core/contract/refusal';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Database, Transaction } from '../../db/database';
+import {
+  activeManagerIds,
+  CAN_SIGN_IN,
+  findMember,
+  refuseTakenUsername,
+} from '../../db/queries/members';
 import type { WorkspaceRow } from '../../db/tables/accounts';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { sendRecentAnnouncements } from '../announcements/sendAnnouncement';
 import { followMemberHours } from '../shifts/stopClocks';
 import { followMemberActivity } from '../tasks/followMemberActivity';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
-import { activeManagerIds, CAN_SIGN_IN, findMember, refuseTakenUsername } from './queries';
 import { resetPassword } from './resetPassword';
 
 function isActiveManager({ role, active }: Member): boolean {

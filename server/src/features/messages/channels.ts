@@ -1,6 +1,6 @@
 import type { Member } from '@tikir/core/contract/members';
 import type { Channel, Delivery } from '@tikir/core/contract/reminders';
-import type { Services } from '../../services';
+import type { Services } from '../../context/services';
 
 /** Why a channel can't carry messages to this person, or null if it can. */
 export function whyClosed(

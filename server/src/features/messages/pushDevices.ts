@@ -1,8 +1,8 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
-import type { Services } from '../../services';
-import type { Session } from '../accounts/identify';
+import type { Session } from '../../context/caller';
+import type { Services } from '../../context/services';
 
 export const PUSH_TIMEOUT = { milliseconds: 10_000 };
 

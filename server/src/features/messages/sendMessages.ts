@@ -5,16 +5,16 @@ import { byId } from '@tikir/core/collections';
 import type { MessageKind, MessageText } from '@tikir/core/contract/messages';
 import { CHANNELS } from '@tikir/core/contract/reminders';
 import { translator, type Translate } from '@tikir/core/text/translate';
+import type { WorkspaceNow } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
+import { queueSending } from '../../db/jobQueue';
 import { anyOf } from '../../db/sql';
-import { queueSending } from '../../jobs/queue';
-import type { Services } from '../../services';
-import type { WorkspaceNow } from '../accounts/identify';
 import { spreadNews } from '../news/spreadNews';
 import { whyClosed } from './channels';
 
-export interface Draft {
+export interface MessageDraft {
   memberId: string;
   kind: MessageKind;
   instanceIds?: string[];
@@ -37,7 +37,7 @@ function isAboutTheDay(kind: MessageKind): boolean {
 export async function sendMessages(
   services: Services<Transaction>,
   { workspace, now, today }: WorkspaceNow,
-  drafts: Draft[],
+  drafts: MessageDraft[],
 ): Promise<Map<string, string>> {
   if (drafts.length === 0) return new Map();
   const { db } = services;

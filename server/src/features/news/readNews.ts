@@ -3,10 +3,10 @@ import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import type { AgendaStamp, News } from '@tikir/core/contract/news';
 import { Refusal } from '@tikir/core/contract/refusal';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { isUseNoted, type Caller, type Credentials } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
-import { isUseNoted, type Caller, type Credentials } from '../accounts/identify';
 
 // A change can commit after a later one, so the newest alone would not show that it had come.
 const NEWEST_COUNTED = 10;

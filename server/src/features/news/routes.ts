@@ -1,8 +1,8 @@
 import { listOf } from '@tikir/core/contract/common';
 import { agendaStampSchema, newsSchema } from '@tikir/core/contract/news';
+import type { Services } from '../../context/services';
 import { wholeList } from '../../db/pages';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { listAgendaStamps, readNews, readNewsAtOnce } from './readNews';
 
 export function newsRoutes(api: Api, { db }: Services): void {

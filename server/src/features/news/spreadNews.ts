@@ -1,8 +1,8 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { sql } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
-import type { WorkspaceNow } from '../accounts/identify';
 
 // Rows are only ever added, so spreading news takes no lock and makes nobody wait.
 const insertNews = prepared(

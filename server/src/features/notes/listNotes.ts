@@ -5,9 +5,8 @@ import type { Role } from '@tikir/core/contract/members';
 import type { ListedNote, NotesQuery, SeenNotes, UnseenNotes } from '@tikir/core/contract/notes';
 import { sql, type NotNull } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { whoseRows, type Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
-import { whoseRows } from '../members/scope';
 import { selectNotes, selectNotesOf } from './queries';
 
 const PAGE_SIZE = 50;

@@ -1,8 +1,8 @@
 import type { Note } from '@tikir/core/contract/notes';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import type { Caller } from '../accounts/identify';
 
 type NoteQuery = SelectQueryBuilder<
   Tables & { steps: Tables['instanceSteps'] },

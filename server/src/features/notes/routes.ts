@@ -5,8 +5,8 @@ import {
   seenNotesSchema,
   unseenNotesSchema,
 } from '@tikir/core/contract/notes';
+import type { Services } from '../../context/services';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { listNotes, markNotesSeen, readUnseenNotes } from './listNotes';
 
 export function noteRoutes(api: Api, { db }: Services): void {

@@ -16,9 +16,9 @@ import {
   type Round,
 } from '@tikir/core/reminders/ringing';
 import { sql, type Expression, type SqlBool } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Database, Transaction } from '../../db/database';
-import { readAttendance } from '../absences/readAttendance';
-import type { WorkspaceNow } from '../accounts/identify';
+import { readAttendance } from '../attendance/readAttendance';
 import { IS_UNANSWERED, isDue, isListed, lastsUntil } from '../instances/conditions';
 import { liveTasks } from '../tasks/queries';
 

@@ -1,11 +1,10 @@
+import { groupBy } from '@tikir/core/collections';
 import type { List } from '@tikir/core/contract/common';
 import type { DeliveryLogEntry, DeliveryLogQuery } from '@tikir/core/contract/reminders';
-import { groupBy } from '@tikir/core/collections';
+import { whoseRows, type Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { pageOf } from '../../db/pages';
 import { anyOf } from '../../db/sql';
-import type { Caller } from '../accounts/identify';
-import { whoseRows } from '../members/scope';
 
 const PAGE_SIZE = 200;
 

@@ -1,9 +1,9 @@
 import { addMinutes } from '@tikir/core/calendar/instants';
 import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
-import { findMember } from '../members/queries';
-import { lockWorkspaceRow } from '../workspaces/locks';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
+import { findMember } from '../../db/queries/members';
+import { lockWorkspaceRow } from '../../locking/locks';
 import { findOpenRings, type Ring } from './findRings';
 import { sendReminders } from './sendReminders';
 

@@ -8,11 +8,11 @@ import {
   snoozedSchema,
   snoozeInputSchema,
 } from '@tikir/core/contract/reminders';
+import type { Services } from '../../context/services';
 import { wholeList } from '../../db/pages';
 import { actionKeyOf } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
-import { runOnce } from '../actions/runOnce';
+import { runOnce } from '../../locking/runOnce';
 import { listDeliveryLog } from './listDeliveryLog';
 import { listReach, savePhonePlan } from './phonePlans';
 import { remindNow } from './remindNow';

@@ -1,11 +1,11 @@
 import { groupBy, unique } from '@tikir/core/collections';
 import { LIMITS } from '@tikir/core/limits';
 import { followUpText, type StillOpen } from '@tikir/core/reminders/wording';
+import type { WorkspaceNow } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
-import type { Services } from '../../services';
-import { isAway } from '../absences/isAway';
-import type { WorkspaceNow } from '../accounts/identify';
-import { activeManagers } from '../members/queries';
+import { activeManagers } from '../../db/queries/members';
+import { isAway } from '../attendance/isAway';
 import type { Ring } from './findRings';
 import { sendToManagers } from './sendReminders';
 

@@ -2,12 +2,12 @@ import type { Instant } from '@tikir/core/calendar/instants';
 import { ascending, byId, groupBy, unique } from '@tikir/core/collections';
 import { reminderText, titlesOf } from '@tikir/core/reminders/wording';
 import type { Insertable } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
 import type { Tables } from '../../db/tables';
-import type { Services } from '../../services';
-import type { WorkspaceNow } from '../accounts/identify';
-import { sendMessages, type Draft } from '../messages/sendMessages';
+import { sendMessages, type MessageDraft } from '../messages/sendMessages';
 import { findTimedRings, readRounds, type Ring } from './findRings';
 import { readPhonePlans } from './phonePlans';
 
@@ -57,7 +57,7 @@ export async function sendReminders(
   if (groups.length === 0) return;
   const rung = groups.filter(({ entry }) => !entry.silence);
 
-  const drafts = rung.map(({ entry, instanceIds }): Draft => ({
+  const drafts = rung.map(({ entry, instanceIds }): MessageDraft => ({
     memberId: entry.memberId,
     kind: 'reminder',
     instanceIds,
@@ -101,7 +101,7 @@ export async function sendToManagers(
     titles = [],
     rounds = [],
     ...draft
-  }: Omit<Draft, 'memberId'> & { dueAt: Instant; titles?: string[]; rounds?: string[] },
+  }: Omit<MessageDraft, 'memberId'> & { dueAt: Instant; titles?: string[]; rounds?: string[] },
 ): Promise<void> {
   const { workspace, now, today } = current;
   const messageIds = await sendMessages(

@@ -2,11 +2,11 @@ import type { Instant } from '@tikir/core/calendar/instants';
 import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import { hasNothingToSay } from '@tikir/core/summary/summary';
 import { summaryText } from '@tikir/core/summary/summaryText';
+import type { WorkspaceNow } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
-import type { Services } from '../../services';
-import type { WorkspaceNow } from '../accounts/identify';
-import { activeManagerIds } from '../members/queries';
+import { activeManagerIds } from '../../db/queries/members';
 import { readSummary } from '../summary/readSummary';
 import { sendToManagers } from './sendReminders';
 

@@ -1,8 +1,8 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { LIMITS } from '@tikir/core/limits';
 import { testReminderText } from '@tikir/core/reminders/wording';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import { sendMessages } from '../messages/sendMessages';
 
 export function sendTestReminder(services: Services, caller: Caller): Promise<void> {

@@ -4,12 +4,12 @@ import { unique } from '@tikir/core/collections';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { Snoozed, SnoozeInput } from '@tikir/core/contract/reminders';
 import { snoozeEnd } from '@tikir/core/reminders/ringing';
+import type { Caller } from '../../context/caller';
 import type { Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
-import type { Caller } from '../accounts/identify';
+import { lockWorkspaceRow } from '../../locking/locks';
 import { isListed } from '../instances/conditions';
 import { spreadNews } from '../news/spreadNews';
-import { lockWorkspaceRow } from '../workspaces/locks';
 
 /** Adds one reminder for the caller. Snoozing a task again moves its reminder rather than doubling it. */
 export async function snooze(

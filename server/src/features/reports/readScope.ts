@@ -2,7 +2,7 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import type { TaskReportQuery } from '@tikir/core/contract/taskReport';
 import { foldCase, plainLetters } from '@tikir/core/text/letters';
 import type { Database } from '../../db/database';
-import { findMember } from '../members/queries';
+import { findMember } from '../../db/queries/members';
 import type { Scope } from './queries';
 
 /** How the tasks spell a list. Typed without its Turkish letters it still matches, unless that is another list. */

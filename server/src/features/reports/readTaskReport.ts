@@ -11,7 +11,7 @@ import { LIMITS } from '@tikir/core/limits';
 import { checkTaskLines } from '@tikir/core/reports/lineLimit';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { listMembers } from '../members/queries';
+import { listMembers } from '../../db/queries/members';
 import { countedAmong, dueInstances, totalledAmong, type Scope } from './queries';
 import { readLines } from './readLines';
 import { readScope } from './readScope';

@@ -3,8 +3,8 @@ import { groupBy } from '@tikir/core/collections';
 import type { TimeReportQuery } from '@tikir/core/contract/timeReport';
 import type { TimeRecords, UnclaimedHours } from '@tikir/core/reports/countRange';
 import { sql } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
 
 type Whose = { memberId: string };
 

@@ -11,8 +11,8 @@ import {
   timeReportSchema,
   timesheetSchema,
 } from '@tikir/core/contract/timeReport';
+import type { Services } from '../../context/services';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { readTaskLog } from './readTaskLog';
 import { readItemisedTaskReport, readTaskReport } from './readTaskReport';
 import { readTimeReport, readTimesheet } from './readTimeReport';

@@ -2,9 +2,9 @@ import { addDays, type Day, type DayRange } from '@tikir/core/calendar/days';
 import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
 import type { Filled } from '@tikir/core/contract/schedule';
 import { sql, type RawBuilder } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { followCells } from './followCells';
 
 /**

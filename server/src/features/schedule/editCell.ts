@@ -1,8 +1,8 @@
 import type { CellParams, NewSlot, Slot } from '@tikir/core/contract/schedule';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
-import { findMember } from '../members/queries';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { findMember } from '../../db/queries/members';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { followCells } from './followCells';
 
 export function fillCell(

@@ -1,7 +1,7 @@
 import type { DayRange } from '@tikir/core/calendar/days';
 import { unique } from '@tikir/core/collections';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
 import { followAbsences } from '../instances/settleInstances';
 import { rejudgeShifts } from '../shifts/rejudgeShifts';
 

@@ -1,9 +1,9 @@
 import type { Day } from '@tikir/core/calendar/days';
 import type { Filled } from '@tikir/core/contract/schedule';
 import { sql } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { followCells } from './followCells';
 
 /** Marks the day as off for every active person, in place of any hours. */

@@ -8,8 +8,8 @@ import {
   slotSchema,
   weekSchema,
 } from '@tikir/core/contract/schedule';
+import type { Services } from '../../context/services';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { copyLastWeek } from './copyLastWeek';
 import { clearCell, fillCell } from './editCell';
 import { giveEveryoneDayOff } from './giveEveryoneDayOff';

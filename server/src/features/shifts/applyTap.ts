@@ -1,8 +1,8 @@
 import { wasSentLater } from '@tikir/core/calendar/actionTime';
 import { afterTap, isDoubtfulEnd, lastTapAt, type ClockTap } from '@tikir/core/shifts/taps';
+import type { Caller } from '../../context/caller';
 import type { Transaction } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/shifts';
-import type { Caller } from '../accounts/identify';
 import { insertShift, updateShift } from './saveShift';
 
 /**

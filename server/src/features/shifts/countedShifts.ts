@@ -1,8 +1,8 @@
 import type { CountedShift } from '@tikir/core/shifts/countDay';
 import type { SelectQueryBuilder } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import type { WorkspaceNow } from '../accounts/identify';
 import { needsReviewAt } from './queries';
 
 export type CountedShiftsQuery = SelectQueryBuilder<

@@ -4,7 +4,7 @@ import { dayOfShift, daysAround, type ShiftDay } from '@tikir/core/shifts/slots'
 import type { Database } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
 import type { ShiftRow } from '../../db/tables/shifts';
-import { selectHours } from '../schedule/selectHours';
+import { selectHours } from '../attendance/selectHours';
 
 const readHours = prepared((db, given: Given<DayRange & { memberId: string }>) =>
   selectHours(db)

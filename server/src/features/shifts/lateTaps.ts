@@ -3,12 +3,12 @@ import { addSeconds, minutesBetween, type Instant } from '@tikir/core/calendar/i
 import type { ShiftTimes } from '@tikir/core/contract/shifts';
 import { claimedAt, LONGEST_CALL_SEC, tapConflict, type ClockTap } from '@tikir/core/shifts/taps';
 import { strayTapText } from '@tikir/core/shifts/wording';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
+import { activeManagerIds } from '../../db/queries/members';
 import type { ShiftRow } from '../../db/tables/shifts';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
-import { activeManagerIds } from '../members/queries';
-import { sendMessages, type Draft } from '../messages/sendMessages';
+import { sendMessages, type MessageDraft } from '../messages/sendMessages';
 import { applyTap } from './applyTap';
 import { selectLatestShift } from './queries';
 
@@ -44,7 +44,7 @@ export async function passToManagers(
 ): Promise<void> {
   const { workspace, member } = caller;
   const managerIds = await activeManagerIds(services.db, workspace.id);
-  const drafts = managerIds.map((memberId): Draft => ({
+  const drafts = managerIds.map((memberId): MessageDraft => ({
     memberId,
     kind: 'hours',
     write: (t) => strayTapText(t, workspace, member.displayName, tap),

@@ -5,10 +5,10 @@ import type { Role } from '@tikir/core/contract/members';
 import { clockStandingOf } from '@tikir/core/shifts/board';
 import { compareNames } from '@tikir/core/text/letters';
 import { sql } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
-import { selectHours } from '../schedule/selectHours';
-import { countOpenTasks } from '../summary/queries';
+import { selectHours } from '../attendance/selectHours';
+import { countOpenTasks } from '../instances/countOpenTasks';
 import { selectCountedShifts } from './countedShifts';
 
 const FIRST_OF_A_GROUP = 5;

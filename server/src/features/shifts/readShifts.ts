@@ -3,11 +3,11 @@ import { DAYS_IN_WEEK, weekAround } from '@tikir/core/calendar/weeks';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { LatestShift, NamedShift, ShiftDetail } from '@tikir/core/contract/shifts';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { ShiftRow } from '../../db/tables/shifts';
-import type { Caller } from '../accounts/identify';
-import { readCells } from '../schedule/readSchedule';
+import { readCells } from '../attendance/readCells';
 import { needsReviewAt, selectLatestShift, toShift, toVoidedShift } from './queries';
 
 function selectNamedShifts(

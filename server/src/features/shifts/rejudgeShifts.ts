@@ -4,7 +4,7 @@ import { dayOfShift, type ShiftDay } from '@tikir/core/shifts/slots';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
 import { anyOf } from '../../db/sql';
-import { selectHours } from '../schedule/selectHours';
+import { selectHours } from '../attendance/selectHours';
 import { updateShift } from './saveShift';
 
 // A shift's old day and its new one can lie on either side of the day on which it began.

@@ -11,10 +11,10 @@ import {
   shiftSchema,
   voidingSchema,
 } from '@tikir/core/contract/shifts';
+import type { Services } from '../../context/services';
 import { wholeList } from '../../db/pages';
 import { actionKeyOf, createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { addShift, confirmShift, correctShift, voidShift } from './correctShift';
 import { readBoard, readBoardGroups } from './readBoard';
 import { listShiftsToReview, readLatestShift, readShift } from './readShifts';

@@ -1,7 +1,7 @@
 import type { Member } from '@tikir/core/contract/members';
 import { afterTap } from '@tikir/core/shifts/taps';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
 import { updateShift } from './saveShift';
 
 /** Ends the open shifts of a workspace, or of one person in it, and sends them to review. */

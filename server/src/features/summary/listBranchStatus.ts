@@ -4,7 +4,7 @@ import { groupBy, sumOf } from '@tikir/core/collections';
 import type { BranchStatus } from '@tikir/core/contract/summary';
 import { summarise } from '@tikir/core/summary/summary';
 import type { Database } from '../../db/database';
-import { workspacesManagedBy } from '../members/queries';
+import { workspacesManagedBy } from '../../db/queries/members';
 import { countMissedOn } from '../reports/queries';
 import { readTallies } from './queries';
 

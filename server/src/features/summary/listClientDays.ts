@@ -2,11 +2,11 @@ import { ascending, byId } from '@tikir/core/collections';
 import type { List } from '@tikir/core/contract/common';
 import type { ClientDay } from '@tikir/core/contract/summary';
 import { sql } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { pageOf } from '../../db/pages';
-import type { Caller } from '../accounts/identify';
+import { listMembers } from '../../db/queries/members';
 import { isDue, isListed } from '../instances/conditions';
-import { listMembers } from '../members/queries';
 import { selectNotes } from '../notes/queries';
 
 const PAGE_SIZE = 50;

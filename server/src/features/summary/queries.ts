@@ -1,11 +1,9 @@
 import type { Day } from '@tikir/core/calendar/days';
-import type { PersonProgress, Summary } from '@tikir/core/contract/summary';
+import type { Summary } from '@tikir/core/contract/summary';
 import type { Tally } from '@tikir/core/summary/summary';
-import { compareNames } from '@tikir/core/text/letters';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
-import { IS_UNANSWERED, isDue, isHeld, isListed } from '../instances/conditions';
+import { isDue, isHeld, isListed } from '../instances/conditions';
 import type { selectProblems } from '../notes/queries';
 
 /** Today's lists of these workspaces, counted by the database so that no size of team makes them long. */
@@ -29,30 +27,6 @@ export async function readTallies(
     join task_defs on task_defs.id = task_def_id
     order by position, tallies.due_date`.execute(db);
   return rows;
-}
-
-/** How many due or overdue tasks each person who is here has open, most first. */
-export async function countOpenTasks(
-  db: Database,
-  { workspace, today }: WorkspaceNow,
-): Promise<PersonProgress[]> {
-  const people = await db
-    .selectFrom('instances')
-    .innerJoin('members', 'members.id', 'memberId')
-    .select((eb) => [
-      'members.id as memberId',
-      'displayName',
-      eb.fn.countAll<number>().as('openCount'),
-    ])
-    .where('instances.workspaceId', '=', workspace.id)
-    .where((eb) =>
-      eb.and([isListed(today), isDue(today), IS_UNANSWERED, isHeld([workspace.id], today)]),
-    )
-    .groupBy('members.id')
-    .execute();
-  return people.sort(
-    (a, b) => b.openCount - a.openCount || compareNames(a.displayName, b.displayName),
-  );
 }
 
 /** The first few of some problems, and how many there are. */

@@ -1,11 +1,12 @@
 import { dayStart } from '@tikir/core/calendar/workingDay';
 import type { Summary, UnownedTask } from '@tikir/core/contract/summary';
 import { summarise, type DayOfWork } from '@tikir/core/summary/summary';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
+import { countOpenTasks } from '../instances/countOpenTasks';
 import { selectProblems } from '../notes/queries';
 import { liveTasks, needsPeople } from '../tasks/queries';
-import { countOpenTasks, firstProblems, readTallies } from './queries';
+import { firstProblems, readTallies } from './queries';
 
 const MOST_PROBLEMS = 50;
 

@@ -5,9 +5,9 @@ import {
   overviewSchema,
   summarySchema,
 } from '@tikir/core/contract/summary';
+import type { Services } from '../../context/services';
 import { wholeList } from '../../db/pages';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { listBranchStatus } from './listBranchStatus';
 import { listClientDays } from './listClientDays';
 import { readOverview } from './readOverview';

@@ -5,10 +5,10 @@ import type { TaskEdit } from '@tikir/core/instances/instancesAfterEdit';
 import { LIMITS } from '@tikir/core/limits';
 import { hasSameRecurrence } from '@tikir/core/tasks/periods';
 import { sql } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
 import { upsertMany } from '../../db/insertMany';
 import { anyOf } from '../../db/sql';
-import type { WorkspaceNow } from '../accounts/identify';
 import { liveTasks } from './queries';
 
 function pairsOf(task: Task | null): number {

@@ -1,7 +1,7 @@
 import type { Task } from '@tikir/core/contract/tasks';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { findTask } from './queries';
 import { saveEdits } from './saveEdits';
 

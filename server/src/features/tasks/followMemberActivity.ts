@@ -1,8 +1,8 @@
 import { toggled } from '@tikir/core/collections';
 import type { Member } from '@tikir/core/contract/members';
 import { isInAudience } from '@tikir/core/tasks/changedTask';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
 import { spreadNews } from '../news/spreadNews';
 import { isFinished, selectTasks, taskIdsOf } from './queries';
 import { saveEdits } from './saveEdits';

@@ -1,6 +1,6 @@
 import type { Task, TaskChanges } from '@tikir/core/contract/tasks';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
-import type { WorkspaceNow } from '../accounts/identify';
 import { selectTasks } from './queries';
 import { changeTasks } from './updateTask';
 

@@ -3,10 +3,10 @@ import { Refusal } from '@tikir/core/contract/refusal';
 import type { ListedTask, Task } from '@tikir/core/contract/tasks';
 import { LIMITS } from '@tikir/core/limits';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Tables } from '../../db/tables';
-import type { WorkspaceNow } from '../accounts/identify';
 
 export type StoredTask = Task & Selectable<Tables['taskDefs']>;
 

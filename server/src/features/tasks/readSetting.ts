@@ -5,11 +5,11 @@ import type { InstanceWithSteps } from '@tikir/core/instances/instancesAfterEdit
 import { LIMITS } from '@tikir/core/limits';
 import type { TaskSetting } from '@tikir/core/tasks/changedTask';
 import { sql } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Database } from '../../db/database';
+import { listMembers } from '../../db/queries/members';
 import { anyOf } from '../../db/sql';
-import type { WorkspaceNow } from '../accounts/identify';
 import { INSTANCE_COLUMNS } from '../instances/queries';
-import { listMembers } from '../members/queries';
 import { liveTasks } from './queries';
 
 /** What edits of these tasks, or new tasks, are read against. */

@@ -1,10 +1,10 @@
 import { unique } from '@tikir/core/collections';
 import type { ChosenTasks, Task } from '@tikir/core/contract/tasks';
 import { sql } from 'kysely';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { spreadNews } from '../news/spreadNews';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
 import { findTasks } from './queries';
 
 /** The named tasks trade places among themselves, so every other task stays where it is. */

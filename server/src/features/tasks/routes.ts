@@ -11,10 +11,10 @@ import {
   taskDraftSchema,
   taskSchema,
 } from '@tikir/core/contract/tasks';
+import type { Services } from '../../context/services';
 import { wholeList } from '../../db/pages';
 import { createOnce } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
 import { copyTasks } from './copyTasks';
 import { createTask, createTasks } from './createTask';
 import { deleteTask } from './deleteTask';

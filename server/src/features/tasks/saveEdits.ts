@@ -6,13 +6,13 @@ import { instancesAfterEdit, type TaskEdit } from '@tikir/core/instances/instanc
 import { isAnswered } from '@tikir/core/instances/outcome';
 import { LIMITS } from '@tikir/core/limits';
 import { sql, type Insertable } from 'kysely';
+import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
 import { upsertMany } from '../../db/insertMany';
+import { activeManagerIds } from '../../db/queries/members';
 import type { Tables } from '../../db/tables';
-import type { WorkspaceNow } from '../accounts/identify';
 import { changedAmong, saveInstances } from '../instances/saveInstances';
 import { settleInstances } from '../instances/settleInstances';
-import { activeManagerIds } from '../members/queries';
 import { spreadNews } from '../news/spreadNews';
 import { checkPairs, saveAssignments } from './assignments';
 import { selectTasks, type StoredTask } from './queries';

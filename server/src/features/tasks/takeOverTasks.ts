@@ -1,10 +1,10 @@
 import { unique } from '@tikir/core/collections';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { TakeOver, Task } from '@tikir/core/contract/tasks';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import type { Caller } from '../accounts/identify';
-import { findMember } from '../members/queries';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { findMember } from '../../db/queries/members';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { isFinished, selectTasks, taskIdsOf } from './queries';
 import { changeTasks } from './updateTask';
 

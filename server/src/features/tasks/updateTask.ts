@@ -1,8 +1,8 @@
 import type { ChosenTasks, Task, TaskChanges } from '@tikir/core/contract/tasks';
 import { changedTask } from '@tikir/core/tasks/changedTask';
+import type { Caller, WorkspaceNow } from '../../context/caller';
 import type { Database, Transaction } from '../../db/database';
-import type { Caller, WorkspaceNow } from '../accounts/identify';
-import { reviseWorkspace } from '../workspaces/reviseWorkspace';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { findTasks, type StoredTask } from './queries';
 import { readSetting } from './readSetting';
 import { saveEdits } from './saveEdits';

@@ -2,8 +2,8 @@ import { taskActionSchema, type Instance } from '@tikir/core/contract/instances'
 import { Refusal } from '@tikir/core/contract/refusal';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import type { Message } from 'grammy/types';
+import type { Caller } from '../../context/caller';
 import { anyOf } from '../../db/sql';
-import type { Caller } from '../accounts/identify';
 import { selectInstances } from '../instances/queries';
 import { whichTaskButtons } from './buttons';
 import { callerIn, type Chat } from './chatCaller';

@@ -1,8 +1,8 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { translator, type Translate } from '@tikir/core/text/translate';
 import type { Context } from 'grammy';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import { withTodayOpen } from '../days/openDays';
 
 /** One update from a private chat, with the language to answer it in. */

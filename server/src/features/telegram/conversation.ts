@@ -1,12 +1,12 @@
 import type { Instance } from '@tikir/core/contract/instances';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { ForceReply, InlineKeyboardMarkup } from 'grammy/types';
-import type { Caller } from '../accounts/identify';
-import type { ActionKey } from '../actions/runOnce';
+import type { Caller } from '../../context/caller';
+import type { ActionKey } from '../../locking/runOnce';
+import { inItsTurn } from '../../locking/turns';
 import type { ActionRequest } from '../instances/actionAsMade';
 import { actOnInstance } from '../instances/actOnInstance';
 import { INSTANCE_COLUMNS } from '../instances/queries';
-import { inItsTurn } from '../workspaces/turns';
 import { callerIn, type Chat } from './chatCaller';
 import { saveThread } from './threads';
 

@@ -5,11 +5,11 @@ import {
   type TelegramLink,
   type TelegramStatus,
 } from '@tikir/core/contract/telegram';
+import type { Caller } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Database } from '../../db/database';
 import type { MemberRow } from '../../db/tables/accounts';
-import type { Services } from '../../services';
-import type { Caller } from '../accounts/identify';
-import { hashToken, newToken } from '../accounts/tokens';
+import { hashToken, newToken } from '../../http/tokens';
 
 const LINK_LASTS_MIN = 60;
 const UNLINKED = { telegramChatId: null, telegramBlocked: false };

@@ -1,10 +1,10 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { anyOf } from '../../db/sql';
-import { runOnce } from '../actions/runOnce';
+import { runOnce } from '../../locking/runOnce';
+import { inItsTurn } from '../../locking/turns';
 import { IS_UNANSWERED, isListed } from '../instances/conditions';
 import { selectInstances } from '../instances/queries';
 import { snooze } from '../reminders/snooze';
-import { inItsTurn } from '../workspaces/turns';
 import { saveNote } from './answers';
 import { withoutButtonOf } from './buttons';
 import { callerIn, type Chat } from './chatCaller';

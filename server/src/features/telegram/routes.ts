@@ -4,11 +4,11 @@ import { telegramLinkSchema, telegramStatusSchema } from '@tikir/core/contract/t
 import type { BotError } from 'grammy';
 import type { Update } from 'grammy/types';
 import { z } from 'zod';
+import type { Services } from '../../context/services';
 import { isConnectionError } from '../../db/errors';
 import { TELEGRAM_WEBHOOK_PATH, type TelegramGateway } from '../../gateways/telegram';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
-import { hashToken } from '../accounts/tokens';
+import { hashToken } from '../../http/tokens';
 import { createBot } from './createBot';
 import { createLink, telegramStatus, unlink } from './linking';
 

@@ -1,9 +1,9 @@
 import { addMinutes, addSeconds, type Instant } from '@tikir/core/calendar/instants';
+import type { Services } from '../../context/services';
 import type { Database } from '../../db/database';
-import { queueJob } from '../../jobs/queue';
-import type { Services } from '../../services';
-import { claimDeliveries, dueDeliveries, recordAttempts } from '../messages/deliveries';
-import { prepareDeliveries } from '../messages/prepareDeliveries';
+import { queueJob } from '../../db/jobQueue';
+import { claimDeliveries, dueDeliveries, recordAttempts } from '../deliveries/deliveries';
+import { prepareDeliveries } from '../deliveries/prepareDeliveries';
 import { sendToTelegram } from './sendToTelegram';
 
 // Telegram allows about 30 messages a second, and one a second to each chat.

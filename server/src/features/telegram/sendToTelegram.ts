@@ -2,9 +2,9 @@ import { addSeconds } from '@tikir/core/calendar/instants';
 import { translator } from '@tikir/core/text/translate';
 import { GrammyError } from 'grammy';
 import { sql } from 'kysely';
-import type { Services } from '../../services';
-import type { Attempt } from '../messages/deliveries';
-import { asksForTasks, type Outgoing } from '../messages/prepareDeliveries';
+import type { Services } from '../../context/services';
+import type { DeliveryAttempt } from '../deliveries/deliveries';
+import { asksForTasks, type Outgoing } from '../deliveries/prepareDeliveries';
 import { reminderButtons } from './buttons';
 import { saveThread } from './threads';
 
@@ -15,7 +15,7 @@ async function afterFailure(
   { db, clock }: Services,
   message: Outgoing,
   error: unknown,
-): Promise<Attempt> {
+): Promise<DeliveryAttempt> {
   const { messageId } = message;
   const status = error instanceof GrammyError ? error.error_code : null;
 
@@ -53,7 +53,10 @@ async function afterFailure(
 }
 
 /** Makes one attempt. The text goes with no `parse_mode`, so that a title stays exactly as typed. */
-export async function sendToTelegram(services: Services, message: Outgoing): Promise<Attempt> {
+export async function sendToTelegram(
+  services: Services,
+  message: Outgoing,
+): Promise<DeliveryAttempt> {
   const { db, clock, log, telegram } = services;
   const { messageId, memberId, stillOpen, telegramChatId: chatId } = message;
   if (!telegram || !chatId) return { messageId, state: 'skipped', reason: 'not_linked' };

@@ -2,7 +2,7 @@ import { cafeWithTask, TelegramChat } from '@tikir/dev/testing/cafe';
 import { testServer } from '@tikir/dev/testing/testServer';
 import { expect, test } from 'vitest';
 import { createTelegramGateway } from '../../gateways/telegram';
-import { CLAIM_SECONDS } from '../messages/deliveries';
+import { CLAIM_SECONDS } from '../deliveries/deliveries';
 
 async function remindedOnTelegram(details = {}) {
   const cafe = await cafeWithTask({ reminderTime: '17:00', ...details });

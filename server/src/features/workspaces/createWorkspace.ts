@@ -9,13 +9,13 @@ import {
   type Workspace,
 } from '@tikir/core/contract/workspaces';
 import { translator } from '@tikir/core/text/translate';
+import type { Session } from '../../context/caller';
+import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
-import type { Services } from '../../services';
-import type { Session } from '../accounts/identify';
+import { refuseTakenUsername } from '../../db/queries/members';
+import { runOnce, type ActionKey } from '../../locking/runOnce';
+import { ownerOver, type Founder } from '../accounts/ownerOver';
 import { readAccount } from '../accounts/readAccount';
-import { runOnce, type ActionKey } from '../actions/runOnce';
-import { refuseTakenUsername } from '../members/queries';
-import { ownerOver, type Founder } from './ownerOver';
 
 // Without the letters and digits that people mistake for each other.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPRSTUVYZ23456789';

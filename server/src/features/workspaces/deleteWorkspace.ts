@@ -7,12 +7,12 @@ import {
 } from '@tikir/core/contract/workspaces';
 import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
+import type { Services } from '../../context/services';
 import { anyOf } from '../../db/sql';
-import type { Services } from '../../services';
+import { lockChecklists } from '../../locking/locks';
 import { dropUnusedLogins } from '../accounts/dropUnusedLogins';
 import { PUSH_TIMEOUT } from '../messages/pushDevices';
 import { eraseHistory } from './eraseHistory';
-import { lockChecklists } from './locks';
 
 interface MemberPhone {
   memberId: string;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { queueJob } from '../../jobs/queue';
-import type { Services } from '../../services';
+import type { Services } from '../../context/services';
+import { queueJob } from '../../db/jobQueue';
 
 const BATCH_INSTANCES = 10_000;
 

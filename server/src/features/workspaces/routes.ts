@@ -7,14 +7,14 @@ import {
   workspaceChangesSchema,
   workspaceSchema,
 } from '@tikir/core/contract/workspaces';
+import type { Services } from '../../context/services';
 import { wholeList } from '../../db/pages';
 import { formKeyOf } from '../../http/actionKey';
 import type { Api } from '../../http/api';
-import type { Services } from '../../services';
+import { listManagedAlone } from '../accounts/listManagedAlone';
 import { listMemberships } from '../accounts/readAccount';
 import { createWorkspace } from './createWorkspace';
 import { deleteWorkspace } from './deleteWorkspace';
-import { listManagedAlone } from './listManagedAlone';
 import { updateWorkspace } from './updateWorkspace';
 
 export function workspaceRoutes(api: Api, services: Services): void {

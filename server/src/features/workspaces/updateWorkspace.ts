@@ -2,15 +2,15 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Day } from '@tikir/core/calendar/days';
 import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import type { Workspace, WorkspaceChanges } from '@tikir/core/contract/workspaces';
+import type { Caller, WorkspaceNow } from '../../context/caller';
 import type { Database, Transaction } from '../../db/database';
-import type { Caller, WorkspaceNow } from '../accounts/identify';
+import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { moveToToday } from '../days/openDays';
 import { reopenSilentRounds, retimePeriodEnds } from '../days/reopenDay';
 import { settleInstances } from '../instances/settleInstances';
 import { spreadToEveryone } from '../news/spreadNews';
 import { stopClocks } from '../shifts/stopClocks';
 import { makeAllPrivate } from '../tasks/makeAllPrivate';
-import { reviseWorkspace } from './reviseWorkspace';
 
 async function outdatePhonePlans(trx: Transaction, { workspace }: WorkspaceNow): Promise<void> {
   await trx

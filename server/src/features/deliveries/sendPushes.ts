@@ -1,14 +1,14 @@
 import pTimeout from 'p-timeout';
-import type { Services } from '../../services';
-import { claimDeliveries, dueDeliveries, recordAttempts, type Attempt } from './deliveries';
+import type { Services } from '../../context/services';
+import { PUSH_TIMEOUT } from '../messages/pushDevices';
+import { claimDeliveries, dueDeliveries, recordAttempts, type DeliveryAttempt } from './deliveries';
 import { asksForTasks, prepareDeliveries, type Outgoing } from './prepareDeliveries';
-import { PUSH_TIMEOUT } from './pushDevices';
 
 const BATCH_SIZE = 200;
 const MOST_ATTEMPTS = 2;
 const RETRY_SECONDS = 20;
 
-async function attemptPush({ push, log }: Services, message: Outgoing): Promise<Attempt> {
+async function attemptPush({ push, log }: Services, message: Outgoing): Promise<DeliveryAttempt> {
   const { messageId, memberId, workspaceId, kind, title, body } = message;
   if (!push) return { messageId, state: 'skipped', reason: 'not_configured' };
   const instanceIds = asksForTasks(message)

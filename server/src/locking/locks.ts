@@ -1,8 +1,8 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { sql } from 'kysely';
-import type { Transaction } from '../../db/database';
-import { prepared, type Given } from '../../db/prepared';
-import type { WorkspaceRow } from '../../db/tables/accounts';
+import type { Transaction } from '../db/database';
+import { prepared, type Given } from '../db/prepared';
+import type { WorkspaceRow } from '../db/tables/accounts';
 
 // Ticks share a workspace's checklist lock, and whatever changes many instances takes it alone.
 // So an edit or a new day never interleaves with a tick, and the two never deadlock on rows.

@@ -1,13 +1,14 @@
+import type { Services } from '../context/services';
 import { accountRoutes } from '../features/accounts/routes';
 import { agendaRoutes } from '../features/agendas/routes';
 import { announcementRoutes } from '../features/announcements/routes';
 import { branchRoutes } from '../features/branches/routes';
 import { healthRoutes } from '../features/health/routes';
+import { inboxRoutes } from '../features/inbox/routes';
 import { instanceRoutes } from '../features/instances/routes';
 import { leaveRoutes } from '../features/leave/routes';
 import { libraryRoutes } from '../features/library/routes';
 import { memberRoutes } from '../features/members/routes';
-import { messageRoutes } from '../features/messages/routes';
 import { newsRoutes } from '../features/news/routes';
 import { noteRoutes } from '../features/notes/routes';
 import { reminderRoutes } from '../features/reminders/routes';
@@ -18,8 +19,7 @@ import { summaryRoutes } from '../features/summary/routes';
 import { taskRoutes } from '../features/tasks/routes';
 import { telegramRoutes } from '../features/telegram/routes';
 import { workspaceRoutes } from '../features/workspaces/routes';
-import type { Services } from '../services';
-import type { Api } from './api';
+import type { Api } from '../http/api';
 
 const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] = [
   accountRoutes,
@@ -27,11 +27,11 @@ const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] = [
   announcementRoutes,
   branchRoutes,
   healthRoutes,
+  inboxRoutes,
   instanceRoutes,
   leaveRoutes,
   libraryRoutes,
   memberRoutes,
-  messageRoutes,
   newsRoutes,
   noteRoutes,
   reminderRoutes,

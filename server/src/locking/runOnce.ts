@@ -1,8 +1,8 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { Refusal } from '@tikir/core/contract/refusal';
-import type { Database, Transaction } from '../../db/database';
-import { inTransaction } from '../../db/inTransaction';
-import { columns, prepared, type Given } from '../../db/prepared';
+import type { Database, Transaction } from '../db/database';
+import { inTransaction } from '../db/inTransaction';
+import { columns, prepared, type Given } from '../db/prepared';
 
 export interface ActionKey {
   id: string;

@@ -16,15 +16,15 @@ import {
 } from '@tikir/core/reminders/wording';
 import { translator } from '@tikir/core/text/translate';
 import { sql } from 'kysely';
+import type { Services } from '../../context/services';
 import type { Database } from '../../db/database';
 import { anyOf } from '../../db/sql';
-import type { Services } from '../../services';
-import { isAway } from '../absences/isAway';
-import { readAttendance } from '../absences/readAttendance';
+import { isAway } from '../attendance/isAway';
+import { readAttendance } from '../attendance/readAttendance';
 import { IS_UNANSWERED, isHeld, isListed } from '../instances/conditions';
-import { whyClosed } from './channels';
-import { recordAttempts, type Attempt } from './deliveries';
-import { HAS_DEVICE } from './pushDevices';
+import { whyClosed } from '../messages/channels';
+import { HAS_DEVICE } from '../messages/pushDevices';
+import { recordAttempts, type DeliveryAttempt } from './deliveries';
 
 /** A claimed message, with how things stand for its reader now. */
 export interface Outgoing extends MessageText {
@@ -144,7 +144,7 @@ export async function prepareDeliveries(
 ): Promise<Outgoing[]> {
   const now = services.clock.now();
   const ready: Outgoing[] = [];
-  const skipped: Attempt[] = [];
+  const skipped: DeliveryAttempt[] = [];
   const messages = await readOutgoing(services.db, channel, messageIds);
   const onShift = messages.filter(({ stillOpen }) =>
     stillOpen.some(({ followsShift }) => followsShift),

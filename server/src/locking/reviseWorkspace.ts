@@ -1,7 +1,7 @@
 import type { Instant } from '@tikir/core/calendar/instants';
-import type { Database, Transaction } from '../../db/database';
-import { inTransaction } from '../../db/inTransaction';
-import type { WorkspaceNow } from '../accounts/identify';
+import type { WorkspaceNow } from '../context/caller';
+import type { Database, Transaction } from '../db/database';
+import { inTransaction } from '../db/inTransaction';
 import { lockChecklists } from './locks';
 
 /** The first step of `reviseWorkspace`, for a transaction that changes several workspaces. */

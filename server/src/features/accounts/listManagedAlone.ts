@@ -1,7 +1,7 @@
 import type { Workspace } from '@tikir/core/contract/workspaces';
 import { compareNames } from '@tikir/core/text/letters';
 import type { Database } from '../../db/database';
-import { activeManagers, workspacesManagedBy } from '../members/queries';
+import { activeManagers, workspacesManagedBy } from '../../db/queries/members';
 
 /** The workspaces in which this user is the only active manager, by name. */
 export async function listManagedAlone(db: Database, userId: string): Promise<Workspace[]> {

@@ -1,10 +1,10 @@
 import type { Logger } from 'pino';
+import type { Database } from '../db/database';
+import type { AppleGateway } from '../gateways/apple';
+import type { IdentityGateway } from '../gateways/identity';
+import type { PushGateway } from '../gateways/push';
+import type { TelegramGateway } from '../gateways/telegram';
 import type { Clock } from './clock';
-import type { Database } from './db/database';
-import type { AppleGateway } from './gateways/apple';
-import type { IdentityGateway } from './gateways/identity';
-import type { PushGateway } from './gateways/push';
-import type { TelegramGateway } from './gateways/telegram';
 
 /** Everything outside the process, or slow by design. An entry point builds these and hands them in. */
 export interface Services<Db extends Database = Database> {

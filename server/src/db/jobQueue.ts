@@ -1,6 +1,6 @@
 import type { Channel } from '@tikir/core/contract/reminders';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database, Transaction } from '../db/database';
+import type { Database, Transaction } from './database';
 
 /** Our own rows say what is due. A job only asks some process to look, so losing one is harmless. */
 export type JobName =

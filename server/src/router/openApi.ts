@@ -1,8 +1,8 @@
 import swagger from '@fastify/swagger';
 import { errorReplySchema } from '@tikir/core/contract/refusal';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { Api } from '../http/api';
 import type { Access } from './access';
-import type { Api } from './api';
 
 const SECURITY: Record<Access, Record<string, string[]>[]> = {
   public: [],

@@ -1,10 +1,10 @@
 import { Refusal } from '@tikir/core/contract/refusal';
 import { compareNames } from '@tikir/core/text/letters';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Database } from '../../db/database';
-import { refuseOn } from '../../db/errors';
-import type { Tables } from '../../db/tables';
-import type { MemberRow } from '../../db/tables/accounts';
+import type { Database } from '../database';
+import { refuseOn } from '../errors';
+import type { Tables } from '../tables';
+import type { MemberRow } from '../tables/accounts';
 
 export const refuseTakenUsername = refuseOn(
   'one_username',

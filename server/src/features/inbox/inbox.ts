@@ -3,10 +3,10 @@ import { byId, unique } from '@tikir/core/collections';
 import type { List } from '@tikir/core/contract/common';
 import type { InboxMessage, Message, ReadMessages, Unread } from '@tikir/core/contract/messages';
 import { asSeenBy } from '@tikir/core/instances/privacy';
+import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { pageOf } from '../../db/pages';
 import { anyOf } from '../../db/sql';
-import type { Caller } from '../accounts/identify';
 import { selectInstances } from '../instances/queries';
 
 const PAGE_SIZE = 50;

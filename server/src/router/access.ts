@@ -2,18 +2,14 @@ import type { Instant } from '@tikir/core/calendar/instants';
 import { idSchema } from '@tikir/core/contract/common';
 import { Refusal } from '@tikir/core/contract/refusal';
 import type { FastifyRequest, RouteOptions } from 'fastify';
+import type { Caller, Credentials, Session } from '../context/caller';
+import type { Services } from '../context/services';
 import type { Database } from '../db/database';
-import {
-  identify,
-  type Caller,
-  type Credentials,
-  type Session,
-} from '../features/accounts/identify';
-import { hashToken } from '../features/accounts/tokens';
+import { identify } from '../features/accounts/identify';
 import { withTodayOpen } from '../features/days/openDays';
-import { inItsTurn } from '../features/workspaces/turns';
-import type { Services } from '../services';
-import type { Api } from './api';
+import type { Api } from '../http/api';
+import { hashToken } from '../http/tokens';
+import { inItsTurn } from '../locking/turns';
 
 /** Anyone; anyone signed in; an active member of the workspace; one of its managers. */
 export type Access = 'public' | 'user' | 'member' | 'manager';

@@ -2,15 +2,15 @@ import { addSeconds, type Instant } from '@tikir/core/calendar/instants';
 import { groupBy } from '@tikir/core/collections';
 import type { Channel, Delivery } from '@tikir/core/contract/reminders';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import type { Services } from '../../context/services';
 import type { Database } from '../../db/database';
 import { anyOf } from '../../db/sql';
 import type { Tables } from '../../db/tables';
-import type { Services } from '../../services';
 
 // Longer than any gateway's time-out. After it, a delivery whose process died is tried again.
 export const CLAIM_SECONDS = 45;
 
-export interface Attempt extends Pick<Delivery, 'state' | 'reason'> {
+export interface DeliveryAttempt extends Pick<Delivery, 'state' | 'reason'> {
   messageId: string;
   /** With the state `waiting`: how long until the next attempt. */
   retryInSeconds?: number;
@@ -49,7 +49,7 @@ export async function claimDeliveries(
 export async function recordAttempts(
   { db, clock }: Services,
   channel: Channel,
-  attempts: Attempt[],
+  attempts: DeliveryAttempt[],
 ): Promise<void> {
   const now = clock.now();
   const alike = groupBy(

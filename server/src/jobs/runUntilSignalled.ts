@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { isConnectionError } from './db/errors';
+import { isConnectionError } from '../db/errors';
 
 export type Stop = () => Promise<void>;
 

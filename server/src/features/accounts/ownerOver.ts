@@ -1,8 +1,8 @@
 import type { Member } from '@tikir/core/contract/members';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
+import { CAN_SIGN_IN } from '../../db/queries/members';
 import type { Tables } from '../../db/tables';
-import { CAN_SIGN_IN } from '../members/queries';
 
 export type Founder = Pick<Member, 'userId' | 'displayName' | 'username'>;
 
