@@ -18,8 +18,7 @@ export async function startRevision(
 
 /**
  * Runs a change to what phones keep or reminders follow: tasks, members, settings or absences.
- * Such changes take turns. Each has a new revision, which tells phones to read again, and makes the
- * next sweep look at the workspace.
+ * Such changes take turns. Each has a new revision, and makes the next sweep look at the workspace.
  */
 export function reviseWorkspace<Result>(
   db: Database,
