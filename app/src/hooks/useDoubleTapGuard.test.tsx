@@ -1,8 +1,9 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { touch } from '@tikir/dev/testing/phone';
 import X from 'lucide-react-native/icons/x';
 import { IconButton } from '../components/common/IconButton';
 import { Touchable } from '../components/common/Touchable';
+import { SwitchField } from '../components/fields/SwitchField';
 
 const FIRST = { pageX: 300, pageY: 700, timestamp: 0 };
 
@@ -34,4 +35,23 @@ test('an icon button that has come under the finger ignores the second tap too',
   touch(screen.getByRole('button', { name: 'Close' }), { ...FIRST, timestamp: 5250 });
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['ignores the second tap', 250, 0],
+  ['takes a later tap', 600, 1],
+])('a switch that has come under the finger %s', (_name, delay, flips) => {
+  const onChange = jest.fn();
+  const timestamp = 100 * delay;
+  render(<Touchable onPress={() => {}} />);
+  touch(screen.getByRole('button'), { ...FIRST, timestamp });
+  render(<SwitchField label="Alerts" value onChange={onChange} />);
+  const around = screen.UNSAFE_root.find(({ props }) => props.onStartShouldSetResponderCapture);
+
+  around.props.onStartShouldSetResponderCapture({
+    nativeEvent: { ...FIRST, timestamp: timestamp + delay },
+  });
+  fireEvent(screen.getByLabelText('Alerts'), 'valueChange', false);
+
+  expect(onChange).toHaveBeenCalledTimes(flips);
 });

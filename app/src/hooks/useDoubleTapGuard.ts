@@ -5,7 +5,6 @@ const DOUBLE_TAP_MS = 600;
 /** How far a finger strays between the two halves of a double tap, in points. */
 const SAME_SPOT = 24;
 
-type Handler = (event: GestureResponderEvent) => void;
 type Touch = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;
 
 interface Tap extends Touch {
@@ -32,10 +31,10 @@ function mayAct(tap: Tap): boolean {
  * A control's handlers, which ignore a double tap's second half when the first brought the control
  * under the finger. A new label makes it another control: Break has become End break.
  */
-export function useDoubleTapGuard(
+export function useDoubleTapGuard<Event>(
   label: string | undefined,
-  onPress: Handler | undefined,
-): Record<'onPressIn' | 'onPress', Handler> {
+  onPress: ((event: Event) => void) | undefined,
+): { onPressIn: (event: GestureResponderEvent) => void; onPress: (event: Event) => void } {
   const control = `${useId()} ${label}`;
   const touch = useRef<Touch>(null);
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { TOUCH_SIZE } from '../../theme/themes';
 import { Caption } from '../common/Caption';
@@ -14,6 +15,13 @@ export function SwitchField({
   value,
   onChange,
 }: FieldProps & Binding<boolean>): ReactNode {
+  const guard = useDoubleTapGuard(label, onChange);
+  // A switch reports no touch, so the view around it notes one on its way in.
+  const noteTouch = (event: GestureResponderEvent): boolean => {
+    guard.onPressIn(event);
+    return false;
+  };
+
   return (
     <Row>
       {/* A switch alone is a small target, so its words flip it too. */}
@@ -26,7 +34,9 @@ export function SwitchField({
       >
         <Caption title={label} help={help} />
       </Touchable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      <View onStartShouldSetResponderCapture={noteTouch}>
+        <Switch aria-label={label} value={value} onValueChange={guard.onPress} />
+      </View>
     </Row>
   );
 }
