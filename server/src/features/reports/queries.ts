@@ -74,15 +74,16 @@ const STATES = sql`array['done', 'unable', 'open', 'missed', 'excused']`;
  * is that of someone for whom the state counts, the first to answer.
  */
 export function totalledAmong(due: Instances): RawBuilder<unknown> {
+  const isOwnTask = sql`completion = 'everyone' and ${IS_THEIRS}`;
   return sql`(
-    select workspace_id, state, id from ${due} where completion = 'everyone' and ${COUNTS}
+    select workspace_id, state, id from ${due} where ${isOwnTask}
     union all
     select workspace_id, (${STATES})[min(array_position(${STATES}, state))],
       (array_agg(id order by array_position(${STATES}, state), ${IS_THEIRS} desc, unable_at, id))[1]
     from ${due}
     where (completion = 'anyone' or follows_shift) and not (state = 'excused' and saved_late)
     group by workspace_id, task_def_id, period_key, completion
-    having completion = 'anyone' or not bool_or(completion = 'everyone' and ${COUNTS})) as totalled`;
+    having completion = 'anyone' or not bool_or(${isOwnTask})) as totalled`;
 }
 
 /** The report's missed total for one due day, by workspace id. */
