@@ -132,6 +132,6 @@ test('a coach sees a client’s weeks and notes', async () => {
   await tap('Deniz');
 
   expect(await screen.findByText('“Hard today”')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Monday 8 March, 1 of 1 done')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Monday 8 March, 1 of 1 done')).toBeOnTheScreen();
   expect(screen.getByLabelText('Tuesday 9 March, 0 of 1 done')).toBeOnTheScreen();
 });
