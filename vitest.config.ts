@@ -5,13 +5,22 @@ export default defineConfig({
     // Each worker's server holds up to 11 of the 100 connections that all stages share.
     maxWorkers: 3,
     projects: [
-      { test: { name: 'rules', include: ['core/src/**/*.test.ts'], testTimeout: 30_000 } },
+      {
+        test: {
+          name: 'rules',
+          isolate: false,
+          include: ['core/src/**/*.test.ts'],
+          testTimeout: 30_000,
+        },
+      },
       {
         test: {
           name: 'server',
           include: ['{server,app}/src/**/*.test.ts', 'dev/fixtures/*.test.ts'],
           globalSetup: 'dev/testing/templateDatabase.ts',
-          setupFiles: 'dev/testing/testServer.ts',
+          setupFiles: 'dev/testing/setUp.ts',
+          // Loading the server takes longer than most files' tests. Each file still has its own.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 30_000 } },
@@ -21,7 +30,7 @@ export default defineConfig({
         test: {
           name: 'faults',
           include: ['dev/faults/*.test.ts'],
-          // Each test starts server processes with their jobs, so these run alone.
+          // Each test starts server processes with their jobs, so these run one at a time.
           fileParallelism: false,
           sequence: { groupOrder: 1 },
           testTimeout: 120_000,

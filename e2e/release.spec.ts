@@ -6,7 +6,7 @@ import { expect, test } from '@playwright/test';
 import { createDatabaseIfMissing, dropDatabase, scratchDatabaseUrl } from '@tikir/dev/databases';
 import { OWNERS, STAFF_PASSWORD } from '@tikir/dev/logins';
 
-// These run on what `npm run build` made and `npm start` runs.
+// These run on the build, which `npm start` serves.
 const DATABASE_URL = scratchDatabaseUrl();
 let server;
 let url;

@@ -2,10 +2,8 @@ import { restore, saveCopies } from '@tikir/app/src/store/copies/copies';
 import { refreshEverything } from '@tikir/app/src/store/copies/refresh';
 import { enqueue } from '@tikir/app/src/store/queue/enqueue';
 import { selectAgenda, selectMembership } from '@tikir/app/src/store/state/selectors';
-import { afterEach, vi } from 'vitest';
-import { createTestDevice, putPhonesAway } from './device';
-
-afterEach(putPhonesAway);
+import { vi } from 'vitest';
+import { createTestDevice } from './device';
 
 /** One run of the app, without its screens. */
 export async function run(phone) {

@@ -1,14 +1,8 @@
-import pg from 'pg';
-import { afterAll } from 'vitest';
-import { databaseUrl } from './testServer';
-
-const client = new pg.Client(databaseUrl);
-await client.connect();
-afterAll(() => client.end());
+import { connection } from './testServer';
 
 /** Runs SQL on the test file's database, and returns the rows. */
 export async function query(text: string, values?: unknown[]) {
-  return (await client.query(text, values)).rows;
+  return (await connection.query(text, values)).rows;
 }
 
 /** From PostgreSQL's catalogue, so that a new table is never left out. */
@@ -48,6 +42,6 @@ export async function saveRows() {
     onEveryTable((table) => `delete from ${table}`) +
     onEveryTable((table) => `insert into ${table} overriding system value table saved_${table}`);
   return async () => {
-    await client.query(restore);
+    await connection.query(restore);
   };
 }
