@@ -36,7 +36,8 @@ process.env.TEST_SERVER_URL =
 configure({ asyncUtilTimeout: 30_000 });
 
 // React keeps a stack trace for each element, and Jest's 100 frames make that a fifth of a test.
-Error.stackTraceLimit = 3;
+// Expo's preset needs a few to find its mocks.
+Error.stackTraceLimit = 10;
 // The preset's own is a spy, which would record every one of React's readings.
 performance.now = Date.now;
 
