@@ -21,7 +21,10 @@ import { useOverviewQuery } from '../../store/api/summary';
 export function ManagerHomeScreen(): ReactNode {
   const t = useT();
   const { forClients } = useWorkspace().workspace;
-  const overview = useOverviewQuery().currentData;
+  const { overview } = useOverviewQuery(undefined, {
+    // Or each refresh, even one that changes nothing, would draw all of Home twice.
+    selectFromResult: ({ currentData }) => ({ overview: currentData }),
+  });
   // A manager holds a copy of every on-shift task, and finds the other shifts' under Tasks.
   const ownLines = (useOwnLines().currentData ?? []).filter(({ instance }) => instance.onDuty);
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { AccountSection } from '../../components/accounts/AccountSection';
@@ -14,17 +13,15 @@ import { Screen } from '../../components/frames/Screen';
 import { workPages } from '../../components/home/workPages';
 import { MemberCaption } from '../../components/members/MemberCaption';
 import { AlertsOffBanner } from '../../components/reminders/AlertsOffBanner';
+import { TelegramRow } from '../../components/reminders/TelegramRow';
 import { useWorkspace } from '../../contexts/workspace';
-import { useLive } from '../../hooks/useLive';
 import { useT } from '../../hooks/useStore';
-import { useTelegramStatusQuery } from '../../store/api/telegram';
 
 export function MoreScreen(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const open = useWorkspace();
   const { member, isManager } = open;
-  const telegram = useTelegramStatusQuery(undefined, useLive()).currentData;
   return (
     <Screen>
       <Card>
@@ -53,12 +50,7 @@ export function MoreScreen(): ReactNode {
             help={t('reminders.settingsHelp')}
             onPress={() => navigation.navigate('ReminderSettings')}
           />
-          <MenuRow
-            icon={Send}
-            title={t('telegram.telegram')}
-            help={telegram && t(`telegram.${telegram.state}`)}
-            onPress={() => navigation.navigate('Telegram')}
-          />
+          <TelegramRow />
           <LanguageRow />
           {isManager && (
             <MenuRow
