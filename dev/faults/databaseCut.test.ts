@@ -3,10 +3,11 @@ import { holdLock } from '../testing/holdLock';
 import { liveCafe, ONE_ON_EACH_CHANNEL } from '../testing/liveCafe';
 
 const UNAVAILABLE = { status: 503, code: 'unavailable' };
+const IMPATIENT = { timeouts: { betweenPingsMs: 100, pingMs: 2000, connectMs: 2000 } };
 
 describe.each(['refuse', 'hang'])('when database connections %s', (cut) => {
   test('a tick in flight gets a 503, and counts once when it is sent again later', async () => {
-    const { cluster, proxy, deniz } = await liveCafe();
+    const { cluster, proxy, deniz } = await liveCafe(IMPATIENT);
     const { id } = await deniz.person.instance();
     const tick = () =>
       deniz.person.post(`/instances/${id}/complete`, {}, { 'idempotency-key': '1' });
@@ -25,7 +26,7 @@ describe.each(['refuse', 'hang'])('when database connections %s', (cut) => {
   });
 
   test('a job in flight fails, the server lives, and the next sweep does the work', async () => {
-    const { cluster, proxy, first, deniz, remindersTo } = await liveCafe();
+    const { cluster, proxy, first, deniz, remindersTo } = await liveCafe(IMPATIENT);
     const lock = await holdLock(cluster.databaseUrl, 'select from workspaces for update');
     await cluster.sweepAt('2027-03-08 17:00');
     await lock.untilSomeoneWaits();
@@ -44,7 +45,7 @@ describe.each(['refuse', 'hang'])('when database connections %s', (cut) => {
   });
 
   test('the server still stops cleanly', async () => {
-    const { proxy, first } = await liveCafe();
+    const { proxy, first } = await liveCafe(IMPATIENT);
 
     proxy[cut]();
 

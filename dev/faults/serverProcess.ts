@@ -7,6 +7,9 @@ import type { JobName } from '@tikir/server/db/jobQueue';
 import type { SentPush } from '../fakePush';
 import type { FakeTelegram } from '../fakeTelegram';
 import type { DevServerOptions } from '../startDevServer';
+import { compileChildServer } from './compileChildServer';
+
+const ENTRY = await compileChildServer();
 
 // What a supervisor commonly allows a process for stopping.
 const GRACE_MS = 30_000;
@@ -38,8 +41,8 @@ export class ServerProcess {
 
   constructor(databaseUrl: string, telegram: FakeTelegram, timeouts: Timeouts) {
     this.telegram = telegram;
-    this.child = fork(new URL('./childServer.ts', import.meta.url), [JSON.stringify(timeouts)], {
-      execArgv: ['--import', 'tsx'],
+    this.child = fork(ENTRY, [JSON.stringify(timeouts)], {
+      execArgv: [],
       env: { ...process.env, DATABASE_URL: databaseUrl, TELEGRAM_API_ROOT: telegram.apiRoot },
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     });
