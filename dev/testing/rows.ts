@@ -38,10 +38,10 @@ export async function saveRows() {
   // Foreign keys are checked when a statement ends, so within one the tables' order doesn't matter.
   const onEveryTable = (change: (table: string) => string) =>
     `with ${tables.map((table) => `changed_${table} as (${change(table)})`).join()} select;`;
-  const restore =
-    onEveryTable((table) => `delete from ${table}`) +
-    onEveryTable((table) => `insert into ${table} overriding system value table saved_${table}`);
+  await connection.query(`
+    prepare empty as ${onEveryTable((table) => `delete from ${table}`)}
+    prepare refill as ${onEveryTable((table) => `insert into ${table} overriding system value table saved_${table}`)}`);
   return async () => {
-    await connection.query(restore);
+    await connection.query('execute empty; execute refill');
   };
 }

@@ -2,12 +2,14 @@ import { badValuesFor } from '@tikir/dev/testing/badValues';
 import { twoBusyWorkspaces } from '@tikir/dev/testing/busyWorkspace';
 import { exampleCall } from '@tikir/dev/testing/exampleCalls';
 import { allowedCallers, routesWhere, send, withValueAt } from '@tikir/dev/testing/routes';
-import { saveRows } from '@tikir/dev/testing/rows';
-import { beforeEach, expect, test } from 'vitest';
+import { query, saveRows } from '@tikir/dev/testing/rows';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 
 const { cafe } = await twoBusyWorkspaces();
 const restoreRows = await saveRows();
 beforeEach(restoreRows);
+// Or each restoring would have to pass over the dead rows of the thousands before it.
+afterEach(() => query('vacuum'));
 
 // Without these, the tap would be refused before its input is used.
 const TAPS_BEFORE = {
@@ -22,7 +24,8 @@ async function attempt(route, call) {
   const taps = TAPS_BEFORE[route.url] ?? [];
   for (const tap of taps) await caller.post(tap);
   const reply = await send(caller, route, call);
-  if (taps.length > 0 || reply.code !== 'bad_input') await restoreRows();
+  const mayHaveWritten = route.method !== 'GET' && reply.code !== 'bad_input';
+  if (taps.length > 0 || mayHaveWritten) await restoreRows();
   return reply;
 }
 
