@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test';
 import which from 'which';
 import type { Person } from './client/person';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+// The headless shell draws no window around each page, so it takes a third less time.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
 
 /** Playwright's launch options for the Chromium that is installed on this computer. */
 export function chromiumOptions(): { executablePath: string } {
