@@ -20,6 +20,7 @@ const project = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['./dev/testing/phone/setUp.ts'],
+  moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/dev/testing/phone/icon.ts' },
   // A global is slow to look up in Jest's sandbox, and React reads these for every element.
   sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'process'],
   transform: {
