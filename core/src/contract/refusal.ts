@@ -37,3 +37,9 @@ export class Refusal extends Error {
     return { code: this.code, message, fields: field ? { [field]: message } : undefined };
   }
 }
+
+/** For `.catch`: a refusal becomes the result, and a fault is thrown on. */
+export function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}

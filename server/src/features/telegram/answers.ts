@@ -1,5 +1,5 @@
 import { taskActionSchema, type Instance } from '@tikir/core/contract/instances';
-import { Refusal } from '@tikir/core/contract/refusal';
+import { asRefusal, Refusal } from '@tikir/core/contract/refusal';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import type { Message } from 'grammy/types';
 import type { Caller } from '../../context/caller';
@@ -35,16 +35,16 @@ async function saveWords(
   text: string,
 ): Promise<void> {
   const { note } = taskActionSchema.parse({ note: text });
-  const saved = await actFromChat(chat, caller, { id, kind, note }).catch((error: unknown) =>
-    error instanceof Refusal && error.details.field === 'note' ? error : Promise.reject(error),
-  );
-  // Words that won't do are asked for again, in a message that can be answered.
-  if (saved instanceof Refusal)
+  const saved = await actFromChat(chat, caller, { id, kind, note }).catch(asRefusal);
+  if (saved instanceof Refusal) {
+    if (saved.details.field !== 'note') throw saved;
+    // Words that won't do are asked for again, in a message that can be answered.
     return say(chat, caller, {
       text: saved.toReply(chat.t).message,
       instanceIds: [id],
       markup: { force_reply: true },
     });
+  }
 
   // A client's reading stays out of the bot's messages.
   const shown = caller.workspace.forClients ? { ...saved, value: null } : saved;
