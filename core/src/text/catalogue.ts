@@ -61,3 +61,10 @@ export const catalogue = {
   tasks,
   telegram,
 };
+
+type Catalogue = typeof catalogue;
+
+/** An area and one of its phrases, such as `instances.overdue`. */
+export type TextKey = {
+  [Area in keyof Catalogue]: `${Area}.${keyof Catalogue[Area] & string}`;
+}[keyof Catalogue];

@@ -1,6 +1,6 @@
 import type { Language } from '../languages';
 import type { Phrase } from './areas/phrases';
-import type { TextKey } from './translate';
+import type { TextKey } from './catalogue';
 
 /** A coach's workspace says each phrase with these words swapped, so a new phrase is written once. */
 const CLIENT_WORDS: Record<Language, Record<string, string>> = {

@@ -1,16 +1,10 @@
 import { I18n } from 'i18n-js';
 import type { Language } from '../languages';
 import type { Phrase, Phrases } from './areas/phrases';
-import { catalogue } from './catalogue';
+import { catalogue, type TextKey } from './catalogue';
 import { wordingForClients } from './clientWords';
 
-type Catalogue = typeof catalogue;
-
-/** An area and one of its phrases, such as `instances.overdue`. */
-export type TextKey = {
-  [Area in keyof Catalogue]: `${Area}.${keyof Catalogue[Area] & string}`;
-}[keyof Catalogue];
-
+export type { TextKey };
 export type TextValues = Record<string, string | number>;
 export type Translate = (key: TextKey, values?: TextValues) => string;
 

@@ -6,8 +6,8 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { PreparingClient } from './namedStatements';
 import { openPool, type DatabaseTimeouts } from './pool';
-import { PreparingClient } from './prepared';
 import type { Tables } from './tables';
 
 /** For work that is right with or without a transaction around it. */

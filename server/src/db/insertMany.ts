@@ -1,6 +1,6 @@
 import { CompiledQuery, type Insertable } from 'kysely';
 import type { Database } from './database';
-import { named } from './prepared';
+import { named } from './namedStatements';
 import type { Tables } from './tables';
 
 type Field<Table extends keyof Tables> = keyof Insertable<Tables[Table]> & string;

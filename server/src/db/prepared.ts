@@ -1,21 +1,6 @@
-import { hash } from 'node:crypto';
 import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
-import pg from 'pg';
 import type { Database } from './database';
-
-/** Names a statement, so that PostgreSQL plans it once for each connection and not at each call. */
-export function named(text: string): string {
-  return `/* name ${hash('sha1', text)} */ ${text}`;
-}
-
-/** Hands a statement's name to pg. Kysely passes on only the text, so the name travels in it. */
-export class PreparingClient extends pg.Client {
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- It passes every overload on.
-  override query(text: any, ...rest: any[]): any {
-    const name = /^\/\* name (\w+)/.exec(text)?.[1];
-    return super.query(name ? { name, text } : text, ...rest);
-  }
-}
+import { named } from './namedStatements';
 
 /** Leaves a gap in a statement, for the value of this name that each call will give. */
 export type Given<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
