@@ -144,8 +144,12 @@ test('a tick that cannot be stored says so, and keeps its note on screen', async
 
 test('in a list of 500, a tick renders its own row and the progress, and no other row', async () => {
   const { owner, deniz } = await openCafe();
-  for (let number = 1; number <= 500; number += 1)
-    await owner.addTask([deniz], { title: `Task ${number}` });
+  const tasks = Array.from({ length: 500 }, (_task, place) => ({
+    title: `Task ${place + 1}`,
+    frequency: 'daily',
+    assigneeIds: [deniz.id],
+  }));
+  await owner.post('/tasks/batch', { tasks });
   await openApp({ as: deniz });
   await row('Task 3');
   // Each render of a row words its second line.
