@@ -1,4 +1,5 @@
-import { describeAnswer } from '@tikir/core/tasks/describeReading';
+import { describeAnswer, formatNumber } from '@tikir/core/tasks/describeReading';
+import type { Translate } from '@tikir/core/text/translate';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
@@ -17,6 +18,14 @@ import { Card } from '../common/Card';
 import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
 
+/** Words that came after their day had ended can still join its history. Trying again never helps them. */
+function asReply(t: Translate, action: QueuedAction): QueuedAction | null {
+  if (!isTaskAction(action) || action.refusalCode !== 'period_ended') return null;
+  const reading = typeof action.value === 'number' && formatNumber(t, action.value);
+  const note = [reading, action.note].filter(Boolean).join(' · ');
+  return note ? { ...action, kind: 'reply', note, value: null } : null;
+}
+
 export function RefusedCard({ action }: { action: QueuedAction }): ReactNode {
   const t = useT();
   const when = useWhen();
@@ -24,6 +33,7 @@ export function RefusedCard({ action }: { action: QueuedAction }): ReactNode {
   const words =
     isTaskAction(action) &&
     describeAnswer(t, { note: action.note, value: action.value ?? null, reading: null });
+  const reply = asReply(t, action);
   return (
     <Card tone="danger">
       <Caption title={describeAction(t, action)} help={when(action.at)} />
@@ -38,10 +48,10 @@ export function RefusedCard({ action }: { action: QueuedAction }): ReactNode {
           onPress={() => dispatch(dropAction(action)).catch(showFailure)}
         />
         <Button
-          label={t('common.tryAgain')}
+          label={t(reply ? 'queue.sendAsReply' : 'common.tryAgain')}
           look="soft"
           fill
-          onPress={() => dispatch(retryAction(action)).catch(showFailure)}
+          onPress={() => dispatch(retryAction(reply ?? action)).catch(showFailure)}
         />
       </Row>
     </Card>

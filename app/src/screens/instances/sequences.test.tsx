@@ -1,20 +1,46 @@
 import { cafeWithTask } from '@tikir/dev/testing/cafe';
-import { openApp, row, screen, tap, tick, type, untilSent } from '@tikir/dev/testing/phone';
+import {
+  openApp,
+  row,
+  screen,
+  tap,
+  tick,
+  type,
+  untilSent,
+  waitFor,
+} from '@tikir/dev/testing/phone';
 
 const noteBox = () => screen.findByLabelText(/^Add a note/);
 
-test('Done just after midnight says that the day has ended, and keeps the note', async () => {
+async function tickAcrossMidnight() {
   const { deniz, clock } = await cafeWithTask({}, { now: '2027-03-08 23:58' });
   await openApp({ as: deniz });
   await tap('Close the till', 'checkbox');
   await type(/^Add a note/, '20 ₺ short');
   await clock.moveTo('2027-03-09 00:01');
-
   await tap('Done', 'button');
+  return deniz;
+}
+
+test('Done just after midnight says that the day has ended, and keeps the note', async () => {
+  await tickAcrossMidnight();
 
   await screen.findByText('That day has ended. Your note is kept.');
   await tap('1 thing was not sent');
   expect(await screen.findByText('“20 ₺ short”')).toBeOnTheScreen();
+});
+
+test('a note that came just after midnight can be sent as a reply', async () => {
+  const deniz = await tickAcrossMidnight();
+  await tap('1 thing was not sent');
+
+  await tap('Send as a reply');
+
+  await waitFor(async () =>
+    expect(await deniz.dueBetween('2027-03-08', '2027-03-08')).toMatchObject([
+      { state: 'missed', asides: [{ kind: 'reply', note: '20 ₺ short' }] },
+    ]),
+  );
 });
 
 test('a recent note is added to what has been typed', async () => {

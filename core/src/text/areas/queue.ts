@@ -27,6 +27,7 @@ export const queue = {
     en: "Anything that couldn't be saved would show here, with the reason.",
     tr: 'Kaydedilemeyen bir işlem olursa nedeniyle birlikte burada görünür.',
   },
+  sendAsReply: { en: 'Send as a reply', tr: 'Yanıt olarak gönder' },
   dismiss: { en: 'Dismiss', tr: 'Kaldır' },
   couldNotStore: {
     en: "That wasn't saved: this phone's storage may be full. Free some space and try again.",

@@ -75,6 +75,10 @@ export const telegram = {
     tr: '⚠ %{title}\nYapıldı: %{words}\nSınırların dışında olduğu için sorun olarak görünecek.',
   },
   alreadyTicked: { en: 'Already done: you ticked it.', tr: 'Zaten yapıldı: siz işaretlediniz.' },
+  tooLateToTick: {
+    en: "%{title}\nThat day has ended, so it can't be ticked. Your note is kept as a reply.",
+    tr: '%{title}\nO gün bittiği için işaretlenemiyor. Notunuz yanıt olarak saklandı.',
+  },
   replySaved: {
     en: "%{title}\nAdded to the task's history as a reply.",
     tr: '%{title}\nGörevin geçmişine yanıt olarak eklendi.',

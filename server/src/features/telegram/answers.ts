@@ -1,5 +1,7 @@
 import { taskActionSchema, type Instance } from '@tikir/core/contract/instances';
 import { asRefusal, Refusal } from '@tikir/core/contract/refusal';
+import { whyUntimely } from '@tikir/core/instances/judgeAction';
+import { actionBy } from '@tikir/core/instances/outcome';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import type { Message } from 'grammy/types';
 import type { Caller } from '../../context/caller';
@@ -10,14 +12,24 @@ import { callerIn, type Chat } from './chatCaller';
 import { actFromChat, ownInstance, say } from './conversation';
 import { findThread } from './threads';
 
-/** Words tick a task that isn't done, become the note of one's own bare tick, and otherwise join its history. */
-function kindFor(instance: Instance, memberId: string): 'complete' | 'note' | 'reply' {
-  if (instance.doneBy !== memberId) return 'complete';
+type Kind = 'complete' | 'note' | 'reply';
+
+function isTooLateToTick(instance: Instance, caller: Caller): boolean {
+  const tick = actionBy(caller, { kind: 'complete', note: null, at: caller.now });
+  return whyUntimely(instance, tick) === 'period_ended';
+}
+
+/** Words tick a task that is still owed, become the note of one's own bare tick, and otherwise join its history. */
+function kindFor(instance: Instance, caller: Caller): Kind {
+  if (isTooLateToTick(instance, caller)) return 'reply';
+  if (instance.doneBy !== caller.member.id) return 'complete';
   return instance.note ? 'reply' : 'note';
 }
 
-function confirmation({ t }: Chat, kind: ReturnType<typeof kindFor>, saved: Instance): string {
+function confirmation({ t }: Chat, caller: Caller, kind: Kind, saved: Instance): string {
   const { title } = saved;
+  if (saved.state !== 'done' && isTooLateToTick(saved, caller))
+    return t('telegram.tooLateToTick', { title });
   if (kind !== 'complete')
     return t(kind === 'note' ? 'telegram.noteSaved' : 'telegram.replySaved', { title });
   if (saved.value === null) return t('telegram.doneWithNote', { title });
@@ -31,7 +43,7 @@ async function saveWords(
   chat: Chat,
   caller: Caller,
   id: string,
-  kind: ReturnType<typeof kindFor>,
+  kind: Kind,
   text: string,
 ): Promise<void> {
   const { note } = taskActionSchema.parse({ note: text });
@@ -49,7 +61,7 @@ async function saveWords(
   // A client's reading stays out of the bot's messages.
   const shown = caller.workspace.forClients ? { ...saved, value: null } : saved;
   await say(chat, caller, {
-    text: confirmation(chat, kind, shown),
+    text: confirmation(chat, caller, kind, shown),
     instanceIds: [id],
     takesReplies: kind === 'reply',
   });
@@ -57,7 +69,7 @@ async function saveWords(
 
 export async function saveNote(chat: Chat, id: string, text: string): Promise<void> {
   const { caller, instance } = await ownInstance(chat, id);
-  await saveWords(chat, caller, id, kindFor(instance, caller.member.id), text);
+  await saveWords(chat, caller, id, kindFor(instance, caller), text);
 }
 
 /** A reply to one of the bot's messages about tasks. */
