@@ -25,7 +25,9 @@ export const noteSchema = z.object({
 export type Note = z.infer<typeof noteSchema>;
 
 export const listedNoteSchema = noteSchema.extend({
-  /** For managers: the newest reply written after the note. */
+  /** Whether a manager has since sent its answer back. */
+  wasSentBack: z.boolean(),
+  /** The newest reply written after the note. */
   lastReply: z.object({ authorName: z.string(), note: z.string().nullable() }).nullish(),
 });
 export type ListedNote = z.infer<typeof listedNoteSchema>;

@@ -23,13 +23,14 @@ export function NoteCard({ note, onReply }: Props): ReactNode {
   const when = useWhen();
   const navigation = useNavigation();
   const { today } = useWorkspace();
-  const { id, title, authorName, at, isProblem, value, periodEnd, lastReply } = note;
+  const { id, title, authorName, at, isProblem, value, periodEnd, lastReply, wasSentBack } = note;
   const problem = isProblem && t(value === null ? 'instances.unable' : 'notes.outOfRange');
+  const facts = [wasSentBack && t('notes.sentBack'), problem, authorName, when(at)];
 
   return (
     <Card tone={isProblem ? 'warning' : undefined} style={styles.card}>
       <Touchable onPress={() => navigation.navigate('Task', { id })} style={styles.words}>
-        <Caption title={title} help={[problem, authorName, when(at)].filter(Boolean).join(' · ')} />
+        <Caption title={title} help={facts.filter(Boolean).join(' · ')} />
         <Text numberOfLines={6}>{describeAnswer(t, note)}</Text>
         {lastReply && (
           <Text

@@ -143,3 +143,29 @@ test('a manager’s row names both people who couldn’t do a task', async () =>
   await screen.findByText("Deniz couldn't do it: “No key”");
   expect(screen.getByText("Ece couldn't do it: “Jammed”")).toBeOnTheScreen();
 });
+
+async function openNotes(person) {
+  await openApp({ as: person });
+  await tap('More');
+  await tap('Notes');
+}
+
+test('a note’s card shows its writer the reply', async () => {
+  const { owner, deniz } = await cafeWithTask({}, { forClients: true });
+  const { id } = await deniz.tick('Close the till', 'May I eat bread?');
+  await owner.post(`/instances/${id}/reply`, { note: 'One slice' });
+
+  await openNotes(deniz);
+
+  expect(await screen.findByText('Ayşe Yılmaz: “One slice”')).toBeOnTheScreen();
+});
+
+test('a note whose answer was sent back says so', async () => {
+  const { owner, deniz } = await cafeWithTask();
+  const { id } = await deniz.tick('Close the till', '4,250 ₺');
+  await owner.post(`/instances/${id}/send-back`, { note: 'Count again' });
+
+  await openNotes(deniz);
+
+  expect(await screen.findByText(/^Sent back · Deniz/)).toBeOnTheScreen();
+});

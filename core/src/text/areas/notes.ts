@@ -2,7 +2,7 @@ import type { Phrases } from './phrases';
 
 export const notes = {
   notes: { en: 'Notes', tr: 'Notlar' },
-  notesHelp: { en: 'What people wrote on their tasks', tr: 'Görevlere yazılanlar' },
+  notesHelp: { en: 'What was written on tasks', tr: 'Görevlere yazılanlar' },
   none: { en: 'No notes yet', tr: 'Henüz not yok' },
   noneHelp: {
     en: 'Notes and reasons that are left on tasks will show here.',
@@ -11,6 +11,7 @@ export const notes = {
   newNotes: { en: { one: '1 new note', other: '%{count} new notes' }, tr: '%{count} yeni not' },
   fromLastShift: { en: 'From the last shift (%{count})', tr: 'Önceki vardiyadan (%{count})' },
   lastNote: { en: 'Last note · %{name} · %{when}', tr: 'Son not · %{name} · %{when}' },
+  sentBack: { en: 'Sent back', tr: 'Geri gönderildi' },
   reply: { en: 'Reply', tr: 'Yanıtla' },
   replyTo: { en: 'Reply: %{title}', tr: 'Yanıtla: %{title}' },
   yourReply: { en: 'Your reply', tr: 'Yanıtınız' },
@@ -28,8 +29,8 @@ export const notes = {
   atLeast: { en: 'at least %{min}', tr: 'en az %{min}' },
   atMost: { en: 'at most %{max}', tr: 'en çok %{max}' },
   shouldBe: { en: 'Should be %{range}', tr: 'Olması gereken: %{range}' },
-  above: { en: '%{value} is above %{limit}.', tr: '%{value} fazla: üst sınır %{limit}.' },
-  below: { en: '%{value} is below %{limit}.', tr: '%{value} düşük: alt sınır %{limit}.' },
+  above: { en: '%{value} is above %{limit}.', tr: '%{value}, üst sınırın (%{limit}) üzerinde.' },
+  below: { en: '%{value} is below %{limit}.', tr: '%{value}, alt sınırın (%{limit}) altında.' },
   managerIsTold: { en: 'Your manager will be told.', tr: 'Yöneticinize haber verilecek.' },
 
   outOfRange: { en: 'Out of range', tr: 'Sınır dışı' },

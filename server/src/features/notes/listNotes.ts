@@ -7,7 +7,7 @@ import { sql, type NotNull } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { whoseRows, type Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import { selectNotes, selectNotesOf } from './queries';
+import { selectNotes, selectNotesOf, WAS_SENT_BACK } from './queries';
 
 const PAGE_SIZE = 50;
 /** How far back an employee's list, and a sheet's last note, reach. */
@@ -37,12 +37,14 @@ export async function listNotes(
     .select(['replier.displayName as authorName', 'reply.note'])
     .where('reply.kind', '=', 'reply')
     .where(sql<boolean>`reply.instance_id = steps.instance_id and reply.sequence > steps.sequence`)
+    // In a period that ended while a coach's task was shared, it could be another client's.
+    .$if(caller.workspace.forClients && caller.member.role !== 'manager', (replies) =>
+      replies.where(sql<boolean>`instances.completion = 'everyone'`),
+    )
     .orderBy('reply.sequence', 'desc')
     .limit(1);
   let query = selectVisibleNotes(db, caller)
-    .$if(caller.member.role === 'manager', (notes) =>
-      notes.select(jsonObjectFrom(lastReply).as('lastReply')),
-    )
+    .select([jsonObjectFrom(lastReply).as('lastReply'), WAS_SENT_BACK.as('wasSentBack')])
     .orderBy('at', 'desc')
     .orderBy('sequence', 'desc')
     .limit(PAGE_SIZE + 1);
