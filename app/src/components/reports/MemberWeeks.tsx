@@ -63,7 +63,11 @@ export function MemberWeeks({
           )}
           <Section title={formatDayWithWeekday(t, day)}>
             <TaskRows lines={linesOf(byDay.get(day) ?? [])} />
-            {!byDay.has(day) && <Text variant="quiet">{t('instances.nothingThatDay')}</Text>}
+            {(day > today || !byDay.has(day)) && (
+              <Text variant="quiet">
+                {t(day > today ? 'instances.dayToCome' : 'instances.nothingThatDay')}
+              </Text>
+            )}
           </Section>
           {[...readings].map(([taskDefId, ofTask]) => (
             <ReadingsChart key={taskDefId} instances={ofTask} />

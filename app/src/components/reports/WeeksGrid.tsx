@@ -43,14 +43,18 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
   const { today } = useWorkspace();
-  const soFar = tally(days.filter((day) => day <= today).flatMap((day) => byDay.get(day) ?? []));
+  // A coming day has only its weekly and monthly tasks yet, so a count of it would be too low.
+  const countedOn = (day: Day): Instance[] => (day <= today && byDay.get(day)) || [];
+  const soFar = tally(days.flatMap(countedOn));
 
   const cell = (day: Day): ReactNode => {
-    const { done, total, tone } = tally(byDay.get(day) ?? []);
+    const { done, total, tone } = tally(countedOn(day));
+    const hasTasks = tone !== 'neutral';
+    const whyNone = day > today ? 'instances.dayToCome' : 'instances.nothingThatDay';
     const inWords =
       total > 0
         ? t('instances.progress', { done, total })
-        : t(tone === 'away' ? 'instances.excused' : 'instances.nothingThatDay');
+        : t(hasTasks ? 'instances.excused' : whyNone);
     return (
       <Touchable
         key={day}
@@ -63,13 +67,13 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
         <View
           style={[
             styles.cell,
-            byDay.has(day) && { backgroundColor: tones[tone].wash },
+            hasTasks && { backgroundColor: tones[tone].wash },
             day === chosen && styles.chosen,
           ]}
         >
           <Text
             variant="label"
-            tone={byDay.has(day) ? undefined : 'neutral'}
+            tone={hasTasks ? undefined : 'neutral'}
             maxFontSizeMultiplier={LARGEST_GRID_TEXT}
           >
             {monthDayOf(day)}

@@ -38,7 +38,7 @@ export const instances = {
     tr: 'Size verilen görevler burada görünür.',
   },
   due: { en: 'due %{day}', tr: 'son gün %{day}' },
-  overdueSince: { en: 'Overdue, was due %{day}', tr: 'Gecikti, son gün %{day}' },
+  overdueSince: { en: 'Overdue, was due %{day}', tr: 'Gecikti (son gün: %{day})' },
   wasDue: { en: 'was due %{day}', tr: 'son gün %{day}' },
   since: { en: 'since %{time}', tr: 'saat %{time}' },
   lateSince: { en: 'Late since %{time}', tr: 'Saati geçti: %{time}' },
@@ -110,6 +110,10 @@ export const instances = {
   lastFourWeeks: { en: 'Last 4 weeks', tr: 'Son 4 hafta' },
   notes: { en: 'Notes', tr: 'Notlar' },
   noNotes: { en: 'No notes in these weeks.', tr: 'Bu haftalarda not yok.' },
+  dayToCome: {
+    en: 'That day is still to come. Its daily tasks show when it starts.',
+    tr: 'O gün henüz gelmedi. Günlük görevleri, gün başlayınca görünür.',
+  },
   nothingThatDay: {
     en: 'No task counts for them that day.',
     tr: 'O gün ona sayılan bir görev yok.',
