@@ -10,7 +10,7 @@ import type { Figure, Overview } from './overview';
 
 /** What a report was asked about. */
 export interface Subject extends DayRange {
-  workspace: Pick<Workspace, 'name' | 'timeZone' | 'dayStartsAt'>;
+  workspace: Pick<Workspace, 'name' | 'timeZone' | 'dayStartsAt' | 'forClients'>;
   /** The name of the one person that it is about. */
   person?: string;
   /** The one task or list that it is about. */

@@ -90,7 +90,7 @@ export function taskDocument(
   const tables = report.people.map(({ displayName, lines }) =>
     linesTable(t, subject, lines, { title: displayName }),
   );
-  return reportDocument(t, subject, taskOverview(t, report), tables);
+  return reportDocument(t, subject, taskOverview(t, subject.workspace, report), tables);
 }
 
 /** One run of lines, with a shared task once, under the figures that they add up to. */
@@ -101,12 +101,12 @@ export function logDocument(
 ): PdfDocument {
   if (next) throw new Refusal('too_many_lines');
   const topic = narrowedTo(subject, lines);
-  const totals = taskFigures(t, countStates(lines)).filter(
+  const totals = taskFigures(t, subject.workspace, countStates(lines)).filter(
     ({ state }) => !subject.state || state === subject.state,
   );
   const log = linesTable(t, subject, lines, {
     title: topic ?? t('reports.taskLines'),
-    isOneTask: lines.every(({ title }) => title === topic),
+    isOneTask: Boolean(subject.taskDefId) && lines.every(({ title }) => title === lines[0]?.title),
     whoOf: (line) => describeWhose(t, line),
   });
   const overview = { title: t('reports.tasks'), totals, people: [], remark: null, whyEmpty: null };

@@ -54,7 +54,16 @@ export function describeWhose(t: Translate, { names, peopleCount }: LogLine): st
   return formatList(t, count > 0 ? [...names, t('common.more', { count })] : names);
 }
 
+/** "Milk fridge (09:00)". A task that is done several times a day is one task for each time. */
+export function titleWithTime({
+  title,
+  reminderTime,
+}: Pick<LogLine, 'title' | 'reminderTime'>): string {
+  return reminderTime ? `${title} (${reminderTime})` : title;
+}
+
 /** The list or the task that some lines were narrowed to. A renamed task goes by its last title. */
 export function narrowedTo(asked: TaskReportQuery, lines: LogLine[]): string | undefined {
-  return asked.taskDefId ? lines.at(-1)?.title : (asked.list ?? undefined);
+  const last = lines.at(-1);
+  return asked.taskDefId ? last && titleWithTime(last) : (asked.list ?? undefined);
 }

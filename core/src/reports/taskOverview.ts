@@ -1,6 +1,7 @@
 import { sumOf } from '../collections';
 import type { InstanceState } from '../contract/instances';
 import type { TaskCounts, TaskReport, TaskReportQuery } from '../contract/taskReport';
+import type { Workspace } from '../contract/workspaces';
 import type { Translate } from '../text/translate';
 import type { Figure, Overview, ReportTone } from './overview';
 
@@ -24,8 +25,14 @@ export function countStates(lines: { state: InstanceState }[]): TaskCounts {
   return counts;
 }
 
-export function taskFigures(t: Translate, counts: TaskCounts): Figure[] {
-  return REPORTED_STATES.map((state) => ({
+type Kind = Pick<Workspace, 'forClients'>;
+
+export function taskFigures(t: Translate, { forClients }: Kind, counts: TaskCounts): Figure[] {
+  // A coach's clients take no leave.
+  const states = REPORTED_STATES.filter(
+    (state) => state !== 'excused' || !forClients || counts.excused > 0,
+  );
+  return states.map((state) => ({
     state,
     label: t(`instances.${state}`),
     text: String(counts[state]),
@@ -33,7 +40,11 @@ export function taskFigures(t: Translate, counts: TaskCounts): Figure[] {
   }));
 }
 
-export function taskOverview(t: Translate, { totals, people }: TaskReport): Overview {
+export function taskOverview(
+  t: Translate,
+  workspace: Kind,
+  { totals, people }: TaskReport,
+): Overview {
   const surpluses = REPORTED_STATES.map(
     (state) => sumOf(people, (person) => person[state]) - totals[state],
   );
@@ -43,11 +54,11 @@ export function taskOverview(t: Translate, { totals, people }: TaskReport): Over
   ];
   return {
     title: t('reports.tasks'),
-    totals: taskFigures(t, totals),
+    totals: taskFigures(t, workspace, totals),
     people: people.map(({ memberId, displayName, ...counts }) => ({
       memberId,
       displayName,
-      figures: taskFigures(t, counts),
+      figures: taskFigures(t, workspace, counts),
     })),
     remark: remarks.filter(Boolean).join(' ') || null,
     whyEmpty: countAll(totals) === 0 ? t('reports.noTasks') : null,

@@ -23,7 +23,8 @@ export function PersonFiguresCard({
   onPress,
   onOpenFigure,
 }: Props): ReactNode {
-  const isInPairs = figures.length % 2 === 0;
+  // Counts of tasks fit one line, but hours need room.
+  const isInPairs = figures.some(({ state }) => !state);
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onPress()} style={styles.name}>

@@ -1,5 +1,6 @@
 import { unique } from '@tikir/core/collections';
 import type { TaskReportQuery } from '@tikir/core/contract/taskReport';
+import { titleWithTime } from '@tikir/core/reports/taskLines';
 import { foldCase } from '@tikir/core/text/letters';
 import type { ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';
@@ -24,10 +25,10 @@ export function TaskChip({ value, onChange }: Binding<TaskChoice>): ReactNode {
       label: list,
       help: t('reports.wholeList'),
     })),
-    ...tasks.map(({ id, title, list, reminderTime }) => ({
-      taskDefId: id,
-      label: title,
-      help: [list, reminderTime].filter(Boolean).join(' · '),
+    ...tasks.map((task) => ({
+      taskDefId: task.id,
+      label: titleWithTime(task),
+      help: task.list ?? undefined,
     })),
   ];
   const choose = (key: string | null): void => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TaskReport } from '@tikir/core/contract/taskReport';
 import { taskOverview } from '@tikir/core/reports/taskOverview';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { useTaskReportQuery } from '../../store/api/reports';
@@ -15,6 +16,7 @@ import { useTaskPdfs } from './useTaskPdfs';
 export function TaskReportPage(choice: Binding<ReportChoice>): ReactNode {
   const t = useT();
   const navigation = useNavigation();
+  const { workspace } = useWorkspace();
   const { from, to, memberId, taskDefId, list } = choice.value;
   const asked = { from, to, memberId, taskDefId, list };
   const isLog = Boolean(taskDefId || list);
@@ -29,7 +31,7 @@ export function TaskReportPage(choice: Binding<ReportChoice>): ReactNode {
   };
 
   const contentOf = (report: TaskReport): ReportContent => ({
-    overview: taskOverview(t, report),
+    overview: taskOverview(t, workspace, report),
     chart: !isLog && <OutcomesChart totals={report.totals} />,
     lines: hasLines
       ? {

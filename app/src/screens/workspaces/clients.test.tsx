@@ -35,6 +35,15 @@ test('a coach’s Home leads to reports, and to nothing about hours', async () =
   expect(screen.queryAllByText(/^(Who is at work|Time|Schedule|Leave requests)$/)).toEqual([]);
 });
 
+test('a coach’s report has no figure for leave', async () => {
+  await openApp({ as: (await cafeWithTask({}, FOR_CLIENTS)).owner });
+
+  await tap('Reports');
+
+  await screen.findByLabelText('Open: 2');
+  expect(screen.queryAllByText('Excused')).toHaveLength(0);
+});
+
 test('a shift that ran when the workspace turned to clients leaves no clock on Home', async () => {
   const { owner, deniz, workspace } = await cafeWithTask();
   await deniz.post('/shifts/clock-in');

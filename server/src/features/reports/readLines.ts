@@ -4,8 +4,10 @@ import { byId } from '@tikir/core/collections';
 import type { InstanceState } from '@tikir/core/contract/instances';
 import type { LogLine } from '@tikir/core/contract/taskReport';
 import type { Workspace } from '@tikir/core/contract/workspaces';
+import { compareNames } from '@tikir/core/text/letters';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
+import { listMembers } from '../../db/queries/members';
 import { anyOf } from '../../db/sql';
 import { selectInstances } from '../instances/queries';
 import { copiesIn, countedAmong, dueInstances, totalledAmong, type Scope } from './queries';
@@ -34,6 +36,9 @@ function timeOfLine(calendar: Calendar, { from, to }: DayRange): RawBuilder<unkn
 async function findInOrder(db: Database, workspace: Workspace, wanted: Wanted): Promise<string[]> {
   const { byPerson, state, offset = 0, limit } = wanted;
   const due = dueInstances([workspace.id], wanted);
+  // PostgreSQL may not have the Turkish order of names.
+  const members = await listMembers(db, workspace.id);
+  const ranks = JSON.stringify(Object.fromEntries(members.map(({ id }, rank) => [id, rank])));
   // Not a plain join: for a short page, PostgreSQL may sort every instance first and compare each with every line.
   const { rows } = await sql<{ id: string }>`
     select id
@@ -41,13 +46,13 @@ async function findInOrder(db: Database, workspace: Workspace, wanted: Wanted): 
       select id from ${byPerson ? countedAmong(due) : totalledAmong(due)}
       where ${state ? sql`state = ${state}` : sql`true`}) as lines,
     lateral (
-      select instances.due_date, ${timeOfLine(workspace, wanted)} as at, position, display_name
+      select instances.due_date, ${timeOfLine(workspace, wanted)} as at, position,
+        (${ranks}::jsonb -> member_id::text)::int as name_rank
       from instances
       join task_defs on task_defs.id = task_def_id
-      join members on members.id = member_id
       where instances.id = lines.id
       limit 1) as place
-    order by due_date, at, position, display_name, id
+    order by due_date, at, position, name_rank, id
     offset ${offset} limit ${limit}`.execute(db);
   return rows.map(({ id }) => id);
 }
@@ -81,6 +86,8 @@ export async function readLines(
     .execute();
   const asidesOf = await readAsides(db, rows);
 
-  const lines = byId(rows.map((row) => ({ ...row, asides: asidesOf(row) })));
+  const lines = byId(
+    rows.map((row) => ({ ...row, names: row.names.sort(compareNames), asides: asidesOf(row) })),
+  );
   return ids.flatMap((id) => lines.get(id) ?? []);
 }

@@ -17,6 +17,14 @@ describe('the order', () => {
     expect(titlesOf(await mondaysLog(owner))).toEqual(['Urn', 'Till', 'Alarm', 'Weeds', 'Bins']);
   });
 
+  test('of one task’s people is the Turkish one', async () => {
+    const { owner, deniz } = await openCafe();
+    const cagla = await owner.addStaff({ displayName: 'Çağla', username: 'cagla' });
+    await owner.addTask([deniz, cagla], { completion: 'everyone' });
+
+    expect(await mondaysLog(owner)).toMatchObject([{ names: ['Çağla'] }, { names: ['Deniz'] }]);
+  });
+
   test('places an answer at the time when it was given', async () => {
     const { owner, deniz, clock } = await openCafe();
     await owner.addTask([deniz], { title: 'Urn', reminderTime: '09:00' });
