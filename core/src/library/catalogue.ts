@@ -1,3 +1,4 @@
+import { unique } from '../collections';
 import { bakery } from './businessTypes/bakery';
 import { cafe } from './businessTypes/cafe';
 import { clinic } from './businessTypes/clinic';
@@ -33,3 +34,6 @@ export const businessTypes: BusinessType[] = [
   dietitian,
   yearEnd,
 ];
+
+/** The same, in the order that a coach sees them. */
+export const businessTypesForClients = unique([fitnessCoach, dietitian, ...businessTypes]);

@@ -45,6 +45,10 @@ export const SAME_FOR_CLIENTS: TextKey[] = [
 
 /** Where swapping a word is not enough. */
 const CLIENT_PHRASES: Partial<Record<TextKey, Phrase>> = {
+  'accounts.dayStartsAtHelp': {
+    en: 'If your clients tick after midnight, choose a later time. With 04:00, Saturday 01:30 still counts as Friday.',
+    tr: 'Danışanlarınız gece yarısından sonra işaretliyorsa daha geç bir saat seçin. 04:00 seçilirse cumartesi 01:30 hâlâ cuma sayılır.',
+  },
   'accounts.staffSignIn': { en: 'Client sign-in', tr: 'Danışan girişi' },
   'announcements.sendHelp': {
     en: 'It goes to everyone in %{workspace}. You can withdraw it, but not change it.',
@@ -73,6 +77,8 @@ const CLIENT_PHRASES: Partial<Record<TextKey, Phrase>> = {
     en: "Add your clients. They don't register: you give them a username and password.",
     tr: 'Danışanlarınızı ekleyin. Kayıt olmaları gerekmez; kullanıcı adını ve şifreyi siz verirsiniz.',
   },
+  'tasks.whatExample': { en: 'Such as “Walk for 30 minutes”', tr: 'Örneğin “30 dakika yürü”' },
+  'tasks.listExample': { en: 'Such as Morning or Evening', tr: 'Örneğin Sabah ya da Akşam' },
 };
 
 const PLACE_OR_WORD = /%\{\w+\}|\p{L}+/gu;

@@ -6,6 +6,14 @@ const template = async (person, id) =>
   (await person.list('/templates')).find((one) => one.id === id);
 const valuesOf = (items, field) => [...new Set(items.map((item) => item[field]))];
 
+test('a coach’s library starts with lists for clients', async () => {
+  const { owner } = await openCafe({ forClients: true });
+
+  const names = valuesOf(await owner.list('/templates?locale=en'), 'businessTypeName');
+
+  expect(names.slice(0, 2)).toEqual(['Fitness coach', 'Dietitian']);
+});
+
 test('the library comes in the language that is asked for', async () => {
   const { owner } = await openCafe({ language: 'en' });
 

@@ -1,7 +1,7 @@
 import type { Template } from '@tikir/core/contract/library';
 import type { Language } from '@tikir/core/languages';
 import type { BusinessType, LibraryList } from '@tikir/core/library/businessTypes/types';
-import { businessTypes } from '@tikir/core/library/catalogue';
+import { businessTypes, businessTypesForClients } from '@tikir/core/library/catalogue';
 import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { readOwnTasks, tasksFrom, type OwnTask } from './addedTasks';
@@ -38,7 +38,6 @@ export async function listTemplates(
   locale: Language = caller.workspace.language,
 ): Promise<Template[]> {
   const tasks = await readOwnTasks(db, caller);
-  return businessTypes.flatMap((type) =>
-    type.lists.map((list) => toTemplate(type, list, tasks, locale)),
-  );
+  const types = caller.workspace.forClients ? businessTypesForClients : businessTypes;
+  return types.flatMap((type) => type.lists.map((list) => toTemplate(type, list, tasks, locale)));
 }
