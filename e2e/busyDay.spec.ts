@@ -50,3 +50,20 @@ test('saving a form scrolls to its first error', async ({ page }) => {
 
   await expect(text(page, 'Fill this in.')).toBeInViewport();
 });
+
+test('a report’s list of 35 tasks to choose from scrolls to its end', async ({ page }) => {
+  const { owner, deniz } = await openCafe();
+  const tasks = Array.from({ length: 35 }, (_, place) => ({
+    title: `Task ${place + 1}`,
+    frequency: 'daily',
+    assigneeIds: [deniz.id],
+  }));
+  await owner.post('/tasks/batch', { tasks });
+  await openAs(page, owner, 'reports');
+  await page.getByRole('button', { name: /^Task or list/ }).click();
+  await page.getByRole('radio', { name: 'All tasks' }).hover();
+
+  await page.mouse.wheel(0, 5000);
+
+  await expect(page.getByRole('radio', { name: 'Task 35' })).toBeInViewport();
+});

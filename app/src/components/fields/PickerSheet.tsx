@@ -1,7 +1,7 @@
 import { matchesSearch } from '@tikir/core/text/letters';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks/useStore';
 import { GUTTER } from '../../theme/themes';
 import { Button } from '../common/Button';
@@ -13,6 +13,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import type { Option } from './ChoiceField';
 import { MOST_WITHOUT_SEARCH, SearchBox } from './SearchBox';
+import { SheetList } from './SheetList';
 
 interface Props<Value> {
   title: string;
@@ -47,15 +48,14 @@ export function PickerSheet<Value>({
           <SearchBox label={t('common.search')} value={search} onChange={setSearch} />
         </View>
       )}
-      <FlatList
-        data={options.filter(({ label, keywords = '' }) =>
+      <SheetList
+        items={options.filter(({ label, keywords = '' }) =>
           matchesSearch(`${label} ${keywords}`, search),
         )}
-        keyExtractor={({ value }) => String(value)}
-        keyboardShouldPersistTaps="handled"
+        keyOf={({ value }) => String(value)}
         style={isLong && styles.long}
-        ListEmptyComponent={<NoMatches />}
-        renderItem={({ item: { value, label, help } }) => (
+        empty={<NoMatches />}
+        render={({ value, label, help }) => (
           <Touchable
             role={many ? 'checkbox' : 'radio'}
             aria-checked={chosen.includes(value)}
