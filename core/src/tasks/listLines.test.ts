@@ -4,6 +4,7 @@ import { titlesIn } from './listLines';
 test.each([
   ['bullets', '• Mop\n- Sweep\n*Dust', ['Mop', 'Sweep', 'Dust']],
   ['numbers', '1. Mop\n2) Sweep\n3-Çöpü at', ['Mop', 'Sweep', 'Çöpü at']],
+  ['a repeated line', '1. Mop\n2. Sweep\n3. Mop', ['Mop', 'Sweep']],
   ['boxes', '- [ ] Mop\n☐ Sweep', ['Mop', 'Sweep']],
   ['empty lines and rules', '\r\nMop\r\n \r\n-----\r\nSweep', ['Mop', 'Sweep']],
   [

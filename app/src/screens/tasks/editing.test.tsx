@@ -33,6 +33,18 @@ test('a first task takes a title, a person and Save', async () => {
   });
 });
 
+test('a person who is added from the editor is given the task', async () => {
+  await startTask(await openCafe());
+  await screen.findByRole('checkbox', { name: 'Deniz' });
+  await tap('Add a person');
+  await type('Name', 'Mert');
+
+  await tap('Save');
+  await tap('Close', 'button');
+
+  expect(await screen.findByRole('checkbox', { name: 'Mert', checked: true })).toBeOnTheScreen();
+});
+
 test('with a second person the editor insists on knowing who must do it', async () => {
   await startTask(await openCafe(), 'Deniz', 'Ece');
 
