@@ -42,7 +42,7 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
   });
   const code = form.field('workspaceCode');
   const hasCode = code.value !== '';
-  const doubt = hasCode && code.value === refusedCode ? t('accounts.codeMayBeWrong') : undefined;
+  const doubtsCode = hasCode && code.value === refusedCode;
 
   return (
     <FormScreen form={{ ...form, hasUnsavedChanges: false }} submitLabel={t('accounts.signIn')}>
@@ -56,6 +56,7 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
       <UsernameField autoComplete="username" {...form.field('username')} />
       <PasswordField
         label={t('accounts.password')}
+        help={refusedCode === undefined ? undefined : t('accounts.currentPasswordHelp')}
         autoComplete="current-password"
         enterKeyHint="go"
         onSubmitEditing={form.submit}
@@ -64,7 +65,7 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
       {needsCode && (
         <TextField
           label={t('accounts.workspaceCode')}
-          help={t('accounts.workspaceCodeHelp')}
+          help={t(doubtsCode ? 'accounts.codeMayBeWrong' : 'accounts.workspaceCodeHelp')}
           icon={Hash}
           autoCapitalize="characters"
           autoCorrect={false}
@@ -79,7 +80,6 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
             )
           }
           {...code}
-          error={code.error ?? doubt}
         />
       )}
     </FormScreen>

@@ -163,3 +163,15 @@ test('in a list of 500, a tick renders its own row and the progress, and no othe
   );
   expect(screen.getByText('1 of 500 done')).toBeOnTheScreen();
 });
+
+test('someone deactivated while a tick waited is told that it was not sent', async () => {
+  const { owner, deniz } = await cafeWithTask();
+  const phone = await openApp({ as: deniz });
+  phone.loseSignal();
+  await tick('Close the till');
+  await owner.patch(`/members/${deniz.id}`, { active: false });
+
+  await phone.regainSignal();
+
+  expect(await screen.findByText(/1 thing you did was not sent/)).toBeOnTheScreen();
+});

@@ -11,17 +11,29 @@ import {
   selectAgenda,
   selectMembership,
   selectMemberships,
+  selectTranslate,
   selectWorkspaceId,
 } from '../state/selectors';
 import { newsRead, signedOut } from '../state/session';
 import type { Thunk } from '../state/types';
 import { refreshShift } from './refreshShift';
 
+/** Signs out someone who has been deactivated. What they had yet to send can no longer go, so they are told. */
+function shutOut(reason: string): Thunk<void> {
+  return (dispatch, getState) => {
+    const { queue, session } = getState();
+    const count = queue.actions.filter(({ userId }) => userId === session.signIn?.userId).length;
+    const unsent = selectTranslate(getState())('accounts.leftUnsent', { count });
+    if (session.signIn)
+      dispatch(signedOut({ because: count > 0 ? `${reason} ${unsent}` : reason }));
+  };
+}
+
 export function refreshAccount(): Thunk {
   return async (dispatch, getState) => {
     if (!getState().session.signIn) return;
     const { data, error } = await dispatch(callServer<Account>({ url: '/me' }));
-    if (error?.code === 'account_disabled') dispatch(signedOut({ because: error.message }));
+    if (error?.code === 'account_disabled') dispatch(shutOut(error.message));
     if (!data) return;
 
     dispatch(accountRead(data));

@@ -27,8 +27,8 @@ export const accounts = {
   },
   clearCode: { en: 'Clear the code', tr: 'Kodu sil' },
   codeMayBeWrong: {
-    en: 'This code may belong to another workspace. Check it, or clear it and try again.',
-    tr: 'Bu kod başka bir işyerine ait olabilir. Kontrol edin ya da silip yeniden deneyin.',
+    en: 'If your password is right, this code may belong to another workspace. Check it, or clear it.',
+    tr: 'Şifreniz doğruysa bu kod başka bir işyerine ait olabilir. Kontrol edin ya da silin.',
   },
   openInApp: { en: 'Have the app? Open it', tr: 'Uygulama yüklüyse orada aç' },
   signIn: { en: 'Sign in', tr: 'Giriş yap' },
@@ -38,6 +38,13 @@ export const accounts = {
   signOutHelp: {
     en: 'Reminders will stop on this phone.',
     tr: 'Bu telefona artık hatırlatma gelmez.',
+  },
+  leftUnsent: {
+    en: {
+      one: '1 thing you did was not sent. Tell your manager.',
+      other: '%{count} things you did were not sent. Tell your manager.',
+    },
+    tr: '%{count} işleminiz gönderilemedi. Yöneticinize haber verin.',
   },
   signOutUnsent: {
     en: {
