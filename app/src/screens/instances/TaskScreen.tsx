@@ -8,10 +8,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/common/Button';
 import { Row } from '../../components/common/Layout';
-import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
 import { Waiting } from '../../components/common/Waiting';
 import { Screen } from '../../components/frames/Screen';
+import { EarlierPeriods } from '../../components/instances/EarlierPeriods';
 import { choicesFor, wordsFor } from '../../components/instances/sheetChoices';
 import { TaskHistory } from '../../components/instances/TaskHistory';
 import { TaskRow } from '../../components/instances/TaskRow';
@@ -97,7 +97,7 @@ export function TaskScreen({ id }: { id: string }): ReactNode {
 
   // One's own current task shows at once, and with no network.
   const stored = useOwnLines().currentData?.find(({ instance }) => instance.id === id);
-  const [line = stored] = linesOf(detail ? [detail] : []);
+  const [line = stored] = linesOf(detail ? [detail, ...detail.sharedWith] : []);
   const task = line?.task;
   const actions = line && takesRepliesOn(line.instance, today) && (
     <Actions line={line} onChoose={(kind) => openSheet(line, kind)} />
@@ -122,21 +122,7 @@ export function TaskScreen({ id }: { id: string }): ReactNode {
       )}
       {detail ? <TaskHistory {...detail} /> : <Waiting query={query} />}
       {detail?.reading && <Readings {...detail} />}
-      {detail && detail.earlier.length > 0 && (
-        <Section title={t('instances.earlier')}>
-          {detail.earlier
-            .flatMap((instance) => linesOf([instance]))
-            .map((earlier) => (
-              <TaskRow
-                key={earlier.key}
-                line={earlier}
-                heading={formatDayWithWeekday(t, earlier.instance.dueDate)}
-                onOpen={openSheet}
-                hideNames
-              />
-            ))}
-        </Section>
-      )}
+      {detail && <EarlierPeriods instances={detail.earlier} openSheet={openSheet} />}
       {sheet}
     </Screen>
   );

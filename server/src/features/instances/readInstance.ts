@@ -51,6 +51,19 @@ function readEarlier(db: Database, workspaceId: string, instance: Instance): Pro
     .execute();
 }
 
+async function readSharedWith(
+  db: Database,
+  { workspace, member }: Caller,
+  instance: Instance,
+): Promise<Instance[]> {
+  const { id, taskDefId, periodKey, periodEnd, completion } = instance;
+  if (member.role !== 'manager' || completion === 'everyone') return [];
+  return selectInstances(db, workspace.id)
+    .where((eb) => eb.and({ taskDefId, periodKey, periodEnd, completion }))
+    .where('id', '!=', id)
+    .execute();
+}
+
 export async function readInstance(
   db: Database,
   caller: Caller,
@@ -64,9 +77,10 @@ export async function readInstance(
     .executeTakeFirst();
   if (!instance || !mayOpen(caller, instance)) throw new Refusal('not_found');
 
-  const [history, earlier] = await Promise.all([
+  const [history, earlier, sharedWith] = await Promise.all([
     readHistory(db, caller, instance),
     readEarlier(db, workspaceId, instance),
+    readSharedWith(db, caller, instance),
   ]);
   // A withdrawn instance is hidden, but what was written on it can still be read.
   if (instance.withdrawnAt && instance.state === 'open' && history.length === 0)
@@ -75,6 +89,7 @@ export async function readInstance(
     ...asSeenBy(caller, instance),
     history,
     earlier: earlier.map((one) => asSeenBy(caller, one)),
+    sharedWith,
   };
 }
 
