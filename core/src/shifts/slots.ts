@@ -9,6 +9,7 @@ import { minuteOf } from './times';
 /** A slot is near from this long before it begins. */
 const NEAR_MIN = 2 * 60;
 const LONGEST_OVERTIME_MIN = 4 * 60;
+const LONGEST_NIGHT_MIN = 10 * 60;
 
 /** One person's hours on one day of the schedule. */
 export interface DayHours extends Hours {
@@ -79,6 +80,16 @@ export function punctualityOf(
     lateMin: pastGrace(slotStart, clockIn),
     earlyMin: clockOut ? pastGrace(clockOut, slotEnd) : 0,
   };
+}
+
+/** With no hours to go by: whether a shift has run through the night, for longer than a night's work. */
+export function ranOvernight(
+  { clockIn, slotEnd, date }: Pick<Shift, 'clockIn' | 'slotEnd' | 'date'>,
+  calendar: Calendar,
+  now: Instant,
+): boolean {
+  const isLong = minuteOf(now) - minuteOf(clockIn) > LONGEST_NIGHT_MIN;
+  return !slotEnd && isLong && date < workingDayAt(calendar, now);
 }
 
 /** Whether a shift has run so far past its slot that End was probably forgotten. */

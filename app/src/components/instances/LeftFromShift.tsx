@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addMinutes } from '@tikir/core/calendar/instants';
 import { ringsAt } from '@tikir/core/calendar/ringsAt';
 import type { Instance } from '@tikir/core/contract/instances';
+import { hasClockedOut } from '@tikir/core/instances/duty';
 import { isAnswered } from '@tikir/core/instances/outcome';
 import { countsToday } from '@tikir/core/instances/standing';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -9,7 +10,8 @@ import type { ReactNode } from 'react';
 import { useMoment } from '../../hooks/useMoment';
 import { useOwnLines } from '../../hooks/useOwnLines';
 import { useOwnShift } from '../../hooks/useOwnShift';
-import { useT } from '../../hooks/useStore';
+import { useAppSelector, useT } from '../../hooks/useStore';
+import { selectAgenda } from '../../store/state/selectors';
 import { LinkCard } from '../common/LinkCard';
 
 /** How long after a shift it is still worth saying, and how near its end a chosen person's task still belongs to it. */
@@ -21,12 +23,18 @@ export function LeftFromShift(): ReactNode {
   const navigation = useNavigation();
   const { workspace, now, today } = useMoment();
   const lines = useOwnLines().currentData ?? [];
-  const endedAt = useOwnShift().shift?.clockOut;
-  const until = endedAt && addMinutes(endedAt, AROUND_THE_END_MIN);
-  if (!until || until < now) return null;
+  const agenda = useAppSelector(selectAgenda);
+  const { shift } = useOwnShift();
+  const until = shift?.clockOut && addMinutes(shift.clockOut, AROUND_THE_END_MIN);
+  if (!agenda || !until || until < now) return null;
 
-  const isOfTheShift = ({ followsShift, reminderTime }: Instance): boolean =>
-    followsShift || !reminderTime || ringsAt(workspace, today, reminderTime) <= until;
+  const isOfTheShift = ({ followsShift, reminderTime, dueDate }: Instance): boolean => {
+    // A shift that ends after midnight finds the new day's tasks on the list.
+    if (!reminderTime) return dueDate <= shift.date;
+    const at = ringsAt(workspace, today, reminderTime);
+    const leftBeforeIt = hasClockedOut(workspace, { ...agenda, shifts: [shift] }, at, until);
+    return at <= until || (followsShift && leftBeforeIt);
+  };
   const open = lines
     .filter(({ standing }) => countsToday(standing))
     .map(({ instance }) => instance)

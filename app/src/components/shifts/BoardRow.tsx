@@ -30,7 +30,8 @@ export function BoardRow({ entry }: { entry: BoardEntry }): ReactNode {
   const { memberId, displayName, status, since, workedMin, slotStart, dayOff, unendedShift } =
     entry;
   const isAwaited = status === 'notStarted';
-  const hasWorked = status === 'finished' || (workedMin > 0 && !since);
+  // A shift that needs review adds no minutes yet, which is not the same as none worked.
+  const hasWorked = (status === 'finished' && !entry.needsReview) || (workedMin > 0 && !since);
   const clockFacts = unendedShift
     ? [describeUnended(t, unendedShift.date, today)]
     : [

@@ -1,5 +1,5 @@
 import type { ClockTapKind } from '@tikir/core/contract/shifts';
-import { hasOverrun } from '@tikir/core/shifts/slots';
+import { hasOverrun, ranOvernight } from '@tikir/core/shifts/slots';
 import { countedMinutes, isForgotten } from '@tikir/core/shifts/times';
 import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
@@ -28,8 +28,12 @@ export function ClockCard({ compact = false }: { compact?: boolean }): ReactNode
   if (!shift || shift.clockOut) return workspace.forClients ? null : <StoppedClock {...own} />;
   if (isForgotten(shift, minute)) return <ForgottenShiftCard shift={shift} pending={pending} />;
 
-  const tapOrAsk = (kind: ClockTapKind): void =>
-    kind === 'clock-out' && hasOverrun(shift, dispatch(readNow())) ? setIsAsking(true) : tap(kind);
+  const tapOrAsk = (kind: ClockTapKind): void => {
+    const now = dispatch(readNow());
+    const seemsForgotten = hasOverrun(shift, now) || ranOvernight(shift, workspace, now);
+    if (kind === 'clock-out' && seemsForgotten) setIsAsking(true);
+    else tap(kind);
+  };
   return (
     <>
       <RunningClock
@@ -40,10 +44,14 @@ export function ClockCard({ compact = false }: { compact?: boolean }): ReactNode
         saving={saving}
         onTap={tapOrAsk}
       />
-      {isAsking && shift.slotEnd && (
+      {isAsking && (
         <FinishSheet
           shift={shift}
-          story={t('shifts.overrun', { time: when(shift.slotEnd) })}
+          story={
+            shift.slotEnd
+              ? t('shifts.overrun', { time: when(shift.slotEnd) })
+              : t('shifts.ranOvernight', { time: when(shift.clockIn) })
+          }
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -21,7 +21,7 @@ interface SheetProps {
   onClose: () => void;
 }
 
-/** Asks when a shift ended whose End was probably forgotten. Either answer sends it to review. */
+/** Asks when a shift ended whose End was probably forgotten. A time that is entered sends it to review. */
 export function FinishSheet({ shift, story, onClose }: SheetProps): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();

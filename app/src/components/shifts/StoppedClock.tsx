@@ -2,7 +2,7 @@ import type { Instant } from '@tikir/core/calendar/instants';
 import type { Calendar } from '@tikir/core/calendar/workingDay';
 import { boardStatus, hasFinished } from '@tikir/core/shifts/board';
 import { formatSpan } from '@tikir/core/shifts/format';
-import { countedMinutes } from '@tikir/core/shifts/times';
+import { countedMinutes, minuteOf } from '@tikir/core/shifts/times';
 import { formatDuration } from '@tikir/core/text/format';
 import type { Translate } from '@tikir/core/text/translate';
 import Play from 'lucide-react-native/icons/play';
@@ -11,11 +11,24 @@ import { useWorkspace } from '../../contexts/workspace';
 import { useAppSelector, useT } from '../../hooks/useStore';
 import { useTapClock } from '../../hooks/useTapClock';
 import { selectOwnCells, type OwnShift, type TappedShift } from '../../store/queue/overlayShift';
+import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ClockButton } from './ClockButton';
 import { ClockHead } from './ClockHead';
 import { STATUS_LOOKS } from './statusLooks';
+
+const LONGEST_BREAK_MIN = 60;
+
+/** A long break that only End ended was probably forgotten. */
+function describeForgottenBreak(t: Translate, { breaks, clockOut }: TappedShift): string | null {
+  const last = breaks.at(-1);
+  const minutes =
+    last?.end && last.end === clockOut ? minuteOf(last.end) - minuteOf(last.start) : 0;
+  return minutes > LONGEST_BREAK_MIN
+    ? t('shifts.breakRanOn', { duration: formatDuration(t, minutes) })
+    : null;
+}
 
 /** "09:00–11:00, 14:00–17:00 · 5 h" */
 function describeDay(
@@ -45,8 +58,9 @@ export function StoppedClock({ shift, earlier, pending }: OwnShift): ReactNode {
   const schedule = cells.filter((cell) => cell.kind === 'hours');
   const day =
     shift && hasFinished(shift, schedule, { workspace, today, now }) ? [...earlier, shift] : null;
-  const onLeave = cells.some(({ date, kind }) => date === today && kind === 'onLeave');
-  const status = boardStatus(onLeave, undefined, day !== null);
+  const kind = cells.find(({ date }) => date === today)?.kind;
+  const status = boardStatus(kind === 'onLeave', undefined, day !== null);
+  const isDayOff = kind === 'dayOff' && !day;
   const { tone } = STATUS_LOOKS[status];
 
   const start = {
@@ -55,19 +69,24 @@ export function StoppedClock({ shift, earlier, pending }: OwnShift): ReactNode {
     disabled: saving,
     onPress: () => tap('clock-in'),
   };
-  // Managers and people on leave seldom clock in, so their button stays out of the way.
+  // Managers and people who are away seldom clock in, so their button stays out of the way.
   const button =
-    isManager || onLeave ? <Button {...start} look="soft" /> : <ClockButton {...start} />;
+    isManager || isDayOff || status === 'onLeave' ? (
+      <Button {...start} look="soft" />
+    ) : (
+      <ClockButton {...start} />
+    );
   if (isManager && status === 'notStarted' && !pending) return button;
 
   return (
     <Card tone={tone}>
       <ClockHead
-        status={t(`shifts.${status}`)}
+        status={t(isDayOff ? 'schedule.dayOff' : `shifts.${status}`)}
         tone={tone}
         detail={day ? describeDay(t, workspace, day, now) : undefined}
         pending={pending}
       />
+      {shift && day && <Banner tone="warning" text={describeForgottenBreak(t, shift)} />}
       {button}
     </Card>
   );

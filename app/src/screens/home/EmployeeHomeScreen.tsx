@@ -6,6 +6,7 @@ import { LeftFromShift } from '../../components/instances/LeftFromShift';
 import { OwnTaskList } from '../../components/instances/OwnTaskList';
 import { FromLastShift } from '../../components/notes/FromLastShift';
 import { ClockCard } from '../../components/shifts/ClockCard';
+import { ClockedInElsewhere } from '../../components/shifts/ClockedInElsewhere';
 import { useT } from '../../hooks/useStore';
 
 /** Answers "what do I do next?" */
@@ -13,6 +14,7 @@ export function EmployeeHomeScreen(): ReactNode {
   const t = useT();
   return (
     <OwnTaskList title={t('home.yourTasks')} arrange={byUrgency} afterItems={<Invitations />}>
+      <ClockedInElsewhere />
       <ClockCard compact />
       <LeftFromShift />
       <UnreadAnnouncementsCard />

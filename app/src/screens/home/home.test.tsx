@@ -155,3 +155,20 @@ test('Home offers Telegram once', async () => {
 
   await untilGone('Get news on Telegram');
 });
+
+test('End after midnight does not blame the shift for the next evening’s tasks', async () => {
+  const { owner, deniz, clock } = await cafeWithTask({
+    audience: 'onShift',
+    reminderTime: '22:00',
+  });
+  await owner.put(`/schedule/${deniz.id}/2027-03-09`, { start: '15:00', end: '23:00' });
+  await clock.moveTo('2027-03-08 16:00');
+  await deniz.post('/shifts/clock-in');
+  await clock.moveTo('2027-03-09 00:10');
+  await openApp({ as: deniz });
+
+  await tap('End');
+
+  await screen.findByText('Finished');
+  expect(screen.queryByText(/^Still open from your shift/)).toBeNull();
+});

@@ -87,3 +87,35 @@ test('a manager voids a stray shift', async () => {
 
   expect(await screen.findByText('Voided by Ayşe Yılmaz')).toBeOnTheScreen();
 });
+
+test('with no schedule, End on the morning after asks when they finished', async () => {
+  const cafe = await openCafe();
+  await tapAt(cafe, '19:00', 'clock-in');
+  await cafe.clock.moveTo('2027-03-09 07:00');
+  await openApp({ as: cafe.deniz });
+
+  await tap('End');
+
+  expect(await screen.findByText('When did you finish?')).toBeOnTheScreen();
+});
+
+test('End during a long break says how much has counted as break', async () => {
+  const cafe = await openCafe();
+  await tapAt(cafe, '15:00', 'clock-in');
+  await tapAt(cafe, '19:00', 'break/start');
+  await cafe.clock.moveTo('2027-03-08T20:00:10Z');
+  await openApp({ as: cafe.deniz });
+
+  await tap('End');
+
+  expect(await screen.findByText(/^Your break was still running, so 4 h/)).toBeOnTheScreen();
+});
+
+test('on a day off, Home says so', async () => {
+  const { owner, deniz } = await openCafe();
+  await owner.put(`/schedule/${deniz.id}/2027-03-08`, { dayOff: true });
+
+  await openApp({ as: deniz });
+
+  expect(await screen.findByText('Day off')).toBeOnTheScreen();
+});

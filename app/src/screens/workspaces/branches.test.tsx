@@ -79,3 +79,13 @@ test.each([
 
   expect(await screen.findByRole('radio', { name: zone })).toBeOnTheScreen();
 });
+
+test('Home names another branch in which the clock is still running', async () => {
+  const { deniz, modaDeniz } = await shareDeniz();
+  await modaDeniz.post('/shifts/clock-in');
+  await openApp({ as: deniz });
+
+  await tap('Kadıköy Branch');
+
+  expect(await screen.findByText('You are still clocked in at Moda Branch.')).toBeOnTheScreen();
+});

@@ -28,6 +28,22 @@ export const shifts = {
     en: 'You started on %{day} at %{time} and never tapped End.',
     tr: 'Mesainiz %{day} günü başladı (%{time}), ama bitirilmedi.',
   },
+  toReview: {
+    en: { one: '1 shift needs review', other: '%{count} shifts need review' },
+    tr: '%{count} mesai kontrol bekliyor',
+  },
+  clockedInElsewhere: {
+    en: 'You are still clocked in at %{workspaces}.',
+    tr: 'Şurada mesainiz hâlâ açık: %{workspaces}.',
+  },
+  breakRanOn: {
+    en: 'Your break was still running, so %{duration} count as break. If you worked then, tell your manager.',
+    tr: 'Molanız açık kaldığı için %{duration} mola sayıldı. O sırada çalıştıysanız yöneticinize söyleyin.',
+  },
+  ranOvernight: {
+    en: 'Your clock has been running since %{time}.',
+    tr: 'Mesainiz hâlâ açık. Başlangıç: %{time}.',
+  },
   overrun: {
     en: 'Your scheduled hours ended over 4 hours ago (%{time}).',
     tr: 'Vardiyanız biteli 4 saatten fazla oldu (%{time}).',
