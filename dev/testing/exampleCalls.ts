@@ -87,7 +87,7 @@ function messageCalls(workspace: BusyWorkspace): Record<string, Call> {
     'POST /push/register': { body: { deviceToken: 'a phone' } },
     'PUT /push/setting': { body: { pushEnabled: false } },
     'POST /reminders/snooze': { body: { ...DEVICE_TIMES, instanceIds: [open.id] } },
-    'POST /reminders/now': { body: { memberId: employee.id } },
+    'POST /reminders/now': { body: { memberId: employee.id, instanceIds: [open.id] } },
     'PUT /reminders/phone-plan': {
       body: {
         revision: 1,

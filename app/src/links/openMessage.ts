@@ -1,4 +1,5 @@
 import type { NavigationProp } from '@react-navigation/native';
+import type { Day } from '@tikir/core/calendar/days';
 import type { AlertSubject } from '@tikir/core/contract/messages';
 
 type Navigator = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
@@ -6,7 +7,8 @@ type Navigator = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>
 /** Goes to what a notification or an inbox message is about. */
 export function openMessage(
   navigation: Navigator,
-  { kind, instanceIds }: Omit<AlertSubject, 'workspaceId'>,
+  { kind, instanceIds, day }: Omit<AlertSubject, 'workspaceId'>,
+  today: Day,
   forNote = false,
 ): void {
   switch (kind) {
@@ -22,7 +24,9 @@ export function openMessage(
     case 'followUp':
       return navigation.navigate('Inbox');
     case 'summary':
-      return navigation.navigate('Summary');
+      return day && day < today
+        ? navigation.navigate('Reports', { from: day, to: day })
+        : navigation.navigate('Summary');
     case 'leaveRequested':
       return navigation.navigate('LeaveRequests');
     case 'leaveDecided':

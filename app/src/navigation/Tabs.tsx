@@ -69,6 +69,13 @@ export function Tabs(): ReactNode {
         name="Tasks"
         component={isManager ? TeamTasksScreen : MyTasksScreen}
         options={tab('home.tasks', ListChecks)}
+        listeners={({ navigation }) => ({
+          // The tab opens every task, though a link may have narrowed it last time.
+          tabPress: (event) => {
+            event.preventDefault();
+            navigation.navigate('Tasks', {});
+          },
+        })}
       />
       {keepsHours && (
         <Tab.Screen name="Time" component={TimeScreen} options={tab('home.time', Clock)} />

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Topic } from '../components/instances/filters';
 import type { SignInParams } from '../links/signInLink';
 import { accountScreens, type AccountRoutes } from '../screens/accounts/routes';
 import { announcementScreens, type AnnouncementRoutes } from '../screens/announcements/routes';
@@ -16,7 +17,9 @@ import { shiftScreens, type ShiftRoutes } from '../screens/shifts/routes';
 import { taskScreens, type TaskRoutes } from '../screens/tasks/routes';
 import { workspaceScreens, type WorkspaceRoutes } from '../screens/workspaces/routes';
 
-export type TabRoutes = Record<'Home' | 'Tasks' | 'Time' | 'Team' | 'Leave' | 'More', undefined>;
+export type TabRoutes = Record<'Home' | 'Time' | 'Team' | 'Leave' | 'More', undefined> & {
+  Tasks: Topic | undefined;
+};
 
 type EntranceRoutes = Record<'Welcome' | 'Workspaces', undefined> & {
   StaffSignIn: SignInParams | undefined;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, listOf, requiredText } from './common';
+import { daySchema, idSchema, listOf, requiredText } from './common';
 import { instanceSchema } from './instances';
 
 export const messageKindSchema = z.enum([
@@ -37,6 +37,8 @@ export const alertSubjectSchema = z.object({
   /** Whom it is for. An alert that was scheduled by the first release doesn't say. */
   memberId: idSchema.optional(),
   instanceIds: z.array(idSchema),
+  /** The working day on which it rang, where the alert says. */
+  day: daySchema.optional(),
 });
 export type AlertSubject = z.infer<typeof alertSubjectSchema>;
 

@@ -22,7 +22,12 @@ export type SnoozeInput = z.infer<typeof snoozeInputSchema>;
 export const snoozedSchema = z.object({ instanceIds: z.array(z.string()), dueAt: z.string() });
 export type Snoozed = z.infer<typeof snoozedSchema>;
 
-export const remindNowSchema = z.object({ memberId: idSchema });
+export const remindNowSchema = z.object({
+  memberId: idSchema,
+  /** Without it, all of that person's open tasks. */
+  instanceIds: z.array(idSchema).min(1).max(LIMITS.tasks).optional(),
+});
+export type RemindNow = z.infer<typeof remindNowSchema>;
 
 /** A phone's word on what it has scheduled. `coversUntil` is null when it may not ring at all. */
 export const phonePlanReportSchema = z.object({

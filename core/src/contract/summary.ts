@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instanceSchema } from './instances';
+import { completionSchema } from './tasks';
 
 const problemSchema = instanceSchema
   .pick({ id: true, title: true, note: true, value: true, reading: true })
@@ -22,6 +23,7 @@ const lateTaskSchema = namedTaskSchema.extend({
   /** One of its open instances. */
   id: z.string(),
   dueDate: z.string(),
+  completion: completionSchema,
   /** The first few of those who have it open. */
   names: z.array(z.string()),
   peopleCount: z.number(),
@@ -43,6 +45,8 @@ const personProgressSchema = z.object({
   memberId: z.string(),
   displayName: z.string(),
   openCount: z.number(),
+  /** All of them follow the shift, and their person is not at work now, so none can be rung. */
+  isOffShift: z.boolean(),
 });
 export type PersonProgress = z.infer<typeof personProgressSchema>;
 
@@ -74,6 +78,7 @@ export const overviewSchema = summarySchema.pick({ dueCount: true, lists: true }
   unownedCount: z.number(),
   listCount: z.number(),
   missedYesterday: z.number(),
+  shiftsToReview: z.number(),
 });
 export type DayOverview = z.infer<typeof overviewSchema>;
 
@@ -88,6 +93,8 @@ export const clientDaySchema = z.object({
   /** The last day of their earliest period, from which the silence of someone who never answered counts. */
   firstAskedOn: z.string().nullable(),
   lastNote: z.string().nullable(),
+  lastNoteTitle: z.string().nullable(),
+  lastNoteAt: z.string().nullable(),
 });
 export type ClientDay = z.infer<typeof clientDaySchema>;
 

@@ -67,6 +67,12 @@ export function hasClockedOut(
   return hasLeft && !isClockedInAt(attendance, at);
 }
 
+export function isAtWork(calendar: Calendar, attendance: Attendance, now: Instant): boolean {
+  return (
+    isOnShiftAt(calendar, attendance, now, now) && !hasClockedOut(calendar, attendance, now, now)
+  );
+}
+
 export type DutyFacts = Pick<Instance, 'followsShift' | 'reminderTime' | 'dueDate'>;
 
 /** Whether an instance is its person's own: on its due day, or once that has passed, on `today`. */

@@ -25,7 +25,7 @@ export interface Tally
   extends
     StandingFacts,
     Omit<LateTask, 'peopleCount'>,
-    Pick<Instance, 'periodKey' | 'completion' | 'state' | 'followsShift'> {
+    Pick<Instance, 'periodKey' | 'state' | 'followsShift'> {
   /** Whether their people are there to do it: on duty, or else not away. */
   isHeld: boolean;
   count: number;

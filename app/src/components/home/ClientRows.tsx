@@ -5,12 +5,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import { useT } from '../../hooks/useStore';
+import { useWhen } from '../../hooks/useWhen';
 import { useClientDaysInfiniteQuery } from '../../store/api/summary';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { Column } from '../common/Layout';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { Waiting } from '../common/Waiting';
@@ -26,8 +28,11 @@ function ClientRow({
   lastAnsweredOn,
   firstAskedOn,
   lastNote,
+  lastNoteTitle,
+  lastNoteAt,
 }: ClientDay): ReactNode {
   const t = useT();
+  const when = useWhen();
   const navigation = useNavigation();
   const { today } = useWorkspace();
   const silentDays = daysBetween(lastAnsweredOn ?? firstAskedOn ?? today, today);
@@ -49,7 +54,12 @@ function ClientRow({
       >
         <Icon of={ChevronRight} />
       </Caption>
-      {lastNote ? <Text numberOfLines={2}>“{lastNote}”</Text> : null}
+      {lastNoteAt ? (
+        <Column gap={0}>
+          <Text numberOfLines={2}>“{lastNote}”</Text>
+          <Text variant="quiet" numberOfLines={1}>{`${when(lastNoteAt)} · ${lastNoteTitle}`}</Text>
+        </Column>
+      ) : null}
     </Card>
   );
 }

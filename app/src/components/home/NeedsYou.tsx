@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumOf } from '@tikir/core/collections';
 import type { DayOverview } from '@tikir/core/contract/summary';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
@@ -12,16 +13,16 @@ import { LinkCard } from '../common/LinkCard';
 import { Text } from '../common/Text';
 import { ProblemCard, UnownedCard } from '../summary/AttentionCards';
 
-/** What waits for the manager: problems, tasks that nobody has, and leave requests. */
+/** What waits for the manager: problems, tasks that nobody has, leave requests and doubtful shifts. */
 export function NeedsYou({ overview }: { overview: DayOverview }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const leaveCount =
     usePendingLeaveQuery(undefined, { skip: useWorkspace().workspace.forClients }).currentData
       ?.count ?? 0;
-  const { problems, problemCount, unowned, unownedCount } = overview;
+  const { problems, problemCount, unowned, unownedCount, shiftsToReview } = overview;
   const unnamed = unownedCount - sumOf(unowned, ({ count }) => count);
-  if (problemCount + unownedCount + leaveCount === 0) return null;
+  if (problemCount + unownedCount + leaveCount + shiftsToReview === 0) return null;
 
   return (
     <Column gap={8}>
@@ -53,6 +54,15 @@ export function NeedsYou({ overview }: { overview: DayOverview }): ReactNode {
           title={t('leave.waiting', { count: leaveCount })}
           lines={2}
           onPress={() => navigation.navigate('LeaveRequests')}
+        />
+      )}
+      {shiftsToReview > 0 && (
+        <LinkCard
+          icon={ClockAlert}
+          tone="danger"
+          title={t('shifts.toReview', { count: shiftsToReview })}
+          lines={2}
+          onPress={() => navigation.navigate('ShiftsToReview')}
         />
       )}
     </Column>

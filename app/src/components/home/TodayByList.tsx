@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { DayOverview, ListProgress } from '@tikir/core/contract/summary';
 import type { Translate } from '@tikir/core/text/translate';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../hooks/useStore';
+import { TOUCH_SIZE } from '../../theme/themes';
 import { Card } from '../common/Card';
-import { Column, Row } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
 function describeProgress(t: Translate, { done, total, late, nextTime }: ListProgress): string {
   if (late > 0) return t('home.lateCount', { count: late });
@@ -16,7 +19,7 @@ function describeProgress(t: Translate, { done, total, late, nextTime }: ListPro
     : t('home.doneOf', { done, total });
 }
 
-/** Each list's progress. It leads to the tasks themselves. */
+/** Each list's progress, which leads to its tasks. */
 export function TodayByList({
   overview: { lists, listCount },
 }: {
@@ -31,12 +34,17 @@ export function TodayByList({
       title={t('common.today')}
       link={{ label: t('home.summary'), onPress: () => navigation.navigate('Summary') }}
     >
-      <Card onPress={() => navigation.navigate('Tabs', { screen: 'Tasks' })}>
+      <Card style={styles.card}>
         {lists.map((progress) => {
           const { list, done, total, late } = progress;
           const name = list ?? t(listCount > 1 ? 'instances.noList' : 'home.tasks');
+          const params = listCount > 1 ? { list: list ?? '' } : {};
           return (
-            <Column key={name} gap={0}>
+            <Touchable
+              key={name}
+              style={styles.list}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Tasks', params })}
+            >
               <Row spread>
                 <Text variant="label">{name}</Text>
                 <Text variant="quiet" tone={late > 0 ? 'danger' : undefined}>
@@ -49,7 +57,7 @@ export function TodayByList({
                 total={total}
                 tone={done === total ? 'success' : 'primary'}
               />
-            </Column>
+            </Touchable>
           );
         })}
         {listCount > lists.length && (
@@ -59,3 +67,8 @@ export function TodayByList({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 8 },
+  list: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+});

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
 import { Chip } from '../common/Chip';
 import { ChipLine } from '../common/Chips';
@@ -10,13 +10,13 @@ import type { Filters } from './filters';
 
 const STATES = ['open', 'done', 'unable'] as const;
 
-export function TaskFilters({
-  filters,
-  onChange,
-}: {
+interface Props extends PropsWithChildren {
   filters: Filters;
   onChange: (filters: Filters) => void;
-}): ReactNode {
+}
+
+/** Its children are chips that stand before its own. */
+export function TaskFilters({ filters, onChange, children }: Props): ReactNode {
   const t = useT();
   const change = (changes: Partial<Filters>): void => onChange({ ...filters, ...changes });
   const [isSearching, setIsSearching] = useState(false);
@@ -28,6 +28,7 @@ export function TaskFilters({
   return (
     <Column gap={6}>
       <ChipLine>
+        {children}
         <Chip
           role="checkbox"
           icon={Search}

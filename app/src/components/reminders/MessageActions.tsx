@@ -1,3 +1,4 @@
+import { groupBy } from '@tikir/core/collections';
 import type { InboxMessage } from '@tikir/core/contract/messages';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
@@ -40,11 +41,16 @@ export function MessageActions({
   const holders = owed
     .flatMap(({ people = [] }) => people)
     .filter(({ instance }) => instance.onDuty && instance.memberId !== open.member.id);
-  const names = new Map(holders.map(({ name, instance }) => [instance.memberId, name]));
+  const byPerson = groupBy(holders, ({ instance }) => instance.memberId);
   return (
     <Row wrap gap={8}>
-      {[...names].slice(0, MOST_BUTTONS).map(([memberId, name]) => (
-        <RemindNowButton key={memberId} memberId={memberId} name={name} />
+      {[...byPerson].slice(0, MOST_BUTTONS).map(([memberId, theirs]) => (
+        <RemindNowButton
+          key={memberId}
+          memberId={memberId}
+          instanceIds={theirs.map(({ instance }) => instance.id)}
+          name={theirs[0].name}
+        />
       ))}
     </Row>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import type { InboxMessage, MessageKind } from '@tikir/core/contract/messages';
 import { isAnswered } from '@tikir/core/instances/outcome';
+import { isBehind } from '@tikir/core/instances/standing';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
@@ -34,6 +35,12 @@ const TONES: Record<MessageKind, Tone> = {
 };
 const FIRST_ROWS = 5;
 
+/** What is behind, then what is open, then the rest. */
+function urgencyOf({ instance, standing }: TaskLine): number {
+  if (isAnswered(instance)) return 0;
+  return isBehind(standing) ? 2 : 1;
+}
+
 interface Props {
   message: InboxMessage;
   isNew: boolean;
@@ -48,14 +55,15 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
   const navigation = useNavigation();
   const { workspace, today } = useWorkspace();
   const [rowCount, setRowCount] = useState(FIRST_ROWS);
+  // Judged once, so that a row stays in its place when it is ticked.
+  const [urgencies] = useState(() => new Map(lines.map((line) => [line.key, urgencyOf(line)])));
+  const rows = [...lines].sort((a, b) => (urgencies.get(b.key) ?? 0) - (urgencies.get(a.key) ?? 0));
   const mark = isNew && <Badge tone="primary" label={t('reminders.unread')} />;
 
   const open = (): void => {
     const day = workingDayAt(workspace, message.createdAt);
     if (message.announcementId) navigation.navigate('Announcement', { id: message.announcementId });
-    else if (message.kind === 'summary' && day < today)
-      navigation.navigate('Reports', { from: day, to: day });
-    else openMessage(navigation, message);
+    else openMessage(navigation, { ...message, day }, today);
   };
 
   if (lines.length === 0 || message.kind === 'problem' || message.kind === 'reply') {
@@ -82,7 +90,7 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
       <Caption title={title} help={when(message.createdAt)}>
         {mark}
       </Caption>
-      {lines.slice(0, rowCount).map((line) => (
+      {rows.slice(0, rowCount).map((line) => (
         <TaskRow key={line.key} line={line} onOpen={onOpenTask} />
       ))}
       {lines.length > rowCount && (

@@ -1,18 +1,16 @@
+import type { RemindNow } from '@tikir/core/contract/reminders';
 import type { ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
 import { showFailure, showNotice } from '../../services/notices';
 import { useReachQuery, useRemindNowMutation } from '../../store/api/reminders';
 import { Button } from '../common/Button';
 
-export function RemindNowButton({
-  memberId,
-  name,
-  label,
-}: {
-  memberId: string;
+interface Props extends RemindNow {
   name: string;
   label?: string;
-}): ReactNode {
+}
+
+export function RemindNowButton({ memberId, instanceIds, name, label }: Props): ReactNode {
   const t = useT();
   const [remindNow, { isLoading }] = useRemindNowMutation();
   const reach = useReachQuery(undefined, {
@@ -22,7 +20,7 @@ export function RemindNowButton({
   const outcome =
     reach?.push || reach?.telegram ? 'reminders.remindedNow' : 'reminders.remindedInApp';
   const remind = (): void => {
-    remindNow({ memberId })
+    remindNow({ memberId, instanceIds })
       .unwrap()
       .then(() => showNotice({ text: t(outcome, { name }) }), showFailure);
   };

@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { Column, Row } from '../../components/common/Layout';
@@ -11,7 +12,7 @@ import { NoMatches } from '../../components/common/NoMatches';
 import { Waiting } from '../../components/common/Waiting';
 import { byList } from '../../components/instances/arrange';
 import { DayProgress } from '../../components/instances/DayProgress';
-import { NO_FILTERS, passes } from '../../components/instances/filters';
+import { isAbout, NO_FILTERS, passes, type Topic } from '../../components/instances/filters';
 import { TaskFilters } from '../../components/instances/TaskFilters';
 import { TaskList } from '../../components/instances/TaskList';
 import { FirstTask } from '../../components/tasks/FirstTask';
@@ -27,12 +28,23 @@ export function TeamTasksScreen(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const query = useTeamLines();
-  const hasNoTasks = useTasksQuery().currentData?.items.length === 0;
+  const tasks = useTasksQuery().currentData?.items;
+  const hasNoTasks = tasks?.length === 0;
   const [filters, setFilters] = useState(NO_FILTERS);
   const overview = useOverviewQuery().currentData;
   const lines = query.currentData ?? [];
 
-  const shown = lines.filter((line) => passes(line, filters));
+  const topic: Topic = useRoute().params ?? {};
+  const listName = topic.list === '' ? t('instances.noList') : topic.list;
+  const topicName = topic.taskDefId
+    ? (tasks?.find(({ id }) => id === topic.taskDefId)?.title ?? t('instances.task'))
+    : listName;
+  const dropTopic = (): void => navigation.navigate('Tabs', { screen: 'Tasks', params: {} });
+  const showAll = (): void => {
+    setFilters(NO_FILTERS);
+    dropTopic();
+  };
+  const shown = lines.filter((line) => isAbout(line, topic) && passes(line, filters));
 
   // A filter that leaves little to scroll would otherwise never reach the later pages.
   const readOn = shown.length < SCREENFUL ? query.readMore : undefined;
@@ -57,7 +69,11 @@ export function TeamTasksScreen(): ReactNode {
           onPress={() => navigation.navigate('Library')}
         />
       </Row>
-      {lines.length > 0 && <TaskFilters filters={filters} onChange={setFilters} />}
+      {lines.length > 0 && (
+        <TaskFilters filters={filters} onChange={setFilters}>
+          {topicName ? <Chip role="checkbox" label={topicName} chosen onPress={dropTopic} /> : null}
+        </TaskFilters>
+      )}
     </>
   );
 
@@ -74,11 +90,7 @@ export function TeamTasksScreen(): ReactNode {
       );
     return (
       <NoMatches>
-        <Button
-          label={t('instances.clearFilters')}
-          look="soft"
-          onPress={() => setFilters(NO_FILTERS)}
-        />
+        <Button label={t('instances.clearFilters')} look="soft" onPress={showAll} />
       </NoMatches>
     );
   };

@@ -29,31 +29,38 @@ function LateCard({ task }: { task: LateTask }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const help = describeLate(t, task, useWorkspace().today);
+  const open = (): void =>
+    task.completion === 'everyone' && task.peopleCount > 1
+      ? navigation.navigate(
+          'Tabs',
+          { screen: 'Tasks', params: { taskDefId: task.taskDefId } },
+          { pop: true },
+        )
+      : navigation.navigate('Task', { id: task.id });
   return (
-    <LinkCard
-      icon={Clock}
-      tone="danger"
-      title={task.title}
-      help={help}
-      lines={3}
-      onPress={() => navigation.navigate('Task', { id: task.id })}
-    />
+    <LinkCard icon={Clock} tone="danger" title={task.title} help={help} lines={3} onPress={open} />
   );
 }
 
-function PersonCard({ memberId, displayName, openCount: count }: PersonProgress): ReactNode {
+function PersonCard({
+  memberId,
+  displayName,
+  openCount: count,
+  isOffShift,
+}: PersonProgress): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const isSelf = useWorkspace().member.id === memberId;
+  const facts = [t('reminders.openCount', { count }), isOffShift && t('reminders.offShift')];
   return (
     <Card style={styles.card}>
       <Touchable
         onPress={() => navigation.navigate('Member', { id: memberId })}
         style={styles.person}
       >
-        <Caption title={displayName} help={t('reminders.openCount', { count })} />
+        <Caption title={displayName} help={facts.filter(Boolean).join(' · ')} />
       </Touchable>
-      {!isSelf && (
+      {!isSelf && !isOffShift && (
         <RemindNowButton memberId={memberId} name={displayName} label={t('reminders.remindNow')} />
       )}
     </Card>

@@ -88,3 +88,38 @@ test('an announcement that is opened from the inbox counts as read', async () =>
     expect(await owner.get(`/announcements/${id}`)).toMatchObject({ readCount: 1 }),
   );
 });
+
+test('the summary offers no “Remind now” for someone whose shift has not begun', async () => {
+  const { owner, deniz } = await cafeWithTask({ ...AT_FIVE, audience: 'onShift' });
+  await owner.put(`/schedule/${deniz.id}/2027-03-08`, { start: '15:00', end: '23:00' });
+  await openApp({ as: owner });
+
+  await tap('Summary');
+
+  await screen.findByText(/Not on shift now/);
+  expect(screen.queryByLabelText('Remind now: Deniz')).toBeNull();
+});
+
+test('a task that several people are each late with leads to all their rows', async () => {
+  const { owner, clock } = await cafeWithTask({ ...AT_FIVE, completion: 'everyone' });
+  await clock.moveTo('2027-03-08 17:30');
+  await openApp({ as: owner });
+  await tap('Summary');
+
+  await tap('Close the till');
+
+  expect(await screen.findAllByRole('checkbox', { name: /Late since 17:00/ })).toHaveLength(2);
+});
+
+test('a reminder in the inbox leads with what is still open', async () => {
+  const { owner, deniz, clock } = await cafeWithTask(AT_FIVE);
+  await owner.addTask([deniz], { title: 'Lock up', ...AT_FIVE });
+  await clock.moveTo('2027-03-08 17:00');
+  await deniz.tick('Close the till');
+  await openApp({ as: deniz });
+
+  await tap(/^Inbox/);
+
+  await screen.findByText('Remind me in 30 minutes');
+  expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/^Lock up/);
+});

@@ -1,5 +1,6 @@
 import { CLOCK_TOLERANCE_MIN } from '@tikir/core/calendar/actionTime';
 import { addMinutes, MINUTE_MS } from '@tikir/core/calendar/instants';
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import type { MessageText } from '@tikir/core/contract/messages';
 import type { Alert } from '@tikir/core/reminders/phonePlan';
 import { phoneReminderText } from '@tikir/core/reminders/wording';
@@ -41,6 +42,7 @@ export function toLocalAlert(t: Translate, alert: Alert, clockErrorMin: number):
       workspaceId: agenda.workspace.id,
       memberId: agenda.member.id,
       instanceIds: instances.map(({ id }) => id),
+      day: workingDayAt(agenda.workspace, at),
     },
   };
 }

@@ -1,7 +1,12 @@
 import type { List } from '@tikir/core/contract/common';
 import type { Member } from '@tikir/core/contract/members';
 import type { PushSetting } from '@tikir/core/contract/messages';
-import type { DeliveryLogEntry, DeliveryLogQuery, Reach } from '@tikir/core/contract/reminders';
+import type {
+  DeliveryLogEntry,
+  DeliveryLogQuery,
+  Reach,
+  RemindNow,
+} from '@tikir/core/contract/reminders';
 import { api, reading, writing } from './api';
 
 export const {
@@ -16,7 +21,7 @@ export const {
     deliveryLog: build.query<List<DeliveryLogEntry>, DeliveryLogQuery>(
       reading((params) => ({ url: '/reminders/log', params, allPages: true })),
     ),
-    remindNow: build.mutation<object, { memberId: string }>(
+    remindNow: build.mutation<object, RemindNow>(
       writing((body) => ({ method: 'POST', url: '/reminders/now', body })),
     ),
     sendTestReminder: build.mutation<object, void>(

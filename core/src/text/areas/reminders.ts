@@ -28,6 +28,7 @@ export const reminders = {
   snoozed: { en: "We'll remind you in 30 minutes.", tr: '30 dakika sonra yeniden hatırlatacağız.' },
   summary: { en: "Today's summary", tr: 'Günün özeti' },
   nothingDue: { en: 'Nothing is due today.', tr: 'Bugün yapılacak görev yok.' },
+  offShift: { en: 'Not on shift now', tr: 'Şu anda vardiyada değil' },
   openCount: { en: '%{count} open', tr: '%{count} açık' },
   remindNow: { en: 'Remind now', tr: 'Şimdi hatırlat' },
   remindedNow: { en: '%{name} was reminded.', tr: '%{name} için hatırlatma gönderildi.' },

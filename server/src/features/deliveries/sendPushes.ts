@@ -9,12 +9,12 @@ const MOST_ATTEMPTS = 2;
 const RETRY_SECONDS = 20;
 
 async function attemptPush({ push, log }: Services, message: Outgoing): Promise<DeliveryAttempt> {
-  const { messageId, memberId, workspaceId, kind, title, body } = message;
+  const { messageId, memberId, workspaceId, kind, title, body, day } = message;
   if (!push) return { messageId, state: 'skipped', reason: 'not_configured' };
   const instanceIds = asksForTasks(message)
     ? message.stillOpen.map(({ id }) => id)
     : message.instanceIds;
-  const data = { kind, messageId, workspaceId, memberId, instanceIds };
+  const data = { kind, messageId, workspaceId, memberId, instanceIds, day };
   try {
     await pTimeout(push.send(memberId, title, body, data), PUSH_TIMEOUT);
     // The gateway is asked either way, but with no phone registered the log must not say "sent".

@@ -4,8 +4,9 @@ import { groupBy, unique } from '@tikir/core/collections';
 import type { Attendance } from '@tikir/core/contract/agenda';
 import type { Instance } from '@tikir/core/contract/instances';
 import type { Member } from '@tikir/core/contract/members';
+import type { RemindNow } from '@tikir/core/contract/reminders';
 import type { Task } from '@tikir/core/contract/tasks';
-import { hasClockedOut, isOnShiftAt } from '@tikir/core/instances/duty';
+import { isAtWork } from '@tikir/core/instances/duty';
 import { isAnswered } from '@tikir/core/instances/outcome';
 import {
   isCalledFor,
@@ -161,25 +162,23 @@ export async function takeSnoozedRings(trx: Transaction, current: WorkspaceNow):
   }));
 }
 
-/** All of one person's open tasks that are due or overdue, to ring at once. */
+/** One person's open tasks that are due or overdue, to ring at once: those named, or else all. */
 export async function findOpenRings(
   db: Database,
   current: WorkspaceNow,
-  memberId: string,
+  { memberId, instanceIds }: RemindNow,
 ): Promise<Ring[]> {
   const { workspace, now, today } = current;
+  const isNamed = instanceIds ? sql`instances.id = any(${instanceIds})` : sql`true`;
   const { candidates, attendanceOf } = await findCandidates(
     db,
     current,
-    sql`member_id = ${memberId} and active and on_duty and ${IS_UNANSWERED} and ${isDue(today)}`,
+    sql`member_id = ${memberId} and ${isNamed} and active and on_duty and ${IS_UNANSWERED} and ${isDue(today)}`,
   );
   return candidates.map((candidate) => {
     const attendance = attendanceOf(memberId);
-    const isAtWork =
-      isOnShiftAt(workspace, attendance, now, now) &&
-      !hasClockedOut(workspace, attendance, now, now);
     const silence =
-      candidate.followsShift && !isAtWork
+      candidate.followsShift && !isAtWork(workspace, attendance, now)
         ? 'off_shift'
         : snoozeSilence(candidate, attendance, today);
     return { ...candidate, dueAt: now, verdict: silence ?? 'rings' };

@@ -72,3 +72,13 @@ test('“Remind now” says so when nothing is open', async () => {
     message: 'Deniz has no open tasks.',
   });
 });
+
+test('“Remind now” for a follow-up’s task leaves out the person’s other tasks', async () => {
+  const { owner, deniz } = await cafeWithTask();
+  await owner.addTask([deniz], { title: 'Mop' });
+  const instanceIds = [(await deniz.instance('Mop')).id];
+
+  await owner.post('/reminders/now', { memberId: deniz.id, instanceIds });
+
+  expect(await reminders(deniz)).toMatchObject([{ instanceIds }]);
+});

@@ -1,5 +1,6 @@
 import { addMinutes } from '@tikir/core/calendar/instants';
 import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
+import type { RemindNow } from '@tikir/core/contract/reminders';
 import type { Caller } from '../../context/caller';
 import type { Services } from '../../context/services';
 import { findMember } from '../../db/queries/members';
@@ -14,8 +15,9 @@ function whyNothingRings(verdicts: Set<Ring['verdict']>): RefusalCode {
   return verdicts.has('off_shift') ? 'person_off_shift' : 'nothing_open';
 }
 
-export function remindNow(services: Services, caller: Caller, memberId: string): Promise<void> {
+export function remindNow(services: Services, caller: Caller, asked: RemindNow): Promise<void> {
   const { workspace, now } = caller;
+  const { memberId } = asked;
   return services.db.transaction().execute(async (trx) => {
     // Locked so that two managers who press together send one reminder.
     await lockWorkspaceRow(trx, workspace.id);
@@ -25,7 +27,7 @@ export function remindNow(services: Services, caller: Caller, memberId: string):
       throw new Refusal('reminded_recently', { values });
     }
 
-    const rings = await findOpenRings(trx, caller, memberId);
+    const rings = await findOpenRings(trx, caller, asked);
     const verdicts = new Set(rings.map(({ verdict }) => verdict));
     if (!verdicts.has('rings')) throw new Refusal(whyNothingRings(verdicts), { values });
 

@@ -35,7 +35,7 @@ export function reminderRoutes(api: Api, services: Services): void {
     config: { access: 'manager' },
     schema: { body: remindNowSchema, response: { 200: emptyReplySchema } },
     handler: async ({ caller, body }) => {
-      await remindNow(services, caller, body.memberId);
+      await remindNow(services, caller, body);
       return {};
     },
   });

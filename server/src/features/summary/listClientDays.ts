@@ -32,32 +32,31 @@ export async function listClientDays(
       and coalesce(greatest(due_date, answered_on) >= ${today} or answered_on is null, false)`;
   const lastNote = selectNotes(db, workspace.id)
     .clearSelect()
-    .select(sql`left(steps.note, ${NOTE_LENGTH})`.as('note'))
+    .select([
+      sql`left(steps.note, ${NOTE_LENGTH})`.as('lastNote'),
+      'title as lastNoteTitle',
+      'at as lastNoteAt',
+    ])
     .where(
       sql<boolean>`for_member_id = client.id and steps.member_id = client.id and steps.note is not null`,
     )
     .orderBy('at', 'desc')
     .limit(1);
-  const { rows } = await sql<
-    Pick<ClientDay, 'id' | 'total' | 'done' | 'lastNote' | 'firstAskedOn'>
-  >`
-    select client.id, total, done, ${lastNote} as last_note,
+  const { rows } = await sql<Omit<ClientDay, 'displayName' | 'lastAnsweredOn'>>`
+    select client.id, total, done, last_note, last_note_title, last_note_at,
       (select min(period_end) from instances where member_id = client.id) as first_asked_on
-    from unnest(${items.map(({ id }) => id)}::uuid[]) as client (id),
+    from unnest(${items.map(({ id }) => id)}::uuid[]) as client (id)
+      left join lateral ${lastNote} as newest on true,
       lateral (select count(*) as total, count(*) filter (where state = 'done') as done ${todays}) as day`.execute(
     db,
   );
 
   const days = byId(rows);
   return {
-    items: items.map((client) => ({
-      ...client,
-      total: 0,
-      done: 0,
-      lastNote: null,
-      firstAskedOn: null,
-      ...days.get(client.id),
-    })),
+    items: items.flatMap((client) => {
+      const day = days.get(client.id);
+      return day ? { ...client, ...day } : [];
+    }),
     next,
   };
 }

@@ -8,6 +8,7 @@ import type { Database } from '../../db/database';
 import { selectHours } from '../attendance/selectHours';
 import { selectProblems } from '../notes/queries';
 import { countMissedOn } from '../reports/queries';
+import { needsReviewAt } from '../shifts/queries';
 import { liveTasks } from '../tasks/queries';
 import { firstProblems } from './queries';
 import { readDayOfWork } from './readSummary';
@@ -17,7 +18,7 @@ const MOST_UNOWNED = 3;
 const MOST_LISTS = 10;
 
 export async function readOverview(db: Database, caller: Caller): Promise<DayOverview> {
-  const { workspace, member, today } = caller;
+  const { workspace, member, now, today } = caller;
   const unopened = sql<string>`(
     select unnest(instance_ids) from messages
     where member_id = ${member.id} and kind = 'problem' and opened_at is null)`;
@@ -42,6 +43,8 @@ export async function readOverview(db: Database, caller: Caller): Promise<DayOve
           .exists(selectHours(db).where('workspaceId', '=', workspace.id).where('date', '=', today))
           .$castTo<boolean>()
           .as('hasRota'),
+        sql<number>`(select count(*) from shifts
+          where workspace_id = ${workspace.id} and ${needsReviewAt(now)})`.as('shiftsToReview'),
       ])
       .executeTakeFirstOrThrow(),
   ]);
