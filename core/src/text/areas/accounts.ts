@@ -121,11 +121,11 @@ export const accounts = {
   lateGrace: { en: 'Minutes allowed before a start is late', tr: 'Geç kalma payı (dakika)' },
   closesAt: {
     en: 'When do you close? (optional)',
-    tr: 'Saat kaçta kapanıyorsunuz? (isteğe bağlı)',
+    tr: 'Saat kaçta kapatıyorsunuz? (isteğe bağlı)',
   },
   closesAtHelp: {
     en: 'It matters most if you close after midnight.',
-    tr: 'En çok gece yarısından sonra kapanıyorsanız önemlidir.',
+    tr: 'Özellikle gece yarısından sonra kapatıyorsanız önemli.',
   },
   closingMeans: {
     en: 'Tasks start afresh at %{dayStartsAt}, and your summary comes at %{summaryTime}.',

@@ -44,12 +44,12 @@ export const branches = {
   },
   handOverFirst: {
     en: {
-      one: 'You are the only manager of this workspace. First make someone else its manager, under Team, or delete it.',
+      one: 'You are the only manager of the workspace below. First open it and make someone else its manager, under Team, or delete it.',
       other:
         'You are the only manager of these workspaces. For each, first make someone else its manager, under Team, or delete it.',
     },
     tr: {
-      one: 'Bu işyerinin tek yöneticisi sizsiniz. Önce Ekip bölümünden başka birini yönetici yapın ya da işyerini silin.',
+      one: 'Aşağıdaki işyerinin tek yöneticisi sizsiniz. Önce onu açıp Ekip bölümünden başka birini yönetici yapın ya da işyerini silin.',
       other:
         'Bu işyerlerinin tek yöneticisi sizsiniz. Önce her biri için Ekip bölümünden başka birini yönetici yapın ya da işyerini silin.',
     },

@@ -19,9 +19,9 @@ export const deliveryLog = {
   push: { en: 'Push', tr: 'Anlık bildirim' },
   telegram: { en: 'Telegram', tr: 'Telegram' },
   notReminded: { en: 'Not reminded', tr: 'Hatırlatılmadı' },
-  sent: { en: 'sent at %{time}', tr: 'gönderildi, %{time}' },
-  sentLate: { en: 'sent late, at %{time}', tr: 'geç gönderildi, %{time}' },
-  opened: { en: 'opened at %{time}', tr: 'açıldı, %{time}' },
+  sent: { en: 'sent at %{time}', tr: 'gönderildi (%{time})' },
+  sentLate: { en: 'sent late, at %{time}', tr: 'geç gönderildi (%{time})' },
+  opened: { en: 'opened at %{time}', tr: 'açıldı (%{time})' },
   notOpened: { en: 'not opened yet', tr: 'henüz açılmadı' },
   setOnPhone: { en: 'set on their phone', tr: 'telefonuna kuruldu' },
   notSetOnPhone: {

@@ -30,7 +30,7 @@ export const instances = {
   recentNotes: { en: 'Your recent notes', tr: 'Son notlarınız' },
 
   noList: { en: 'Other tasks', tr: 'Diğer görevler' },
-  progress: { en: '%{done} of %{total} done', tr: '%{done}/%{total} yapıldı' },
+  progress: { en: '%{done} of %{total} done', tr: 'Yapılan: %{done} / %{total}' },
   allDone: { en: "That's everything for today", tr: 'Bugünlük hepsi bu' },
   none: { en: 'No tasks today', tr: 'Bugün görev yok' },
   noneHelp: {

@@ -17,12 +17,12 @@ export const lists = {
     en: {
       one: 'What you change here changes its 1 task.',
       other:
-        'What you change here changes all %{count} of its tasks. The rest stays as each has it.',
+        'What you change here changes all %{count} of its tasks. Anything else stays as it is.',
     },
     tr: 'Burada değiştirdikleriniz listedeki %{count} görevin hepsine uygulanır. Gerisi olduğu gibi kalır.',
   },
   oneOffDate: { en: 'Date of its one-off tasks', tr: 'Tek seferlik görevlerin tarihi' },
-  copyTo: { en: 'Copy to %{name}', tr: 'Kopyala: %{name}' },
+  copyTo: { en: 'Copy to %{name}', tr: 'Şuraya kopyala: %{name}' },
   copyToBranch: { en: 'Copy to another branch', tr: 'Başka şubeye kopyala' },
   copied: {
     en: { one: '1 task was copied to %{name}.', other: '%{count} tasks were copied to %{name}.' },

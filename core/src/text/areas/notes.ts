@@ -33,7 +33,7 @@ export const notes = {
   below: { en: '%{value} is below %{limit}.', tr: '%{value}, alt sınırın (%{limit}) altında.' },
   managerIsTold: { en: 'Your manager will be told.', tr: 'Yöneticinize haber verilecek.' },
 
-  outOfRange: { en: 'Out of range', tr: 'Sınır dışı' },
+  outOfRange: { en: 'Out of range', tr: 'Aralık dışında' },
   chart: {
     en: '%{count} readings, lowest %{lowest}, highest %{highest}, last %{last}',
     tr: '%{count} ölçüm, en düşük %{lowest}, en yüksek %{highest}, son %{last}',

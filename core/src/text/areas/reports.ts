@@ -30,7 +30,7 @@ export const reports = {
   timeLines: { en: 'Day by day', tr: 'Gün gün' },
   day: { en: 'Day', tr: 'Gün' },
   timeOfDay: { en: 'Time', tr: 'Saat' },
-  dueAt: { en: 'due %{time}', tr: 'vakti %{time}' },
+  dueAt: { en: 'due %{time}', tr: 'saat %{time}' },
   who: { en: 'Who', tr: 'Kim' },
   reading: { en: 'Reading', tr: 'Ölçüm' },
   note: { en: 'Note', tr: 'Not' },

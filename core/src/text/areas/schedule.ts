@@ -5,8 +5,8 @@ export const schedule = {
   previousWeek: { en: 'Previous week', tr: 'Önceki hafta' },
   nextWeek: { en: 'Next week', tr: 'Sonraki hafta' },
   howTo: {
-    en: 'Tap a day to plan it, or a date to give everyone the day off.',
-    tr: 'Planlamak için bir güne, herkese tatil vermek için tarihe dokunun.',
+    en: 'Tap a box to plan it, or a date at the top to give everyone that day off.',
+    tr: 'Planlamak için bir kutuya, herkese tatil vermek için üstteki tarihe dokunun.',
   },
   empty: { en: 'Not planned', tr: 'Planlanmadı' },
   working: { en: 'Working', tr: 'Çalışıyor' },

@@ -23,6 +23,7 @@ export const shifts = {
   break: { en: 'Break', tr: 'Mola' },
   endBreak: { en: 'End break', tr: 'Molayı bitir' },
   end: { en: 'End', tr: 'Mesaiyi bitir' },
+  endInShort: { en: 'End', tr: 'Bitir' },
   whenFinished: { en: 'When did you finish?', tr: 'Mesainiz kaçta bitti?' },
   forgotten: {
     en: 'You started on %{day} at %{time} and never tapped End.',
@@ -100,7 +101,7 @@ export const shifts = {
   },
   allReviewed: { en: 'Nothing needs review', tr: 'Kontrol bekleyen mesai yok' },
   allReviewedHelp: {
-    en: 'A shift whose End was forgotten would show here.',
+    en: 'If someone forgets to end a shift, it shows here.',
     tr: 'Bitirilmesi unutulan bir mesai olursa burada görünür.',
   },
   noShifts: { en: 'No shifts on these days', tr: 'Bu günlerde mesai yok' },
@@ -132,7 +133,7 @@ export const shifts = {
   reason: { en: 'Reason', tr: 'Neden' },
   reasonHelp: {
     en: 'The person whose shift it is can read this.',
-    tr: 'Mesainin sahibi de okuyabilir.',
+    tr: 'Çalışan da bunu görür.',
   },
   void: { en: 'Void the shift', tr: 'Mesaiyi geçersiz say' },
   voidTitle: { en: 'Void this shift?', tr: 'Mesai geçersiz sayılsın mı?' },

@@ -39,7 +39,7 @@ export const tasks = {
   anyone: { en: 'One person is enough', tr: 'Bir kişinin yapması yeterli' },
   anyoneHelp: {
     en: 'The first tick finishes it for all, and they see who did it.',
-    tr: 'İlk işaretleyen herkes adına bitirir; kimin yaptığı görünür.',
+    tr: 'Biri işaretleyince herkes için biter; kimin yaptığı görünür.',
   },
   everyone: { en: 'Each person does it', tr: 'Herkes ayrı ayrı yapar' },
   everyoneHelp: {
@@ -58,7 +58,7 @@ export const tasks = {
   },
   smallHours: {
     en: "%{time} is early on the task's own day: Monday's rings in the night from Sunday. If you close after midnight, move the start of the day in the settings.",
-    tr: '%{time} görevin kendi gününün başıdır: pazartesinin görevi pazarı pazartesiye bağlayan gece çalar. Gece yarısından sonra kapanıyorsanız ayarlardan günün başlangıcını değiştirin.',
+    tr: '%{time} görevin kendi gününün başıdır: pazartesinin görevi pazarı pazartesiye bağlayan gece çalar. Gece yarısından sonra kapatıyorsanız ayarlardan günün başlangıcını değiştirin.',
   },
   afterMidnight: {
     en: "%{time} is after midnight, at the day's end: Monday's rings early on Tuesday.",

@@ -96,10 +96,10 @@ export const telegram = {
     en: 'Editing a message here changes nothing in Tıkır. Send a new reply, or change the note in the app.',
     tr: 'Mesajı burada düzenlemek Tıkır’da bir şeyi değiştirmez. Yeni bir yanıt gönderin ya da notu uygulamada değiştirin.',
   },
-  invitation: { en: 'Get news on Telegram', tr: 'Haberleri Telegram’dan alın' },
+  invitation: { en: 'Get news on Telegram', tr: 'Bildirimleri Telegram’dan alın' },
   invitationHelp: {
     en: 'Replies and other news then reach you with Tıkır closed.',
-    tr: 'Yanıtlar ve diğer haberler Tıkır kapalıyken de size ulaşır.',
+    tr: 'Yanıtlar ve diğer bildirimler Tıkır kapalıyken de size ulaşır.',
   },
   invitationInBrowser: {
     en: "A browser can't ring. On Telegram, reminders reach you with Tıkır closed.",
