@@ -66,6 +66,7 @@ export const darkTheme: Theme = {
   },
 };
 
+export const EDGE_WIDTH = 4;
 export const GUTTER = 20;
 export const RADIUS = { card: 12, group: 16, sheet: 20 };
 export const TOUCH_SIZE = 48;

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, type Tone } from '../../theme/themes';
+import { EDGE_WIDTH, RADIUS, type Tone } from '../../theme/themes';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Touchable } from './Touchable';
 
@@ -17,7 +17,7 @@ export function Card({ tone, onPress, style, children }: Props): ReactNode {
   const { tones } = useTheme();
   const look = [
     styles.card,
-    tone && { borderLeftWidth: 4, borderLeftColor: tones[tone].edge },
+    tone && { borderLeftWidth: EDGE_WIDTH, borderLeftColor: tones[tone].edge },
     style,
   ];
   if (!onPress) return <View style={look}>{children}</View>;

@@ -21,7 +21,7 @@ export function DayProgress({ title, ...counts }: Props): ReactNode {
 
   return (
     <Column gap={2}>
-      <Row spread>
+      <Row spread wrap gap={4}>
         <Text variant="section">{title}</Text>
         <Row gap={6}>
           {isAllDone && (

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
 import type { TaskLine } from '../../hooks/taskLines';
 import { useT } from '../../hooks/useStore';
-import { TOUCH_SIZE } from '../../theme/themes';
+import { EDGE_WIDTH, TOUCH_SIZE } from '../../theme/themes';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Column } from '../common/Layout';
@@ -42,7 +42,7 @@ function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNod
     tone === 'danger' || tone === 'warning' ? tone : remarks.find((remark) => remark.tone)?.tone;
   const showDetails = (): void => navigation.navigate('Task', { id });
   return (
-    <Card tone={edge} style={styles.card}>
+    <Card tone={edge} style={[styles.card, !edge && styles.inLineWithEdges]}>
       <Touchable
         role="checkbox"
         aria-checked={state === 'done'}
@@ -95,13 +95,14 @@ export const TaskRow = memo(Row, isEqual);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
+  inLineWithEdges: { paddingLeft: EDGE_WIDTH },
   tick: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     minHeight: 64,
-    paddingLeft: 14,
+    paddingLeft: 12,
     paddingVertical: 10,
   },
   note: { fontSize: 14, lineHeight: 20 },

@@ -10,7 +10,6 @@ import { useT } from '../../hooks/useStore';
 import { useWhen } from '../../hooks/useWhen';
 import { TOUCH_SIZE } from '../../theme/themes';
 import { Avatar } from '../common/Avatar';
-import { Badge } from '../common/Badge';
 import { Caption } from '../common/Caption';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
@@ -60,11 +59,6 @@ export function BoardRow({ entry }: { entry: BoardEntry }): ReactNode {
         <Avatar name={displayName} />
         <Column gap={4} fill>
           <Caption title={displayName} help={facts.filter(Boolean).join(' · ')} />
-          {entry.notInYet && (
-            <Row>
-              <Badge tone="warning" label={t('shifts.notInYet')} />
-            </Row>
-          )}
           <Flags of={entry} />
         </Column>
       </Row>

@@ -21,14 +21,20 @@ export function PersonHoursCard({
 }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
-  const { memberId, displayName, workedMin, days } = person;
-  const hours = `${formatDuration(t, workedMin)} · ${t('shifts.dayCount', { count: days.length })}`;
+  const { memberId, displayName, workedMin, days, running } = person;
+  // A running shift adds its hours when it ends, and its day with them.
+  const count = days.filter((day) => day.workedMin > 0).length;
+  const facts = [
+    formatDuration(t, workedMin),
+    t('shifts.dayCount', { count }),
+    running && t('shifts.working'),
+  ];
   return (
     <Card onPress={() => navigation.navigate('Timesheet', { memberId, ...range })}>
       <Caption
         picture={<Avatar name={displayName} />}
         title={markedName(t, person)}
-        help={days.length > 0 ? hours : t('shifts.noShifts')}
+        help={days.length > 0 ? facts.filter(Boolean).join(' · ') : t('shifts.noShifts')}
       >
         <Icon of={ChevronRight} />
       </Caption>

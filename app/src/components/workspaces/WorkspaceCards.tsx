@@ -7,6 +7,7 @@ import { hideNotice } from '../../services/notices';
 import { useBranchStatusQuery } from '../../store/api/summary';
 import { workspaceChosen } from '../../store/state/account';
 import { selectMemberships, selectWorkspaceId } from '../../store/state/selectors';
+import { themedStyles } from '../../theme/useTheme';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
 import { Caption } from '../common/Caption';
@@ -17,6 +18,7 @@ import { Row } from '../common/Layout';
 /** The person's workspaces. One tap opens one. */
 export function WorkspaceCards({ onChosen }: { onChosen?: () => void }): ReactNode {
   const t = useT();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const openId = useAppSelector(selectWorkspaceId);
   const memberships = useAppSelector(selectMemberships);
@@ -34,7 +36,12 @@ export function WorkspaceCards({ onChosen }: { onChosen?: () => void }): ReactNo
     const { id, name } = workspace;
     const { late = 0, missedYesterday = 0 } = statusOf.get(id) ?? {};
     return (
-      <Card key={id} tone={id === openId ? 'primary' : 'neutral'} onPress={() => choose(id)}>
+      <Card
+        key={id}
+        tone={id === openId ? 'primary' : 'neutral'}
+        onPress={() => choose(id)}
+        style={styles.card}
+      >
         <Caption
           picture={<Avatar of="workspace" name={name} />}
           title={name}
@@ -54,3 +61,8 @@ export function WorkspaceCards({ onChosen }: { onChosen?: () => void }): ReactNo
     );
   });
 }
+
+// In the switcher's sheet, a card lies on its own colour.
+const useStyles = themedStyles((theme) => ({
+  card: { borderWidth: 1, borderColor: theme.border },
+}));

@@ -115,5 +115,5 @@ export function SummaryScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 8 },
-  person: { flexGrow: 1, flexBasis: 140, minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  person: { flexGrow: 1, flexBasis: 100, minHeight: TOUCH_SIZE, justifyContent: 'center' },
 });
