@@ -3,7 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { putPhonesAway } from '../device';
 import { notifications } from './notifications';
 
-// Only the libraries' native halves are replaced. All of the app's own code runs.
+// Only icons and the libraries' native halves are replaced. All of the app's own code runs.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
