@@ -212,6 +212,8 @@ test('a workspace’s only manager is told what to do first, and can’t confirm
 
   await tap('Delete my account');
 
-  expect(await screen.findByText(/^You are the only manager of the workspace below/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^You are the only manager of the workspace below/),
+  ).toBeOnTheScreen();
   expect(screen.queryByText('Yes, delete my account')).toBeNull();
 });
