@@ -52,17 +52,20 @@ const IS_THEIRS = sql`case state
   else answerable end`;
 
 /**
- * Whether it counts for them. A task that a colleague did counts as nothing, even for someone who
- * was excused before the tick arrived. A "Couldn't do it" stays as it is.
+ * The rows that count for their person. A task that a colleague did counts as nothing, even for someone
+ * who was excused before the tick arrived. A "Couldn't do it" stays as it is.
  */
-const COUNTS = sql`${IS_THEIRS} and (state <> 'excused' or completion = 'everyone' or not exists (
-    select from instances as copy
-    where copy.completion = 'anyone' and copy.state = 'done'
-      and (copy.task_def_id, copy.period_end, copy.period_key)
-        = (due.task_def_id, due.period_end, due.period_key)))`;
-
 export function countedAmong(due: Instances): Instances {
-  return sql`(select * from ${due} where ${COUNTS}) as counted`;
+  const isSharedAndExcused = sql`(completion = 'anyone' and state = 'excused')`;
+  // Two parts, because with an `or` PostgreSQL plans as if every row needed the look at its copies.
+  return sql`(
+    select * from ${due} where ${IS_THEIRS} and not ${isSharedAndExcused}
+    union all
+    select * from ${due} where ${IS_THEIRS} and ${isSharedAndExcused} and not exists (
+      select from instances as copy
+      where copy.completion = 'anyone' and copy.state = 'done'
+        and (copy.task_def_id, copy.period_end, copy.period_key)
+          = (due.task_def_id, due.period_end, due.period_key))) as counted`;
 }
 
 /** A shared task takes the first of these states that any of its people has. */
