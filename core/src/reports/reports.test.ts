@@ -65,14 +65,6 @@ describe('a share of the tasks', () => {
     ]);
   });
 
-  test('adds up to 100 with the others', () => {
-    const week = { done: 263, unable: 1, missed: 3, excused: 11, open: 0 };
-
-    const shares = Object.keys(week).map((state) => formatShare(t, week, state));
-
-    expect(shares).toEqual(['94%', '1%', '1%', '4%', '0%']);
-  });
-
   test('has its sign first in Turkish', () => {
     expect(formatShare(translator('tr'), { ...counts, missed: 0 }, 'done')).toBe('%100');
   });

@@ -70,19 +70,9 @@ export function chosenName({ people }: TaskReport, asked: TaskReportQuery): stri
   return people.find(({ memberId }) => memberId === asked.memberId)?.displayName;
 }
 
-/** Rounding never hides the one task that was missed. */
-function roundedShare(counts: TaskCounts, state: InstanceState): number {
-  return counts[state] === 0
-    ? 0
-    : Math.max(1, Math.round((100 * counts[state]) / countAll(counts)));
-}
-
-/** "85%", or "%85" in Turkish. The largest share is what the others leave, so they add up to 100. */
+/** "85%", or "%85" in Turkish. Rounding never hides the one task that was missed. */
 export function formatShare(t: Translate, counts: TaskCounts, state: InstanceState): string {
-  const [largest, ...others] = [...REPORTED_STATES].sort((a, b) => counts[b] - counts[a]);
-  const percent =
-    state === largest
-      ? 100 - sumOf(others, (other) => roundedShare(counts, other))
-      : roundedShare(counts, state);
+  const exact = (100 * counts[state]) / countAll(counts);
+  const percent = exact % 100 === 0 ? exact : Math.min(Math.max(Math.round(exact), 1), 99);
   return t('reports.percent', { percent });
 }
