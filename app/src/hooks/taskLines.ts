@@ -11,6 +11,11 @@ import type { ShownInstance } from '../store/queue/overlayInstances';
 /** What a row needs of a task's definition. */
 export type TaskFacts = Pick<Task, 'id' | 'note' | 'noteRequired' | 'list' | 'position'>;
 
+interface Holder {
+  name: string;
+  instance: ShownInstance;
+}
+
 /** One row of a task list. */
 export interface TaskLine {
   key: string;
@@ -20,7 +25,9 @@ export interface TaskLine {
   /** Missing once the task has been deleted. */
   task?: TaskFacts;
   /** For a manager: whose it is. Several people share one row when one of them is enough. */
-  people?: { name: string; instance: ShownInstance }[];
+  people?: Holder[];
+  /** Where the row is one person's copy of a shared task: all for whom a manager could tick it. */
+  sharers?: Holder[];
 }
 
 /** The manager's order of tasks, then people by name. It doesn't depend on what has been ticked. */

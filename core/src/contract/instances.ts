@@ -101,7 +101,7 @@ export const instanceDetailSchema = instanceSchema.extend({
   history: z.array(historyStepSchema),
   /** The same person's last periods of the task, newest first. */
   earlier: z.array(instanceSchema),
-  /** For a manager: the colleagues' copies that share its answer. */
+  /** For a manager: the copies of the colleagues who still share it. */
   sharedWith: z.array(instanceSchema),
 });
 export type InstanceDetail = z.infer<typeof instanceDetailSchema>;

@@ -39,7 +39,7 @@ export class Refusal extends Error {
 }
 
 /** For `.catch`: a refusal becomes the result, and a fault is thrown on. */
-export function asRefusal(error: unknown): Refusal {
+export function keepRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   throw error;
 }

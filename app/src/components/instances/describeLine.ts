@@ -30,10 +30,11 @@ function whileOwed(t: Translate, line: TaskLine, { today }: OpenWorkspace): Part
   ];
 }
 
-function onceDone(t: Translate, { instance, people }: TaskLine, open: OpenWorkspace): Parts {
+function onceDone(t: Translate, line: TaskLine, open: OpenWorkspace): Parts {
+  const { instance, people, sharers = people } = line;
   const { doneAt, doneBy, doneByName: name, doneFor, sentLater, outOfRange } = instance;
   const other =
-    doneFor !== doneBy && people?.find((person) => person.instance.memberId === doneFor)?.name;
+    doneFor !== doneBy && sharers?.find((person) => person.instance.memberId === doneFor)?.name;
   const isObvious = doneBy === open.member.id && !people;
   return [
     t(outOfRange ? 'notes.outOfRange' : 'instances.done'),

@@ -42,7 +42,8 @@ export interface NoteForm {
 type Errors = Partial<Record<'note' | 'reading' | 'who' | 'failure', string>>;
 
 /** Those whose task it is, or anyone who holds it when it is nobody's. */
-function whoMightHaveDoneIt({ people = [] }: TaskLine, memberId: string): Option<Instance>[] {
+function whoMightHaveDoneIt(line: TaskLine, memberId: string): Option<Instance>[] {
+  const people = line.sharers ?? line.people ?? [];
   const theirs = people.filter(({ instance }) => isTheirs(instance));
   const likely =
     theirs.length > 0

@@ -97,7 +97,9 @@ export function TaskScreen({ id }: { id: string }): ReactNode {
 
   // One's own current task shows at once, and with no network.
   const stored = useOwnLines().currentData?.find(({ instance }) => instance.id === id);
-  const [line = stored] = linesOf(detail ? [detail, ...detail.sharedWith] : []);
+  const [opened] = linesOf(detail ? [detail] : []);
+  const [shared] = linesOf(detail ? [detail, ...detail.sharedWith] : []);
+  const line = opened ? { ...opened, sharers: shared?.people } : stored;
   const task = line?.task;
   const actions = line && takesRepliesOn(line.instance, today) && (
     <Actions line={line} onChoose={(kind) => openSheet(line, kind)} />

@@ -61,6 +61,7 @@ async function readSharedWith(
   return selectInstances(db, workspace.id)
     .where((eb) => eb.and({ taskDefId, periodKey, periodEnd, completion }))
     .where('id', '!=', id)
+    .where('withdrawnAt', 'is', null)
     .execute();
 }
 
