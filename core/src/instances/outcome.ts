@@ -62,7 +62,11 @@ export function isAnsweredBy(instance: Instance, memberId: string): boolean {
 }
 
 /** Whether it only shows a tick that was made for a colleague. */
-export function isDoneByColleague({ state, doneFor, memberId }: Instance): boolean {
+export function isDoneByColleague({
+  state,
+  doneFor,
+  memberId,
+}: Pick<Instance, 'state' | 'doneFor' | 'memberId'>): boolean {
   return state === 'done' && doneFor !== memberId;
 }
 

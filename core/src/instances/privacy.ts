@@ -13,8 +13,10 @@ export function withoutOthersWords(instance: Instance, keepsSendBack = false): I
   };
 }
 
+type Copy = Pick<Instance, 'memberId' | 'completion' | 'withdrawnAt' | 'state' | 'doneFor'>;
+
 /** Whether its person was taken off it, leaving no answer of their own. */
-export function hasLeft(instance: Instance): boolean {
+export function hasLeft(instance: Copy): boolean {
   return (
     instance.withdrawnAt !== null && (instance.state === 'open' || isDoneByColleague(instance))
   );
@@ -24,7 +26,7 @@ export function hasLeft(instance: Instance): boolean {
  * Whether a member may read only their own words in a shared instance. That holds for someone who
  * was taken off it, and for a coach's client, in a period that ended while their task was shared.
  */
-export function isKeptFromOthers({ workspace, member }: Membership, instance: Instance): boolean {
+export function isKeptFromOthers({ workspace, member }: Membership, instance: Copy): boolean {
   return (
     instance.completion === 'anyone' &&
     member.role !== 'manager' &&

@@ -1,13 +1,14 @@
 import { addMinutes, MINUTES_IN_DAY, toInstant, type Instant } from '@tikir/core/calendar/instants';
 import type { AssignedTask } from '@tikir/core/contract/agenda';
 import type { List } from '@tikir/core/contract/common';
+import type { Instance } from '@tikir/core/contract/instances';
 import type { Role } from '@tikir/core/contract/members';
 import type { ListedNote, NotesQuery, SeenNotes, UnseenNotes } from '@tikir/core/contract/notes';
+import { isKeptFromOthers } from '@tikir/core/instances/privacy';
 import { sql, type NotNull } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { whoseRows, type Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
-import { selectNotes, selectNotesOf, WAS_SENT_BACK } from './queries';
+import { selectNotes, selectNotesOf } from './queries';
 
 const PAGE_SIZE = 50;
 /** How far back an employee's list, and a sheet's last note, reach. */
@@ -25,26 +26,28 @@ function selectVisibleNotes(db: Database, caller: Caller): ReturnType<typeof sel
   return selectNotesOf(db, caller).where('at', '>=', daysBefore(now, SHARED_NOTE_DAYS));
 }
 
+const NOTHING_SINCE = { wasSentBack: false, lastReply: null };
+
+/** What others have said since a note, read from the copy that it is on. */
+function saidSince(
+  at: Instant,
+  { asides, lastSendBack }: Pick<Instance, 'asides' | 'lastSendBack'>,
+): Pick<ListedNote, 'wasSentBack' | 'lastReply'> {
+  const reply = asides.find((aside) => aside.kind === 'reply' && aside.at >= at);
+  return {
+    wasSentBack: lastSendBack !== null && lastSendBack.at > at,
+    lastReply: reply ? { authorName: reply.memberName, note: reply.note } : null,
+  };
+}
+
 /** The notes that the caller may see, newest first. */
 export async function listNotes(
   db: Database,
   caller: Caller,
   asked: NotesQuery,
 ): Promise<List<ListedNote>> {
-  const lastReply = db
-    .selectFrom('instanceSteps as reply')
-    .innerJoin('members as replier', 'replier.id', 'reply.memberId')
-    .select(['replier.displayName as authorName', 'reply.note'])
-    .where('reply.kind', '=', 'reply')
-    .where(sql<boolean>`reply.instance_id = steps.instance_id and reply.sequence > steps.sequence`)
-    // In a period that ended while a coach's task was shared, it could be another client's.
-    .$if(caller.workspace.forClients && caller.member.role !== 'manager', (replies) =>
-      replies.where(sql<boolean>`instances.completion = 'everyone'`),
-    )
-    .orderBy('reply.sequence', 'desc')
-    .limit(1);
   let query = selectVisibleNotes(db, caller)
-    .select([jsonObjectFrom(lastReply).as('lastReply'), WAS_SENT_BACK.as('wasSentBack')])
+    .select(['asides', 'lastSendBack', 'completion', 'withdrawnAt', 'state', 'doneFor'])
     .orderBy('at', 'desc')
     .orderBy('sequence', 'desc')
     .limit(PAGE_SIZE + 1);
@@ -58,7 +61,10 @@ export async function listNotes(
   const notes = await query.execute();
   const last = notes.length > PAGE_SIZE ? notes[PAGE_SIZE - 1] : undefined;
   return {
-    items: notes.slice(0, PAGE_SIZE),
+    items: notes.slice(0, PAGE_SIZE).map((note) => ({
+      ...note,
+      ...(isKeptFromOthers(caller, note) ? NOTHING_SINCE : saidSince(note.at, note)),
+    })),
     next: last ? `${Date.parse(last.at)}-${last.sequence}` : null,
   };
 }

@@ -17,8 +17,6 @@ const IS_RETRACTED = sql<boolean>`steps.kind in ('complete', 'unable', 'note') a
     and later.member_id = steps.member_id and later.kind in ('complete', 'unable', 'note', 'undo')
   order by later.sequence limit 1) is true`;
 
-export const WAS_SENT_BACK = sql<boolean>`((steps.at < (last_send_back ->> 'at')::timestamptz) is true)`;
-
 /** The workspace's answers that have a note, a reason or a problem. `id` says what each leads to. */
 export function selectNotes(
   db: Database,
@@ -73,7 +71,7 @@ export function selectProblems(db: Database, workspaceId: string): NoteQuery {
         = (instances.task_def_id, instances.period_end, instances.period_key))`;
   return selectNotes(db, workspaceId)
     .where('isProblem', '=', true)
-    .where(WAS_SENT_BACK, 'is', false)
+    .where(sql<boolean>`at >= coalesce((last_send_back ->> 'at')::timestamptz, at)`)
     .where(
       sql<boolean>`case when steps.value is not null then state = 'done'
       else at >= unable_at and not ${colleagueDidIt} end`,
