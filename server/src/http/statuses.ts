@@ -70,6 +70,7 @@ export const STATUSES: Record<RefusalCode, number> = {
   not_finished: 409,
   not_on_break: 409,
   nothing_open: 409,
+  no_longer_open: 409,
   only_manager: 409,
   period_ended: 409,
   period_not_started: 409,

@@ -92,6 +92,10 @@ export const reminderRefusals = {
     en: 'You can have at most 20 test reminders a day.',
     tr: 'Günde en fazla 20 deneme hatırlatması gönderebilirsiniz.',
   },
+  no_longer_open: {
+    en: '%{name} no longer has these open.',
+    tr: '%{name} için bu görevler artık açık değil.',
+  },
   nothing_open: { en: '%{name} has no open tasks.', tr: '%{name} için açık görev yok.' },
   push_unavailable: {
     en: 'This server sends no push notifications.',

@@ -82,3 +82,13 @@ test('“Remind now” for a follow-up’s task leaves out the person’s other 
 
   expect(await reminders(deniz)).toMatchObject([{ instanceIds }]);
 });
+
+test('“Remind now” for a task that has just been ticked does not claim that nothing is open', async () => {
+  const { owner, deniz } = await cafeWithTask();
+  await owner.addTask([deniz], { title: 'Mop' });
+  const instanceIds = [(await deniz.tick()).id];
+
+  const reminding = owner.post('/reminders/now', { memberId: deniz.id, instanceIds });
+
+  await expect(reminding).rejects.toMatchObject({ message: 'Deniz no longer has these open.' });
+});

@@ -10,9 +10,10 @@ import { sendReminders } from './sendReminders';
 
 const ONCE_IN_MIN = 10;
 
-function whyNothingRings(verdicts: Set<Ring['verdict']>): RefusalCode {
+function whyNothingRings(verdicts: Set<Ring['verdict']>, { instanceIds }: RemindNow): RefusalCode {
   if (verdicts.has('away')) return 'person_away';
-  return verdicts.has('off_shift') ? 'person_off_shift' : 'nothing_open';
+  if (verdicts.has('off_shift')) return 'person_off_shift';
+  return instanceIds ? 'no_longer_open' : 'nothing_open';
 }
 
 export function remindNow(services: Services, caller: Caller, asked: RemindNow): Promise<void> {
@@ -29,7 +30,7 @@ export function remindNow(services: Services, caller: Caller, asked: RemindNow):
 
     const rings = await findOpenRings(trx, caller, asked);
     const verdicts = new Set(rings.map(({ verdict }) => verdict));
-    if (!verdicts.has('rings')) throw new Refusal(whyNothingRings(verdicts), { values });
+    if (!verdicts.has('rings')) throw new Refusal(whyNothingRings(verdicts, asked), { values });
 
     await trx
       .updateTable('members')

@@ -1,5 +1,5 @@
 import { taskActionSchema, type Instance } from '@tikir/core/contract/instances';
-import { asRefusal, Refusal } from '@tikir/core/contract/refusal';
+import { keepRefusal, Refusal } from '@tikir/core/contract/refusal';
 import { whyUntimely } from '@tikir/core/instances/judgeAction';
 import { actionBy } from '@tikir/core/instances/outcome';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
@@ -12,24 +12,21 @@ import { callerIn, type Chat } from './chatCaller';
 import { actFromChat, ownInstance, say } from './conversation';
 import { findThread } from './threads';
 
-type Kind = 'complete' | 'note' | 'reply';
-
-function isTooLateToTick(instance: Instance, caller: Caller): boolean {
-  const tick = actionBy(caller, { kind: 'complete', note: null, at: caller.now });
-  return whyUntimely(instance, tick) === 'period_ended';
-}
+/** `tooLate` is a tick whose day has ended. Its words are saved as a reply. */
+type Kind = 'complete' | 'note' | 'reply' | 'tooLate';
 
 /** Words tick a task that is still owed, become the note of one's own bare tick, and otherwise join its history. */
 function kindFor(instance: Instance, caller: Caller): Kind {
-  if (isTooLateToTick(instance, caller)) return 'reply';
+  const tick = actionBy(caller, { kind: 'complete', note: null, at: caller.now });
+  if (whyUntimely(instance, tick) === 'period_ended')
+    return instance.state === 'done' ? 'reply' : 'tooLate';
   if (instance.doneBy !== caller.member.id) return 'complete';
   return instance.note ? 'reply' : 'note';
 }
 
-function confirmation({ t }: Chat, caller: Caller, kind: Kind, saved: Instance): string {
+function confirmation({ t }: Chat, kind: Kind, saved: Instance): string {
   const { title } = saved;
-  if (saved.state !== 'done' && isTooLateToTick(saved, caller))
-    return t('telegram.tooLateToTick', { title });
+  if (kind === 'tooLate') return t('telegram.tooLateToTick', { title });
   if (kind !== 'complete')
     return t(kind === 'note' ? 'telegram.noteSaved' : 'telegram.replySaved', { title });
   if (saved.value === null) return t('telegram.doneWithNote', { title });
@@ -47,7 +44,8 @@ async function saveWords(
   text: string,
 ): Promise<void> {
   const { note } = taskActionSchema.parse({ note: text });
-  const saved = await actFromChat(chat, caller, { id, kind, note }).catch(asRefusal);
+  const request = { id, kind: kind === 'tooLate' ? 'reply' : kind, note } as const;
+  const saved = await actFromChat(chat, caller, request).catch(keepRefusal);
   if (saved instanceof Refusal) {
     if (saved.details.field !== 'note') throw saved;
     // Words that won't do are asked for again, in a message that can be answered.
@@ -61,7 +59,7 @@ async function saveWords(
   // A client's reading stays out of the bot's messages.
   const shown = caller.workspace.forClients ? { ...saved, value: null } : saved;
   await say(chat, caller, {
-    text: confirmation(chat, caller, kind, shown),
+    text: confirmation(chat, kind, shown),
     instanceIds: [id],
     takesReplies: kind === 'reply',
   });

@@ -1,4 +1,4 @@
-import { asRefusal, Refusal } from '@tikir/core/contract/refusal';
+import { keepRefusal, Refusal } from '@tikir/core/contract/refusal';
 import { anyOf } from '../../db/sql';
 import { runOnce } from '../../locking/runOnce';
 import { inItsTurn } from '../../locking/turns';
@@ -18,7 +18,7 @@ export async function pressDone(chat: Chat, id: string): Promise<string> {
   const { title, reading, doneBy } = instance;
   const refusal = await actFromChat(chat, caller, { id, kind: 'complete' }).then(
     () => null,
-    asRefusal,
+    keepRefusal,
   );
 
   if (refusal?.details.field === 'note') {
@@ -64,7 +64,7 @@ export async function pressNote(chat: Chat, id: string): Promise<string> {
   const question = await findThread(db, chat.chatId, chat.context.msgId);
   if (!question) return chat.t('telegram.help');
   if (!question.note) return chat.t('telegram.noteUsed');
-  const refusal = await saveNote(chat, id, question.note).catch(asRefusal);
+  const refusal = await saveNote(chat, id, question.note).catch(keepRefusal);
   // Only a tick that a colleague beat is refused with its note kept.
   if (refusal && refusal.code !== 'already_done') throw refusal;
   await saveThread(db, { ...question, note: null });
