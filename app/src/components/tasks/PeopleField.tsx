@@ -5,7 +5,7 @@ import { formatList } from '@tikir/core/text/format';
 import Clock from 'lucide-react-native/icons/clock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '../../contexts/workspace';
 import type { FormFields } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
@@ -15,6 +15,7 @@ import { Chips } from '../common/Chips';
 import { Field } from '../fields/Field';
 import { PickedBox } from '../fields/PickedBox';
 import { PickerSheet } from '../fields/PickerSheet';
+import { useOnMemberAdded } from '../members/useOnMemberAdded';
 import type { AssignmentValues } from './taskValues';
 
 const MOST_CHIPS = 12;
@@ -40,24 +41,15 @@ export function PeopleField({ form }: { form: FormFields<AssignmentValues> }): R
     form.field('audience').onChange('people');
     setChosenIds(toggled(chosenIds, id));
   };
-  // Someone who is added from here is meant for this task.
-  const idsBeforeAdding = useRef<string[]>(null);
-  const addPerson = (): void => {
-    idsBeforeAdding.current = members.map(({ id }) => id);
-    navigation.navigate('NewMember');
-  };
-  useEffect(() => {
-    const known = idsBeforeAdding.current;
-    const added = known?.length && members.find(({ id }) => !known.includes(id));
-    if (!added) return;
-    idsBeforeAdding.current = null;
-    if (audience !== 'team' && audience !== 'onShift') togglePerson(added.id);
-  });
   const toggleGroup = (group: Audience): void => {
     form.field('audience').onChange(audience === group ? 'people' : group);
     if (group === 'onShift' && !completion) form.field('completion').onChange('anyone');
     setChosenIds([]);
   };
+  // Someone who is added from here is meant for this task.
+  useOnMemberAdded(({ id }) => {
+    if (audience !== 'team' && audience !== 'onShift') togglePerson(id);
+  });
 
   return (
     <Field
@@ -86,7 +78,13 @@ export function PeopleField({ form }: { form: FormFields<AssignmentValues> }): R
               onPress={() => togglePerson(option.value)}
             />
           ))}
-        {isSmallTeam && <Chip icon={UserPlus} label={t('members.add')} onPress={addPerson} />}
+        {isSmallTeam && (
+          <Chip
+            icon={UserPlus}
+            label={t('members.add')}
+            onPress={() => navigation.navigate('NewMember')}
+          />
+        )}
       </Chips>
       {!isSmallTeam && (
         <PickedBox

@@ -14,12 +14,12 @@ import {
 import { suggestPassword } from '../../components/members/suggestPassword';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
-import { useAddMemberMutation, useMembersQuery } from '../../store/api/members';
+import { LAST_ADDED, useAddMemberMutation, useMembersQuery } from '../../store/api/members';
 import { useTakeOverTasksMutation, useTasksQuery } from '../../store/api/tasks';
 
 export function NewMemberScreen(): ReactNode {
   const t = useT();
-  const [addMember] = useAddMemberMutation();
+  const [addMember] = useAddMemberMutation(LAST_ADDED);
   const members = useMembersQuery().currentData?.items ?? [];
   const [takeOverTasks] = useTakeOverTasksMutation();
   const [modelId, setModelId] = useState('');
