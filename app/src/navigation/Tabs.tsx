@@ -69,9 +69,10 @@ export function Tabs(): ReactNode {
         name="Tasks"
         component={isManager ? TeamTasksScreen : MyTasksScreen}
         options={tab('home.tasks', ListChecks)}
-        listeners={({ navigation }) => ({
+        listeners={({ navigation, route }) => ({
           // The tab opens every task, though a link may have narrowed it last time.
           tabPress: (event) => {
+            if (route.params?.list === undefined) return;
             event.preventDefault();
             navigation.navigate('Tasks', {});
           },

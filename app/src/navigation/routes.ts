@@ -1,5 +1,4 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { Topic } from '../components/instances/filters';
 import type { SignInParams } from '../links/signInLink';
 import { accountScreens, type AccountRoutes } from '../screens/accounts/routes';
 import { announcementScreens, type AnnouncementRoutes } from '../screens/announcements/routes';
@@ -18,7 +17,8 @@ import { taskScreens, type TaskRoutes } from '../screens/tasks/routes';
 import { workspaceScreens, type WorkspaceRoutes } from '../screens/workspaces/routes';
 
 export type TabRoutes = Record<'Home' | 'Time' | 'Team' | 'Leave' | 'More', undefined> & {
-  Tasks: Topic | undefined;
+  /** A manager's tab can be narrowed to one list. Tasks with none are in `''`. */
+  Tasks: { list?: string } | undefined;
 };
 
 type EntranceRoutes = Record<'Welcome' | 'Workspaces', undefined> & {

@@ -2,17 +2,6 @@ import { isAnswered } from '@tikir/core/instances/outcome';
 import { matchesSearch } from '@tikir/core/text/letters';
 import { isTheirs, type TaskLine } from '../../hooks/taskLines';
 
-/** The one task or list that a link to everyone's tasks was about. Tasks with no list are in `''`. */
-export interface Topic {
-  taskDefId?: string;
-  list?: string;
-}
-
-export function isAbout({ instance, task }: TaskLine, { taskDefId, list }: Topic): boolean {
-  if (taskDefId) return instance.taskDefId === taskDefId;
-  return list === undefined || list === (task?.list ?? '');
-}
-
 export interface Filters {
   search: string;
   memberId: string | null;

@@ -12,7 +12,7 @@ import { NoMatches } from '../../components/common/NoMatches';
 import { Waiting } from '../../components/common/Waiting';
 import { byList } from '../../components/instances/arrange';
 import { DayProgress } from '../../components/instances/DayProgress';
-import { isAbout, NO_FILTERS, passes, type Topic } from '../../components/instances/filters';
+import { NO_FILTERS, passes } from '../../components/instances/filters';
 import { TaskFilters } from '../../components/instances/TaskFilters';
 import { TaskList } from '../../components/instances/TaskList';
 import { FirstTask } from '../../components/tasks/FirstTask';
@@ -24,27 +24,23 @@ import { TOUCH_SIZE } from '../../theme/themes';
 
 const SCREENFUL = 10;
 
-export function TeamTasksScreen(): ReactNode {
+function TeamTasks({ list }: { list?: string }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const query = useTeamLines();
-  const tasks = useTasksQuery().currentData?.items;
-  const hasNoTasks = tasks?.length === 0;
+  const hasNoTasks = useTasksQuery().currentData?.items.length === 0;
   const [filters, setFilters] = useState(NO_FILTERS);
   const overview = useOverviewQuery().currentData;
   const lines = query.currentData ?? [];
 
-  const topic: Topic = useRoute().params ?? {};
-  const listName = topic.list === '' ? t('instances.noList') : topic.list;
-  const topicName = topic.taskDefId
-    ? (tasks?.find(({ id }) => id === topic.taskDefId)?.title ?? t('instances.task'))
-    : listName;
-  const dropTopic = (): void => navigation.navigate('Tabs', { screen: 'Tasks', params: {} });
+  const showEveryList = (): void => navigation.navigate('Tabs', { screen: 'Tasks', params: {} });
   const showAll = (): void => {
     setFilters(NO_FILTERS);
-    dropTopic();
+    showEveryList();
   };
-  const shown = lines.filter((line) => isAbout(line, topic) && passes(line, filters));
+  const shown = lines
+    .filter(({ task }) => list === undefined || list === (task?.list ?? ''))
+    .filter((line) => passes(line, filters));
 
   // A filter that leaves little to scroll would otherwise never reach the later pages.
   const readOn = shown.length < SCREENFUL ? query.readMore : undefined;
@@ -71,7 +67,14 @@ export function TeamTasksScreen(): ReactNode {
       </Row>
       {lines.length > 0 && (
         <TaskFilters filters={filters} onChange={setFilters}>
-          {topicName ? <Chip role="checkbox" label={topicName} chosen onPress={dropTopic} /> : null}
+          {list !== undefined && (
+            <Chip
+              role="checkbox"
+              label={list || t('instances.noList')}
+              chosen
+              onPress={showEveryList}
+            />
+          )}
         </TaskFilters>
       )}
     </>
@@ -124,6 +127,12 @@ export function TeamTasksScreen(): ReactNode {
       onEndReached={query.readMore}
     />
   );
+}
+
+export function TeamTasksScreen(): ReactNode {
+  const { list }: { list?: string } = useRoute().params ?? {};
+  // The key clears the filters, which could hide the list that a link leads to.
+  return <TeamTasks key={list} list={list} />;
 }
 
 const styles = StyleSheet.create({ low: { minHeight: TOUCH_SIZE, paddingHorizontal: 8 } });

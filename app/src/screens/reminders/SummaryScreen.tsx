@@ -29,13 +29,10 @@ function LateCard({ task }: { task: LateTask }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const help = describeLate(t, task, useWorkspace().today);
+  const { taskDefId, dueDate } = task;
   const open = (): void =>
     task.completion === 'everyone' && task.peopleCount > 1
-      ? navigation.navigate(
-          'Tabs',
-          { screen: 'Tasks', params: { taskDefId: task.taskDefId } },
-          { pop: true },
-        )
+      ? navigation.navigate('ReportLines', { taskDefId, from: dueDate, to: dueDate })
       : navigation.navigate('Task', { id: task.id });
   return (
     <LinkCard icon={Clock} tone="danger" title={task.title} help={help} lines={3} onPress={open} />

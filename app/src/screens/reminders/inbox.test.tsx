@@ -100,7 +100,7 @@ test('the summary offers no “Remind now” for someone whose shift has not beg
   expect(screen.queryByLabelText('Remind now: Deniz')).toBeNull();
 });
 
-test('a task that several people are each late with leads to all their rows', async () => {
+test('a task that several people are each late with leads to all their lines', async () => {
   const { owner, clock } = await cafeWithTask({ ...AT_FIVE, completion: 'everyone' });
   await clock.moveTo('2027-03-08 17:30');
   await openApp({ as: owner });
@@ -108,7 +108,7 @@ test('a task that several people are each late with leads to all their rows', as
 
   await tap('Close the till');
 
-  expect(await screen.findAllByRole('checkbox', { name: /Late since 17:00/ })).toHaveLength(2);
+  expect(await screen.findAllByText(/^Open · due 17:00/)).toHaveLength(2);
 });
 
 test('a reminder in the inbox leads with what is still open', async () => {
