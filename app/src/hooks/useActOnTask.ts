@@ -21,9 +21,10 @@ export function useActOnTask(): ActOnTask {
   const dispatch = useAppDispatch();
   const open = useWorkspace();
 
-  const queue: ActOnTask = async ({ id, title, taskDefId, periodKey }, kind, words) => {
+  const queue: ActOnTask = async ({ id, title, taskDefId, periodKey, reading }, kind, words) => {
+    const unit = reading?.unit;
     await dispatch(
-      enqueue(open.member, { kind, instanceId: id, title, ...words, taskDefId, periodKey }),
+      enqueue(open.member, { kind, instanceId: id, title, ...words, unit, taskDefId, periodKey }),
     );
     void impactAsync(ImpactFeedbackStyle.Light);
   };

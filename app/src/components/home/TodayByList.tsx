@@ -47,7 +47,7 @@ export function TodayByList({
             >
               <Row spread>
                 <Text variant="label">{name}</Text>
-                <Text variant="quiet" tone={late > 0 ? 'danger' : undefined}>
+                <Text variant="quiet" tone={late > 0 ? 'danger' : undefined} style={styles.figure}>
                   {describeProgress(t, progress)}
                 </Text>
               </Row>
@@ -70,5 +70,6 @@ export function TodayByList({
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 8 },
+  figure: { flexShrink: 0 },
   list: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
 });

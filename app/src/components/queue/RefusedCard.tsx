@@ -21,7 +21,8 @@ import { Text } from '../common/Text';
 /** Words that came after their day had ended can still join its history. Trying again never helps them. */
 function asReply(t: Translate, action: QueuedAction): QueuedAction | null {
   if (!isTaskAction(action) || action.refusalCode !== 'period_ended') return null;
-  const reading = typeof action.value === 'number' && formatNumber(t, action.value);
+  const { value, unit = '' } = action;
+  const reading = typeof value === 'number' && `${formatNumber(t, value)} ${unit}`.trim();
   const note = [reading, action.note].filter(Boolean).join(' · ');
   return note ? { ...action, kind: 'reply', note, value: null } : null;
 }

@@ -49,7 +49,7 @@ export function WeeksGrid({ days, byDay, chosen, onChoose }: Props): ReactNode {
 
   const cell = (day: Day): ReactNode => {
     const { done, total, tone } = tally(countedOn(day));
-    const hasTasks = tone !== 'neutral';
+    const hasTasks = countedOn(day).length > 0;
     const whyNone = day > today ? 'instances.dayToCome' : 'instances.nothingThatDay';
     const inWords =
       total > 0

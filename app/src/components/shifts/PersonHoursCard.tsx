@@ -23,7 +23,7 @@ export function PersonHoursCard({
   const navigation = useNavigation();
   const { memberId, displayName, workedMin, days, running } = person;
   // A running shift adds its hours when it ends, and its day with them.
-  const count = days.filter((day) => day.workedMin > 0).length;
+  const count = days.filter((day) => day.workedMin > 0 || day.needsReview).length;
   const facts = [
     formatDuration(t, workedMin),
     t('shifts.dayCount', { count }),

@@ -60,7 +60,7 @@ export function RunningClock({
         onPress={() => onTap(runningBreak ? 'break/end' : 'break/start')}
       />
       <Control
-        label={t(compact ? 'shifts.endInShort' : 'shifts.end')}
+        label={t(compact && !runningBreak ? 'shifts.endInShort' : 'shifts.end')}
         spokenLabel={t('shifts.end')}
         {...(!compact && { icon: Square })}
         look={runningBreak ? 'soft' : 'filled'}

@@ -42,7 +42,10 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
   });
   const code = form.field('workspaceCode');
   const hasCode = code.value !== '';
-  const doubtsCode = hasCode && code.value === refusedCode;
+  const advice = [
+    refusedCode !== undefined && t('accounts.currentPasswordHelp'),
+    hasCode && code.value === refusedCode && t('accounts.codeMayBeWrong'),
+  ];
 
   return (
     <FormScreen form={{ ...form, hasUnsavedChanges: false }} submitLabel={t('accounts.signIn')}>
@@ -56,7 +59,7 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
       <UsernameField autoComplete="username" {...form.field('username')} />
       <PasswordField
         label={t('accounts.password')}
-        help={refusedCode === undefined ? undefined : t('accounts.currentPasswordHelp')}
+        help={advice.filter(Boolean).join(' ') || undefined}
         autoComplete="current-password"
         enterKeyHint="go"
         onSubmitEditing={form.submit}
@@ -65,7 +68,7 @@ function SignInForm({ params }: { params: SignInParams }): ReactNode {
       {needsCode && (
         <TextField
           label={t('accounts.workspaceCode')}
-          help={t(doubtsCode ? 'accounts.codeMayBeWrong' : 'accounts.workspaceCodeHelp')}
+          help={t('accounts.workspaceCodeHelp')}
           icon={Hash}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -26,7 +26,7 @@ test('another workspace’s code is pointed at, and one tap clears it', async ()
   await cafeWithTask();
   await openLink(`username=deniz.k&code=${(await openRival()).workspace.code}`);
   await givePassword();
-  await screen.findByText(/this code may belong to another workspace/);
+  await screen.findByText(/the code below may belong to another workspace/);
   await screen.findByText('Username or password incorrect.');
 
   await tap('Clear the code');

@@ -13,6 +13,7 @@ export interface TaskIntent {
   note: string | null;
   /** The reading, where it was typed in a field of its own. */
   value?: number | null;
+  unit?: string;
   taskDefId?: string;
   periodKey?: string;
 }

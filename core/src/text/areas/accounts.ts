@@ -27,8 +27,8 @@ export const accounts = {
   },
   clearCode: { en: 'Clear the code', tr: 'Kodu sil' },
   codeMayBeWrong: {
-    en: 'If your password is right, this code may belong to another workspace. Check it, or clear it.',
-    tr: 'Şifreniz doğruysa bu kod başka bir işyerine ait olabilir. Kontrol edin ya da silin.',
+    en: 'If it is right, the code below may belong to another workspace. Check it, or clear it.',
+    tr: 'Şifreniz doğruysa aşağıdaki kod başka bir işyerine ait olabilir. Kontrol edin ya da silin.',
   },
   openInApp: { en: 'Have the app? Open it', tr: 'Uygulama yüklüyse orada aç' },
   signIn: { en: 'Sign in', tr: 'Giriş yap' },
