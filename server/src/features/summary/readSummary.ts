@@ -28,7 +28,9 @@ export async function readDayOfWork(db: Database, current: WorkspaceNow): Promis
 async function readPeople(db: Database, current: WorkspaceNow): Promise<PersonProgress[]> {
   const { workspace, now, today } = current;
   const people = await countOpenTasks(db, current);
-  const memberIds = people.map(({ memberId }) => memberId);
+  const memberIds = people
+    .filter((person) => person.allFollowShift)
+    .map(({ memberId }) => memberId);
   const attendanceOf = await readAttendance(db, memberIds, { from: today, to: today });
   return people.map((person) => ({
     ...person,
