@@ -10,6 +10,7 @@ import { selectOverlay } from '../store/queue/overlayInstances';
 import { allOf, type Loadable } from './loadable';
 import { teamLines, type TaskLine } from './taskLines';
 import { useMoment } from './useMoment';
+import { useReadMore } from './useReadMore';
 import { useAppSelector, useT } from './useStore';
 
 /** Everyone's current tasks, for a manager. A large team's come a page at a time. */
@@ -44,10 +45,10 @@ export function useTeamLines(): Loadable<TaskLine[]> & { readMore?: () => void }
     return teamLines(listed, tasks.items, people, moment);
   }, [instances, tasks, members, reach, overlay, moment, t]);
 
-  const { hasNextPage, isFetching, isError, fetchNextPage } = pages;
+  const readMore = useReadMore(pages);
   return {
     ...all,
     currentData: lines,
-    readMore: hasNextPage && !isFetching && !isError ? () => void fetchNextPage() : undefined,
+    readMore: pages.isError || pages.isUninitialized ? undefined : readMore,
   };
 }

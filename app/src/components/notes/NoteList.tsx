@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Note, NotesQuery } from '@tikir/core/contract/notes';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useReadMore } from '../../hooks/useReadMore';
 import { useT } from '../../hooks/useStore';
 import { useMarkNotesSeenMutation, useNotesInfiniteQuery } from '../../store/api/notes';
 import { EmptyState } from '../common/EmptyState';
@@ -17,6 +18,7 @@ export function NoteList({
 }: NotesQuery & Pick<ListFrameProps, 'header'>): ReactNode {
   const t = useT();
   const query = useNotesInfiniteQuery({ memberId });
+  const readMore = useReadMore(query);
   const [markSeen] = useMarkNotesSeenMutation();
   const [answering, setAnswering] = useState<Note>();
   const notes = query.currentData?.pages.flatMap(({ items }) => items);
@@ -41,7 +43,7 @@ export function NoteList({
             <Waiting query={query} />
           )
         }
-        onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
+        onEndReached={readMore}
       />
       {answering && <ReplySheet note={answering} onClose={() => setAnswering(undefined)} />}
     </>

@@ -3,6 +3,7 @@ import type { LogLine, TaskLogQuery } from '@tikir/core/contract/taskReport';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import type { ReactElement } from 'react';
 import type { Loadable } from '../../hooks/loadable';
+import { useReadMore } from '../../hooks/useReadMore';
 import { useT } from '../../hooks/useStore';
 import { useTaskLogInfiniteQuery } from '../../store/api/reports';
 import { Text } from '../common/Text';
@@ -22,6 +23,7 @@ interface TaskLog {
 export function useTaskLog(asked: TaskLogQuery, { skip = false } = {}): TaskLog {
   const t = useT();
   const query = useTaskLogInfiniteQuery({ ...asked, limit: LINES_AT_ONCE }, { skip });
+  const readMore = useReadMore(query);
   const read = query.currentData?.pages.flatMap(({ items }) => items);
   if (!read) return { query };
 
@@ -33,9 +35,8 @@ export function useTaskLog(asked: TaskLogQuery, { skip = false } = {}): TaskLog 
     </Text>,
     ...ofDay.map((line) => <TaskLineCard key={line.id} line={line} />),
   ]);
-  if (!query.hasNextPage) return { query, lines, cards };
+  if (!readMore) return { query, lines, cards };
 
-  const readMore = (): void => void query.fetchNextPage();
   const more = <Waiting key="more" query={{ error: query.error, refetch: readMore }} />;
   return { query, lines, cards: [...cards, more], readMore };
 }

@@ -9,6 +9,7 @@ import { Waiting } from '../../components/common/Waiting';
 import { ListScreen } from '../../components/frames/ListScreen';
 import { useWorkspace } from '../../contexts/workspace';
 import { useLive } from '../../hooks/useLive';
+import { useReadMore } from '../../hooks/useReadMore';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useT } from '../../hooks/useStore';
 import { useAnnouncementsInfiniteQuery } from '../../store/api/announcements';
@@ -18,6 +19,7 @@ export function AnnouncementsScreen(): ReactNode {
   const navigation = useNavigation();
   const { isManager } = useWorkspace();
   const query = useAnnouncementsInfiniteQuery(undefined, useLive());
+  const readMore = useReadMore(query);
   useRefetchOnReturn(query.refetch);
   const announcements = query.currentData?.pages.flatMap(({ items }) => items) ?? [];
 
@@ -41,7 +43,7 @@ export function AnnouncementsScreen(): ReactNode {
       keyOf={({ id }) => id}
       render={(announcement) => <AnnouncementCard announcement={announcement} />}
       empty={query.currentData ? noneYet : <Waiting query={query} />}
-      onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
+      onEndReached={readMore}
       add={isManager && announcements.length > 0 ? write : undefined}
     />
   );

@@ -72,7 +72,7 @@ export function LeaveRequestsScreen(): ReactNode {
             <Waiting query={list} />
           )
         }
-        onEndReached={list.loadMore}
+        onEndReached={list.readMore}
         add={{ label: t('leave.record'), onPress: () => navigation.navigate('RecordLeave') }}
         footer={
           <Button

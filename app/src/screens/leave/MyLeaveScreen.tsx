@@ -52,7 +52,7 @@ export function MyLeaveScreen(): ReactNode {
             <Waiting query={list} />
           )
         }
-        onEndReached={list.loadMore}
+        onEndReached={list.readMore}
         add={{ label: t('leave.ask'), onPress: () => navigation.navigate('NewLeave') }}
       />
       {cancelling && (

@@ -6,6 +6,7 @@ import { ListScreen } from '../../components/frames/ListScreen';
 import { useNoteSheet } from '../../components/instances/useNoteSheet';
 import { MessageCard } from '../../components/reminders/MessageCard';
 import { useLinesOf } from '../../hooks/useLinesOf';
+import { useReadMore } from '../../hooks/useReadMore';
 import { useAppDispatch, useT } from '../../hooks/useStore';
 import { useInboxInfiniteQuery, useMarkReadMutation } from '../../store/api/inbox';
 import { readNow } from '../../store/state/clock';
@@ -16,6 +17,7 @@ export function InboxScreen(): ReactNode {
   const linesOf = useLinesOf();
   const { openSheet, sheet } = useNoteSheet();
   const query = useInboxInfiniteQuery();
+  const readMore = useReadMore(query);
   const [markRead] = useMarkReadMutation();
   const [openedAt] = useState(() => dispatch(readNow()));
   const pages = query.currentData?.pages;
@@ -52,7 +54,7 @@ export function InboxScreen(): ReactNode {
             <Waiting query={query} />
           )
         }
-        onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
+        onEndReached={readMore}
       />
       {sheet}
     </>
