@@ -9,6 +9,7 @@ export interface DatabaseProxy {
   hang(): void;
   /** New connections work again. */
   mend(): void;
+  untilSomeoneConnects(): Promise<unknown>;
   close(): void;
 }
 
@@ -53,6 +54,7 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
     mend: () => {
       treat = relay;
     },
+    untilSomeoneConnects: () => once(proxy, 'connection'),
     close: () => {
       proxy.close();
       refuse();

@@ -1,10 +1,13 @@
+import { startDatabaseProxy } from '@tikir/dev/faults/databaseProxy';
 import { startDevServer } from '@tikir/dev/startDevServer';
 import { cafeWithTask, Person } from '@tikir/dev/testing/cafe';
 import { holdLock } from '@tikir/dev/testing/holdLock';
 import { databaseUrl, testServer } from '@tikir/dev/testing/testServer';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { createLog } from '../log';
 import { openDatabase } from './database';
+import { openPool } from './pool';
 
 test('a slow query is not mistaken for a cut connection', async () => {
   const timeouts = { betweenPingsMs: 100, pingMs: 1500 };
@@ -12,6 +15,19 @@ test('a slow query is not mistaken for a cut connection', async () => {
   onTestFinished(() => db.destroy());
 
   const { rows } = await sql`select 'done' as work from pg_sleep(2)`.execute(db);
+
+  expect(rows).toEqual([{ work: 'done' }]);
+});
+
+test('a ping that was lost in an outage does not cut a connection made after it', async () => {
+  const proxy = await startDatabaseProxy(databaseUrl);
+  proxy.hang();
+  const pool = openPool(proxy.url, createLog('silent'), { timeouts: { connectMs: 2000 } });
+  onTestFinished(() => pool.end().then(proxy.close));
+  await proxy.untilSomeoneConnects();
+  proxy.mend();
+
+  const { rows } = await pool.query("select 'done' as work from pg_sleep(2.2)");
 
   expect(rows).toEqual([{ work: 'done' }]);
 });

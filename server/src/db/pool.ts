@@ -28,7 +28,7 @@ async function watchForSilence(
   url: string,
   pool: pg.Pool,
   timeouts: DatabaseTimeouts,
-  onSilence: () => void,
+  sockets: Set<Socket>,
 ): Promise<void> {
   const lookout = new pg.Pool({
     connectionString: url,
@@ -40,9 +40,11 @@ async function watchForSilence(
   // The next ping connects again.
   lookout.on('error', () => {});
   while (!pool.ended) {
+    // One that opens while the ping waits may have found the network mended.
+    const inDoubt = [...sockets];
     await lookout.query('select').catch((error: unknown) => {
       // A refusal, such as "too many clients", is an answer.
-      if (!(error instanceof pg.DatabaseError)) onSilence();
+      if (!(error instanceof pg.DatabaseError)) inDoubt.forEach((socket) => socket.destroy());
     });
     await sleep(timeouts.betweenPingsMs, undefined, { ref: false });
   }
@@ -82,6 +84,6 @@ export function openPool(
   const noteLoss = (error: Error): void => log.warn({ err: error }, 'database connection lost');
   pool.on('error', noteLoss);
   pool.on('connect', (client) => client.on('error', noteLoss));
-  void watchForSilence(url, pool, timeouts, () => sockets.forEach((socket) => socket.destroy()));
+  void watchForSilence(url, pool, timeouts, sockets);
   return pool;
 }
