@@ -18,6 +18,11 @@ const MONDAY_MORNING = '2027-03-08 08:00';
 /** What a phone with a correct clock reads. It moves with the server's clock. */
 export const trueTime = createFakeClock();
 
+let lastMove: Promise<unknown> = Promise.resolve();
+
+/** A phone that called while only its own clock had been moved would take that clock for wrong. */
+export const untilClocksAgree = () => Promise.allSettled([lastMove]);
+
 /** The address of the server that this test file has to itself. */
 export const serverUrl = () => process.env.TEST_SERVER_URL as string;
 
@@ -34,7 +39,8 @@ export async function emptyServer({
   const clock = {
     moveTo: (time: string) => {
       trueTime.set(at(time, timeZone));
-      return setClock(serverUrl(), at(time, timeZone));
+      lastMove = setClock(serverUrl(), at(time, timeZone));
+      return lastMove;
     },
     /** Runs what is due, and sends what is waiting, without moving the clock. */
     runDueWork: () => setClock(serverUrl()),

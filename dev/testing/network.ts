@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { Agent, createServer, request as forward } from 'node:http';
 import { Client } from '../client/client';
+import { untilClocksAgree } from './cafe';
 
 export const TROUBLES = ['down', 'losesReply', 'serverError', 'wifiLogin'] as const;
 export type Condition = 'fine' | 'holdsReply' | (typeof TROUBLES)[number];
@@ -13,7 +14,7 @@ export async function startNetwork(serverUrl: string) {
   const answers: Promise<unknown>[] = [];
 
   const agent = new Agent({ keepAlive: true });
-  const proxy = createServer((request, reply) => {
+  const proxy = createServer(async (request, reply) => {
     const condition = conditionFor(request.url);
     if (condition === 'down') return reply.destroy();
     if (condition === 'serverError') return reply.writeHead(502).end('Bad gateway');
@@ -22,6 +23,8 @@ export async function startNetwork(serverUrl: string) {
         .writeHead(200, { 'content-type': 'text/html' })
         .end('<h1>Welcome to our Wi-Fi</h1>');
 
+    await untilClocksAgree();
+    if (request.destroyed) return;
     const onward = forward(
       serverUrl + request.url,
       { method: request.method, headers: request.headers, agent },
