@@ -3,7 +3,7 @@ import { eachDay } from '../calendar/days';
 import { translator } from '../text/translate';
 import { formatBarHours, hoursChart } from './hoursChart';
 import { quickRanges } from './quickRanges';
-import { formatShare } from './taskOverview';
+import { formatShare, taskOverview } from './taskOverview';
 import { timeDocument } from './timeDocument';
 import { timeOverview } from './timeOverview';
 
@@ -68,6 +68,18 @@ describe('a share of the tasks', () => {
   test('has its sign first in Turkish', () => {
     expect(formatShare(translator('tr'), { ...counts, missed: 0 }, 'done')).toBe('%100');
   });
+});
+
+test('where a coach’s workspace still has excused tasks, everyone has that column', () => {
+  const counts = (excused) => ({ done: 1, unable: 0, missed: 0, excused, open: 2 });
+  const people = [
+    { memberId: 'deniz', displayName: 'Deniz', ...counts(1) },
+    { memberId: 'ece', displayName: 'Ece', ...counts(0) },
+  ];
+
+  const overview = taskOverview(t, { forClients: true }, { totals: counts(1), people });
+
+  expect(overview.people[1].figures.map(({ text }) => text)).toEqual(['1', '0', '0', '0', '2']);
 });
 
 describe('the time report', () => {

@@ -14,7 +14,7 @@ import type { Translate } from '../text/translate';
 import { formatLineDay } from './formatLineDay';
 import { reportDocument, type Subject } from './reportDocument';
 import { describeWhose, narrowedTo, wordsOfLine, type LineWords } from './taskLines';
-import { countStates, taskFigures, taskOverview } from './taskOverview';
+import { countStates, statesShown, taskFigures, taskOverview } from './taskOverview';
 
 interface LineColumn<Line> extends TableColumn {
   cellOf: (line: Line, words: LineWords) => TableCell;
@@ -101,9 +101,9 @@ export function logDocument(
 ): PdfDocument {
   if (next) throw new Refusal('too_many_lines');
   const topic = narrowedTo(subject, lines);
-  const totals = taskFigures(t, subject.workspace, countStates(lines)).filter(
-    ({ state }) => !subject.state || state === subject.state,
-  );
+  const counts = countStates(lines);
+  const states = subject.state ? [subject.state] : statesShown(subject.workspace, [counts]);
+  const totals = taskFigures(t, states, counts);
   const log = linesTable(t, subject, lines, {
     title: topic ?? t('reports.taskLines'),
     isOneTask: Boolean(subject.taskDefId) && lines.every(({ title }) => title === lines[0]?.title),

@@ -27,11 +27,13 @@ export function countStates(lines: { state: InstanceState }[]): TaskCounts {
 
 type Kind = Pick<Workspace, 'forClients'>;
 
-export function taskFigures(t: Translate, { forClients }: Kind, counts: TaskCounts): Figure[] {
-  // A coach's clients take no leave.
-  const states = REPORTED_STATES.filter(
-    (state) => state !== 'excused' || !forClients || counts.excused > 0,
-  );
+/** The columns of a whole report. A coach's clients take no leave, unless they were once staff. */
+export function statesShown({ forClients }: Kind, rows: TaskCounts[]): InstanceState[] {
+  const hasLeave = !forClients || rows.some(({ excused }) => excused > 0);
+  return REPORTED_STATES.filter((state) => state !== 'excused' || hasLeave);
+}
+
+export function taskFigures(t: Translate, states: InstanceState[], counts: TaskCounts): Figure[] {
   return states.map((state) => ({
     state,
     label: t(`instances.${state}`),
@@ -45,6 +47,7 @@ export function taskOverview(
   workspace: Kind,
   { totals, people }: TaskReport,
 ): Overview {
+  const states = statesShown(workspace, [totals, ...people]);
   const surpluses = REPORTED_STATES.map(
     (state) => sumOf(people, (person) => person[state]) - totals[state],
   );
@@ -54,11 +57,11 @@ export function taskOverview(
   ];
   return {
     title: t('reports.tasks'),
-    totals: taskFigures(t, workspace, totals),
+    totals: taskFigures(t, states, totals),
     people: people.map(({ memberId, displayName, ...counts }) => ({
       memberId,
       displayName,
-      figures: taskFigures(t, workspace, counts),
+      figures: taskFigures(t, states, counts),
     })),
     remark: remarks.filter(Boolean).join(' ') || null,
     whyEmpty: countAll(totals) === 0 ? t('reports.noTasks') : null,
