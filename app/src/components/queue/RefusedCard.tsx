@@ -1,4 +1,4 @@
-import { describeAnswer, formatNumber } from '@tikir/core/tasks/describeReading';
+import { describeAnswer, formatReading } from '@tikir/core/tasks/describeReading';
 import type { Translate } from '@tikir/core/text/translate';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useT } from '../../hooks/useStore';
@@ -22,7 +22,7 @@ import { Text } from '../common/Text';
 function asReply(t: Translate, action: QueuedAction): QueuedAction | null {
   if (!isTaskAction(action) || action.refusalCode !== 'period_ended') return null;
   const { value, unit = '' } = action;
-  const reading = typeof value === 'number' && `${formatNumber(t, value)} ${unit}`.trim();
+  const reading = typeof value === 'number' && formatReading(t, value, { unit });
   const note = [reading, action.note].filter(Boolean).join(' · ');
   return note ? { ...action, kind: 'reply', note, value: null } : null;
 }

@@ -11,6 +11,7 @@ import {
   selectAgenda,
   selectMembership,
   selectMemberships,
+  selectOwnActions,
   selectTranslate,
   selectWorkspaceId,
 } from '../state/selectors';
@@ -21,10 +22,9 @@ import { refreshShift } from './refreshShift';
 /** Signs out someone who has been deactivated. What they had yet to send can no longer go, so they are told. */
 function shutOut(reason: string): Thunk<void> {
   return (dispatch, getState) => {
-    const { queue, session } = getState();
-    const count = queue.actions.filter(({ userId }) => userId === session.signIn?.userId).length;
+    const count = selectOwnActions(getState()).length;
     const unsent = selectTranslate(getState())('accounts.leftUnsent', { count });
-    if (session.signIn)
+    if (getState().session.signIn)
       dispatch(signedOut({ because: count > 0 ? `${reason} ${unsent}` : reason }));
   };
 }

@@ -38,15 +38,15 @@ function selectForClients(state: RootState): boolean {
 export const selectTranslate = createSelector([selectLanguage, selectForClients], translator);
 
 // Nobody sees or sends what another person left on the phone.
-const selectOwn = createSelector(
+export const selectOwnActions = createSelector(
   [(state: RootState) => state.queue.actions, (state: RootState) => state.session.signIn],
   (actions, signIn) => actions.filter((action) => action.userId === signIn?.userId),
 );
 
-export const selectWaiting = createSelector([selectOwn], (actions) =>
+export const selectWaiting = createSelector([selectOwnActions], (actions) =>
   actions.filter((action) => !action.refusal),
 );
 
-export const selectRefused = createSelector([selectOwn], (actions) =>
+export const selectRefused = createSelector([selectOwnActions], (actions) =>
   actions.filter((action) => action.refusal),
 );
