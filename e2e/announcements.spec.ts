@@ -1,5 +1,5 @@
 import { openCafe } from '@tikir/dev/testing/cafe';
-import { button, expect, lookAt, openAs, test, text } from './fixtures';
+import { button, expect, expectWheelToReach, lookAt, openAs, test, text } from './fixtures';
 
 const NEWS = 'We open at 10:00 on Sunday.\n\nPlease bring your <b>new</b> apron.';
 
@@ -57,8 +57,5 @@ test('scrolling down reaches the oldest announcement', async ({ page }) => {
   await openAs(page, owner, 'announcements');
   await text(page, 'News 45').hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await expect(text(page, /^News 1$/)).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  await expectWheelToReach(text(page, /^News 1$/));
 });

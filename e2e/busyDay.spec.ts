@@ -1,5 +1,5 @@
 import { cafeWithTask, openCafe } from '@tikir/dev/testing/cafe';
-import { button, expect, openAs, test, text } from './fixtures';
+import { button, expect, expectWheelToReach, openAs, test, text } from './fixtures';
 
 test('on shift, with an announcement and 35 tasks, four open tasks show without scrolling', async ({
   page,
@@ -61,9 +61,7 @@ test('a report’s list of 35 tasks to choose from scrolls to its end', async ({
   await owner.post('/tasks/batch', { tasks });
   await openAs(page, owner, 'reports');
   await page.getByRole('button', { name: /^Task or list/ }).click();
-  await page.getByRole('radio', { name: 'All tasks' }).hover();
+  await page.getByRole('radio', { name: 'Task 1', exact: true }).hover();
 
-  await page.mouse.wheel(0, 5000);
-
-  await expect(page.getByRole('radio', { name: 'Task 35' })).toBeInViewport();
+  await expectWheelToReach(page.getByRole('radio', { name: 'Task 35' }));
 });

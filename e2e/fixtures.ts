@@ -1,5 +1,11 @@
 import { resolve } from 'node:path';
-import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import { spawnScratchServer } from '@tikir/dev/testing/serverProcess';
 import axe from 'axe-core';
 import { clickAtHumanPace } from './humanPace';
@@ -67,6 +73,14 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name })
 /** Text on the screen in view. Tabs that were visited before stay in the page, hidden. */
 export const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+
+/** Turns the mouse wheel, as often as it takes, until something is in view. */
+export async function expectWheelToReach(target: Locator) {
+  await expect(async () => {
+    await target.page().mouse.wheel(0, 5000);
+    await expect(target).toBeInViewport({ timeout: 2000 });
+  }).toPass();
+}
 
 /** Saves a picture under `test-results/screens`, and has axe check the page. */
 export async function lookAt(page: Page, name: string) {
