@@ -18,6 +18,7 @@ export function openMessage(
         ids: instanceIds.join(','),
         open: forNote ? 'note' : undefined,
       });
+    case 'markedMissed':
     case 'problem':
     case 'reply':
       return navigation.navigate('Task', { id: instanceIds.join() });

@@ -7,6 +7,7 @@ export const messageKindSchema = z.enum([
   'followUp',
   'summary',
   'sentBack',
+  'markedMissed',
   'problem',
   'reply',
   'leaveRequested',
@@ -16,6 +17,11 @@ export const messageKindSchema = z.enum([
   'test',
 ]);
 export type MessageKind = z.infer<typeof messageKindSchema>;
+
+/** Whether it quotes what someone wrote on a task and, unlike a send-back, asks for no tick. */
+export function invitesReply(kind: MessageKind): boolean {
+  return kind === 'markedMissed' || kind === 'problem' || kind === 'reply';
+}
 
 export const messageSchema = z.object({
   id: z.string(),

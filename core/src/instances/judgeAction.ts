@@ -1,5 +1,6 @@
 import { addDays, type Day } from '../calendar/days';
 import type { Instant } from '../calendar/instants';
+import { workingDayAt, type Calendar } from '../calendar/workingDay';
 import type { HistoryStep, Instance } from '../contract/instances';
 import type { RefusalCode } from '../contract/refusal';
 import { LIMITS } from '../limits';
@@ -19,14 +20,26 @@ export interface Demands {
   reading: boolean;
 }
 
+/** When an action is made. */
+export type ActionMoment = Pick<TaskAction, 'day' | 'at'>;
+
+export function actionMoment(calendar: Calendar, at: Instant): ActionMoment {
+  return { at, day: workingDayAt(calendar, at) };
+}
+
 function isWithdrawnBy({ withdrawnAt }: Instance, at: Instant): boolean {
   return withdrawnAt !== null && withdrawnAt <= at;
 }
 
 /** Whether the instance is over, so that only a manager can still put it right. */
-export function hasEnded(instance: Instance, { day, at }: Pick<TaskAction, 'day' | 'at'>): boolean {
+export function hasEnded(instance: Instance, { day, at }: ActionMoment): boolean {
   const wasCutShort = isWithdrawnBy(instance, at) && ['missed', 'excused'].includes(instance.state);
   return day > lastDayOf(instance) || wasCutShort;
+}
+
+/** Whether sending it back asks for it again. Otherwise that only marks it as missed. */
+export function canBeRedone(instance: Instance, { day, at }: ActionMoment): boolean {
+  return !isWithdrawnBy(instance, at) && day <= (instance.overdueUntil ?? instance.periodEnd);
 }
 
 export function takesRepliesOn({ periodEnd }: Pick<Instance, 'periodEnd'>, day: Day): boolean {

@@ -65,10 +65,14 @@ export function testReminderText(t: Translate, workspace: string): MessageText {
   return { title: t('messages.testTitle', { workspace }), body: t('messages.testBody') };
 }
 
-/** Something that a person wrote on a task. A client's words stay in the app. */
+/** The messages that quote what a person wrote on a task. */
+export const KINDS_WITH_WORDS = ['sentBack', 'markedMissed', 'problem', 'reply'] as const;
+export type WordsKind = (typeof KINDS_WITH_WORDS)[number];
+
+/** A client's words stay in the app. */
 export function wordsText(
   t: Translate,
-  kind: 'sentBack' | 'problem' | 'reply',
+  kind: WordsKind,
   workspace: Pick<Workspace, 'name' | 'forClients'>,
   words: Pick<Instance, 'title' | 'note' | 'value' | 'reading'> & { name: string },
 ): MessageText {

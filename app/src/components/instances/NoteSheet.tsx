@@ -29,7 +29,7 @@ export function NoteSheet({ line, kind, onClose }: Props): ReactNode {
   const open = useWorkspace();
   const form = useNoteForm(line, kind, onClose);
   const { instance, task, people } = line;
-  const question = form.kind && wordsFor(form.kind, line, form.isOver).question;
+  const question = form.kind && wordsFor(form.kind, line, form.opened).question;
   const words = form.kind !== 'note' && ownWords(t, line);
   const isOwnTick = form.kind === 'complete' && form.who.value?.memberId === open.member.id;
   const asksWho = form.kind === 'complete' && form.who.options.length > 1;
@@ -46,7 +46,7 @@ export function NoteSheet({ line, kind, onClose }: Props): ReactNode {
         <Text variant="quiet">{describeLine(t, line, open)}</Text>
       )}
       {words ? <Text>{words}</Text> : null}
-      {remarksOn(t, line).map(({ text, tone }, place) => (
+      {remarksOn(t, line, open.workspace).map(({ text, tone }, place) => (
         <Banner
           key={place}
           text={text}

@@ -16,7 +16,7 @@ interface Props {
 /** The sheet's main action, over the others that it offers. From one of those, the only way on is back. */
 export function NoteSheetButtons({ line, form, onClose }: Props): ReactNode {
   const t = useT();
-  const { kind, choices, isOver, saving } = form;
+  const { kind, choices, opened, saving } = form;
   if (!kind) return <Button label={t('common.ok')} look="soft" onPress={onClose} />;
 
   const [main = kind, ...others] = choices;
@@ -25,7 +25,7 @@ export function NoteSheetButtons({ line, form, onClose }: Props): ReactNode {
   return (
     <>
       <Button
-        label={t(wordsFor(kind, line, isOver).button)}
+        label={t(wordsFor(kind, line, opened).button)}
         icon={kind === 'complete' ? Check : undefined}
         tone={isCaution ? 'warning' : 'primary'}
         disabled={saving}
@@ -37,7 +37,7 @@ export function NoteSheetButtons({ line, form, onClose }: Props): ReactNode {
             <Button
               key={other}
               {...link}
-              label={t(wordsFor(other, line, isOver).link)}
+              label={t(wordsFor(other, line, opened).link)}
               onPress={() => (other === 'undo' ? form.submit(other) : form.switchTo(other))}
             />
           ))

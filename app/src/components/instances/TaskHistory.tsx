@@ -1,5 +1,6 @@
 import { wasSentLater } from '@tikir/core/calendar/actionTime';
 import type { HistoryStep, Instance, InstanceDetail } from '@tikir/core/contract/instances';
+import { actionMoment, canBeRedone } from '@tikir/core/instances/judgeAction';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import type { TextKey } from '@tikir/core/text/translate';
 import type { ReactNode } from 'react';
@@ -23,15 +24,18 @@ const STEP_WORDS: Record<HistoryStep['kind'], TextKey> = {
   reply: 'instances.stepReply',
 };
 
-function Step(step: HistoryStep & Pick<Instance, 'reading'>): ReactNode {
+function Step({ step, instance }: { step: HistoryStep; instance: Instance }): ReactNode {
   const t = useT();
-  const { kind, memberName, at, arrivedAt } = step;
-  const words = describeAnswer(t, step);
   const when = useWhen();
-  const cameLate = useWorkspace().isManager && wasSentLater(at, arrivedAt);
+  const { workspace, isManager } = useWorkspace();
+  const { kind, memberName, at, arrivedAt } = step;
+  const words = describeAnswer(t, { ...step, reading: instance.reading });
+  const cameLate = isManager && wasSentLater(at, arrivedAt);
+  const markedMissed = kind === 'send-back' && !canBeRedone(instance, actionMoment(workspace, at));
+  const deed = markedMissed ? 'instances.stepMarkedMissed' : STEP_WORDS[kind];
   return (
     <Column gap={2}>
-      <Text variant="label">{t(STEP_WORDS[kind], { name: memberName })}</Text>
+      <Text variant="label">{t(deed, { name: memberName })}</Text>
       <Text variant="quiet">
         {cameLate ? `${when(at)} · ${t('common.sentLater')} (${when(arrivedAt)})` : when(at)}
       </Text>
@@ -40,10 +44,7 @@ function Step(step: HistoryStep & Pick<Instance, 'reading'>): ReactNode {
   );
 }
 
-export function TaskHistory({
-  history: steps,
-  reading,
-}: Pick<InstanceDetail, 'history' | 'reading'>): ReactNode {
+export function TaskHistory({ history: steps, ...instance }: InstanceDetail): ReactNode {
   const t = useT();
   return (
     <Section title={t('instances.history')}>
@@ -51,7 +52,7 @@ export function TaskHistory({
         <Column gap={16}>
           {steps.length === 0 && <Text variant="quiet">{t('instances.noHistory')}</Text>}
           {steps.map((step, index) => (
-            <Step key={index} {...step} reading={reading} />
+            <Step key={index} step={step} instance={instance} />
           ))}
         </Column>
       </Card>

@@ -1,5 +1,7 @@
 import type { Day } from '@tikir/core/calendar/days';
+import type { Calendar } from '@tikir/core/calendar/workingDay';
 import type { Aside, Instance } from '@tikir/core/contract/instances';
+import { actionMoment, canBeRedone } from '@tikir/core/instances/judgeAction';
 import { isAnswered } from '@tikir/core/instances/outcome';
 import { isListedOn } from '@tikir/core/instances/standing';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
@@ -95,8 +97,12 @@ export function ownWords(t: Translate, { instance, people = [] }: TaskLine): str
 }
 
 /** What others have said of a row: a send-back, a colleague's problem or note, and the last reply. */
-export function remarksOn(t: Translate, { instance, people = [] }: TaskLine): Remark[] {
-  const { sentBackReason: reason, asides, reading } = instance;
+export function remarksOn(
+  t: Translate,
+  { instance, people = [] }: TaskLine,
+  calendar: Calendar,
+): Remark[] {
+  const { sentBackReason: reason, lastSendBack, asides, reading } = instance;
   const isOwnReason = ({ kind, memberId }: Aside): boolean =>
     kind === 'unable' && memberId === instance.memberId;
   const said = asides
@@ -105,5 +111,9 @@ export function remarksOn(t: Translate, { instance, people = [] }: TaskLine): Re
       text: t(ASIDE_WORDS[kind], { name, words: describeAnswer(t, { note, value, reading }) }),
       tone: kind === 'reply' ? undefined : 'warning',
     }));
-  return reason ? [{ text: t('instances.sentBack', { reason }), tone: 'warning' }, ...said] : said;
+  if (!reason) return said;
+  const wasMarkedMissed =
+    lastSendBack && !canBeRedone(instance, actionMoment(calendar, lastSendBack.at));
+  const text = t(wasMarkedMissed ? 'instances.markedMissed' : 'instances.sentBack', { reason });
+  return [{ text, tone: 'warning' }, ...said];
 }

@@ -1,6 +1,11 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import type { TaskActionKind } from '@tikir/core/contract/instances';
-import { whyUntimely } from '@tikir/core/instances/judgeAction';
+import {
+  canBeRedone,
+  hasEnded,
+  whyUntimely,
+  type ActionMoment,
+} from '@tikir/core/instances/judgeAction';
 import { actionBy, isAnswered, isAnsweredBy } from '@tikir/core/instances/outcome';
 import type { TextKey } from '@tikir/core/text/translate';
 import type { OpenWorkspace } from '../../contexts/workspace';
@@ -60,13 +65,13 @@ export interface SheetWords {
 export function wordsFor(
   kind: TaskActionKind,
   { instance, task }: TaskLine,
-  isOver: boolean,
+  moment: ActionMoment,
 ): SheetWords {
   const addNote = task?.noteRequired ? 'instances.noteRequired' : 'instances.noteOptional';
   switch (kind) {
     case 'complete':
       return {
-        question: isOver ? 'instances.putRight' : addNote,
+        question: hasEnded(instance, moment) ? 'instances.putRight' : addNote,
         button: 'instances.done',
         link: 'instances.tickIt',
       };
@@ -91,11 +96,11 @@ export function wordsFor(
     case 'undo':
       return { question: addNote, button: 'instances.undo', link: 'instances.undo' };
     case 'send-back': {
-      const cannotBeRedone = instance.withdrawnAt || (isOver && !instance.overdueUntil);
-      const label = cannotBeRedone ? 'instances.markMissed' : 'instances.sendBack';
+      const asksAgain = canBeRedone(instance, moment);
+      const label = asksAgain ? 'instances.sendBack' : 'instances.markMissed';
       const whyMissed = instance.reading ? 'instances.whyMisread' : 'instances.whyMissed';
       return {
-        question: cannotBeRedone ? whyMissed : 'instances.whySendBack',
+        question: asksAgain ? 'instances.whySendBack' : whyMissed,
         button: label,
         link: label,
       };

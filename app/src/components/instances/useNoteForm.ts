@@ -1,11 +1,15 @@
-import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { fieldErrors } from '@tikir/core/contract/fieldErrors';
 import {
   taskActionSchema,
   type Instance,
   type TaskActionKind,
 } from '@tikir/core/contract/instances';
-import { hasEnded, whatIsMissing, whyUntimely } from '@tikir/core/instances/judgeAction';
+import {
+  actionMoment,
+  whatIsMissing,
+  whyUntimely,
+  type ActionMoment,
+} from '@tikir/core/instances/judgeAction';
 import { actionBy } from '@tikir/core/instances/outcome';
 import { formatNumber } from '@tikir/core/tasks/describeReading';
 import { parseReading } from '@tikir/core/tasks/readings';
@@ -26,8 +30,8 @@ export interface NoteForm {
   kind?: TaskActionKind;
   choices: TaskActionKind[];
   switchTo: (kind: TaskActionKind) => void;
-  /** Whether its day had ended when the sheet was opened, so that acting on it is a correction. */
-  isOver: boolean;
+  /** The sheet's words are those of this moment, even if the day ends while it is open. */
+  opened: ActionMoment;
   note: Binding<string>;
   /** Set when the action takes a reading. */
   reading?: Binding<string>;
@@ -152,7 +156,7 @@ export function useNoteForm(
       setKind(next);
       setErrors({});
     },
-    isOver: hasEnded(instance, { at: openedAt, day: workingDayAt(open.workspace, openedAt) }),
+    opened: actionMoment(open.workspace, openedAt),
     note: bind(note, errors.note),
     reading: takesReading ? bind(reading, errors.reading) : undefined,
     who: { options, value: doer, onChange: setDoer, error: doer ? undefined : errors.who },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
-import type { InboxMessage, MessageKind } from '@tikir/core/contract/messages';
+import { invitesReply, type InboxMessage, type MessageKind } from '@tikir/core/contract/messages';
 import { isAnswered } from '@tikir/core/instances/outcome';
 import { isBehind } from '@tikir/core/instances/standing';
 import { useState, type ReactNode } from 'react';
@@ -27,6 +27,7 @@ const TONES: Record<MessageKind, Tone> = {
   problem: 'warning',
   reply: 'primary',
   sentBack: 'warning',
+  markedMissed: 'danger',
   leaveRequested: 'away',
   leaveDecided: 'away',
   hours: 'warning',
@@ -66,7 +67,7 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
     else openMessage(navigation, { ...message, day }, today);
   };
 
-  if (lines.length === 0 || message.kind === 'problem' || message.kind === 'reply') {
+  if (lines.length === 0 || invitesReply(message.kind)) {
     return (
       <Card tone={TONES[message.kind]} onPress={open} style={styles.message}>
         <Caption title={message.title} help={when(message.createdAt)}>

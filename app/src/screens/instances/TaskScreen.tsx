@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@tikir/core/calendar/days';
 import type { Instance, TaskActionKind } from '@tikir/core/contract/instances';
-import { hasEnded, takesRepliesOn } from '@tikir/core/instances/judgeAction';
+import { takesRepliesOn } from '@tikir/core/instances/judgeAction';
 import { formatDayWithWeekday } from '@tikir/core/text/format';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -54,7 +54,6 @@ function Actions({
   const { now, today } = useMoment();
   const choices = choicesFor(line, open, now);
   const main = choices.find((kind) => kind === 'complete' || kind === 'send-back');
-  const isOver = hasEnded(line.instance, { at: now, day: today });
 
   return (
     <Row wrap gap={8}>
@@ -67,7 +66,7 @@ function Actions({
       />
       {main && (
         <Button
-          label={t(wordsFor(main, line, isOver).link)}
+          label={t(wordsFor(main, line, { at: now, day: today }).link)}
           look="soft"
           fill
           onPress={() => onChoose(main)}

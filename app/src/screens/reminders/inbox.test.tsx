@@ -123,3 +123,17 @@ test('a reminder in the inbox leads with what is still open', async () => {
   await screen.findByText('Remind me in 30 minutes');
   expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/^Lock up/);
 });
+
+test('a tick that was marked as missed is never called sent back', async () => {
+  const { owner, deniz, clock } = await cafeWithTask();
+  const { id } = await deniz.tick();
+  await clock.moveTo('2027-03-09 09:00');
+  await owner.post(`/instances/${id}/send-back`, { note: 'The till was open' });
+  await openApp({ as: deniz });
+  await tap('Inbox, 1 unread');
+
+  await tap(/marked a task as missed/);
+
+  expect(await screen.findByText('Marked as missed: The till was open')).toBeOnTheScreen();
+  expect(screen.getByText('Ayşe Yılmaz marked it as missed')).toBeOnTheScreen();
+});

@@ -45,6 +45,10 @@ export const instances = {
   reminderAt: { en: 'reminder %{time}', tr: 'hatırlatma %{time}' },
   noteNeeded: { en: 'note needed', tr: 'not gerekli' },
   sentBack: { en: 'Sent back: %{reason}', tr: 'Geri gönderildi: %{reason}' },
+  markedMissed: {
+    en: 'Marked as missed: %{reason}',
+    tr: 'Kaçırıldı olarak işaretlendi: %{reason}',
+  },
   details: { en: 'Details of %{title}', tr: 'Ayrıntılar: %{title}' },
   noteOptional: { en: 'Add a note (optional)', tr: 'Not ekleyin (isteğe bağlı)' },
   noteRequired: { en: 'Add a note (needed)', tr: 'Not ekleyin (gerekli)' },
@@ -69,6 +73,10 @@ export const instances = {
   stepNote: { en: '%{name} changed the note', tr: '%{name} notu değiştirdi' },
   stepUndo: { en: '%{name} undid it', tr: '%{name} geri aldı' },
   stepSendBack: { en: '%{name} sent it back', tr: '%{name} geri gönderdi' },
+  stepMarkedMissed: {
+    en: '%{name} marked it as missed',
+    tr: '%{name} kaçırıldı olarak işaretledi',
+  },
   stepBeaten: {
     en: '%{name} answered too, but another tick arrived first',
     tr: '%{name} yanıtladı, ama önce başka bir işaret ulaştı',

@@ -57,6 +57,10 @@ export const messages = {
     en: '%{workspace}: %{name} sent a task back',
     tr: '%{workspace}: %{name} bir görevi geri gönderdi',
   },
+  markedMissedTitle: {
+    en: '%{workspace}: %{name} marked a task as missed',
+    tr: '%{workspace}: %{name} bir görevi kaçırıldı olarak işaretledi',
+  },
   problemTitle: {
     en: '%{workspace}: %{name} reported a problem',
     tr: '%{workspace}: %{name} bir sorun bildirdi',

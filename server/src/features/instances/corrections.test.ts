@@ -55,3 +55,21 @@ test('sending back yesterday’s tick makes it missed for all who shared it', as
 
   expect(await ece.dueBetween('2027-03-08', '2027-03-08')).toMatchObject([{ state: 'missed' }]);
 });
+
+test.each([
+  ['daily', { frequency: 'daily' }, 'markedMissed', 'marked a task as missed'],
+  ['one-off', { frequency: 'once', dueDate: '2027-03-08' }, 'sentBack', 'sent a task back'],
+])(
+  'sending back yesterday’s %s task asks for it again only if it can be done',
+  async (_, task, kind, deed) => {
+    const { owner, deniz, clock } = await cafeWithTask(task);
+    const { id } = await deniz.tick();
+    await clock.moveTo('2027-03-09 09:00');
+
+    await owner.post(`/instances/${id}/send-back`, { note: 'The till was open' });
+
+    expect(await deniz.inbox()).toMatchObject([
+      { kind, title: `Kadıköy Branch: Ayşe Yılmaz ${deed}` },
+    ]);
+  },
+);

@@ -1,9 +1,10 @@
 import { unique } from '@tikir/core/collections';
 import type { HistoryStep, Instance } from '@tikir/core/contract/instances';
+import { canBeRedone } from '@tikir/core/instances/judgeAction';
 import { isAnswered, isDoneByColleague, type TaskAction } from '@tikir/core/instances/outcome';
 import { hasLeft } from '@tikir/core/instances/privacy';
 import { reportsProblem } from '@tikir/core/instances/takeStep';
-import { wordsText } from '@tikir/core/reminders/wording';
+import { wordsText, type WordsKind } from '@tikir/core/reminders/wording';
 import { sql } from 'kysely';
 import type { Caller } from '../../context/caller';
 import type { Services } from '../../context/services';
@@ -83,10 +84,7 @@ export async function tellOfStep(
     ? [filedUnder(locked, action)]
     : locked.group.filter((copy) => !hasLeft(copy));
 
-  const tell = async (
-    kind: 'sentBack' | 'problem' | 'reply',
-    memberIds: string[],
-  ): Promise<void> => {
+  const tell = async (kind: WordsKind, memberIds: string[]): Promise<void> => {
     const managerIds = await activeManagerIds(db, workspace.id);
     // Each message leads to the reader's own copy. Whoever has none, and is no manager, can't see it.
     const linkFor = new Map([
@@ -104,7 +102,10 @@ export async function tellOfStep(
     await sendMessages(services, caller, drafts);
   };
 
-  if (step === 'send-back') await tell('sentBack', [...holders(group), ...answerers(group)]);
+  if (step === 'send-back') {
+    const asksAgain = group.some((copy) => canBeRedone(copy, action));
+    await tell(asksAgain ? 'sentBack' : 'markedMissed', [...holders(group), ...answerers(group)]);
+  }
   if (step === 'reply') await tell('reply', await whoHearsReply(db, caller, instance, group));
   if (!reportsProblem(instance, action)) return;
   const managerIds = await activeManagerIds(db, workspace.id);

@@ -1,4 +1,5 @@
 import type { Task, TaskChanges } from '@tikir/core/contract/tasks';
+import { KINDS_WITH_WORDS } from '@tikir/core/reminders/wording';
 import type { WorkspaceNow } from '../../context/caller';
 import type { Transaction } from '../../db/database';
 import { selectTasks } from './queries';
@@ -15,7 +16,7 @@ export async function makeAllPrivate(trx: Transaction, current: WorkspaceNow): P
   // These name and quote whoever wrote on a shared task. The words stay in the tasks' history.
   await trx
     .deleteFrom('messages')
-    .where('kind', 'in', ['sentBack', 'reply', 'problem'])
+    .where('kind', 'in', KINDS_WITH_WORDS)
     .where(
       'memberId',
       'in',

@@ -1,4 +1,5 @@
 import { addSeconds } from '@tikir/core/calendar/instants';
+import { invitesReply } from '@tikir/core/contract/messages';
 import { translator } from '@tikir/core/text/translate';
 import { GrammyError } from 'grammy';
 import { sql } from 'kysely';
@@ -78,7 +79,7 @@ export async function sendToTelegram(
     return afterFailure(services, message, error);
   }
 
-  const takesReplies = message.kind === 'problem' || message.kind === 'reply';
+  const takesReplies = invitesReply(message.kind);
   if (buttons || takesReplies) {
     const instanceIds = buttons ? stillOpen.map(({ id }) => id) : message.instanceIds;
     await saveThread(db, {
