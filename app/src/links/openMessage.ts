@@ -29,6 +29,7 @@ export function openMessage(
         ? navigation.navigate('Reports', { from: day, to: day })
         : navigation.navigate('Summary');
     case 'leaveRequested':
+    case 'leaveWithdrawn':
       return navigation.navigate('LeaveRequests');
     case 'leaveDecided':
       return navigation.navigate('MyLeave');

@@ -11,6 +11,7 @@ export const messageKindSchema = z.enum([
   'problem',
   'reply',
   'leaveRequested',
+  'leaveWithdrawn',
   'leaveDecided',
   'hours',
   'announcement',

@@ -29,6 +29,7 @@ const TONES: Record<MessageKind, Tone> = {
   sentBack: 'warning',
   markedMissed: 'danger',
   leaveRequested: 'away',
+  leaveWithdrawn: 'neutral',
   leaveDecided: 'away',
   hours: 'warning',
   announcement: 'warning',

@@ -68,6 +68,10 @@ export const leave = {
     en: '%{workspace}: %{name} asks for leave',
     tr: '%{workspace}: %{name} izin istiyor',
   },
+  withdrawnTitle: {
+    en: '%{workspace}: %{name} took back a leave request',
+    tr: '%{workspace}: %{name} izin talebini geri çekti',
+  },
   approvedTitle: {
     en: '%{workspace}: your leave is approved',
     tr: '%{workspace}: izniniz onaylandı',

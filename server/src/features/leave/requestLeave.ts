@@ -7,13 +7,13 @@ import { whoseRows, type Caller } from '../../context/caller';
 import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
-import { activeManagerIds, findMember } from '../../db/queries/members';
+import { findMember } from '../../db/queries/members';
 import type { Tables } from '../../db/tables';
 import { lockWorkspaceRow } from '../../locking/locks';
 import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { followAbsences } from '../instances/settleInstances';
 import { REQUESTER_NAME } from './queries';
-import { tellOfLeave } from './tellOfLeave';
+import { tellOfDecision, tellOfRequest } from './tellOfLeave';
 
 function insertLeave(
   trx: Transaction,
@@ -51,8 +51,7 @@ function askForLeave(services: Services, caller: Caller, input: NewLeave): Promi
     await checkDailyLimit(trx, caller);
     const request = { ...input, workspaceId: workspace.id, memberId: member.id, createdAt: now };
     const leave = await insertLeave(trx, request, 'leave_overlaps');
-    const managerIds = await activeManagerIds(trx, workspace.id);
-    await tellOfLeave({ ...services, db: trx }, caller, leave, managerIds);
+    await tellOfRequest({ ...services, db: trx }, caller, leave);
     return leave;
   });
 }
@@ -72,7 +71,7 @@ function recordLeave(
       'their_leave_overlaps',
     );
     await followAbsences(trx, current, [memberId], leave.from);
-    await tellOfLeave({ ...services, db: trx }, caller, leave, [memberId]);
+    await tellOfDecision({ ...services, db: trx }, caller, leave);
     return leave;
   });
 }

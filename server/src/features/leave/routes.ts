@@ -59,6 +59,6 @@ export function leaveRoutes(api: Api, services: Services): void {
   api.post('/leave/:id/cancel', {
     config: { access: 'member' },
     schema: { params: idParamsSchema, response: { 200: leaveSchema } },
-    handler: ({ caller, params }) => cancelLeave(db, caller, params.id),
+    handler: ({ caller, params }) => cancelLeave(services, caller, params.id),
   });
 }

@@ -3,13 +3,12 @@ import type { Decline, Leave, LeaveState, TakeBack } from '@tikir/core/contract/
 import { Refusal, type RefusalCode } from '@tikir/core/contract/refusal';
 import type { Caller } from '../../context/caller';
 import type { Services } from '../../context/services';
-import type { Database, Transaction } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { inTransaction } from '../../db/inTransaction';
 import { reviseWorkspace } from '../../locking/reviseWorkspace';
 import { followAbsences } from '../instances/settleInstances';
-import { spreadNews } from '../news/spreadNews';
 import { REQUESTER_NAME } from './queries';
-import { tellOfLeave } from './tellOfLeave';
+import { tellOfDecision, tellOfRequest } from './tellOfLeave';
 
 /** A request's id, with whose it must be: the workspace's, or one person's. */
 type Reach = { id: string; workspaceId: string } | { id: string; memberId: string };
@@ -54,7 +53,7 @@ function decide(services: Services, caller: Caller, id: string, change: Change):
     const reach = { id, workspaceId: caller.workspace.id };
     const leave = await settle(trx, reach, { ...change, decidedBy: caller.member.id });
     await followAbsences(trx, current, [leave.memberId], leave.from);
-    await tellOfLeave({ ...services, db: trx }, caller, leave, [leave.memberId]);
+    await tellOfDecision({ ...services, db: trx }, caller, leave);
     return leave;
   });
 }
@@ -114,13 +113,11 @@ export function takeLeaveBack(
   });
 }
 
-export function cancelLeave(db: Database, caller: Caller, id: string): Promise<Leave> {
-  return inTransaction(db, async (trx) => {
-    await spreadNews(trx, caller);
-    return settle(
-      trx,
-      { id, memberId: caller.member.id },
-      { mustBe: 'pending', state: 'cancelled' },
-    );
+export function cancelLeave(services: Services, caller: Caller, id: string): Promise<Leave> {
+  return inTransaction(services.db, async (trx) => {
+    const reach = { id, memberId: caller.member.id };
+    const leave = await settle(trx, reach, { mustBe: 'pending', state: 'cancelled' });
+    await tellOfRequest({ ...services, db: trx }, caller, leave);
+    return leave;
   });
 }

@@ -19,6 +19,19 @@ test('each manager is told of a request, without its note, and no colleague is',
   expect(await ece.inbox()).toEqual([]);
 });
 
+test('a manager is told when a request is taken back', async () => {
+  const { owner, deniz } = await openCafe();
+  const { id } = await deniz.post('/leave', REQUEST);
+
+  await deniz.post(`/leave/${id}/cancel`);
+
+  expect((await owner.inbox())[0]).toMatchObject({
+    kind: 'leaveWithdrawn',
+    title: 'Kadıköy Branch: Deniz took back a leave request',
+    body: 'Annual leave: 15–17 March (3 days)',
+  });
+});
+
 test('an approval reaches the inbox, push and Telegram', async () => {
   const { owner, deniz, clock } = await openCafe({ withPush: true });
   const chat = await TelegramChat.linkedTo(deniz);
