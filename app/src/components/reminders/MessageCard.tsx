@@ -3,6 +3,7 @@ import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { invitesReply, type InboxMessage, type MessageKind } from '@tikir/core/contract/messages';
 import { isAnswered } from '@tikir/core/instances/outcome';
 import { isBehind } from '@tikir/core/instances/standing';
+import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
@@ -43,6 +44,17 @@ function urgencyOf({ instance, standing }: TaskLine): number {
   return isBehind(standing) ? 2 : 1;
 }
 
+/** A problem's message keeps its first words, so this says when they no longer hold. */
+function PutRight({ instance }: Pick<TaskLine, 'instance'>): ReactNode {
+  const t = useT();
+  if (instance.state !== 'done' || instance.outOfRange) return null;
+  return (
+    <Text tone="success" numberOfLines={3}>
+      {[t('reminders.putRight'), describeAnswer(t, instance)].filter(Boolean).join(': ')}
+    </Text>
+  );
+}
+
 interface Props {
   message: InboxMessage;
   isNew: boolean;
@@ -75,6 +87,7 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
           {mark}
         </Caption>
         <Text numberOfLines={message.kind === 'summary' ? undefined : 8}>{message.body}</Text>
+        {message.kind === 'problem' && lines[0] && <PutRight instance={lines[0].instance} />}
       </Card>
     );
   }

@@ -137,3 +137,14 @@ test('a tick that was marked as missed is never called sent back', async () => {
   expect(await screen.findByText('Marked as missed: The till was open')).toBeOnTheScreen();
   expect(screen.getByText('Ayşe Yılmaz marked it as missed')).toBeOnTheScreen();
 });
+
+test('a problem whose reading was corrected says so', async () => {
+  const { owner, deniz } = await cafeWithTask({ reading: { unit: '°C', min: 0, max: 5 } });
+  await deniz.act('complete', { value: 35 });
+  await deniz.act('note', { value: 3.5 });
+  await openApp({ as: owner });
+
+  await tap('Inbox, 1 unread');
+
+  expect(await screen.findByText('Put right since: 3.5 °C')).toBeOnTheScreen();
+});

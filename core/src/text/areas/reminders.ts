@@ -17,6 +17,7 @@ export const reminders = {
   },
   reminderFrom: { en: 'Reminder from %{name}', tr: '%{name} hatırlatıyor' },
   followUp: { en: 'Not done after the reminder', tr: 'Hatırlatmadan sonra da yapılmayanlar' },
+  putRight: { en: 'Put right since', tr: 'Sonradan düzeltildi' },
   followUpSettled: { en: 'Answered after all', tr: 'Sonradan yanıtlandı' },
   showAll: { en: 'Show all %{count}', tr: 'Hepsini göster (%{count})' },
   gone: { en: 'Nothing left to do here', tr: 'Burada yapılacak bir şey kalmadı' },
