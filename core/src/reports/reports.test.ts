@@ -65,6 +65,15 @@ describe('a share of the tasks', () => {
     ]);
   });
 
+  test('makes 100 with the others', () => {
+    const eighths = { ...counts, done: 7 };
+
+    expect([formatShare(t, eighths, 'done'), formatShare(t, eighths, 'missed')]).toEqual([
+      '87%',
+      '13%',
+    ]);
+  });
+
   test('has its sign first in Turkish', () => {
     expect(formatShare(translator('tr'), { ...counts, missed: 0 }, 'done')).toBe('%100');
   });

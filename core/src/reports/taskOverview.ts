@@ -73,9 +73,18 @@ export function chosenName({ people }: TaskReport, asked: TaskReportQuery): stri
   return people.find(({ memberId }) => memberId === asked.memberId)?.displayName;
 }
 
-/** "85%", or "%85" in Turkish. Rounding never hides the one task that was missed. */
+/** Rounding never hides the one task that was missed. */
+function roundedShare(counts: TaskCounts, state: InstanceState): number {
+  if (counts[state] === 0) return 0;
+  return Math.max(Math.round((100 * counts[state]) / countAll(counts)), 1);
+}
+
+/** "85%", or "%85" in Turkish. The largest share is what the others leave, so that they make 100. */
 export function formatShare(t: Translate, counts: TaskCounts, state: InstanceState): string {
-  const exact = (100 * counts[state]) / countAll(counts);
-  const percent = exact % 100 === 0 ? exact : Math.min(Math.max(Math.round(exact), 1), 99);
+  const [largest, ...others] = [...REPORTED_STATES].sort((a, b) => counts[b] - counts[a]);
+  const percent =
+    state === largest
+      ? 100 - sumOf(others, (other) => roundedShare(counts, other))
+      : roundedShare(counts, state);
   return t('reports.percent', { percent });
 }
