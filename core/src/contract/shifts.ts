@@ -79,6 +79,8 @@ export type Correction = z.infer<typeof correctionSchema>;
 export const shiftDetailSchema = namedShiftSchema.extend({
   /** Oldest first, so the first holds the original times. A voided shift's last is its voiding. */
   corrections: z.array(correctionSchema),
+  /** Its person was clocked in at another workspace for part of it. */
+  overlapsOtherBranch: z.boolean(),
 });
 export type ShiftDetail = z.infer<typeof shiftDetailSchema>;
 

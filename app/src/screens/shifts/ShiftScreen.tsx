@@ -63,6 +63,9 @@ export function ShiftScreen({ id }: { id: string }): ReactNode {
           <ShiftTimesCard shift={shift} />
           {shift.clockOut !== null && !shift.voided && <Totals of={shift} />}
           {shift.endUnknown && <Banner tone="warning" text={t('shifts.endUnknown')} />}
+          {shift.overlapsOtherBranch && !shift.voided && (
+            <Banner tone="warning" text={t('shifts.overlapsOtherBranch')} />
+          )}
           {shift.needsReview && <Banner tone="warning" text={t('shifts.leftOut')} />}
           {shift.corrections.length > 0 && <Section title={t('shifts.changes')} />}
           {shift.corrections.map((correction, index) => (

@@ -89,3 +89,18 @@ test('Home names another branch in which the clock is still running', async () =
 
   expect(await screen.findByText('You are still clocked in at Moda Branch.')).toBeOnTheScreen();
 });
+
+test('a manager sees why a shift that ran on in two branches needs review', async () => {
+  const { owner, deniz, modaDeniz, clock } = await shareDeniz();
+  await deniz.post('/shifts/clock-in');
+  await modaDeniz.post('/shifts/clock-in');
+  await clock.moveTo('2027-03-08 12:00');
+  await deniz.post('/shifts/clock-out');
+  await openApp({ as: owner });
+  await tap('Kadıköy Branch');
+  await tap('1 shift needs review');
+
+  await tap(/08:00–12:00/);
+
+  expect(await screen.findByText(/also recorded in another workspace/)).toBeOnTheScreen();
+});

@@ -33,6 +33,10 @@ export const shifts = {
     en: { one: '1 shift needs review', other: '%{count} shifts need review' },
     tr: '%{count} mesai kontrol bekliyor',
   },
+  overlapsOtherBranch: {
+    en: 'Part of this time is also recorded in another workspace.',
+    tr: 'Bu sürenin bir kısmı başka bir işyerinde de kayıtlı.',
+  },
   clockedInElsewhere: {
     en: 'You are still clocked in at %{workspaces}.',
     tr: 'Şurada mesainiz hâlâ açık: %{workspaces}.',

@@ -3,13 +3,14 @@ import { afterTap, isDoubtfulEnd, lastTapAt, type ClockTap } from '@tikir/core/s
 import type { Caller } from '../../context/caller';
 import type { Transaction } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/shifts';
+import { overlapsOtherBranch } from './otherBranches';
 import { insertShift, updateShift } from './saveShift';
 
 /**
  * Stores a tap that has no conflict with the shift before it. Only one shift can be open, so one
  * that lies `behind` another stops at its last tap, and needs review, until its End arrives.
  */
-export function applyTap(
+export async function applyTap(
   trx: Transaction,
   { workspace, member, now }: Caller,
   tap: ClockTap,
@@ -27,9 +28,10 @@ export function applyTap(
       unconfirmed: endUnknown,
       sentLater,
     });
+  const countsTwice = await overlapsOtherBranch(trx, { ...shift, ...times });
   return updateShift(trx, shift, {
     ...tapped,
-    unconfirmed: endUnknown || isDoubtfulEnd(shift, tap),
+    unconfirmed: endUnknown || countsTwice || isDoubtfulEnd(shift, tap),
     sentLater: shift.sentLater || sentLater,
   });
 }

@@ -8,6 +8,7 @@ import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { ShiftRow } from '../../db/tables/shifts';
 import { readCells } from '../attendance/readCells';
+import { overlapsOtherBranch } from './otherBranches';
 import { needsReviewAt, selectLatestShift, toShift, toVoidedShift } from './queries';
 
 function selectNamedShifts(
@@ -84,5 +85,5 @@ export async function readShift(db: Database, caller: Caller, id: string): Promi
     .where('shiftId', '=', id)
     .orderBy('sequence')
     .execute();
-  return { ...shift, corrections };
+  return { ...shift, corrections, overlapsOtherBranch: await overlapsOtherBranch(db, shift) };
 }
