@@ -5,6 +5,7 @@ import type { Member } from '@tikir/core/contract/members';
 import type { Task } from '@tikir/core/contract/tasks';
 import { isAnswered, isDoneByColleague } from '@tikir/core/instances/outcome';
 import { standingOf, type Standing } from '@tikir/core/instances/standing';
+import { titlesAtSeveralTimes } from '@tikir/core/tasks/titles';
 import { compareNames } from '@tikir/core/text/letters';
 import type { ShownInstance } from '../store/queue/overlayInstances';
 
@@ -22,6 +23,8 @@ export interface TaskLine {
   /** The instance that the row shows and acts on. */
   instance: ShownInstance;
   standing: Standing;
+  /** Whether another row has its title at another time of day. */
+  isOneOfSeveral: boolean;
   /** Missing once the task has been deleted. */
   task?: TaskFacts;
   /** For a manager: whose it is. Several people share one row when one of them is enough. */
@@ -47,11 +50,13 @@ export function personLines(
   moment: Moment,
 ): TaskLine[] {
   const tasksById = byId(tasks);
+  const repeated = titlesAtSeveralTimes(instances);
   return instances
     .map((instance) => ({
       key: instance.id,
       instance,
       standing: standingOf(instance, moment),
+      isOneOfSeveral: repeated.has(instance.title),
       task: tasksById.get(instance.taskDefId),
     }))
     .sort(inListOrder);
@@ -81,6 +86,7 @@ export function teamLines(
 ): TaskLine[] {
   const tasksById = byId(tasks);
   const membersById = byId(members);
+  const repeated = titlesAtSeveralTimes(instances);
   const periods = groupBy(
     instances,
     ({ taskDefId, periodKey, completion }) => `${taskDefId} ${periodKey} ${completion}`,
@@ -102,6 +108,7 @@ export function teamLines(
         key,
         instance,
         standing: standingOf(instance, moment),
+        isOneOfSeveral: repeated.has(instance.title),
         task: tasksById.get(instance.taskDefId),
         people,
       };

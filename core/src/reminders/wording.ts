@@ -82,13 +82,3 @@ export function wordsText(
     body: `${words.title}\n${workspace.forClients ? t('messages.readInApp') : said}`,
   };
 }
-
-/** Tasks' titles. Where one is done at several times of day, each says which. */
-export function titlesOf(tasks: Pick<Instance, 'title' | 'reminderTime'>[]): string[] {
-  const alike = groupBy(tasks, ({ title }) => title);
-  return tasks.map(({ title, reminderTime }) =>
-    reminderTime && alike.get(title)?.some((other) => other.reminderTime !== reminderTime)
-      ? `${title} (${reminderTime})`
-      : title,
-  );
-}

@@ -1,6 +1,7 @@
 import type { Calendar } from '../calendar/workingDay';
 import type { LogLine, TaskReportLine, TaskReportQuery } from '../contract/taskReport';
 import { describeAnswer } from '../tasks/describeReading';
+import { titleWithTime } from '../tasks/titles';
 import { formatList } from '../text/format';
 import { formatWhen } from '../text/formatWhen';
 import type { Translate } from '../text/translate';
@@ -52,14 +53,6 @@ export function describeWhose(t: Translate, { names, peopleCount }: LogLine): st
   if (peopleCount === 0) return t('instances.nobodyHasIt');
   const count = peopleCount - names.length;
   return formatList(t, count > 0 ? [...names, t('common.more', { count })] : names);
-}
-
-/** "Milk fridge (09:00)". A task that is done several times a day is one task for each time. */
-export function titleWithTime({
-  title,
-  reminderTime,
-}: Pick<LogLine, 'title' | 'reminderTime'>): string {
-  return reminderTime ? `${title} (${reminderTime})` : title;
 }
 
 /** The list or the task that some lines were narrowed to. A renamed task goes by its last title. */

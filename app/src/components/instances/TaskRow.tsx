@@ -13,7 +13,7 @@ import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { PendingMark } from '../queue/PendingMark';
-import { describeLine, isOwed, ownWords, remarksOn } from './describeLine';
+import { describeLine, isOwed, ownWords, remarksOn, titleOf } from './describeLine';
 import { StateCircle, toneOf } from './StateCircle';
 
 interface Props {
@@ -32,7 +32,8 @@ function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNod
   const navigation = useNavigation();
   const open = useWorkspace();
   const { instance } = line;
-  const { id, title, state, pending } = instance;
+  const { id, state, pending } = instance;
+  const title = heading ?? titleOf(line, open.today);
   const tone = toneOf(line, open.today);
   const status = describeLine(t, line, open, !hideNames);
   const words = ownWords(t, line);
@@ -46,7 +47,7 @@ function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNod
       <Touchable
         role="checkbox"
         aria-checked={state === 'done'}
-        aria-label={[heading ?? title, status, words, ...remarks.map(({ text }) => text)]
+        aria-label={[title, status, words, ...remarks.map(({ text }) => text)]
           .filter(Boolean)
           .join(', ')}
         onPress={() => onOpen(line)}
@@ -54,7 +55,7 @@ function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNod
       >
         <StateCircle state={isOwed(instance, open.today) ? 'open' : state} tone={tone} />
         <Column gap={2} fill>
-          <Text variant="row">{heading ?? title}</Text>
+          <Text variant="row">{title}</Text>
           {status ? <Text variant="quiet">{status}</Text> : null}
           {words ? (
             <Text numberOfLines={hideDetails ? undefined : 4} style={styles.note}>
@@ -77,7 +78,7 @@ function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNod
         <View style={styles.margin} />
       ) : (
         <Touchable
-          aria-label={t('instances.details', { title: heading ?? title })}
+          aria-label={t('instances.details', { title })}
           onPress={showDetails}
           style={styles.details}
         >

@@ -5,6 +5,7 @@ import { actionMoment, canBeRedone } from '@tikir/core/instances/judgeAction';
 import { isAnswered } from '@tikir/core/instances/outcome';
 import { isListedOn } from '@tikir/core/instances/standing';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
+import { titleWithTime } from '@tikir/core/tasks/titles';
 import { formatList, formatNearDay } from '@tikir/core/text/format';
 import { formatWhen } from '@tikir/core/text/formatWhen';
 import type { Translate } from '@tikir/core/text/translate';
@@ -58,6 +59,11 @@ export function describePeople(t: Translate, { people }: TaskLine): string | und
 /** Whether it is on today's list with no answer. A one-off is, even after it counts as missed. */
 export function isOwed(instance: Instance, today: Day): boolean {
   return !isAnswered(instance) && isListedOn(instance, today);
+}
+
+/** A row's first line. Once it is no longer owed, its second line doesn't say which time's it was. */
+export function titleOf({ instance, isOneOfSeveral }: TaskLine, today: Day): string {
+  return isOneOfSeveral && !isOwed(instance, today) ? titleWithTime(instance) : instance.title;
 }
 
 /** A row's quiet second line, such as "Done · Ece · 20:51". */

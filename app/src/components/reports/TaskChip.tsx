@@ -1,6 +1,6 @@
 import { unique } from '@tikir/core/collections';
 import type { TaskReportQuery } from '@tikir/core/contract/taskReport';
-import { titleWithTime } from '@tikir/core/reports/taskLines';
+import { titleWithTime } from '@tikir/core/tasks/titles';
 import { foldCase } from '@tikir/core/text/letters';
 import type { ReactNode } from 'react';
 import type { Binding } from '../../hooks/useSchemaForm';

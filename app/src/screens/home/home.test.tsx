@@ -172,3 +172,14 @@ test('End after midnight does not blame the shift for the next evening’s tasks
   await screen.findByText('Finished');
   expect(screen.queryByText(/^Still open from your shift/)).toBeNull();
 });
+
+test('of a task done several times a day, the ticked row says which it was', async () => {
+  const { owner, deniz } = await cafeWithTask({ title: 'Toilets', reminderTime: '12:00' });
+  await deniz.tick('Toilets');
+  await owner.addTask([deniz], { title: 'Toilets', reminderTime: '16:00' });
+  await openApp({ as: deniz });
+
+  await tap('Tasks', 'tab');
+
+  expect(await row(/^Toilets \(12:00\)/, { checked: true })).toBeOnTheScreen();
+});

@@ -8,12 +8,8 @@ import type { MessageKind, MessageText } from '@tikir/core/contract/messages';
 import type { Channel, Delivery } from '@tikir/core/contract/reminders';
 import { hasClockedOut } from '@tikir/core/instances/duty';
 import type { Language } from '@tikir/core/languages';
-import {
-  followUpText,
-  reminderText,
-  titlesOf,
-  type StillOpen,
-} from '@tikir/core/reminders/wording';
+import { followUpText, reminderText, type StillOpen } from '@tikir/core/reminders/wording';
+import { titlesOf } from '@tikir/core/tasks/titles';
 import { translator } from '@tikir/core/text/translate';
 import { sql } from 'kysely';
 import type { Services } from '../../context/services';

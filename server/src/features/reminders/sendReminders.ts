@@ -1,6 +1,7 @@
 import type { Instant } from '@tikir/core/calendar/instants';
 import { ascending, byId, groupBy, unique } from '@tikir/core/collections';
-import { reminderText, titlesOf } from '@tikir/core/reminders/wording';
+import { reminderText } from '@tikir/core/reminders/wording';
+import { titlesOf } from '@tikir/core/tasks/titles';
 import type { Insertable } from 'kysely';
 import type { WorkspaceNow } from '../../context/caller';
 import type { Services } from '../../context/services';
