@@ -28,8 +28,7 @@ export async function checkOwnConnections(one: Connection, other: Connection): P
 }
 
 /** Rejects, naming the cause, if a server could start on this database but not work on it. */
-export async function checkDatabase(url: string): Promise<void> {
-  const options = { connectionString: url, connectionTimeoutMillis: 10_000 };
+export async function checkDatabase(options: pg.ClientConfig): Promise<void> {
   const [one, other] = [new pg.Client(options), new pg.Client(options)];
   try {
     await one.connect();

@@ -44,14 +44,10 @@ const MIGRATIONS: Record<string, Migration> = {
 };
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */
-export async function migrate(url: string): Promise<void> {
-  await checkDatabase(url);
-  const pool = new pg.Pool({
-    connectionString: url,
-    max: 1,
-    idleTimeoutMillis: 0,
-    connectionTimeoutMillis: 10_000,
-  });
+export async function migrate(url: string, { connectMs = 10_000 } = {}): Promise<void> {
+  const connection = { connectionString: url, connectionTimeoutMillis: connectMs };
+  await checkDatabase(connection);
+  const pool = new pg.Pool({ ...connection, max: 1, idleTimeoutMillis: 0 });
   const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
   try {
     // Held by the pool's one connection until it closes.
