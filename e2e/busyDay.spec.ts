@@ -26,6 +26,18 @@ test('on shift, with an announcement and 35 tasks, four open tasks show without 
   await expect(page.getByRole('checkbox').nth(3)).toBeInViewport({ ratio: 1 });
 });
 
+test('an open app asks for colleagues’ news at least every ten seconds', async ({ page }) => {
+  await page.clock.install({ time: '2027-03-08T08:00:00+03:00' });
+  await openAs(page, (await openCafe()).owner);
+  await page.clock.pauseAt('2027-03-08T09:00:00+03:00');
+  const urls = [];
+  page.on('request', (request) => urls.push(request.url()));
+
+  await page.clock.runFor('01:00');
+
+  await expect.poll(() => urls.filter((url) => url.endsWith('/news')).length).toBeGreaterThan(5);
+});
+
 test('a double tap on the right end of Done ticks once, and does not undo it', async ({ page }) => {
   const { deniz } = await cafeWithTask();
   await openAs(page, deniz);

@@ -13,6 +13,8 @@ async function inboxOf(signingIn) {
 
 const staff = (username) => signInStaff({ username, password: TEMPORARY_PASSWORD });
 
+test.use({ pollsQuickly: true });
+
 test('from an empty server to a tick with a note, the reminder, the summary and a week’s PDF', async ({
   page: owner,
   newDevice,
@@ -58,7 +60,7 @@ test('from an empty server to a tick with a note, the reminder, the summary and 
     await deniz.getByRole('checkbox', { name: 'Close the till' }).click();
     await deniz.getByRole('textbox', { name: 'Add a note' }).fill('20 ₺ short');
     await button(deniz, 'Done').click();
-    await expect(text(owner, '“20 ₺ short”')).toBeVisible({ timeout: 10_000 });
+    await expect(text(owner, '“20 ₺ short”')).toBeVisible();
   });
 
   await test.step('only Ece is reminded, and the owner gets the summary', async () => {
