@@ -40,6 +40,7 @@ export default {
   projects: [project('ios'), project('android')],
   globalSetup: './dev/testing/phone/startServers.cjs',
   globalTeardown: './dev/testing/phone/stopServers.cjs',
+  reporters: [['summary', { summaryThreshold: 0 }]],
   maxWorkers: 3,
   // A worker grows with each file, and a large one ends too slowly for Jest, which then kills it.
   workerIdleMemoryLimit: '1500MB',

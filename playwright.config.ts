@@ -11,7 +11,7 @@ export default defineConfig({
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
-  reporter: 'list',
+  reporter: 'dot',
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     // Each worker's server holds up to 11 of the 100 connections that all stages share.
     maxWorkers: 3,
+    reporters: 'minimal',
     projects: [
       {
         test: {
