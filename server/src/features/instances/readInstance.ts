@@ -3,7 +3,7 @@ import type { HistoryStep, Instance, InstanceDetail } from '@tikir/core/contract
 import { Refusal } from '@tikir/core/contract/refusal';
 import { asSeenBy, isKeptFromOthers } from '@tikir/core/instances/privacy';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
 import { INSTANCE_COLUMNS, selectInstances } from './queries';
@@ -15,8 +15,14 @@ export function mayOpen({ member }: Caller, instance: Instance): boolean {
 }
 
 /** People who share a "one person is enough" period share its history. Anyone else's is their own. */
+function sharesHistoryOf(instance: Instance): RawBuilder<boolean> {
+  const { id, taskDefId, periodEnd, periodKey, completion } = instance;
+  if (completion === 'everyone') return sql`instances.id = ${id}`;
+  return sql`(task_def_id, period_end, period_key, completion)
+    = (${taskDefId}, ${periodEnd}, ${periodKey}, ${completion})`;
+}
+
 function readHistory(db: Database, caller: Caller, instance: Instance): Promise<HistoryStep[]> {
-  const { id, taskDefId, periodKey, periodEnd, completion } = instance;
   const steps = db
     .selectFrom('instanceSteps as steps')
     .innerJoin('instances', 'instances.id', 'steps.instanceId')
@@ -33,11 +39,11 @@ function readHistory(db: Database, caller: Caller, instance: Instance): Promise<
     ])
     .orderBy('steps.sequence');
 
-  const own = steps.where('instances.id', '=', id);
-  if (completion === 'everyone') return own.execute();
-  if (isKeptFromOthers(caller, instance))
-    return own.where('steps.memberId', '=', caller.member.id).execute();
-  return steps.where((eb) => eb.and({ taskDefId, periodKey, periodEnd, completion })).execute();
+  if (!isKeptFromOthers(caller, instance)) return steps.where(sharesHistoryOf(instance)).execute();
+  return steps
+    .where('instances.id', '=', instance.id)
+    .where('steps.memberId', '=', caller.member.id)
+    .execute();
 }
 
 function readEarlier(db: Database, workspaceId: string, instance: Instance): Promise<Instance[]> {
@@ -56,11 +62,10 @@ async function readSharedWith(
   { workspace, member }: Caller,
   instance: Instance,
 ): Promise<Instance[]> {
-  const { id, taskDefId, periodKey, periodEnd, completion } = instance;
-  if (member.role !== 'manager' || completion === 'everyone') return [];
+  if (member.role !== 'manager' || instance.completion === 'everyone') return [];
   return selectInstances(db, workspace.id)
-    .where((eb) => eb.and({ taskDefId, periodKey, periodEnd, completion }))
-    .where('id', '!=', id)
+    .where(sharesHistoryOf(instance))
+    .where('id', '!=', instance.id)
     .where('withdrawnAt', 'is', null)
     .execute();
 }
@@ -97,15 +102,13 @@ export async function readInstance(
 /** Takes an instance's problem off this manager's Home. */
 export async function markOpened(db: Database, caller: Caller, id: string): Promise<void> {
   const { workspace, member, now } = caller;
-  const { taskDefId, periodEnd, periodKey, completion } = await selectInstances(db, workspace.id)
+  const instance = await selectInstances(db, workspace.id)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
   const sharingItsHistory = db
     .selectFrom('instances')
     .select('id')
-    .where((eb) =>
-      eb.and(completion === 'anyone' ? { taskDefId, periodEnd, periodKey, completion } : { id }),
-    );
+    .where(sharesHistoryOf(instance));
   await db
     .updateTable('messages')
     .set({ openedAt: now, readAt: sql`coalesce(read_at, ${now})` })
