@@ -14,29 +14,17 @@ export function describeLeave(t: Translate, leave: Leave, today: Day): string {
   return `${t(`leave.${leave.type}`)}: ${formatDays(t, leave, today)}`;
 }
 
-/** For managers, of a request that was just made or taken back. */
-export function requestText(
-  t: Translate,
-  workspace: string,
-  leave: Leave,
-  today: Day,
-): MessageText {
-  const title = leave.state === 'pending' ? 'leave.requestedTitle' : 'leave.withdrawnTitle';
-  // The note may be about someone's health, so it stays off lock screens and out of Telegram.
-  return {
-    title: t(title, { workspace, name: leave.displayName }),
-    body: `${describeLeave(t, leave, today)} (${describeLength(t, leave)})`,
-  };
-}
-
-/** For its person, of leave that a manager has just approved, declined or cancelled. */
-export function decisionText(
-  t: Translate,
-  workspace: string,
-  leave: Leave,
-  today: Day,
-): MessageText {
+/** What the other side is told of a request that was just made, taken back or decided. */
+export function leaveText(t: Translate, workspace: string, leave: Leave, today: Day): MessageText {
   const what = describeLeave(t, leave, today);
+  if (leave.state === 'pending' || !leave.decidedBy) {
+    const title = leave.state === 'pending' ? 'leave.requestedTitle' : 'leave.withdrawnTitle';
+    // The note may be about someone's health, so it stays off lock screens and out of Telegram.
+    return {
+      title: t(title, { workspace, name: leave.displayName }),
+      body: `${what} (${describeLength(t, leave)})`,
+    };
+  }
   const reason = leave.declineReason;
   return {
     title: t(`leave.${leave.state}Title`, { workspace }),

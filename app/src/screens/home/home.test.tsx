@@ -179,7 +179,7 @@ test('of a task done several times a day, the ticked row says which it was', asy
   await owner.addTask([deniz], { title: 'Toilets', reminderTime: '16:00' });
   await openApp({ as: deniz });
 
-  await tap('Tasks', 'tab');
+  await tap('Tasks');
 
   expect(await row(/^Toilets \(12:00\)/, { checked: true })).toBeOnTheScreen();
 });

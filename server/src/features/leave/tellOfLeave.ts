@@ -1,5 +1,5 @@
 import type { Leave } from '@tikir/core/contract/leave';
-import { decisionText, requestText } from '@tikir/core/leave/wording';
+import { leaveText } from '@tikir/core/leave/wording';
 import type { Caller } from '../../context/caller';
 import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
@@ -20,7 +20,7 @@ export async function tellOfRequest(
     .map((memberId): MessageDraft => ({
       memberId,
       kind: leave.state === 'pending' ? 'leaveRequested' : 'leaveWithdrawn',
-      write: (t) => requestText(t, workspace.name, leave, today),
+      write: (t) => leaveText(t, workspace.name, leave, today),
     }));
   await sendMessages(services, caller, drafts);
   // An only manager's own request makes no message, but their other devices list it.
@@ -37,6 +37,6 @@ export async function tellOfDecision(
   const { memberId } = leave;
   if (memberId === member.id) return;
   await sendMessages(services, caller, [
-    { memberId, kind: 'leaveDecided', write: (t) => decisionText(t, workspace.name, leave, today) },
+    { memberId, kind: 'leaveDecided', write: (t) => leaveText(t, workspace.name, leave, today) },
   ]);
 }
