@@ -1,6 +1,7 @@
 import { chooseOwnPassword, openTwoBranches } from '@tikir/dev/testing/accounts';
 import { emptyServer, openCafe, Person, serverUrl, STAFF_PASSWORD } from '@tikir/dev/testing/cafe';
 import { button, expect, field, lookAt, openAs, tab, test, text } from './fixtures';
+import { watchNotices } from './notices';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -18,10 +19,11 @@ test('a new person’s sign-in details are copied, and stay out of the address',
   await button(page, 'Save').click();
   await button(page, 'Share sign-in details').waitFor();
   await lookAt(page, 'sign-in-details');
+  const notices = await watchNotices(page);
 
   await button(page, 'Share sign-in details').click();
 
-  await expect(text(page, 'Copied.')).toBeVisible();
+  await expect.poll(notices).toContain('Copied.');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
     `Username: mert.i\nTemporary password: first-day-1\nWorkspace code: ${workspace.code}`,
   );
@@ -40,9 +42,10 @@ test('a new person takes the invitation to choose their own password', async ({ 
   await field(page, 'Current password').fill(STAFF_PASSWORD);
   await field(page, 'New password').fill('known-to-deniz');
   await lookAt(page, 'change-password');
+  const notices = await watchNotices(page);
   await button(page, 'Save').click();
 
-  await expect(text(page, 'Saved')).toBeVisible();
+  await expect.poll(notices).toContain('Saved');
 });
 
 test('someone added from another branch can open both', async ({ page: owner, newDevice }) => {
@@ -63,9 +66,10 @@ test('someone added from another branch can open both', async ({ page: owner, ne
   await lookAt(owner, 'other-branches');
   await text(owner, /^Deniz$/).click();
   await lookAt(owner, 'add-from-branch');
+  const notices = await watchNotices(owner);
   await button(owner, 'Add to this workspace').click();
 
-  await expect(text(owner, 'Deniz is on the team.')).toBeVisible();
+  await expect.poll(notices).toContain('Deniz is on the team.');
   await deniz.reload();
   await button(deniz, 'Kadıköy Branch, Switch workspace').click();
   await text(deniz, 'Moda Branch').click();

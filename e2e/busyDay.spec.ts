@@ -28,7 +28,8 @@ test('on shift, with an announcement and 35 tasks, four open tasks show without 
 
 test('an open app asks for colleagues’ news at least every ten seconds', async ({ page }) => {
   await page.clock.install({ time: '2027-03-08T08:00:00+03:00' });
-  await openAs(page, (await openCafe()).owner);
+  await openAs(page, (await cafeWithTask()).deniz);
+  await text(page, 'Close the till').waitFor();
   await page.clock.pauseAt('2027-03-08T09:00:00+03:00');
   const urls = [];
   page.on('request', (request) => urls.push(request.url()));

@@ -1,6 +1,6 @@
 import { emptyServer, openCafe, Person, serverUrl } from '@tikir/dev/testing/cafe';
 import { forgetToEnd, reportOf, schedule, tapAt } from '@tikir/dev/testing/shifts';
-import { button, expect, lookAt, openAs, tab, test, text } from './fixtures';
+import { button, expect, justAfter, lookAt, openAs, tab, test, text } from './fixtures';
 
 test.use({ pollsQuickly: true });
 
@@ -120,7 +120,7 @@ test('with no network, a forgotten shift is ended, a new one started and a task 
   expect(await cafe.deniz.instance()).toMatchObject({ state: 'done' });
   expect((await reportOf(cafe)).days).toMatchObject([
     { lastOut: '17:00', needsReview: true },
-    { firstIn: '08:00', lastOut: null },
+    { firstIn: justAfter('08:00'), lastOut: null },
   ]);
   await tab(page, 'Time').click();
   await expect(text(page, /^Needs review$/)).toBeVisible();

@@ -74,6 +74,9 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name })
 export const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
 
+/** Matches the first ten minutes of an hour, because the server's clock runs on during a test. */
+export const justAfter = (hour: string) => expect.stringMatching(`^${hour.slice(0, -1)}\\d$`);
+
 /** Turns the mouse wheel, as often as it takes, until something is in view. */
 export async function expectWheelToReach(target: Locator) {
   await expect(async () => {
@@ -82,11 +85,17 @@ export async function expectWheelToReach(target: Locator) {
   }).toPass();
 }
 
+/** Runs in the page. A control takes a moment to change colour, and a notice to fade in. */
+function isAtRest() {
+  const notice = document.querySelector('[data-testid=toastAnimatedContainer]:has([role=status])');
+  const isFading = notice && getComputedStyle(notice).opacity !== '1';
+  return !isFading && document.getAnimations().length === 0;
+}
+
 /** Saves a picture under `test-results/screens`, and has axe check the page. */
 export async function lookAt(page: Page, name: string) {
   await expect(page.getByRole('progressbar', { name: /^(Loading|Yükleniyor)$/ })).toHaveCount(0);
-  // A control takes a moment to change colour.
-  await page.waitForFunction(() => document.getAnimations().length === 0);
+  await page.waitForFunction(isAtRest);
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ reporter: 'no-passes' }));
   await page.screenshot({ path: `test-results/screens/${name}.png` });

@@ -3,7 +3,9 @@ import { holdLock } from '../testing/holdLock';
 import { liveCafe, ONE_ON_EACH_CHANNEL } from '../testing/liveCafe';
 
 const UNAVAILABLE = { status: 503, code: 'unavailable' };
-const IMPATIENT = { timeouts: { betweenPingsMs: 100, pingMs: 2000, connectMs: 2000 } };
+const IMPATIENT = {
+  timeouts: { betweenPingsMs: 100, pingMs: 2000, connectMs: 2000, lockMs: 60_000 },
+};
 
 describe.each(['refuse', 'hang'])('when database connections %s', (cut) => {
   test('a tick in flight gets a 503, and counts once when it is sent again later', async () => {

@@ -2,10 +2,12 @@ import { expect, test } from 'vitest';
 import { holdLock } from '../testing/holdLock';
 import { liveCafe, ONE_ON_EACH_CHANNEL } from '../testing/liveCafe';
 
+const WAITS_FOR_LOCKS = { timeouts: { lockMs: 60_000 } };
+
 const isListening = (server) => fetch(`${server.url}/health`).then(Boolean, () => false);
 
 test('a server that is told to stop answers the call in flight, then ends', async () => {
-  const { cluster, first, deniz } = await liveCafe();
+  const { cluster, first, deniz } = await liveCafe(WAITS_FOR_LOCKS);
   const lock = await holdLock(cluster.databaseUrl, 'select from instances for update');
   const tick = deniz.person.tick();
   await lock.untilSomeoneWaits();
@@ -19,7 +21,7 @@ test('a server that is told to stop answers the call in flight, then ends', asyn
 });
 
 test('a server that is told to stop records what it has sent, so nothing repeats', async () => {
-  const { cluster, first, deniz, remindersTo } = await liveCafe();
+  const { cluster, first, deniz, remindersTo } = await liveCafe(WAITS_FOR_LOCKS);
   await cluster.workAt('2027-03-08 16:59');
   const lock = await holdLock(cluster.databaseUrl, 'lock table telegram_threads in share mode');
   await cluster.sweepAt('2027-03-08 17:00');

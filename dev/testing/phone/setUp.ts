@@ -1,5 +1,6 @@
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+import Toast from 'react-native-toast-message';
 import { putPhonesAway } from '../device';
 import { notifications } from './notifications';
 
@@ -40,6 +41,10 @@ configure({ asyncUtilTimeout: 30_000 });
 Error.stackTraceLimit = 10;
 // The preset's own is a spy, which would record every one of React's readings.
 performance.now = Date.now;
+
+// On a busy machine, a notice could otherwise go before the test has looked for it.
+const { show } = Toast;
+Toast.show = (notice) => show({ ...notice, autoHide: false });
 
 beforeEach(() => {
   // Replies come from a real server at any moment, so React must not expect them inside `act`.
