@@ -21,6 +21,7 @@ export function createStore(device: Device): AppStore {
     client: createClient(device.serverUrl),
     locks: { queue: new Mutex(), sending: new Mutex(), copies: new Mutex(), alerts: new Mutex() },
     savedCopies: new Map(),
+    accountReads: { begun: 0, kept: 0 },
   };
   // The two checks walk the whole state on each action, which a long list makes slow.
   const options = {

@@ -4,9 +4,9 @@ import { at, cafeWithTask, Person, serverUrl, trueTime } from '@tikir/dev/testin
 import { phoneOf, run } from '@tikir/dev/testing/headlessApp';
 import { expect, test, vi } from 'vitest';
 import { sendQueue } from '../queue/sendQueue';
-import { selectAgenda } from '../state/selectors';
+import { selectAgenda, selectMemberships } from '../state/selectors';
 import { saveCopies } from './copies';
-import { checkForNews, refreshEverything, refreshOpenAgenda } from './refresh';
+import { checkForNews, refreshAccount, refreshEverything, refreshOpenAgenda } from './refresh';
 import { COPY_VERSION, upgradeCopy } from './upgradeCopies';
 
 /** The paths of the calls that the phone makes during some work. */
@@ -47,6 +47,21 @@ test('a slow refresh does not untick a colleague’s tick', async () => {
   await slowRefresh;
 
   expect(app.select(selectAgenda).instances).toMatchObject([{ state: 'done' }]);
+});
+
+test('a slow read of the account does not take a new branch away', async () => {
+  const { phone, app } = await phoneOf((await cafeWithTask()).owner);
+  phone.network.set((path) => (path === '/me' ? 'holdsReply' : 'fine'));
+  const slowRead = app.dispatch(refreshAccount());
+  await vi.waitUntil(() => phone.network.heldReplies[0], 10_000);
+  phone.network.set('fine');
+  await Person.newOwner(serverUrl(), { name: 'Moda' });
+  await app.dispatch(refreshAccount());
+
+  await phone.network.deliverHeldReplies();
+  await slowRead;
+
+  expect(app.select(selectMemberships)).toHaveLength(2);
 });
 
 test('coming to the front reads the open branch and those that changed', async () => {

@@ -30,12 +30,15 @@ function shutOut(reason: string): Thunk<void> {
 }
 
 export function refreshAccount(): Thunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { accountReads }) => {
     if (!getState().session.signIn) return;
+    accountReads.begun += 1;
+    const number = accountReads.begun;
     const { data, error } = await dispatch(callServer<Account>({ url: '/me' }));
     if (error?.code === 'account_disabled') dispatch(shutOut(error.message));
-    if (!data) return;
+    if (!data || number < accountReads.kept) return;
 
+    accountReads.kept = number;
     dispatch(accountRead(data));
     const theirs = new Set(data.memberships.map(({ workspace }) => workspace.id));
     const left = Object.keys(getState().agendas).filter((id) => !theirs.has(id));

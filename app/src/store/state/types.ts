@@ -14,6 +14,8 @@ export interface Tools {
   locks: Record<'queue' | 'sending' | 'copies' | 'alerts', Mutex>;
   /** The parts of the state as they were last written to storage. */
   savedCopies: Map<string, unknown>;
+  /** The account has no version, so its reads are numbered: the last one begun, and the last one kept. */
+  accountReads: { begun: number; kept: number };
 }
 
 export type Thunk<Result = Promise<void>> = ThunkAction<Result, RootState, Tools, UnknownAction>;
