@@ -20,8 +20,8 @@ async function fillWorkspace(word: string, ownerToken: string, chatId: number) {
   await employee.post('/push/register', { deviceToken: `${word} phone` });
   await employee.put('/reminders/phone-plan', { revision: 0, coversUntil: at('2027-03-09 08:00') });
   const task = await owner.addTask([employee], { title: `${word} till`, reminderTime: '09:00' });
-  await owner.addTask([employee], { title: `${word} floor` });
-  const done = await employee.tick(`${word} floor`, word);
+  await owner.addTask([employee], { title: `${word} fridge`, reading: { unit: '°C' } });
+  const done = await employee.tick(`${word} fridge`, `4 ${word}`);
   const open = await employee.instance(`${word} till`);
 
   const friday = {

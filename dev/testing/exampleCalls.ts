@@ -63,6 +63,10 @@ function taskCalls({ owner, employee, task, open, done }: BusyWorkspace): Record
     'POST /instances/:id/note': actOn(done),
     'POST /instances/:id/undo': actOn(done),
     'POST /instances/:id/send-back': actOn(done),
+    'POST /instances/:id/correct': {
+      params: { id: done.id },
+      body: { ...actOn(done).body, value: 3 },
+    },
     'POST /instances/:id/reply': actOn(done),
     'POST /instances/:id/opened': { params: { id: done.id } },
     'GET /notes': { querystring: { memberId: employee.id } },

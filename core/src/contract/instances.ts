@@ -8,8 +8,11 @@ export type InstanceState = z.infer<typeof instanceStateSchema>;
 
 /** Words that a row shows beside its own answer. */
 const asideSchema = z.object({
-  /** "Couldn't do it" on a shared task, a note that lost to another tick, or the last reply. */
-  kind: z.enum(['unable', 'beaten', 'reply']),
+  /**
+   * "Couldn't do it" on a shared task, a note that lost to another tick, the last reply, or a
+   * manager's correction, whose `value` is the reading that it replaced.
+   */
+  kind: z.enum(['unable', 'beaten', 'reply', 'correct']),
   memberId: z.string(),
   memberName: z.string(),
   note: z.string().nullable(),
@@ -64,7 +67,15 @@ export const instanceSchema = z.object({
 });
 export type Instance = z.infer<typeof instanceSchema>;
 
-export const TASK_ACTIONS = ['complete', 'unable', 'note', 'undo', 'send-back', 'reply'] as const;
+export const TASK_ACTIONS = [
+  'complete',
+  'unable',
+  'note',
+  'undo',
+  'send-back',
+  'correct',
+  'reply',
+] as const;
 export type TaskActionKind = (typeof TASK_ACTIONS)[number];
 
 export const taskActionSchema = deviceTimesSchema.extend({

@@ -27,6 +27,10 @@ export type Note = z.infer<typeof noteSchema>;
 export const listedNoteSchema = noteSchema.extend({
   /** Whether a manager has since sent its answer back. */
   wasSentBack: z.boolean(),
+  /** Whether that was too late for it to be done again. */
+  wasMarkedMissed: z.boolean(),
+  /** The reading, where a manager has since corrected it. */
+  correctedTo: z.number().nullable(),
   /** The newest reply written after the note. */
   lastReply: z.object({ authorName: z.string(), note: z.string().nullable() }).nullish(),
 });

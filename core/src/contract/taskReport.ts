@@ -75,6 +75,11 @@ const taskReportLineSchema = logLineSchema.pick({
   value: true,
   outOfRange: true,
   asides: true,
+  sentBackReason: true,
+  lastSendBack: true,
+  periodEnd: true,
+  overdueUntil: true,
+  withdrawnAt: true,
 });
 export type TaskReportLine = z.infer<typeof taskReportLineSchema>;
 

@@ -27,7 +27,7 @@ export function actionMoment(calendar: Calendar, at: Instant): ActionMoment {
   return { at, day: workingDayAt(calendar, at) };
 }
 
-function isWithdrawnBy({ withdrawnAt }: Instance, at: Instant): boolean {
+function isWithdrawnBy({ withdrawnAt }: Pick<Instance, 'withdrawnAt'>, at: Instant): boolean {
   return withdrawnAt !== null && withdrawnAt <= at;
 }
 
@@ -38,7 +38,10 @@ export function hasEnded(instance: Instance, { day, at }: ActionMoment): boolean
 }
 
 /** Whether sending it back asks for it again. Otherwise that only marks it as missed. */
-export function canBeRedone(instance: Instance, { day, at }: ActionMoment): boolean {
+export function canBeRedone(
+  instance: Pick<Instance, 'withdrawnAt' | 'overdueUntil' | 'periodEnd'>,
+  { day, at }: ActionMoment,
+): boolean {
   return !isWithdrawnBy(instance, at) && day <= (instance.overdueUntil ?? instance.periodEnd);
 }
 
@@ -50,7 +53,7 @@ function mayPutRight(instance: Instance, { kind, actor, day }: TaskAction): bool
   const lastDay = lastDayOf(instance);
   if (actor.role !== 'manager' || day > addDays(lastDay, LIMITS.correctionDays)) return false;
   const wasPutRight = instance.answeredOn !== null && instance.answeredOn > lastDay;
-  return kind === 'complete' || kind === 'send-back' || wasPutRight;
+  return kind === 'complete' || kind === 'send-back' || kind === 'correct' || wasPutRight;
 }
 
 /** Why the instance was not there to act on when the action was made, or null if it was. */
@@ -71,16 +74,17 @@ export function whatIsMissing(
   demands: Demands,
 ): RefusalCode | null {
   const { kind, note, value } = action;
-  const isCorrection = kind === 'complete' && hasEnded(instance, action);
-  if (kind === 'complete' && demands.reading && value === null && !isCorrection)
+  const changesPastDay = (kind === 'complete' || kind === 'correct') && hasEnded(instance, action);
+  if (kind === 'correct' && value === null) return 'reading_required';
+  if (kind === 'complete' && demands.reading && value === null && !changesPastDay)
     return splitReading(note ?? '').refusal ?? 'reading_required';
   if (note || kind === 'undo') return null;
   if (kind === 'reply') return 'reply_required';
-  if (isCorrection) return 'correction_needs_note';
+  if (changesPastDay) return 'correction_needs_note';
   const isReason =
     kind === 'unable' || kind === 'send-back' || (kind === 'note' && instance.state === 'unable');
   if (isReason) return 'reason_required';
-  return demands.note ? 'note_required' : null;
+  return demands.note && kind !== 'correct' ? 'note_required' : null;
 }
 
 export function wasAnsweredAfter({ doneAt, unableAt }: Instance, at: Instant): boolean {
@@ -116,6 +120,10 @@ function judgeState(
       const stands = newer.length === answers.length || newer.some(({ state }) => state === 'done');
       return { step: stands ? 'overtaken-send-back' : kind };
     }
+    case 'correct':
+      if (instance.value === null || wasAnsweredAfter(instance, at))
+        return { refusal: 'reading_gone' };
+      return { step: kind };
     case 'reply':
       return { step: kind };
   }

@@ -98,6 +98,8 @@ export function outcomeAfter(instance: Instance, action: TaskAction): Outcome {
       return { ...answer, state: 'unable', unableAt: at };
     case 'note':
       return { ...outcomeOf(instance), note, ...(instance.state === 'done' && reading) };
+    case 'correct':
+      return { ...outcomeOf(instance), ...reading };
     case 'undo':
       return { ...unanswered, sentBackReason: instance.lastSendBack?.reason ?? null };
     case 'send-back':

@@ -52,16 +52,16 @@ function withAside(copy: Instance, aside: Aside): Instance {
   return { ...copy, asides: [...others, aside].slice(-MOST_ASIDES) };
 }
 
-/** Every copy of a shared task names a "Couldn't do it" for as long as it stands. */
-function showingUnable(group: Instance[], words: Omit<Aside, 'kind'>): Instance[] {
+/** Every copy of a shared task names a "Couldn't do it", or a correction, for as long as that answer stands. */
+function withStandingAsides(group: Instance[], words: Omit<Aside, 'kind'>): Instance[] {
   const unable = new Map(
     group.filter(({ state }) => state === 'unable').map((copy) => [copy.memberId, copy]),
   );
   const own = unable.get(words.memberId);
   return group.map((copy) => {
-    const asides = copy.asides.filter(
-      ({ kind, memberId }) => kind !== 'unable' || unable.has(memberId),
-    );
+    const asides = copy.asides
+      .filter(({ kind, memberId }) => kind !== 'unable' || unable.has(memberId))
+      .filter(({ kind }) => kind !== 'correct' || copy.state === 'done');
     if (!own || copy.completion === 'everyone') return { ...copy, asides };
     return withAside(
       { ...copy, asides },
@@ -92,16 +92,22 @@ export function takeStep(
         hasWords ? withAside(copy, { ...words, kind: 'beaten' }) : copy,
       );
     }
+    case 'correct':
+      return answer(instance, group, action).map((copy) =>
+        copy.state === 'done'
+          ? withAside(copy, { ...words, kind: step, value: instance.value })
+          : copy,
+      );
     case 'send-back':
-      return showingUnable(sendBack(instance, group, action), words);
+      return withStandingAsides(sendBack(instance, group, action), words);
     default:
-      return showingUnable(sharingTheTick(answer(instance, group, action)), words);
+      return withStandingAsides(sharingTheTick(answer(instance, group, action)), words);
   }
 }
 
 /** Whether an action reports a problem: "Couldn't do it", or a reading out of range. */
 export function reportsProblem(instance: Instance, { kind, value }: TaskAction): boolean {
-  if (kind === 'complete') return isOutOfRange(instance.reading, value);
+  if (kind === 'complete' || kind === 'correct') return isOutOfRange(instance.reading, value);
   if (kind !== 'note') return kind === 'unable';
   return instance.state === 'unable' || isOutOfRange(instance.reading, value ?? instance.value);
 }

@@ -1,5 +1,6 @@
 import type { Calendar } from '../calendar/workingDay';
 import type { LogLine, TaskReportLine, TaskReportQuery } from '../contract/taskReport';
+import { describeAside, describeSendBack } from '../instances/wording';
 import { describeAnswer } from '../tasks/describeReading';
 import { titleWithTime } from '../tasks/titles';
 import { formatList } from '../text/format';
@@ -18,7 +19,7 @@ export interface LineWords {
   isProblem: boolean;
   /** "3.5 °C", or "14 °C (0 to 5)". */
   reading: string;
-  /** Colleagues' reasons and beaten notes, each with its name. */
+  /** Why it was sent back, and colleagues' reasons, beaten notes and corrections, each with its name. */
   asides: string[];
 }
 
@@ -31,20 +32,17 @@ function describeTime(t: Translate, calendar: Calendar, line: TaskReportLine): s
 export function wordsOfLine(t: Translate, calendar: Calendar, line: TaskReportLine): LineWords {
   const { value, reading, outOfRange, tickedBy } = line;
   const state = t(outOfRange ? 'notes.outOfRange' : `instances.${line.state}`);
+  const sentBack = describeSendBack(t, calendar, line);
+  const said = line.asides
+    .filter(({ kind }) => kind !== 'reply')
+    .map((aside) => describeAside(t, aside, reading));
   return {
     time: describeTime(t, calendar, line),
     state: tickedBy ? `${state} · ${t('reports.tickedBy', { name: tickedBy })}` : state,
     tone: outOfRange ? 'warning' : STATE_TONES[line.state],
     isProblem: outOfRange || line.state === 'unable',
     reading: describeAnswer(t, { value, reading, note: null }),
-    asides: line.asides
-      .filter(({ kind }) => kind !== 'reply')
-      .map((aside) =>
-        t(aside.kind === 'unable' ? 'notes.asideUnable' : 'notes.asideBeaten', {
-          name: aside.memberName,
-          words: describeAnswer(t, { ...aside, reading }),
-        }),
-      ),
+    asides: sentBack ? [sentBack, ...said] : said,
   };
 }
 

@@ -68,6 +68,7 @@ export const STATUSES: Record<RefusalCode, number> = {
   no_time_clock: 409,
   not_clocked_in: 409,
   not_finished: 409,
+  reading_gone: 409,
   not_on_break: 409,
   nothing_open: 409,
   no_longer_open: 409,

@@ -1,4 +1,5 @@
 import { wasSentLater } from '@tikir/core/calendar/actionTime';
+import type { Calendar } from '@tikir/core/calendar/workingDay';
 import type { HistoryStep, Instance, InstanceDetail } from '@tikir/core/contract/instances';
 import { actionMoment, canBeRedone } from '@tikir/core/instances/judgeAction';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
@@ -18,24 +19,30 @@ const STEP_WORDS: Record<HistoryStep['kind'], TextKey> = {
   note: 'instances.stepNote',
   undo: 'instances.stepUndo',
   'send-back': 'instances.stepSendBack',
+  correct: 'instances.stepCorrect',
   beaten: 'instances.stepBeaten',
   overtaken: 'instances.stepOvertaken',
   'overtaken-send-back': 'instances.stepOvertakenSendBack',
   reply: 'instances.stepReply',
 };
 
+function deedOf({ kind, value, at }: HistoryStep, instance: Instance, calendar: Calendar): TextKey {
+  if (kind === 'note' && value !== null) return 'instances.stepAnswer';
+  if (kind === 'send-back' && !canBeRedone(instance, actionMoment(calendar, at)))
+    return 'instances.stepMarkedMissed';
+  return STEP_WORDS[kind];
+}
+
 function Step({ step, instance }: { step: HistoryStep; instance: Instance }): ReactNode {
   const t = useT();
   const when = useWhen();
   const { workspace, isManager } = useWorkspace();
-  const { kind, memberName, at, arrivedAt } = step;
+  const { memberName, at, arrivedAt } = step;
   const words = describeAnswer(t, { ...step, reading: instance.reading });
   const cameLate = isManager && wasSentLater(at, arrivedAt);
-  const markedMissed = kind === 'send-back' && !canBeRedone(instance, actionMoment(workspace, at));
-  const deed = markedMissed ? 'instances.stepMarkedMissed' : STEP_WORDS[kind];
   return (
     <Column gap={2}>
-      <Text variant="label">{t(deed, { name: memberName })}</Text>
+      <Text variant="label">{t(deedOf(step, instance, workspace), { name: memberName })}</Text>
       <Text variant="quiet">
         {cameLate ? `${when(at)} · ${t('common.sentLater')} (${when(arrivedAt)})` : when(at)}
       </Text>

@@ -1,9 +1,9 @@
 import type { Day } from '@tikir/core/calendar/days';
 import type { Calendar } from '@tikir/core/calendar/workingDay';
 import type { Aside, Instance } from '@tikir/core/contract/instances';
-import { actionMoment, canBeRedone } from '@tikir/core/instances/judgeAction';
 import { isAnswered } from '@tikir/core/instances/outcome';
 import { isListedOn } from '@tikir/core/instances/standing';
+import { describeAside, describeSendBack } from '@tikir/core/instances/wording';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import { titleWithTime } from '@tikir/core/tasks/titles';
 import { formatList, formatNearDay } from '@tikir/core/text/format';
@@ -33,15 +33,24 @@ function whileOwed(t: Translate, line: TaskLine, { today }: OpenWorkspace): Part
   ];
 }
 
-function onceDone(t: Translate, line: TaskLine, open: OpenWorkspace): Parts {
+/** Who ticked it, and for whom. Nothing on the reader's own row when they did. */
+function describeDoer(t: Translate, line: TaskLine, readerId: string): string | null {
   const { instance, people, sharers = people } = line;
-  const { doneAt, doneBy, doneByName: name, doneFor, sentLater, outOfRange } = instance;
-  const other =
-    doneFor !== doneBy && sharers?.find((person) => person.instance.memberId === doneFor)?.name;
-  const isObvious = doneBy === open.member.id && !people;
+  const { doneBy, doneByName: name, doneFor } = instance;
+  if (!name) return null;
+  if (doneFor === doneBy) return doneBy === readerId && !people ? null : name;
+  if (doneFor === readerId) return t('instances.doneForYou', { name });
+  const other = sharers?.find((person) => person.instance.memberId === doneFor)?.name;
+  return other
+    ? t('instances.doneFor', { name, other })
+    : t('instances.doneForColleague', { name });
+}
+
+function onceDone(t: Translate, line: TaskLine, open: OpenWorkspace): Parts {
+  const { doneAt, sentLater, outOfRange } = line.instance;
   return [
     t(outOfRange ? 'notes.outOfRange' : 'instances.done'),
-    other && name ? t('instances.doneFor', { name, other }) : !isObvious && name,
+    describeDoer(t, line, open.member.id),
     doneAt && formatWhen(t, open.workspace, doneAt, open.today),
     sentLater && open.isManager && t('common.sentLater'),
   ];
@@ -85,12 +94,6 @@ export function describeLine(
   return parts.filter(Boolean).join(' · ');
 }
 
-const ASIDE_WORDS = {
-  unable: 'notes.asideUnable',
-  beaten: 'notes.asideBeaten',
-  reply: 'notes.asideReply',
-} as const;
-
 export interface Remark {
   text: string;
   tone?: Tone;
@@ -108,18 +111,14 @@ export function remarksOn(
   { instance, people = [] }: TaskLine,
   calendar: Calendar,
 ): Remark[] {
-  const { sentBackReason: reason, lastSendBack, asides, reading } = instance;
   const isOwnReason = ({ kind, memberId }: Aside): boolean =>
     kind === 'unable' && memberId === instance.memberId;
-  const said = asides
+  const said = instance.asides
     .filter((aside) => people.length > 1 || !isOwnReason(aside))
-    .map(({ kind, memberName: name, note, value }): Remark => ({
-      text: t(ASIDE_WORDS[kind], { name, words: describeAnswer(t, { note, value, reading }) }),
-      tone: kind === 'reply' ? undefined : 'warning',
+    .map((aside): Remark => ({
+      text: describeAside(t, aside, instance.reading),
+      tone: aside.kind === 'reply' || aside.kind === 'correct' ? undefined : 'warning',
     }));
-  if (!reason) return said;
-  const wasMarkedMissed =
-    lastSendBack && !canBeRedone(instance, actionMoment(calendar, lastSendBack.at));
-  const text = t(wasMarkedMissed ? 'instances.markedMissed' : 'instances.sentBack', { reason });
-  return [{ text, tone: 'warning' }, ...said];
+  const sentBack = describeSendBack(t, calendar, instance);
+  return sentBack ? [{ text: sentBack, tone: 'warning' }, ...said] : said;
 }

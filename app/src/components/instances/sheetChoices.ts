@@ -30,21 +30,23 @@ export function choicesFor(
     instance.asides.length > 0 ||
     instance.sentBackReason ||
     !isOwed(instance, open.today);
-  // What is typed under someone else's note is most often an answer, and must not reopen the task.
-  const repliesFirst = instance.note !== null && !isOwnAnswer;
+  const hasReading = instance.value !== null;
+  // What is typed under someone else's words is most often an answer, and must not reopen the task.
+  const repliesFirst = (instance.note !== null || hasReading) && !isOwnAnswer;
+  const isTimely = (kind: TaskActionKind): boolean =>
+    !whyUntimely(instance, actionBy(open, { kind, note: null, at: now }));
   const offered: [TaskActionKind, unknown][] = [
     ['note', isOwnAnswer && instance.state === 'done'],
     ['complete', !isAnswered(instance) || (instance.state === 'unable' && isOwn)],
     ['unable', !isAnswered(instance) && isOwn],
     ['note', isOwnAnswer && instance.state === 'unable'],
     ['reply', repliesFirst],
+    ['correct', isManager && hasReading && !(isOwnAnswer && isTimely('note'))],
     ['send-back', isManager && (isAnswered(instance) || colleagueCouldNot)],
     ['complete', instance.state === 'unable' && !isOwn],
     ['undo', isOwnAnswer],
     ['reply', takesReply && !repliesFirst],
   ];
-  const isTimely = (kind: TaskActionKind): boolean =>
-    !whyUntimely(instance, actionBy(open, { kind, note: null, at: now }));
   const choices = offered
     .filter(([kind, isOffered]) => isOffered && isTimely(kind))
     .map(([kind]) => kind);
@@ -98,13 +100,18 @@ export function wordsFor(
     case 'send-back': {
       const asksAgain = canBeRedone(instance, moment);
       const label = asksAgain ? 'instances.sendBack' : 'instances.markMissed';
-      const whyMissed = instance.reading ? 'instances.whyMisread' : 'instances.whyMissed';
       return {
-        question: asksAgain ? 'instances.whySendBack' : whyMissed,
+        question: asksAgain ? 'instances.whySendBack' : 'instances.whyMissed',
         button: label,
         link: label,
       };
     }
+    case 'correct':
+      return {
+        question: hasEnded(instance, moment) ? 'instances.putRight' : 'instances.noteOptional',
+        button: 'common.save',
+        link: 'instances.correct',
+      };
     case 'reply':
       return { question: 'notes.yourReply', button: 'notes.sendReply', link: 'notes.reply' };
   }

@@ -93,7 +93,7 @@ export function useNoteForm(
   );
   const takesReading =
     instance.reading !== null &&
-    (kind === 'complete' || (kind === 'note' && instance.state === 'done'));
+    (kind === 'complete' || kind === 'correct' || (kind === 'note' && instance.state === 'done'));
 
   const check = (target: Instance, action: TaskActionKind): Words | { errors: Errors } => {
     if (action === 'undo') return NO_WORDS;

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ListedNote, Note } from '@tikir/core/contract/notes';
 import { takesRepliesOn } from '@tikir/core/instances/judgeAction';
-import { describeAnswer } from '@tikir/core/tasks/describeReading';
+import { describeAnswer, formatReading } from '@tikir/core/tasks/describeReading';
+import type { Translate } from '@tikir/core/text/translate';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
@@ -18,14 +19,23 @@ interface Props {
   onReply: (note: Note) => void;
 }
 
+/** What a manager has since done about the answer. */
+function describeSince(t: Translate, note: ListedNote): string | null {
+  const { wasSentBack, wasMarkedMissed, correctedTo, reading } = note;
+  if (wasSentBack) return t(wasMarkedMissed ? 'notes.markedMissed' : 'notes.sentBack');
+  if (correctedTo === null) return null;
+  return t('notes.correctedTo', { value: formatReading(t, correctedTo, reading) });
+}
+
 export function NoteCard({ note, onReply }: Props): ReactNode {
   const t = useT();
   const when = useWhen();
   const navigation = useNavigation();
   const { today } = useWorkspace();
-  const { id, title, authorName, at, isProblem, value, periodEnd, lastReply, wasSentBack } = note;
+  const { id, title, authorName, at, value, periodEnd, lastReply } = note;
+  const isProblem = note.isProblem && note.correctedTo === null;
   const problem = isProblem && t(value === null ? 'instances.unable' : 'notes.outOfRange');
-  const facts = [wasSentBack && t('notes.sentBack'), problem, authorName, when(at)];
+  const facts = [describeSince(t, note), problem, authorName, when(at)];
 
   return (
     <Card tone={isProblem ? 'warning' : undefined} style={styles.card}>

@@ -53,7 +53,7 @@ function Actions({
   const open = useWorkspace();
   const { now, today } = useMoment();
   const choices = choicesFor(line, open, now);
-  const main = choices.find((kind) => kind === 'complete' || kind === 'send-back');
+  const main = choices.find((kind) => ['complete', 'correct', 'send-back'].includes(kind));
 
   return (
     <Row wrap gap={8}>

@@ -169,3 +169,29 @@ test('a note whose answer was sent back says so', async () => {
 
   expect(await screen.findByText(/^Sent back · Deniz/)).toBeOnTheScreen();
 });
+
+test('a manager corrects a mistyped reading from its problem', async () => {
+  const { owner, deniz } = await cafeWithTask(FRIDGE);
+  await deniz.act('complete', { value: 35 }, 'Milk fridge');
+  await openApp({ as: owner });
+  await tap(/^Milk fridge/);
+  await tap('Correct the number');
+  await type('Reading (°C)', '3,5');
+
+  await tap('Save');
+
+  expect(await screen.findByText(/^Ayşe Yılmaz corrected it. It was 35 °C/)).toBeOnTheScreen();
+  await untilSent();
+  expect(await deniz.instance('Milk fridge')).toMatchObject({ value: 3.5, doneBy: deniz.id });
+});
+
+test('words typed under someone else’s reading are a reply, not a send-back', async () => {
+  const { owner, deniz } = await cafeWithTask(FRIDGE);
+  await deniz.act('complete', { value: 4 }, 'Milk fridge');
+  await openApp({ as: owner });
+  await tap('Tasks');
+
+  await tap('Milk fridge', 'checkbox');
+
+  expect(await screen.findByLabelText('Your reply')).toBeOnTheScreen();
+});

@@ -20,6 +20,8 @@ export const instances = {
   later: { en: 'Later (%{count})', tr: 'Daha sonra (%{count})' },
   answeredEarlier: { en: 'Answered earlier (%{count})', tr: 'Daha önce yanıtlananlar (%{count})' },
   doneFor: { en: '%{name} for %{other}', tr: '%{other} adına %{name}' },
+  doneForYou: { en: '%{name} for you', tr: 'Sizin adınıza %{name}' },
+  doneForColleague: { en: '%{name} for a colleague', tr: 'Bir çalışma arkadaşınız adına %{name}' },
   nobodyHasIt: { en: 'Nobody on shift', tr: 'Vardiyada kimse yok' },
   awayName: { en: '%{name} (away)', tr: '%{name} (izinli)' },
   state: { en: 'State', tr: 'Durum' },
@@ -71,6 +73,8 @@ export const instances = {
   stepComplete: { en: '%{name} ticked it', tr: '%{name} işaretledi' },
   stepUnable: { en: "%{name} couldn't do it", tr: '%{name} yapamadı' },
   stepNote: { en: '%{name} changed the note', tr: '%{name} notu değiştirdi' },
+  stepAnswer: { en: '%{name} changed the answer', tr: '%{name} yanıtı değiştirdi' },
+  stepCorrect: { en: '%{name} corrected the number', tr: '%{name} sayıyı düzeltti' },
   stepUndo: { en: '%{name} undid it', tr: '%{name} geri aldı' },
   stepSendBack: { en: '%{name} sent it back', tr: '%{name} geri gönderdi' },
   stepMarkedMissed: {
@@ -96,10 +100,7 @@ export const instances = {
   },
   markMissed: { en: 'Mark as missed', tr: 'Kaçırıldı olarak işaretle' },
   whyMissed: { en: 'What was wrong?', tr: 'Yanlış olan neydi?' },
-  whyMisread: {
-    en: 'What was wrong? To correct the number, mark it as missed and tick it again.',
-    tr: 'Yanlış olan neydi? Sayıyı düzeltmek için kaçırıldı olarak işaretleyin, sonra yeniden girin.',
-  },
+  correct: { en: 'Correct the number', tr: 'Sayıyı düzelt' },
   withdrawn: { en: 'No longer asked for', tr: 'Artık istenmiyor' },
   stillOpenFromShift: {
     en: 'Still open from your shift (%{count})',

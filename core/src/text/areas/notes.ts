@@ -12,6 +12,8 @@ export const notes = {
   fromLastShift: { en: 'From the last shift (%{count})', tr: 'Önceki vardiyadan (%{count})' },
   lastNote: { en: 'Last note · %{name} · %{when}', tr: 'Son not · %{name} · %{when}' },
   sentBack: { en: 'Sent back', tr: 'Geri gönderildi' },
+  markedMissed: { en: 'Marked as missed', tr: 'Kaçırıldı olarak işaretlendi' },
+  correctedTo: { en: 'Corrected to %{value}', tr: '%{value} olarak düzeltildi' },
   reply: { en: 'Reply', tr: 'Yanıtla' },
   replyTo: { en: 'Reply: %{title}', tr: 'Yanıtla: %{title}' },
   yourReply: { en: 'Your reply', tr: 'Yanıtınız' },
@@ -20,6 +22,10 @@ export const notes = {
   asideUnable: { en: "%{name} couldn't do it: %{words}", tr: '%{name} yapamadı: %{words}' },
   asideBeaten: { en: '%{name} also wrote: %{words}', tr: '%{name} şunu da yazdı: %{words}' },
   asideReply: { en: '%{name} replied: %{words}', tr: '%{name} yanıtladı: %{words}' },
+  asideCorrect: {
+    en: '%{name} corrected it. It was %{words}',
+    tr: '%{name} düzeltti. Önceki sayı: %{words}',
+  },
 
   decimalSign: { en: '.', tr: ',' },
   reading: { en: 'Reading (%{unit})', tr: 'Ölçüm (%{unit})' },
@@ -53,6 +59,10 @@ export const noteRefusals = {
   reading_too_large: {
     en: 'A reading can be at most one billion.',
     tr: 'Ölçüm en fazla bir milyar olabilir.',
+  },
+  reading_gone: {
+    en: 'That reading is no longer there to correct.',
+    tr: 'Düzeltilecek ölçüm artık yok.',
   },
   reply_required: { en: 'Write your reply.', tr: 'Yanıtınızı yazın.' },
   replies_closed: {

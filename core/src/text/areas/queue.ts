@@ -54,6 +54,7 @@ export const queue = {
   note: { en: 'Note: %{title}', tr: 'Not: %{title}' },
   undo: { en: 'Undo: %{title}', tr: 'Geri alma: %{title}' },
   'send-back': { en: 'Send back: %{title}', tr: 'Geri gönderme: %{title}' },
+  correct: { en: 'Correction: %{title}', tr: 'Düzeltme: %{title}' },
   snooze: { en: 'Remind me in 30 minutes', tr: '30 dakika sonra hatırlat' },
   'clock-in': { en: 'Start of shift', tr: 'Mesai başlangıcı' },
   'break/start': { en: 'Start of break', tr: 'Mola başlangıcı' },

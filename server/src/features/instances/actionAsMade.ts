@@ -59,7 +59,7 @@ export function actionAsMade(
 
   const isInNote = kind === 'complete' && demands.reading && value === null;
   const split = isInNote ? splitReading(note ?? '', instance.reading?.unit) : undefined;
-  const takesValue = kind === 'complete' || kind === 'note';
+  const takesValue = kind === 'complete' || kind === 'note' || kind === 'correct';
   const action = {
     kind,
     actor: caller.member,

@@ -73,3 +73,11 @@ test.each([
     ]);
   },
 );
+
+test('a manager’s reason for ticking yesterday is not handed over to today’s shift', async () => {
+  const { owner, ece, path } = await missedMonday();
+
+  await owner.post(`${path}/complete`, { note: 'Deniz forgot to tick' });
+
+  expect(await ece.get('/notes/unseen')).toMatchObject({ count: 0 });
+});

@@ -59,7 +59,7 @@ export function instanceRoutes(api: Api, services: Services): void {
 
   for (const kind of TASK_ACTIONS) {
     api.post(`/instances/:id/${kind}`, {
-      config: { access: kind === 'send-back' ? 'manager' : 'member' },
+      config: { access: kind === 'send-back' || kind === 'correct' ? 'manager' : 'member' },
       schema: { params: idParamsSchema, body: taskActionSchema, response: { 200: instanceSchema } },
       handler: (request) => {
         const { caller, params, body } = request;

@@ -1,10 +1,18 @@
 import { addMinutes, MINUTES_IN_DAY, toInstant, type Instant } from '@tikir/core/calendar/instants';
+import type { Calendar } from '@tikir/core/calendar/workingDay';
 import type { AssignedTask } from '@tikir/core/contract/agenda';
 import type { List } from '@tikir/core/contract/common';
 import type { Instance } from '@tikir/core/contract/instances';
 import type { Role } from '@tikir/core/contract/members';
-import type { ListedNote, NotesQuery, SeenNotes, UnseenNotes } from '@tikir/core/contract/notes';
+import type {
+  ListedNote,
+  Note,
+  NotesQuery,
+  SeenNotes,
+  UnseenNotes,
+} from '@tikir/core/contract/notes';
 import { isKeptFromOthers } from '@tikir/core/instances/privacy';
+import { wasMarkedMissed } from '@tikir/core/instances/wording';
 import { sql, type NotNull } from 'kysely';
 import { whoseRows, type Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
@@ -16,6 +24,9 @@ const SHARED_NOTE_DAYS = 35;
 /** For how many days a note that they haven't seen counts as new. */
 const NEW_FOR_DAYS: Record<Role, number> = { employee: 1, manager: 14 };
 
+/** A note on a shared task, but not a manager's reason for putting a past day right. */
+const IS_FOR_COLLEAGUES = sql<boolean>`completion = 'anyone' and (at < ends_at or steps.member_id = for_member_id)`;
+
 function daysBefore(now: Instant, days: number): Instant {
   return addMinutes(now, -days * MINUTES_IN_DAY);
 }
@@ -26,16 +37,37 @@ function selectVisibleNotes(db: Database, caller: Caller): ReturnType<typeof sel
   return selectNotesOf(db, caller).where('at', '>=', daysBefore(now, SHARED_NOTE_DAYS));
 }
 
-const NOTHING_SINCE = { wasSentBack: false, lastReply: null };
+const NOTHING_SINCE = {
+  wasSentBack: false,
+  wasMarkedMissed: false,
+  correctedTo: null,
+  lastReply: null,
+};
+
+const OF_ITS_COPY = [
+  'asides',
+  'lastSendBack',
+  'completion',
+  'withdrawnAt',
+  'overdueUntil',
+  'state',
+  'doneFor',
+] as const;
+
+type NoteOnCopy = Note & Pick<Instance, (typeof OF_ITS_COPY)[number]> & { valueNow: number | null };
 
 /** What others have said since a note, read from the copy that it is on. */
-function saidSince(
-  at: Instant,
-  { asides, lastSendBack }: Pick<Instance, 'asides' | 'lastSendBack'>,
-): Pick<ListedNote, 'wasSentBack' | 'lastReply'> {
-  const reply = asides.find((aside) => aside.kind === 'reply' && aside.at >= at);
+function saidSince(calendar: Calendar, note: NoteOnCopy): Omit<ListedNote, keyof Note> {
+  const { at, lastSendBack, value, valueNow } = note;
+  const asides = note.asides.filter((aside) => aside.at >= at);
+  const reply = asides.find(({ kind }) => kind === 'reply');
+  const wasCorrected =
+    value !== null && value !== valueNow && asides.some(({ kind }) => kind === 'correct');
+  const wasSentBack = lastSendBack !== null && lastSendBack.at > at;
   return {
-    wasSentBack: lastSendBack !== null && lastSendBack.at > at,
+    wasSentBack,
+    wasMarkedMissed: wasSentBack && wasMarkedMissed(calendar, note),
+    correctedTo: wasCorrected ? valueNow : null,
     lastReply: reply ? { authorName: reply.memberName, note: reply.note } : null,
   };
 }
@@ -47,7 +79,7 @@ export async function listNotes(
   asked: NotesQuery,
 ): Promise<List<ListedNote>> {
   let query = selectVisibleNotes(db, caller)
-    .select(['asides', 'lastSendBack', 'completion', 'withdrawnAt', 'state', 'doneFor'])
+    .select([...OF_ITS_COPY, 'instances.value as valueNow'])
     .orderBy('at', 'desc')
     .orderBy('sequence', 'desc')
     .limit(PAGE_SIZE + 1);
@@ -63,7 +95,7 @@ export async function listNotes(
   return {
     items: notes.slice(0, PAGE_SIZE).map((note) => ({
       ...note,
-      ...(isKeptFromOthers(caller, note) ? NOTHING_SINCE : saidSince(note.at, note)),
+      ...(isKeptFromOthers(caller, note) ? NOTHING_SINCE : saidSince(caller.workspace, note)),
     })),
     next: last ? `${Date.parse(last.at)}-${last.sequence}` : null,
   };
@@ -76,7 +108,7 @@ export async function readUnseenNotes(db: Database, caller: Caller): Promise<Uns
     .where('at', '>=', daysBefore(now, NEW_FOR_DAYS[member.role]))
     .where('sequence', '>', member.notesSeen)
     .where('steps.memberId', '!=', member.id)
-    .$if(member.role !== 'manager', (query) => query.where('completion', '=', 'anyone'))
+    .$if(member.role !== 'manager', (query) => query.where(IS_FOR_COLLEAGUES))
     .orderBy('at', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -103,7 +135,7 @@ export async function readLastSharedNotes(
   const notes = await selectNotesOf(db, caller)
     .distinctOn('taskDefId')
     .where('at', '>=', daysBefore(caller.now, SHARED_NOTE_DAYS))
-    .where('completion', '=', 'anyone')
+    .where(IS_FOR_COLLEAGUES)
     .where('steps.note', 'is not', null)
     .$narrowType<{ note: NotNull }>()
     .orderBy('taskDefId')

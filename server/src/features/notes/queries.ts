@@ -44,7 +44,9 @@ export function selectNotes(
     ])
     .where('steps.workspaceId', '=', workspaceId)
     .where(sql<boolean>`(steps.note is not null or is_problem)`)
-    .where('kind', 'in', ['complete', 'unable', 'note', 'beaten', 'overtaken'])
+    .where(
+      sql<boolean>`(kind in ('complete', 'unable', 'note', 'beaten', 'overtaken') or is_problem)`,
+    )
     .where(sql<boolean>`not (${IS_RETRACTED})`);
 }
 
@@ -73,7 +75,8 @@ export function selectProblems(db: Database, workspaceId: string): NoteQuery {
     .where('isProblem', '=', true)
     .where(sql<boolean>`at >= coalesce((last_send_back ->> 'at')::timestamptz, at)`)
     .where(
-      sql<boolean>`case when steps.value is not null then state = 'done'
+      sql<boolean>`case when steps.value is not null
+      then state = 'done' and (kind = 'beaten' or steps.value = instances.value)
       else at >= unable_at and not ${colleagueDidIt} end`,
     )
     .orderBy('at', 'desc');

@@ -40,7 +40,7 @@ export async function readAsides(
       kind === 'unable' && memberId === instance.memberId;
     return [
       ...(saidIn.get(groupOf(instance)) ?? []).filter((aside) => !isOwnReason(aside)),
-      ...instance.asides.filter(({ kind }) => kind === 'reply'),
+      ...instance.asides.filter(({ kind }) => kind === 'reply' || kind === 'correct'),
     ];
   };
 }
