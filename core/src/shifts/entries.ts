@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { addDays, type Day } from '../calendar/days';
-import type { Instant } from '../calendar/instants';
+import { minutesBetween, type Instant } from '../calendar/instants';
 import { instantAt, wallClockAt, type Calendar, type Time } from '../calendar/workingDay';
 import { daySchema, timeSchema } from '../contract/common';
 import { explain } from '../contract/fieldErrors';
@@ -11,6 +11,7 @@ import {
   type Shift,
   type ShiftChanges,
 } from '../contract/shifts';
+import { REVIEW_AFTER_MIN } from './times';
 
 // People enter what a wall clock showed, and the API takes instants. These schemas turn one into
 // the other.
@@ -51,6 +52,26 @@ function instantOf({ timeZone }: Calendar, { date, time }: WallClock): Instant {
 /** When the clock first shows `time`, from a shift's start on. */
 function firstAfter(calendar: Calendar, start: WallClock, time: Time): Instant {
   return instantOf(calendar, { date: addDays(start.date, time < start.time ? 1 : 0), time });
+}
+
+/** Minutes from start to end, breaks and all. Null until both are entered, in that order. */
+export function enteredLength(
+  calendar: Calendar,
+  start: WallClock,
+  { date, time }: ShiftEntry['clockOut'],
+): number | null {
+  const [from, to] = [start, { date, time }].map((one) => wallClockSchema.safeParse(one).data);
+  if (!from || !to) return null;
+  const minutes = minutesBetween(instantOf(calendar, from), instantOf(calendar, to));
+  return minutes > 0 ? minutes : null;
+}
+
+/** The day that an end time most likely means: the next, if that makes a night's shift, or else the start's. */
+export function likelyEndDay(calendar: Calendar, start: WallClock, time: Time | null): Day {
+  if (!wallClockSchema.safeParse(start).success) return start.date;
+  const nextDay = addDays(start.date, 1);
+  const overnight = enteredLength(calendar, start, { date: nextDay, time });
+  return overnight && overnight <= REVIEW_AFTER_MIN ? nextDay : start.date;
 }
 
 function mapBreaks(breaks: Break[], convert: (value: string) => string): Break[] {

@@ -2,7 +2,7 @@ import { addMinutes, MINUTE_MS, startOfMinute, type Instant } from '../calendar/
 import { sumOf } from '../collections';
 import type { Break, Shift, ShiftTimes } from '../contract/shifts';
 
-const REVIEW_AFTER_MIN = 16 * 60;
+export const REVIEW_AFTER_MIN = 16 * 60;
 
 export interface Minutes {
   workedMin: number;

@@ -1,12 +1,12 @@
 import type { TimeLine } from '@tikir/core/reports/timeLines';
 import { formatDuration } from '@tikir/core/text/format';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useT } from '../../hooks/useStore';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 
-export function TimeLineCard({ line }: { line: TimeLine }): ReactNode {
+export function TimeLineCard({ line, children }: PropsWithChildren<{ line: TimeLine }>): ReactNode {
   const t = useT();
   const { when, times, minutes, note, tone } = line;
   const rest =
@@ -28,6 +28,7 @@ export function TimeLineCard({ line }: { line: TimeLine }): ReactNode {
           </Text>
         ) : null}
       </Column>
+      {children}
     </Card>
   );
 }

@@ -1,5 +1,12 @@
-import type { ShiftEntry } from '@tikir/core/shifts/entries';
-import type { ReactNode } from 'react';
+import type { Calendar } from '@tikir/core/calendar/workingDay';
+import {
+  enteredLength,
+  likelyEndDay,
+  type ShiftEntry,
+  type WallClock,
+} from '@tikir/core/shifts/entries';
+import { formatDuration } from '@tikir/core/text/format';
+import { useState, type ReactNode } from 'react';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { useT } from '../../hooks/useStore';
 import { DateTimeField } from '../fields/DateTimeField';
@@ -10,6 +17,7 @@ interface MomentProps {
   side: 'start' | 'end';
   value: ShiftEntry['clockOut'];
   error?: string;
+  help?: string;
   onDate: (date: string) => void;
   onTime: (time: string) => void;
 }
@@ -18,6 +26,7 @@ function MomentFields({
   side,
   value: { date, time },
   error,
+  help,
   onDate,
   onTime,
 }: MomentProps): ReactNode {
@@ -35,6 +44,7 @@ function MomentFields({
         mode="time"
         label={t(`shifts.${side}Time`)}
         value={time}
+        help={help}
         error={date ? error : undefined}
         onChange={onTime}
       />
@@ -42,29 +52,47 @@ function MomentFields({
   );
 }
 
-/** What a manager enters to add or correct a shift. */
-export function ShiftFields({ form }: { form: Pick<SchemaForm<ShiftEntry>, 'field'> }): ReactNode {
+interface Props {
+  form: Pick<SchemaForm<ShiftEntry>, 'field'>;
+  calendar: Calendar;
+}
+
+/** What a manager enters to add or correct a shift. The end's day follows the times until it is chosen. */
+export function ShiftFields({ form, calendar }: Props): ReactNode {
   const t = useT();
   const clockIn = form.field('clockIn');
   const clockOut = form.field('clockOut');
-  const moveEnd = (date: string): void => clockOut.onChange({ ...clockOut.value, date });
-  const moveStart = (date: string): void => {
-    if (clockOut.value.date === clockIn.value.date) moveEnd(date);
-    clockIn.onChange({ ...clockIn.value, date });
+  const [isEndDayChosen, setIsEndDayChosen] = useState(false);
+  const minutes = enteredLength(calendar, clockIn.value, clockOut.value);
+
+  const setStart = (start: WallClock): void => {
+    const { date, time } = clockOut.value;
+    if (!isEndDayChosen && date === likelyEndDay(calendar, clockIn.value, time))
+      clockOut.onChange({ date: likelyEndDay(calendar, start, time), time });
+    clockIn.onChange(start);
+  };
+  const setEndTime = (time: string): void => {
+    const date = isEndDayChosen ? clockOut.value.date : likelyEndDay(calendar, clockIn.value, time);
+    clockOut.onChange({ date, time });
+  };
+  const setEndDay = (date: string): void => {
+    setIsEndDayChosen(true);
+    clockOut.onChange({ ...clockOut.value, date });
   };
   return (
     <>
       <MomentFields
         side="start"
         {...clockIn}
-        onDate={moveStart}
-        onTime={(time) => clockIn.onChange({ ...clockIn.value, time })}
+        onDate={(date) => setStart({ ...clockIn.value, date })}
+        onTime={(time) => setStart({ ...clockIn.value, time })}
       />
       <MomentFields
         side="end"
         {...clockOut}
-        onDate={moveEnd}
-        onTime={(time) => clockOut.onChange({ ...clockOut.value, time })}
+        help={minutes ? t('shifts.length', { duration: formatDuration(t, minutes) }) : undefined}
+        onDate={setEndDay}
+        onTime={setEndTime}
       />
       <BreaksField {...form.field('breaks')} />
       <TextField

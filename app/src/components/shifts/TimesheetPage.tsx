@@ -16,23 +16,29 @@ import { Waiting } from '../common/Waiting';
 import type { FrameProps } from '../frames/Frame';
 import { ListScreen } from '../frames/ListScreen';
 import { TimeLineCard } from '../reports/TimeLineCard';
+import { AddWorkedShiftButton } from './AddWorkedShiftButton';
 import { DayCard, VoidedShiftCard } from './DayCard';
 import { RangeRow } from './RangeRow';
 import { Totals } from './Totals';
 
 type Props = PropsWithChildren<Partial<TimeReportQuery> & Pick<FrameProps, 'add'>>;
 
-/** A card for each day worked, spell of leave, absence and voided shift, newest first. */
-function cardsOf(t: Translate, timesheet: Timesheet): ReactElement[] {
+/** A card for each day worked, spell of leave, absence and voided shift, newest first. A manager names whose. */
+function cardsOf(t: Translate, timesheet: Timesheet, memberId?: string): ReactElement[] {
   const dated = [
     ...timesheet.days.map((day) => ({
       date: day.date,
       card: <DayCard key={day.date} day={day} />,
     })),
-    ...timeOffLines(t, timesheet, formatDayWithWeekday).map((line) => ({
-      date: line.date,
-      card: <TimeLineCard key={line.key} line={line} />,
-    })),
+    ...timeOffLines(t, timesheet, formatDayWithWeekday).map((line) => {
+      const absence = timesheet.absences.find(({ date }) => date === line.date);
+      const card = (
+        <TimeLineCard key={line.key} line={line}>
+          {memberId && absence && <AddWorkedShiftButton memberId={memberId} {...absence} />}
+        </TimeLineCard>
+      );
+      return { date: line.date, card };
+    }),
     ...timesheet.voided.map((shift) => ({
       date: shift.date,
       card: <VoidedShiftCard key={shift.id} shift={shift} />,
@@ -64,7 +70,7 @@ export function TimesheetPage({ memberId, from, to, add, children }: Props): Rea
   );
   return (
     <ListScreen
-      items={timesheet ? cardsOf(t, timesheet) : []}
+      items={timesheet ? cardsOf(t, timesheet, memberId) : []}
       keyOf={({ key }) => String(key)}
       render={(card) => card}
       header={header}

@@ -26,7 +26,7 @@ function CorrectionForm({ shift }: { shift: NamedShift }): ReactNode {
   return (
     <FormScreen form={form}>
       <Caption picture={<Avatar name={shift.displayName} />} title={shift.displayName} />
-      <ShiftFields form={form} />
+      <ShiftFields form={form} calendar={shift} />
     </FormScreen>
   );
 }

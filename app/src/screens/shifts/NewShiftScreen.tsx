@@ -1,5 +1,5 @@
 import type { Member } from '@tikir/core/contract/members';
-import { newShiftEntrySchema, type ShiftEntry } from '@tikir/core/shifts/entries';
+import { likelyEndDay, newShiftEntrySchema, type ShiftEntry } from '@tikir/core/shifts/entries';
 import type { ReactNode } from 'react';
 import { Loaded } from '../../components/common/Loaded';
 import { PickerField } from '../../components/fields/PickerField';
@@ -12,13 +12,18 @@ import { useT } from '../../hooks/useStore';
 import { useMembersQuery } from '../../store/api/members';
 import { useAddShiftMutation } from '../../store/api/shifts';
 
-function NewShiftForm({ members, memberId }: { members: Member[]; memberId: string }): ReactNode {
+/** What the form opens with, such as the hours of a day on which nobody pressed Start. */
+export type KnownShift = Partial<Record<'memberId' | 'date' | 'start' | 'end', string>>;
+
+function NewShiftForm({ members, known }: { members: Member[]; known: KnownShift }): ReactNode {
   const t = useT();
   const { workspace, today } = useWorkspace();
   const closeSaved = useCloseSaved();
   const [addShift] = useAddShiftMutation();
-  const blank = { date: today, time: '' };
-  const entry: ShiftEntry = { clockIn: blank, clockOut: blank, breaks: [], reason: '' };
+  const { memberId = '', date = today, start = '', end = '' } = known;
+  const clockIn = { date, time: start };
+  const clockOut = { date: likelyEndDay(workspace, clockIn, end), time: end };
+  const entry: ShiftEntry = { clockIn, clockOut, breaks: [], reason: '' };
   const form = useSchemaForm({
     schema: newShiftEntrySchema(workspace),
     initial: { ...entry, memberId },
@@ -31,15 +36,15 @@ function NewShiftForm({ members, memberId }: { members: Member[]; memberId: stri
   return (
     <FormScreen form={form}>
       <PickerField label={t('common.person')} options={options} {...form.field('memberId')} />
-      <ShiftFields form={form} />
+      <ShiftFields form={form} calendar={workspace} />
     </FormScreen>
   );
 }
 
-export function NewShiftScreen({ memberId = '' }: { memberId?: string }): ReactNode {
+export function NewShiftScreen(known: KnownShift): ReactNode {
   return (
     <Loaded query={useMembersQuery()}>
-      {({ items }) => <NewShiftForm members={items} memberId={memberId} />}
+      {({ items }) => <NewShiftForm members={items} known={known} />}
     </Loaded>
   );
 }

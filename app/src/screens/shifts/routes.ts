@@ -3,7 +3,7 @@ import type { BoardStatus } from '@tikir/core/contract/board';
 import type { ScreenTable } from '../screenTable';
 import { BoardGroupScreen } from './BoardGroupScreen';
 import { CorrectShiftScreen } from './CorrectShiftScreen';
-import { NewShiftScreen } from './NewShiftScreen';
+import { NewShiftScreen, type KnownShift } from './NewShiftScreen';
 import { ShiftScreen } from './ShiftScreen';
 import { ShiftsToReviewScreen } from './ShiftsToReviewScreen';
 import { TimesheetScreen } from './TimesheetScreen';
@@ -12,7 +12,7 @@ export type ShiftRoutes = {
   BoardGroup: { status: BoardStatus };
   Timesheet: Partial<DayRange> & { memberId: string };
   ShiftsToReview: undefined;
-  NewShift: { memberId?: string } | undefined;
+  NewShift: KnownShift | undefined;
   Shift: { id: string };
   CorrectShift: { id: string };
 };

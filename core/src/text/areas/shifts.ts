@@ -130,6 +130,8 @@ export const shifts = {
   startTime: { en: 'Start time', tr: 'Başlangıç saati' },
   endDay: { en: 'End day', tr: 'Bitiş günü' },
   endTime: { en: 'End time', tr: 'Bitiş saati' },
+  theyWorked: { en: 'They worked: add the shift', tr: 'Çalıştı: mesaiyi ekle' },
+  length: { en: '%{duration} from start to end.', tr: 'Başlangıçtan bitişe %{duration}.' },
   breakStart: { en: 'Break %{number} start', tr: '%{number}. mola başı' },
   breakEnd: { en: 'Break %{number} end', tr: '%{number}. mola sonu' },
   addBreak: { en: 'Add a break', tr: 'Mola ekle' },

@@ -85,5 +85,6 @@ export async function readShift(db: Database, caller: Caller, id: string): Promi
     .where('shiftId', '=', id)
     .orderBy('sequence')
     .execute();
-  return { ...shift, corrections, overlapsOtherBranch: await overlapsOtherBranch(db, shift) };
+  const soFar = { ...shift, clockOut: shift.clockOut ?? caller.now };
+  return { ...shift, corrections, overlapsOtherBranch: await overlapsOtherBranch(db, soFar) };
 }

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TimeFigures } from '@tikir/core/contract/timeReport';
+import type { ReactNode } from 'react';
+import { useT } from '../../hooks/useStore';
+import { Button } from '../common/Button';
+
+type Props = TimeFigures['absences'][number] & { memberId: string };
+
+/** For a scheduled day with no shift, whose person may only have forgotten to press Start. */
+export function AddWorkedShiftButton(scheduled: Props): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('shifts.theyWorked')}
+      look="soft"
+      onPress={() => navigation.navigate('NewShift', scheduled)}
+    />
+  );
+}
