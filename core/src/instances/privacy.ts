@@ -1,5 +1,5 @@
 import type { Membership } from '../contract/accounts';
-import type { Instance } from '../contract/instances';
+import type { HistoryStep, Instance } from '../contract/instances';
 import { isDoneByColleague, UNTOUCHED } from './outcome';
 
 /** A copy of a shared task, with nothing in it that anyone else wrote. */
@@ -31,6 +31,24 @@ export function isKeptFromOthers({ workspace, member }: Membership, instance: Co
     instance.completion === 'anyone' &&
     member.role !== 'manager' &&
     (workspace.forClients || hasLeft(instance))
+  );
+}
+
+function wasUndone(step: HistoryStep, later: HistoryStep[]): boolean {
+  if (step.kind !== 'complete' && step.kind !== 'note') return false;
+  return later.find(({ kind }) => kind === 'undo' || kind === 'send-back')?.kind === 'undo';
+}
+
+/** A tick that a coach undid may have been meant for another client, so a client reads it without its words. */
+export function historyAsSeenBy(
+  { workspace, member }: Membership,
+  steps: HistoryStep[],
+): HistoryStep[] {
+  if (!workspace.forClients || member.role === 'manager') return steps;
+  return steps.map((step, place) =>
+    step.memberId !== member.id && wasUndone(step, steps.slice(place + 1))
+      ? { ...step, note: null, value: null, isProblem: false }
+      : step,
   );
 }
 

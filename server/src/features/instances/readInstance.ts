@@ -1,7 +1,7 @@
 import { addDays } from '@tikir/core/calendar/days';
 import type { HistoryStep, Instance, InstanceDetail } from '@tikir/core/contract/instances';
 import { Refusal } from '@tikir/core/contract/refusal';
-import { asSeenBy, isKeptFromOthers } from '@tikir/core/instances/privacy';
+import { asSeenBy, historyAsSeenBy, isKeptFromOthers } from '@tikir/core/instances/privacy';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
 import { sql, type RawBuilder } from 'kysely';
 import type { Caller } from '../../context/caller';
@@ -93,7 +93,7 @@ export async function readInstance(
     throw new Refusal('not_found');
   return {
     ...asSeenBy(caller, instance),
-    history,
+    history: historyAsSeenBy(caller, history),
     earlier: earlier.map((one) => asSeenBy(caller, one)),
     sharedWith,
   };
