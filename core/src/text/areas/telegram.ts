@@ -56,8 +56,8 @@ export const telegram = {
     tr: "Hatırlatmaları buradan almak için Tıkır'da Diğer → Telegram bölümüne gidin.",
   },
   help: {
-    en: 'To add a note, hold the message about the task, choose Reply and write it.',
-    tr: "Not eklemek için görevle ilgili mesaja basılı tutun, Yanıtla'yı seçip notunuzu yazın.",
+    en: "That wasn't saved. To add a note or a number, hold the message about the task, choose Reply and write it.",
+    tr: "Bu kaydedilmedi. Not ya da sayı eklemek için görevle ilgili mesaja basılı tutun, Yanıtla'yı seçip yazın.",
   },
   doneButton: { en: '✓ Done: %{title}', tr: '✓ Yapıldı: %{title}' },
   snoozeButton: { en: 'Remind me in 30 minutes', tr: '30 dakika sonra hatırlat' },
@@ -70,6 +70,10 @@ export const telegram = {
     tr: '✓ %{title}\nNotunuzla birlikte işaretlendi.',
   },
   doneWithReading: { en: '✓ %{title}\nDone: %{words}', tr: '✓ %{title}\nYapıldı: %{words}' },
+  answerSaved: {
+    en: '✓ %{title}\nWhat you wrote is saved.',
+    tr: '✓ %{title}\nYazdığınız kaydedildi.',
+  },
   doneOutOfRange: {
     en: '⚠ %{title}\nDone: %{words}\nThat is out of range, so it shows as a problem.',
     tr: '⚠ %{title}\nYapıldı: %{words}\nSınırların dışında olduğu için sorun olarak görünecek.',

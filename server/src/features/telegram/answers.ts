@@ -1,8 +1,13 @@
-import { taskActionSchema, type Instance } from '@tikir/core/contract/instances';
+import {
+  taskActionSchema,
+  type Instance,
+  type TaskActionInput,
+} from '@tikir/core/contract/instances';
 import { keepRefusal, Refusal } from '@tikir/core/contract/refusal';
 import { whyUntimely } from '@tikir/core/instances/judgeAction';
 import { actionBy } from '@tikir/core/instances/outcome';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
+import { parseReading } from '@tikir/core/tasks/readings';
 import type { Message } from 'grammy/types';
 import type { Caller } from '../../context/caller';
 import { anyOf } from '../../db/sql';
@@ -15,6 +20,8 @@ import { findThread } from './threads';
 /** `tooLate` is a tick whose day has ended. Its words are saved as a reply. */
 type Kind = 'complete' | 'note' | 'reply' | 'tooLate';
 
+type Words = Pick<TaskActionInput, 'note' | 'value'>;
+
 /** Words tick a task that is still owed, become the note of one's own bare tick, and otherwise join its history. */
 function kindFor(instance: Instance, caller: Caller): Kind {
   const tick = actionBy(caller, { kind: 'complete', note: null, at: caller.now });
@@ -24,12 +31,14 @@ function kindFor(instance: Instance, caller: Caller): Kind {
   return instance.note ? 'reply' : 'note';
 }
 
-function confirmation({ t }: Chat, kind: Kind, saved: Instance): string {
+function confirmation({ t }: Chat, { workspace }: Caller, kind: Kind, saved: Instance): string {
   const { title } = saved;
   if (kind === 'tooLate') return t('telegram.tooLateToTick', { title });
-  if (kind !== 'complete')
-    return t(kind === 'note' ? 'telegram.noteSaved' : 'telegram.replySaved', { title });
-  if (saved.value === null) return t('telegram.doneWithNote', { title });
+  if (kind === 'reply') return t('telegram.replySaved', { title });
+  if (saved.value === null)
+    return t(kind === 'note' ? 'telegram.noteSaved' : 'telegram.doneWithNote', { title });
+  // A client's reading stays out of the bot's messages.
+  if (workspace.forClients) return t('telegram.answerSaved', { title });
   return t(saved.outOfRange ? 'telegram.doneOutOfRange' : 'telegram.doneWithReading', {
     title,
     words: describeAnswer(t, saved),
@@ -41,10 +50,13 @@ async function saveWords(
   caller: Caller,
   id: string,
   kind: Kind,
-  text: string,
+  words: Words,
 ): Promise<void> {
-  const { note } = taskActionSchema.parse({ note: text });
-  const request = { id, kind: kind === 'tooLate' ? 'reply' : kind, note } as const;
+  const request = {
+    id,
+    kind: kind === 'tooLate' ? 'reply' : kind,
+    ...taskActionSchema.parse(words),
+  } as const;
   const saved = await actFromChat(chat, caller, request).catch(keepRefusal);
   if (saved instanceof Refusal) {
     if (saved.details.field !== 'note') throw saved;
@@ -56,18 +68,27 @@ async function saveWords(
     });
   }
 
-  // A client's reading stays out of the bot's messages.
-  const shown = caller.workspace.forClients ? { ...saved, value: null } : saved;
   await say(chat, caller, {
-    text: confirmation(chat, kind, shown),
+    text: confirmation(chat, caller, kind, saved),
     instanceIds: [id],
     takesReplies: kind === 'reply',
   });
 }
 
+function mayChangeReading(instance: Instance, caller: Caller): boolean {
+  const edit = actionBy(caller, { kind: 'note', note: null, at: caller.now });
+  return (
+    instance.value !== null && instance.doneBy === caller.member.id && !whyUntimely(instance, edit)
+  );
+}
+
 export async function saveNote(chat: Chat, id: string, text: string): Promise<void> {
   const { caller, instance } = await ownInstance(chat, id);
-  await saveWords(chat, caller, id, kindFor(instance, caller), text);
+  const { value } = parseReading(text, instance.reading?.unit);
+  // A number alone, after one's own reading, is that reading put right.
+  if (value !== undefined && mayChangeReading(instance, caller))
+    return saveWords(chat, caller, id, 'note', { note: instance.note, value });
+  await saveWords(chat, caller, id, kindFor(instance, caller), { note: text });
 }
 
 /** A reply to one of the bot's messages about tasks. */
@@ -86,7 +107,7 @@ export async function takeReply(
 
   const { instanceIds } = thread;
   const caller = await callerIn(chat, thread.memberId);
-  if (thread.takesReplies) return saveWords(chat, caller, first, 'reply', text);
+  if (thread.takesReplies) return saveWords(chat, caller, first, 'reply', { note: text });
   // A reply to the reminder itself may say why the task can't be done, so the bot asks before ticking.
   if (!second && !repliedTo?.reply_markup) return saveNote(chat, first, text);
 

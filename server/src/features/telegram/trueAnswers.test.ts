@@ -47,6 +47,16 @@ test('pressing Done twice says so, and adds nothing to the history', async () =>
   ]);
 });
 
+test('a number sent after one’s own reading replaces it, and leaves the note', async () => {
+  const { deniz, chat, reminder, answer } = await remindedOnTelegram({ reading: { unit: 'kg' } });
+  await chat.press(reminder, 'Done');
+  await answer('19,3 kg after lunch');
+
+  await answer('91,3');
+
+  expect(await deniz.instance()).toMatchObject({ value: 91.3, note: 'after lunch' });
+});
+
 test('a second reply joins the history, and leaves the note', async () => {
   const { deniz, chat, reminder, answer } = await remindedOnTelegram();
   await chat.press(reminder, 'Done');
