@@ -9,6 +9,8 @@ export const taskReportQuerySchema = dayRangeSchema.safeExtend({
   taskDefId: idSchema.optional(),
   /** The tasks that are in this list now, or were when they were deleted. */
   list: optionalLine(LIMITS.nameLength),
+  /** Only those whose day, week or month ended with this day. */
+  endedOn: daySchema.optional(),
 });
 export type TaskReportQuery = z.infer<typeof taskReportQuerySchema>;
 

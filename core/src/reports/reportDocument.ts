@@ -4,8 +4,8 @@ import type { Workspace } from '../contract/workspaces';
 import { a4Document, type PdfDocument } from '../documents/a4Document';
 import { html, type Html } from '../documents/html';
 import { table, TABLE_STYLE } from '../documents/table';
-import { formatDays } from '../text/formatDays';
 import type { Translate } from '../text/translate';
+import { describeDays } from './endedOn';
 import type { Figure, Overview } from './overview';
 
 /** What a report was asked about. */
@@ -89,7 +89,7 @@ export function reportDocument(
     body: html`<header>
         <h1>${overview.title}</h1>
         <p>${workspace.name}</p>
-        <p class="quiet">${formatDays(t, subject)} · ${person ?? t('common.everyone')}</p>
+        <p class="quiet">${describeDays(t, subject)} · ${person ?? t('common.everyone')}</p>
       </header>
       <div class="totals">${overview.totals.map(total)}</div>
       <p class="quiet">${overview.remark}</p>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@tikir/core/calendar/days';
 import type { DayOverview } from '@tikir/core/contract/summary';
+import { tasksEndedOn } from '@tikir/core/reports/endedOn';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
@@ -25,7 +26,7 @@ export function LookBack({ missedYesterday }: Pick<DayOverview, 'missedYesterday
           icon={CircleX}
           label={t('home.missedYesterday', { count: missedYesterday })}
           onPress={() =>
-            navigation.navigate('ReportLines', { from: yesterday, to: yesterday, state: 'missed' })
+            navigation.navigate('ReportLines', { ...tasksEndedOn(yesterday), state: 'missed' })
           }
         />
       )}

@@ -1,8 +1,8 @@
 import type { TaskLogQuery } from '@tikir/core/contract/taskReport';
 import type { PdfDocument } from '@tikir/core/documents/a4Document';
+import { describeDays } from '@tikir/core/reports/endedOn';
 import { narrowedTo } from '@tikir/core/reports/taskLines';
 import { chosenName } from '@tikir/core/reports/taskOverview';
-import { formatDays } from '@tikir/core/text/formatDays';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -22,8 +22,8 @@ import { useTaskReportQuery } from '../../store/api/reports';
 /** The lines behind one figure of the task report. */
 export function ReportLinesScreen(params: TaskLogQuery): ReactNode {
   const t = useT();
-  const { from, to, memberId, taskDefId, list, state } = params;
-  const report = { from, to, memberId, taskDefId, list };
+  const { from, to, endedOn, memberId, taskDefId, list, state } = params;
+  const report = { from, to, endedOn, memberId, taskDefId, list };
   const asked = { ...report, state };
   const log = useTaskLog(asked);
   const pdfs = useTaskPdfs(asked);
@@ -38,9 +38,9 @@ export function ReportLinesScreen(params: TaskLogQuery): ReactNode {
       </Screen>
     );
 
-  const isDayNamedBelow = from === to && log.lines.length > 0;
+  const isDayNamedBelow = (endedOn ?? from) === to && log.lines[0]?.dueDate === to;
   const about = [
-    !isDayNamedBelow && formatDays(t, asked),
+    !isDayNamedBelow && describeDays(t, asked),
     chosenName(figures, asked),
     narrowedTo(asked, log.lines),
   ];

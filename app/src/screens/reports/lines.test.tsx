@@ -114,3 +114,14 @@ describe('a person’s page', () => {
     expect(await screen.findByRole('radio', { name: /8 March, 1 of 1 done/ })).toBeVisible();
   });
 });
+
+test('on Monday, yesterday’s misses include a weekly task that was due on Wednesday', async () => {
+  const { owner, clock } = await cafeWithTask({ frequency: 'weekly', weekday: 3 });
+  await clock.moveTo('2027-03-15 08:00');
+  await openApp({ as: owner });
+
+  await tap('Yesterday: 1 missed');
+
+  expect(await screen.findByText('Wednesday 10 March')).toBeOnTheScreen();
+  expect(screen.getByText('Last day: Sunday 14 March')).toBeOnTheScreen();
+});

@@ -30,6 +30,7 @@ export const reports = {
   timeLines: { en: 'Day by day', tr: 'Gün gün' },
   day: { en: 'Day', tr: 'Gün' },
   timeOfDay: { en: 'Time', tr: 'Saat' },
+  lastDay: { en: 'Last day: %{day}', tr: 'Son günü: %{day}' },
   dueAt: { en: 'due %{time}', tr: 'saat %{time}' },
   who: { en: 'Who', tr: 'Kim' },
   reading: { en: 'Reading', tr: 'Ölçüm' },

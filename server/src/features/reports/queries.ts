@@ -1,4 +1,5 @@
 import { addDays, type Day, type DayRange } from '@tikir/core/calendar/days';
+import { tasksEndedOn } from '@tikir/core/reports/endedOn';
 import { LONGEST_PERIOD_DAYS } from '@tikir/core/tasks/periods';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
@@ -8,6 +9,7 @@ export type Instances = RawBuilder<unknown>;
 
 /** Which instances a report is about. */
 export interface Scope extends DayRange {
+  endedOn?: Day;
   memberId?: string;
   taskDefId?: string;
   /** Spelled as the tasks spell them. */
@@ -16,7 +18,7 @@ export interface Scope extends DayRange {
 
 export function dueInstances(
   workspaceIds: string[],
-  { from, to, memberId, taskDefId, lists }: Scope,
+  { from, to, endedOn, memberId, taskDefId, lists }: Scope,
 ): Instances {
   const inWorkspace = sql`workspace_id = any(${workspaceIds})`;
   const conditions = [
@@ -24,6 +26,7 @@ export function dueInstances(
     sql`due_date between ${from} and ${to}`,
     // Implied by the due day, and stated because the indexes are on the period's end.
     sql`period_end between ${from} and ${addDays(to, LONGEST_PERIOD_DAYS)}`,
+    endedOn && sql`period_end = ${endedOn}`,
     memberId && sql`member_id = ${memberId}`,
     taskDefId && sql`task_def_id = ${taskDefId}`,
     lists &&
@@ -89,14 +92,14 @@ export function totalledAmong(due: Instances): RawBuilder<unknown> {
     having completion = 'anyone' or not bool_or(${isOwnTask})) as totalled`;
 }
 
-/** The report's missed total for one due day, by workspace id. */
+/** How many tasks ended as missed with a day, as the report counts them, by workspace id. */
 export async function countMissedOn(
   db: Database,
   workspaceIds: string[],
   day: Day,
 ): Promise<Map<string, number>> {
   const { rows } = await sql<{ workspaceId: string; count: number }>`
-    select workspace_id, count(*) from ${totalledAmong(dueInstances(workspaceIds, { from: day, to: day }))}
+    select workspace_id, count(*) from ${totalledAmong(dueInstances(workspaceIds, tasksEndedOn(day)))}
     where state = 'missed' group by workspace_id`.execute(db);
   return new Map(rows.map(({ workspaceId, count }) => [workspaceId, count]));
 }

@@ -23,7 +23,7 @@ async function spellingsOf(db: Database, workspaceId: string, typed: string): Pr
 export async function readScope(
   db: Database,
   workspaceId: string,
-  { from, to, memberId, taskDefId, list }: TaskReportQuery,
+  { from, to, endedOn, memberId, taskDefId, list }: TaskReportQuery,
 ): Promise<Scope> {
   if (memberId) await findMember(db, workspaceId, memberId);
   if (taskDefId)
@@ -33,5 +33,5 @@ export async function readScope(
       .where((eb) => eb.and({ workspaceId, id: taskDefId }))
       .executeTakeFirstOrThrow(() => new Refusal('not_found'));
   const lists = list ? await spellingsOf(db, workspaceId, list) : undefined;
-  return { from, to, memberId, taskDefId, lists };
+  return { from, to, endedOn, memberId, taskDefId, lists };
 }
