@@ -42,7 +42,7 @@ test('an employee’s day in Turkish, with the signal coming and going', async (
   await test.step('the signal returns with the news that Ece was first to one', async () => {
     await ece.tick('Çöpleri çıkar');
     await context.setOffline(false);
-    await expect(text(page, 'Çöpleri çıkar: Ece zaten yapmış.')).toBeVisible();
+    await expect(text(page, 'Çöpleri çıkar (8 Mart): Ece zaten yapmış.')).toBeVisible();
     await expect(pendingMarks).toHaveCount(0);
     await lookAt(page, 'day/beaten');
     await button(page, 'Tamam').click();

@@ -72,7 +72,7 @@ test('a tick that a colleague beat is dropped, with a notice that names them', a
 
   expect(
     await screen.findByText(
-      'Close the till: Already done by Ece. Your note is kept in its history.',
+      'Close the till (8 March): Already done by Ece. Your note is kept in its history.',
     ),
   ).toBeOnTheScreen();
   expect(await screen.findByText('Done · Ece · 08:00')).toBeOnTheScreen();
@@ -86,7 +86,7 @@ test('a beaten tick’s offer to undo goes as soon as the news comes', async () 
 
   await tap('Done', 'button');
 
-  await screen.findByText('Close the till: Already done by Ece.');
+  await screen.findByText('Close the till (8 March): Already done by Ece.');
   await untilSent();
   expect(screen.queryByText('Undo')).toBeNull();
 });

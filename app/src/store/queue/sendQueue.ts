@@ -1,5 +1,7 @@
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import type { Instance } from '@tikir/core/contract/instances';
 import { isAnswered } from '@tikir/core/instances/outcome';
+import { formatDay } from '@tikir/core/text/format';
 import type { TextKey } from '@tikir/core/text/translate';
 import { callServer, type CallError } from '../api/callServer';
 import { saveCopies } from '../copies/copies';
@@ -21,18 +23,25 @@ function isWorthRepeating({ status }: CallError): boolean {
   return status === null || status === 401 || status === 429 || status >= 500;
 }
 
+/** A warning stays until it is read, by when its task may be open again, so it names the day. */
+function warnAbout(
+  { title, at, workspaceId }: QueuedAction<TaskIntent>,
+  message: string,
+): Thunk<void> {
+  return (dispatch, getState) => {
+    const t = selectTranslate(getState());
+    const workspace = getState().agendas[workspaceId]?.workspace;
+    const task = workspace ? `${title} (${formatDay(t, workingDayAt(workspace, at))})` : title;
+    dispatch(warned(`${task}: ${message}`));
+  };
+}
+
 /** The first tick to arrive wins. This one goes, and its person is told who was first. */
 function giveWay(action: QueuedAction<TaskIntent>, { message }: CallError): Thunk {
   return async (dispatch, getState) => {
     const t = selectTranslate(getState());
-    const beaten = t('queue.beaten', { title: action.title, message });
-    dispatch(
-      warned(
-        action.note || typeof action.value === 'number'
-          ? `${beaten} ${t('queue.noteKept')}`
-          : beaten,
-      ),
-    );
+    const hasWords = action.note || typeof action.value === 'number';
+    dispatch(warnAbout(action, hasWords ? `${message} ${t('queue.noteKept')}` : message));
     // Read first, so that the row goes from this tick to the colleague's without showing as open.
     await dispatch(refreshAgenda(action.workspaceId));
     await dispatch(saveCopies());
@@ -46,11 +55,11 @@ function giveWay(action: QueuedAction<TaskIntent>, { message }: CallError): Thun
 }
 
 /** Says so when the server took an action into the history alone, because something later stands. */
-function tellIfOvertaken({ kind, title }: QueuedAction<TaskIntent>, reply: Instance): Thunk<void> {
+function tellIfOvertaken(action: QueuedAction<TaskIntent>, reply: Instance): Thunk<void> {
   return (dispatch, getState) => {
     const t = selectTranslate(getState());
-    const tell = (message: TextKey): unknown =>
-      dispatch(warned(t('queue.beaten', { title, message: t(message) })));
+    const { kind } = action;
+    const tell = (message: TextKey): void => dispatch(warnAbout(action, t(message)));
     if (kind === 'send-back' && isAnswered(reply)) tell('queue.answeredSince');
     if ((kind === 'complete' || kind === 'unable') && !isAnswered(reply))
       tell('queue.sentBackSince');

@@ -37,7 +37,6 @@ export const queue = {
     en: "Couldn't keep a copy on this phone: its storage may be full.",
     tr: 'Bu telefona kopya kaydedilemedi: hafıza dolu olabilir.',
   },
-  beaten: { en: '%{title}: %{message}', tr: '%{title}: %{message}' },
   noteKept: { en: 'Your note is kept in its history.', tr: 'Notunuz görevin geçmişinde saklandı.' },
   noteNotLost: { en: 'Your note is kept.', tr: 'Notunuz saklandı.' },
   sentBackSince: {
