@@ -26,6 +26,7 @@ export function StackHeader({
       )}
       <Text
         variant="title"
+        numberOfLines={2}
         maxFontSizeMultiplier={LARGEST_HEADER_TEXT}
         style={[styles.title, !back && styles.alone]}
       >

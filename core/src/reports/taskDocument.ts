@@ -10,6 +10,7 @@ import type {
 import type { PdfDocument } from '../documents/a4Document';
 import type { Html } from '../documents/html';
 import { table, type TableCell, type TableColumn } from '../documents/table';
+import { titlesAtSeveralTimes, titleWithTime } from '../tasks/titles';
 import type { Translate } from '../text/translate';
 import { formatLineDay } from './formatLineDay';
 import { reportDocument, type Subject } from './reportDocument';
@@ -33,6 +34,7 @@ function columnsOf<Line extends TaskReportLine>(
   lines: Line[],
   { isOneTask, whoOf }: Layout<Line>,
 ): LineColumn<Line>[] {
+  const repeated = titlesAtSeveralTimes(lines);
   const possible: (LineColumn<Line> | false | undefined)[] = [
     {
       label: t('reports.day'),
@@ -43,7 +45,7 @@ function columnsOf<Line extends TaskReportLine>(
     !isOneTask && {
       label: t('instances.task'),
       width: 27,
-      cellOf: ({ title }) => ({ text: title }),
+      cellOf: (line) => ({ text: repeated.has(line.title) ? titleWithTime(line) : line.title }),
     },
     whoOf && { label: t('reports.who'), width: 23, cellOf: (line) => ({ text: whoOf(line) }) },
     {

@@ -50,6 +50,11 @@ const CLIENT_PHRASES: Partial<Record<TextKey, Phrase>> = {
     tr: 'Danışanlarınız gece yarısından sonra işaretliyorsa daha geç bir saat seçin. 04:00 seçilirse cumartesi 01:30 hâlâ cuma sayılır.',
   },
   'accounts.staffSignIn': { en: 'Client sign-in', tr: 'Danışan girişi' },
+  'accounts.workspaceNameExample': { en: 'Such as Ayşe Nutrition', tr: 'Örneğin Ayşe Beslenme' },
+  'announcements.bodyExample': {
+    en: 'Such as “I am away on Friday”',
+    tr: 'Örneğin “Cuma günü yokum”',
+  },
   'announcements.sendHelp': {
     en: 'It goes to everyone in %{workspace}. You can withdraw it, but not change it.',
     tr: '%{workspace} içindeki herkese gider. Geri çekilebilir, ama değiştirilemez.',

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useT } from '../../hooks/useStore';
 import { Icon } from '../common/Icon';
 import { Column } from '../common/Layout';
@@ -31,10 +31,12 @@ export function PickedBox({ label, icon, picked, error, onPress }: Props): React
       style={[box.box, Boolean(error) && box.wrong]}
     >
       {icon && <Icon of={icon} />}
-      <Column fill>
+      <Column fill style={styles.text}>
         <Text tone={picked ? undefined : 'neutral'}>{text}</Text>
       </Column>
       <Icon of={ChevronDown} />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ text: { paddingVertical: 8 } });

@@ -3,8 +3,11 @@ import { dayRangeSchema } from '@tikir/core/contract/common';
 import { LEAVE_TYPES, type LeaveType } from '@tikir/core/contract/leave';
 import { describeLength } from '@tikir/core/leave/wording';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '../../contexts/workspace';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
-import { useT } from '../../hooks/useStore';
+import { useAppSelector, useT } from '../../hooks/useStore';
+import { selectMemberships } from '../../store/state/selectors';
+import { Banner } from '../common/Banner';
 import { ChoiceField } from '../fields/ChoiceField';
 import { DateTimeField } from '../fields/DateTimeField';
 import { TextField } from '../fields/TextField';
@@ -18,6 +21,10 @@ interface Props {
 
 export function LeaveFields({ form, noteHelp }: Props): ReactNode {
   const t = useT();
+  const { workspace } = useWorkspace();
+  const hasBranches = useAppSelector(selectMemberships).some(
+    (other) => other.workspace.id !== workspace.id && !other.workspace.forClients,
+  );
   const from = form.field('from');
   const to = form.field('to');
   const range = dayRangeSchema.safeParse(form.values).data;
@@ -28,6 +35,9 @@ export function LeaveFields({ form, noteHelp }: Props): ReactNode {
 
   return (
     <>
+      {hasBranches && (
+        <Banner tone="neutral" text={t('leave.onlyHere', { workspace: workspace.name })} />
+      )}
       <ChoiceField
         label={t('leave.type')}
         options={LEAVE_TYPES.map((value) => ({ value, label: t(`leave.${value}`) }))}

@@ -1,4 +1,4 @@
-import { earlierDay, monthDayOf } from '@tikir/core/calendar/days';
+import { monthDayOf } from '@tikir/core/calendar/days';
 import { ascending } from '@tikir/core/collections';
 import type { Instance } from '@tikir/core/contract/instances';
 import { describeRange, formatNumber, formatReading } from '@tikir/core/tasks/describeReading';
@@ -36,9 +36,9 @@ export function ReadingsChart({ instances }: { instances: Instance[] }): ReactNo
     last: formatReading(t, last.value, reading),
   });
   const labelEvery = Math.ceil(points.length / MOST_LABELS);
-  const labels = points.map(({ answeredOn, periodEnd }, place) => {
+  const labels = points.map(({ answeredOn, dueDate, periodEnd }, place) => {
     // A manager may have entered it after its period.
-    const day = earlierDay(answeredOn ?? periodEnd, periodEnd);
+    const day = answeredOn && answeredOn <= periodEnd ? answeredOn : dueDate;
     return place % labelEvery ? '' : `${monthDayOf(day)} ${monthName(t, day).slice(0, 3)}`;
   });
 

@@ -32,6 +32,7 @@ export function PeopleField({ form }: { form: FormFields<AssignmentValues> }): R
   const label = t('tasks.who');
 
   const { audience, completion } = form.values;
+  const isGroup = audience === 'team' || audience === 'onShift';
   const { value: chosenIds, onChange: setChosenIds, error } = form.field('assigneeIds');
   const chosenNames = options
     .filter(({ value }) => chosenIds.includes(value))
@@ -48,15 +49,11 @@ export function PeopleField({ form }: { form: FormFields<AssignmentValues> }): R
   };
   // Someone who is added from here is meant for this task.
   useOnMemberAdded(({ id }) => {
-    if (audience !== 'team' && audience !== 'onShift') togglePerson(id);
+    if (!isGroup) togglePerson(id);
   });
 
   return (
-    <Field
-      label={label}
-      error={error}
-      help={audience && audience !== 'people' ? t(`tasks.${audience}Help`) : undefined}
-    >
+    <Field label={label} error={error} help={isGroup ? t(`tasks.${audience}Help`) : undefined}>
       <Chips role="group" aria-label={label}>
         {(forClients ? (['team'] as const) : (['onShift', 'team'] as const)).map((group) => (
           <Chip
@@ -90,7 +87,7 @@ export function PeopleField({ form }: { form: FormFields<AssignmentValues> }): R
         <PickedBox
           label={label}
           icon={Users}
-          picked={formatList(t, chosenNames, 3) || null}
+          picked={isGroup ? t(`tasks.${audience}`) : formatList(t, chosenNames, 3) || null}
           error={error}
           onPress={() => setIsPicking(true)}
         />

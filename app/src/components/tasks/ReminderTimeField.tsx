@@ -1,5 +1,5 @@
 import type { Time } from '@tikir/core/calendar/workingDay';
-import { groupBy } from '@tikir/core/collections';
+import { groupBy, unique } from '@tikir/core/collections';
 import type { Task } from '@tikir/core/contract/tasks';
 import type { Translate } from '@tikir/core/text/translate';
 import type { ReactNode } from 'react';
@@ -15,17 +15,17 @@ const MOST_CHOICES = 5;
 const SMALL_HOURS_END = '05:00';
 const FIRST_CHOICES = ['10:00', '17:00', '22:00'];
 
-function mostUsedTimes(tasks: Task[]): Time[] {
+/** The times most in use, made up with the first choices while there are few. */
+function likelyTimes(tasks: Task[]): Time[] {
   const uses = [
     ...groupBy(
       tasks.flatMap((task) => task.reminderTime ?? []),
       (time) => time,
     ).values(),
   ];
-  return uses
-    .sort((a, b) => b.length - a.length)
+  const mostUsed = uses.sort((a, b) => b.length - a.length).map(([time]) => time);
+  return unique([...mostUsed, ...FIRST_CHOICES])
     .slice(0, MOST_CHOICES)
-    .map(([time]) => time)
     .sort();
 }
 
@@ -42,8 +42,7 @@ export function ReminderTimeField({
 }: Binding<Time | null | undefined>): ReactNode {
   const t = useT();
   const { dayStartsAt } = useWorkspace().workspace;
-  const inUse = mostUsedTimes(useTasksQuery().currentData?.items ?? []);
-  const times = inUse.length > 0 ? inUse : FIRST_CHOICES;
+  const times = likelyTimes(useTasksQuery().currentData?.items ?? []);
   const options = [
     { value: null, label: t('tasks.noReminder') },
     ...times.map((time) => ({ value: time, label: time })),

@@ -73,7 +73,7 @@ export function TaskSentence({ values, id, times }: Props): ReactNode {
   const sentences = [
     `${describeRecurrence(t, recurrence)}.`,
     time && !neverRings && t('tasks.reminded', { names, time, count }),
-    !time && t('tasks.notReminded', { names }),
+    !time && t('tasks.notReminded', { names, count }),
     followUp &&
       !neverRings &&
       t('tasks.followUpAt', { time: wallClockAt(workspace, followUp.at).time }),

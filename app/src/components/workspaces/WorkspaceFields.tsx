@@ -3,7 +3,7 @@ import Store from 'lucide-react-native/icons/store';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
-import { useT } from '../../hooks/useStore';
+import { useWordsFor } from '../../hooks/useWordsFor';
 import { LanguageChips } from '../accounts/LanguageChips';
 import { ChoiceField } from '../fields/ChoiceField';
 import { Field } from '../fields/Field';
@@ -14,7 +14,7 @@ export type WorkspaceValues = Required<NewWorkspace>;
 
 /** What a workspace is made with. */
 export function WorkspaceFields({ form }: { form: SchemaForm<WorkspaceValues> }): ReactNode {
-  const t = useT();
+  const t = useWordsFor(form.values);
   const grace = form.field('lateGraceMin');
   const { forClients } = form.values;
   return (

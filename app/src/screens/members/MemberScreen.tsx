@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Member } from '@tikir/core/contract/members';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Row } from '../../components/common/Layout';
@@ -14,7 +14,9 @@ import { useT } from '../../hooks/useStore';
 function PersonCard({ member }: { member: Member }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
-  const { id, active } = member;
+  const { id, active, displayName } = member;
+  // The card scrolls away, and what is ticked further down must not go to the wrong person.
+  useEffect(() => navigation.setOptions({ title: displayName }), [navigation, displayName]);
   return (
     <Card>
       <MemberCaption member={member} />

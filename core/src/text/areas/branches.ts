@@ -44,14 +44,14 @@ export const branches = {
   },
   handOverFirst: {
     en: {
-      one: 'You are the only manager of the workspace below. First open it and make someone else its manager, under Team, or delete it.',
+      one: 'Only you run the workspace below. First open it and make someone else its manager or coach, or delete it.',
       other:
-        'You are the only manager of these workspaces. For each, first make someone else its manager, under Team, or delete it.',
+        'Only you run these workspaces. For each, first make someone else its manager or coach, or delete it.',
     },
     tr: {
-      one: 'Aşağıdaki işyerinin tek yöneticisi sizsiniz. Önce onu açıp Ekip bölümünden başka birini yönetici yapın ya da işyerini silin.',
+      one: 'Aşağıdakini yalnızca siz yönetiyorsunuz. Önce onu açıp başka birini yönetici ya da koç yapın veya onu silin.',
       other:
-        'Bu işyerlerinin tek yöneticisi sizsiniz. Önce her biri için Ekip bölümünden başka birini yönetici yapın ya da işyerini silin.',
+        'Bunları yalnızca siz yönetiyorsunuz. Önce her birinde başka birini yönetici ya da koç yapın veya onu silin.',
     },
   },
   deleteAccountYes: { en: 'Yes, delete my account', tr: 'Evet, hesabımı sil' },

@@ -18,6 +18,10 @@ export const leave = {
     tr: 'İhtiyacınız olan günler için izin isteyin. Yanıtı burada görürsünüz.',
   },
   ask: { en: 'Ask for leave', tr: 'İzin iste' },
+  onlyHere: {
+    en: 'This is for %{workspace} only. Each branch keeps its own leave.',
+    tr: 'Yalnızca %{workspace} için geçerli. Her şubenin izni ayrı tutulur.',
+  },
   type: { en: 'Kind of leave', tr: 'İzin türü' },
   from: { en: 'First day', tr: 'İlk gün' },
   to: { en: 'Last day', tr: 'Son gün' },

@@ -38,7 +38,10 @@ export const lists = {
       one: 'Only %{name} has this task: %{titles}',
       other: 'Only %{name} has these %{count} tasks: %{titles}',
     },
-    tr: 'Şu %{count} görevi yalnızca %{name} yapıyor: %{titles}',
+    tr: {
+      one: 'Şu görevi yalnızca %{name} yapıyor: %{titles}',
+      other: 'Şu %{count} görevi yalnızca %{name} yapıyor: %{titles}',
+    },
   },
   handOverTo: { en: 'Hand their tasks over to', tr: 'Görevlerini kim devralsın?' },
 } satisfies Phrases;

@@ -115,7 +115,10 @@ export const tasks = {
     en: 'If it is still open at %{time}, it rings again and you are told.',
     tr: 'Saat %{time} olduğunda hâlâ açıksa yeniden çalar ve size haber verilir.',
   },
-  notReminded: { en: 'For %{names}, with no reminder.', tr: '%{names} için, hatırlatmasız.' },
+  notReminded: {
+    en: { one: '%{names} has it, with no reminder.', other: '%{names} have it, with no reminder.' },
+    tr: '%{names} için, hatırlatmasız.',
+  },
   firstDue: { en: 'First due %{day}.', tr: 'İlk kez %{day} yapılacak.' },
   nextDue: { en: 'Next due %{day}.', tr: 'Sıradaki: %{day}.' },
   alreadyOverdue: {
