@@ -212,8 +212,6 @@ test('a workspace’s only manager is told what to do first, and can’t confirm
 
   await tap('Delete my account');
 
-  expect(
-    await screen.findByText(/^You are the only manager of the workspace below/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/^Only you run the workspace below/)).toBeOnTheScreen();
   expect(screen.queryByText('Yes, delete my account')).toBeNull();
 });

@@ -132,7 +132,9 @@ test('the news that a colleague was first outlasts the app being closed', async 
 
   const next = await run(phone);
 
-  expect(next.select(({ warnings }) => warnings)).toEqual(['Close the till (8 March): Already done by Ece.']);
+  expect(next.select(({ warnings }) => warnings)).toEqual([
+    'Close the till (8 March): Already done by Ece.',
+  ]);
 });
 
 test('an unreadable entry holds up no other', async () => {
