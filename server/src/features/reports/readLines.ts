@@ -7,7 +7,6 @@ import type { Workspace } from '@tikir/core/contract/workspaces';
 import { compareNames } from '@tikir/core/text/letters';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
-import { listMembers } from '../../db/queries/members';
 import { anyOf } from '../../db/sql';
 import { selectInstances } from '../instances/queries';
 import { copiesIn, countedAmong, dueInstances, totalledAmong, type Scope } from './queries';
@@ -18,6 +17,8 @@ const MOST_NAMES = 5;
 interface Wanted extends Scope {
   /** A line for each person for whom a task counts. Otherwise, one for each thing in the totals. */
   byPerson: boolean;
+  /** In order of name, because PostgreSQL may not have the Turkish one. */
+  members: { id: string }[];
   state?: InstanceState;
   offset?: number;
   limit: number;
@@ -34,10 +35,8 @@ function timeOfLine(calendar: Calendar, { from, to }: DayRange): RawBuilder<unkn
 }
 
 async function findInOrder(db: Database, workspace: Workspace, wanted: Wanted): Promise<string[]> {
-  const { byPerson, state, offset = 0, limit } = wanted;
+  const { byPerson, members, state, offset = 0, limit } = wanted;
   const due = dueInstances([workspace.id], wanted);
-  // PostgreSQL may not have the Turkish order of names.
-  const members = await listMembers(db, workspace.id);
   const ranks = JSON.stringify(Object.fromEntries(members.map(({ id }, rank) => [id, rank])));
   // Not a plain join: for a short page, PostgreSQL may sort every instance first and compare each with every line.
   const { rows } = await sql<{ id: string }>`

@@ -4,6 +4,7 @@ import type { LogLine, TaskLogQuery } from '@tikir/core/contract/taskReport';
 import type { Workspace } from '@tikir/core/contract/workspaces';
 import type { Database } from '../../db/database';
 import { wholeList } from '../../db/pages';
+import { listMembers } from '../../db/queries/members';
 import { readLines } from './readLines';
 import { readScope } from './readScope';
 
@@ -19,6 +20,7 @@ export async function readTaskLog(
 ): Promise<List<LogLine>> {
   const { state, limit = PAGE_SIZE } = asked;
   const scope = await readScope(db, workspace.id, asked);
+  const members = await listMembers(db, workspace.id);
   const [cursorDay = scope.from, linesRead = 0] = asked.cursor?.split('_') ?? [];
   const readBefore = (day: Day): number => (day === cursorDay ? Number(linesRead) : 0);
 
@@ -32,6 +34,7 @@ export async function readTaskLog(
       from,
       to,
       state,
+      members,
       byPerson: scope.memberId !== undefined,
       offset: readBefore(from),
       limit: limit + 1 - lines.length,

@@ -62,7 +62,13 @@ export async function readItemisedTaskReport(
   const scope = await readScope(db, workspace.id, asked);
   const report = await countTasks(db, workspace.id, scope);
   checkTaskLines(report);
-  const rows = await readLines(db, workspace, { ...scope, byPerson: true, limit: LIMITS.pdfLines });
+  const members = report.people.map(({ memberId }) => ({ id: memberId }));
+  const rows = await readLines(db, workspace, {
+    ...scope,
+    members,
+    byPerson: true,
+    limit: LIMITS.pdfLines,
+  });
 
   const linesOf = groupBy(rows, ({ memberId }) => memberId);
   const people = report.people.map((one) => ({ ...one, lines: linesOf.get(one.memberId) ?? [] }));
