@@ -13,7 +13,7 @@ test('each phrase has the same places to fill in both languages', () => {
 });
 
 test('what a user typed is never filled in itself', () => {
-  const words = translator('en')('queue.beaten', { title: '%{message} $&', message: 'Done.' });
+  const words = translator('en')('notes.asideReply', { name: '%{words} $&', words: 'Done.' });
 
-  expect(words).toBe('%{message} $&: Done.');
+  expect(words).toBe('%{words} $& replied: Done.');
 });
