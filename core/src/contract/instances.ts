@@ -21,6 +21,13 @@ const asideSchema = z.object({
 });
 export type Aside = z.infer<typeof asideSchema>;
 
+const sendBackSchema = z.object({
+  at: z.string(),
+  reason: z.string().nullable(),
+  /** Send-backs from this instant on came too late for it to be done again, and marked it as missed. */
+  missedFrom: z.string().optional(),
+});
+
 /** One person's copy of a task for one period. */
 export const instanceSchema = z.object({
   id: z.string(),
@@ -60,7 +67,7 @@ export const instanceSchema = z.object({
   sentLater: z.boolean(),
   sentBackReason: z.string().nullable(),
   /** Unlike the reason above, this outlasts the next answer. */
-  lastSendBack: z.object({ at: z.string(), reason: z.string().nullable() }).nullable(),
+  lastSendBack: sendBackSchema.nullable(),
   asides: z.array(asideSchema),
   /** Grows with each change, so that a client can tell the newer of two copies. */
   version: z.number(),

@@ -79,9 +79,6 @@ const taskReportLineSchema = logLineSchema.pick({
   asides: true,
   sentBackReason: true,
   lastSendBack: true,
-  periodEnd: true,
-  overdueUntil: true,
-  withdrawnAt: true,
 });
 export type TaskReportLine = z.infer<typeof taskReportLineSchema>;
 

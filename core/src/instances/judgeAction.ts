@@ -1,6 +1,5 @@
 import { addDays, type Day } from '../calendar/days';
 import type { Instant } from '../calendar/instants';
-import { workingDayAt, type Calendar } from '../calendar/workingDay';
 import type { HistoryStep, Instance } from '../contract/instances';
 import type { RefusalCode } from '../contract/refusal';
 import { LIMITS } from '../limits';
@@ -23,11 +22,7 @@ export interface Demands {
 /** When an action is made. */
 export type ActionMoment = Pick<TaskAction, 'day' | 'at'>;
 
-export function actionMoment(calendar: Calendar, at: Instant): ActionMoment {
-  return { at, day: workingDayAt(calendar, at) };
-}
-
-function isWithdrawnBy({ withdrawnAt }: Pick<Instance, 'withdrawnAt'>, at: Instant): boolean {
+function isWithdrawnBy({ withdrawnAt }: Instance, at: Instant): boolean {
   return withdrawnAt !== null && withdrawnAt <= at;
 }
 
@@ -38,10 +33,7 @@ export function hasEnded(instance: Instance, { day, at }: ActionMoment): boolean
 }
 
 /** Whether sending it back asks for it again. Otherwise that only marks it as missed. */
-export function canBeRedone(
-  instance: Pick<Instance, 'withdrawnAt' | 'overdueUntil' | 'periodEnd'>,
-  { day, at }: ActionMoment,
-): boolean {
+export function canBeRedone(instance: Instance, { day, at }: ActionMoment): boolean {
   return !isWithdrawnBy(instance, at) && day <= (instance.overdueUntil ?? instance.periodEnd);
 }
 
@@ -76,6 +68,7 @@ export function whatIsMissing(
   const { kind, note, value } = action;
   const changesPastDay = (kind === 'complete' || kind === 'correct') && hasEnded(instance, action);
   if (kind === 'correct' && value === null) return 'reading_required';
+  if (kind === 'correct' && value === instance.value) return 'same_reading';
   if (kind === 'complete' && demands.reading && value === null && !changesPastDay)
     return splitReading(note ?? '').refusal ?? 'reading_required';
   if (note || kind === 'undo') return null;

@@ -2,14 +2,16 @@ import type { Membership } from '../contract/accounts';
 import type { HistoryStep, Instance } from '../contract/instances';
 import { isDoneByColleague, UNTOUCHED } from './outcome';
 
-/** A copy of a shared task, with nothing in it that anyone else wrote. */
+/** A copy of a shared task, with nothing that anyone else wrote, but for corrections of its own reading. */
 export function withoutOthersWords(instance: Instance, keepsSendBack = false): Instance {
   const { state, doneAt, answeredOn, asides, memberId } = instance;
   return {
     ...instance,
     ...(isDoneByColleague(instance) && { ...UNTOUCHED, state, doneAt, answeredOn }),
     ...(!keepsSendBack && { sentBackReason: null, lastSendBack: null }),
-    asides: asides.filter((aside) => aside.memberId === memberId),
+    asides: asides.filter((aside) =>
+      aside.kind === 'correct' ? !isDoneByColleague(instance) : aside.memberId === memberId,
+    ),
   };
 }
 
@@ -34,19 +36,19 @@ export function isKeptFromOthers({ workspace, member }: Membership, instance: Co
   );
 }
 
-function wasUndone(step: HistoryStep, later: HistoryStep[]): boolean {
-  if (step.kind !== 'complete' && step.kind !== 'note') return false;
-  return later.find(({ kind }) => kind === 'undo' || kind === 'send-back')?.kind === 'undo';
+function wasTakenBack(step: HistoryStep, later: HistoryStep[]): boolean {
+  if (!['complete', 'note', 'correct'].includes(step.kind)) return false;
+  return later.some(({ kind }) => kind === 'undo' || kind === 'send-back');
 }
 
-/** A tick that a coach undid may have been meant for another client, so a client reads it without its words. */
+/** A coach's tick that was taken back may have been meant for another client, so a client reads it without its words. */
 export function historyAsSeenBy(
   { workspace, member }: Membership,
   steps: HistoryStep[],
 ): HistoryStep[] {
   if (!workspace.forClients || member.role === 'manager') return steps;
   return steps.map((step, place) =>
-    step.memberId !== member.id && wasUndone(step, steps.slice(place + 1))
+    step.memberId !== member.id && wasTakenBack(step, steps.slice(place + 1))
       ? { ...step, note: null, value: null, isProblem: false }
       : step,
   );

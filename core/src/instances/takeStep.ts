@@ -1,6 +1,6 @@
 import type { Aside, HistoryStep, Instance } from '../contract/instances';
 import { isOutOfRange } from '../tasks/readings';
-import { wasAnsweredAfter } from './judgeAction';
+import { canBeRedone, wasAnsweredAfter } from './judgeAction';
 import { isAnswered, outcomeAfter, outcomeOf, type TaskAction } from './outcome';
 
 /** A row has room for few. The history has them all. */
@@ -22,7 +22,12 @@ function reaches({ kind, at }: TaskAction, instance: Instance, other: Instance):
 
 function sendBack(instance: Instance, group: Instance[], action: TaskAction): Instance[] {
   const outcome = outcomeAfter(instance, action);
-  const lastSendBack = { at: action.at, reason: action.note };
+  const asksAgain = group.some((copy) => canBeRedone(copy, action));
+  const lastSendBack = {
+    at: action.at,
+    reason: action.note,
+    ...(!asksAgain && { missedFrom: instance.lastSendBack?.missedFrom ?? action.at }),
+  };
   const isStillAsked = group.some(({ withdrawnAt }) => !withdrawnAt);
   // With nobody left to do it again, the record stays as missed.
   const ifWithdrawn = isStillAsked ? 'open' : 'missed';

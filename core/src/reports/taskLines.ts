@@ -32,7 +32,7 @@ function describeTime(t: Translate, calendar: Calendar, line: TaskReportLine): s
 export function wordsOfLine(t: Translate, calendar: Calendar, line: TaskReportLine): LineWords {
   const { value, reading, outOfRange, tickedBy } = line;
   const state = t(outOfRange ? 'notes.outOfRange' : `instances.${line.state}`);
-  const sentBack = describeSendBack(t, calendar, line);
+  const sentBack = describeSendBack(t, line);
   const said = line.asides
     .filter(({ kind }) => kind !== 'reply')
     .map((aside) => describeAside(t, aside, reading));

@@ -69,6 +69,7 @@ export const STATUSES: Record<RefusalCode, number> = {
   not_clocked_in: 409,
   not_finished: 409,
   reading_gone: 409,
+  same_reading: 409,
   not_on_break: 409,
   nothing_open: 409,
   no_longer_open: 409,

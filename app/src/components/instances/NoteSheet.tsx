@@ -46,7 +46,7 @@ export function NoteSheet({ line, kind, onClose }: Props): ReactNode {
         <Text variant="quiet">{describeLine(t, line, open)}</Text>
       )}
       {words ? <Text>{words}</Text> : null}
-      {remarksOn(t, line, open.workspace).map(({ text, tone }, place) => (
+      {remarksOn(t, line).map(({ text, tone }, place) => (
         <Banner
           key={place}
           text={text}

@@ -1,7 +1,5 @@
 import { wasSentLater } from '@tikir/core/calendar/actionTime';
-import type { Calendar } from '@tikir/core/calendar/workingDay';
 import type { HistoryStep, Instance, InstanceDetail } from '@tikir/core/contract/instances';
-import { actionMoment, canBeRedone } from '@tikir/core/instances/judgeAction';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import type { TextKey } from '@tikir/core/text/translate';
 import type { ReactNode } from 'react';
@@ -26,9 +24,9 @@ const STEP_WORDS: Record<HistoryStep['kind'], TextKey> = {
   reply: 'instances.stepReply',
 };
 
-function deedOf({ kind, value, at }: HistoryStep, instance: Instance, calendar: Calendar): TextKey {
+function deedOf({ kind, value, at }: HistoryStep, { lastSendBack }: Instance): TextKey {
   if (kind === 'note' && value !== null) return 'instances.stepAnswer';
-  if (kind === 'send-back' && !canBeRedone(instance, actionMoment(calendar, at)))
+  if (kind === 'send-back' && lastSendBack?.missedFrom && at >= lastSendBack.missedFrom)
     return 'instances.stepMarkedMissed';
   return STEP_WORDS[kind];
 }
@@ -36,13 +34,13 @@ function deedOf({ kind, value, at }: HistoryStep, instance: Instance, calendar: 
 function Step({ step, instance }: { step: HistoryStep; instance: Instance }): ReactNode {
   const t = useT();
   const when = useWhen();
-  const { workspace, isManager } = useWorkspace();
+  const { isManager } = useWorkspace();
   const { memberName, at, arrivedAt } = step;
   const words = describeAnswer(t, { ...step, reading: instance.reading });
   const cameLate = isManager && wasSentLater(at, arrivedAt);
   return (
     <Column gap={2}>
-      <Text variant="label">{t(deedOf(step, instance, workspace), { name: memberName })}</Text>
+      <Text variant="label">{t(deedOf(step, instance), { name: memberName })}</Text>
       <Text variant="quiet">
         {cameLate ? `${when(at)} · ${t('common.sentLater')} (${when(arrivedAt)})` : when(at)}
       </Text>

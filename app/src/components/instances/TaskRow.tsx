@@ -37,7 +37,7 @@ function Row({ line, onOpen, heading, hideDetails, hideNames }: Props): ReactNod
   const tone = toneOf(line, open.today);
   const status = describeLine(t, line, open, !hideNames);
   const words = ownWords(t, line);
-  const remarks = remarksOn(t, line, open.workspace);
+  const remarks = remarksOn(t, line);
   // Only what needs attention has a coloured edge.
   const edge =
     tone === 'danger' || tone === 'warning' ? tone : remarks.find((remark) => remark.tone)?.tone;

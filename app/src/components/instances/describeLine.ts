@@ -1,5 +1,4 @@
 import type { Day } from '@tikir/core/calendar/days';
-import type { Calendar } from '@tikir/core/calendar/workingDay';
 import type { Aside, Instance } from '@tikir/core/contract/instances';
 import { isAnswered } from '@tikir/core/instances/outcome';
 import { isListedOn } from '@tikir/core/instances/standing';
@@ -106,11 +105,7 @@ export function ownWords(t: Translate, { instance, people = [] }: TaskLine): str
 }
 
 /** What others have said of a row: a send-back, a colleague's problem or note, and the last reply. */
-export function remarksOn(
-  t: Translate,
-  { instance, people = [] }: TaskLine,
-  calendar: Calendar,
-): Remark[] {
+export function remarksOn(t: Translate, { instance, people = [] }: TaskLine): Remark[] {
   const isOwnReason = ({ kind, memberId }: Aside): boolean =>
     kind === 'unable' && memberId === instance.memberId;
   const said = instance.asides
@@ -119,6 +114,6 @@ export function remarksOn(
       text: describeAside(t, aside, instance.reading),
       tone: aside.kind === 'reply' || aside.kind === 'correct' ? undefined : 'warning',
     }));
-  const sentBack = describeSendBack(t, calendar, instance);
+  const sentBack = describeSendBack(t, instance);
   return sentBack ? [{ text: sentBack, tone: 'warning' }, ...said] : said;
 }

@@ -66,7 +66,7 @@ export interface SheetWords {
 
 export function wordsFor(
   kind: TaskActionKind,
-  { instance, task }: TaskLine,
+  { instance, task, sharers = [] }: TaskLine,
   moment: ActionMoment,
 ): SheetWords {
   const addNote = task?.noteRequired ? 'instances.noteRequired' : 'instances.noteOptional';
@@ -98,7 +98,8 @@ export function wordsFor(
     case 'undo':
       return { question: addNote, button: 'instances.undo', link: 'instances.undo' };
     case 'send-back': {
-      const asksAgain = canBeRedone(instance, moment);
+      const copies = [instance, ...sharers.map((sharer) => sharer.instance)];
+      const asksAgain = copies.some((copy) => canBeRedone(copy, moment));
       const label = asksAgain ? 'instances.sendBack' : 'instances.markMissed';
       return {
         question: asksAgain ? 'instances.whySendBack' : 'instances.whyMissed',

@@ -1,15 +1,11 @@
+import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { fieldErrors } from '@tikir/core/contract/fieldErrors';
 import {
   taskActionSchema,
   type Instance,
   type TaskActionKind,
 } from '@tikir/core/contract/instances';
-import {
-  actionMoment,
-  whatIsMissing,
-  whyUntimely,
-  type ActionMoment,
-} from '@tikir/core/instances/judgeAction';
+import { whatIsMissing, whyUntimely, type ActionMoment } from '@tikir/core/instances/judgeAction';
 import { actionBy } from '@tikir/core/instances/outcome';
 import { formatNumber } from '@tikir/core/tasks/describeReading';
 import { parseReading } from '@tikir/core/tasks/readings';
@@ -105,12 +101,14 @@ export function useNoteForm(
         : undefined;
     if (number?.refusal) return { errors: { reading: t(`refusals.${number.refusal}`) } };
 
-    const words = { note: data.note ?? null, value: number?.value ?? null };
+    const isUntouched = action === 'note' && number?.value === instance.value;
+    const words = { note: data.note ?? null, value: isUntouched ? null : (number?.value ?? null) };
     const made = actionBy(open, { kind: action, ...words, at: dispatch(readNow()) });
     const missing = whyUntimely(target, made)
       ? null
       : whatIsMissing(target, made, { note: task?.noteRequired ?? false, reading: takesReading });
     if (!missing) return words;
+    if (missing === 'same_reading') return { errors: { reading: t('refusals.same_reading') } };
     return {
       errors: missing.startsWith('reading')
         ? { reading: t('refusals.reading_required') }
@@ -156,7 +154,7 @@ export function useNoteForm(
       setKind(next);
       setErrors({});
     },
-    opened: actionMoment(open.workspace, openedAt),
+    opened: { at: openedAt, day: workingDayAt(open.workspace, openedAt) },
     note: bind(note, errors.note),
     reading: takesReading ? bind(reading, errors.reading) : undefined,
     who: { options, value: doer, onChange: setDoer, error: doer ? undefined : errors.who },

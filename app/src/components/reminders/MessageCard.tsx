@@ -4,6 +4,7 @@ import { invitesReply, type InboxMessage, type MessageKind } from '@tikir/core/c
 import { isAnswered } from '@tikir/core/instances/outcome';
 import { isBehind } from '@tikir/core/instances/standing';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
+import { isOutOfRange } from '@tikir/core/tasks/readings';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
@@ -47,7 +48,9 @@ function urgencyOf({ instance, standing }: TaskLine): number {
 /** A problem's message keeps its first words, so this says when they no longer hold. */
 function PutRight({ instance }: Pick<TaskLine, 'instance'>): ReactNode {
   const t = useT();
-  if (instance.state !== 'done' || instance.outOfRange) return null;
+  const { state, reading, asides } = instance;
+  const answers = [instance, ...asides.filter(({ kind }) => kind === 'beaten')];
+  if (state !== 'done' || answers.some(({ value }) => isOutOfRange(reading, value))) return null;
   return (
     <Text tone="success" numberOfLines={3}>
       {[t('reminders.putRight'), describeAnswer(t, instance)].filter(Boolean).join(': ')}

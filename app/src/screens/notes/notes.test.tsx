@@ -180,7 +180,7 @@ test('a manager corrects a mistyped reading from its problem', async () => {
 
   await tap('Save');
 
-  expect(await screen.findByText(/^Ayşe Yılmaz corrected it. It was 35 °C/)).toBeOnTheScreen();
+  expect(await screen.findByText('Ayşe Yılmaz corrected it from 35 °C')).toBeOnTheScreen();
   await untilSent();
   expect(await deniz.instance('Milk fridge')).toMatchObject({ value: 3.5, doneBy: deniz.id });
 });

@@ -23,8 +23,8 @@ export const notes = {
   asideBeaten: { en: '%{name} also wrote: %{words}', tr: '%{name} şunu da yazdı: %{words}' },
   asideReply: { en: '%{name} replied: %{words}', tr: '%{name} yanıtladı: %{words}' },
   asideCorrect: {
-    en: '%{name} corrected it. It was %{words}',
-    tr: '%{name} düzeltti. Önceki sayı: %{words}',
+    en: '%{name} corrected it from %{value}',
+    tr: '%{name} düzeltti (önceki: %{value})',
   },
 
   decimalSign: { en: '.', tr: ',' },
@@ -61,9 +61,10 @@ export const noteRefusals = {
     tr: 'Ölçüm en fazla bir milyar olabilir.',
   },
   reading_gone: {
-    en: 'That reading is no longer there to correct.',
-    tr: 'Düzeltilecek ölçüm artık yok.',
+    en: 'That answer has been changed or taken back since.',
+    tr: 'Bu yanıt sonradan değiştirilmiş ya da geri alınmış.',
   },
+  same_reading: { en: 'That is the same number.', tr: 'Bu sayı zaten kayıtlı.' },
   reply_required: { en: 'Write your reply.', tr: 'Yanıtınızı yazın.' },
   replies_closed: {
     en: 'A task takes replies for 30 days after it ends.',

@@ -1,3 +1,4 @@
+import type { Instant } from '@tikir/core/calendar/instants';
 import type { Instance } from '@tikir/core/contract/instances';
 import { Refusal } from '@tikir/core/contract/refusal';
 import { madePrivate } from '@tikir/core/instances/editInstance';
@@ -9,6 +10,7 @@ import { LIMITS } from '@tikir/core/limits';
 import type { Caller } from '../../context/caller';
 import type { Services } from '../../context/services';
 import type { Transaction } from '../../db/database';
+import { anyOf } from '../../db/sql';
 import { STATUSES } from '../../http/statuses';
 import { shareChecklists } from '../../locking/locks';
 import { runOnce, type ActionKey } from '../../locking/runOnce';
@@ -42,6 +44,18 @@ function setApart(locked: LockedInstance): LockedInstance {
   return { ...locked, instance, group: [instance] };
 }
 
+/** A correction that was made offline is of the answer that its manager saw, not of a later one. */
+async function checkUneditedSince(trx: Transaction, group: Instance[], at: Instant): Promise<void> {
+  const edit = await trx
+    .selectFrom('instanceSteps')
+    .select('sequence')
+    .where('instanceId', '=', anyOf(group.map(({ id }) => id)))
+    .where('kind', 'in', ['note', 'correct'])
+    .where('at', '>', at)
+    .executeTakeFirst();
+  if (edit) throw new Refusal('reading_gone');
+}
+
 async function act(
   services: Services<Transaction>,
   caller: Caller,
@@ -60,6 +74,7 @@ async function act(
   if (refusal)
     throw new Refusal(refusal, { field: STATUSES[refusal] === 400 ? 'note' : undefined });
   if (!step) return { instance: asSeenBy(caller, instance) };
+  if (step === 'correct') await checkUneditedSince(trx, group, action.at);
 
   const winner = step === 'beaten' ? group.find(({ state }) => state === 'done') : undefined;
   const isOwnTick = winner?.doneBy === caller.member.id;

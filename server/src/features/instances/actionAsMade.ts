@@ -59,7 +59,11 @@ export function actionAsMade(
 
   const isInNote = kind === 'complete' && demands.reading && value === null;
   const split = isInNote ? splitReading(note ?? '', instance.reading?.unit) : undefined;
-  const takesValue = kind === 'complete' || kind === 'note' || kind === 'correct';
+  const wasCorrectedSince = instance.asides.some(
+    (aside) => aside.kind === 'correct' && aside.at > at,
+  );
+  const takesValue =
+    kind === 'complete' || kind === 'correct' || (kind === 'note' && !wasCorrectedSince);
   const action = {
     kind,
     actor: caller.member,

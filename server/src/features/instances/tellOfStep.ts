@@ -103,12 +103,16 @@ export async function tellOfStep(
   };
 
   if (step === 'send-back') {
-    const asksAgain = group.some((copy) => canBeRedone(copy, action));
+    const asksAgain = group.some((copy) =>
+      canBeRedone(copy, { at: caller.now, day: caller.today }),
+    );
     await tell(asksAgain ? 'sentBack' : 'markedMissed', [...holders(group), ...answerers(group)]);
   }
   if (step === 'reply') await tell('reply', await whoHearsReply(db, caller, instance, group));
   if (!reportsProblem(instance, action)) return;
   const managerIds = await activeManagerIds(db, workspace.id);
+  const editsStandingProblem =
+    step === 'note' && (instance.state === 'unable' || instance.outOfRange);
   if (!locked.hadProblem) await tell('problem', managerIds);
-  else if (step !== 'note') await putBackOnHome(db, managerIds, instance.id);
+  else if (!editsStandingProblem) await putBackOnHome(db, managerIds, instance.id);
 }

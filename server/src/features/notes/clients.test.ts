@@ -27,16 +27,24 @@ async function converse({ owner, ece }) {
   await owner.post(`/instances/${id}/reply`, { note: 'The same dose' });
 }
 
-test('what a coach enters for the wrong client is gone from that client once undone', async () => {
-  const { owner, deniz } = await cafeWithTask(WEIGHT, { forClients: true });
-  const path = `/instances/${(await deniz.instance()).id}`;
-  await owner.post(`${path}/complete`, { value: 94.5, note: 'Ece is on insulin' });
+test.each([
+  ['undo', '2027-03-08 08:05'],
+  ['send-back', '2027-03-09 08:00'],
+])(
+  'what a coach enters for the wrong client is gone from that client after %s',
+  async (kind, now) => {
+    const { owner, deniz, clock } = await cafeWithTask(WEIGHT, { forClients: true });
+    const path = `/instances/${(await deniz.instance()).id}`;
+    await owner.post(`${path}/complete`, { value: 94.5, note: 'Ece is on insulin' });
+    await owner.post(`${path}/correct`, { value: 95, note: 'She was dizzy' });
+    await clock.moveTo(now);
 
-  await owner.post(`${path}/undo`);
+    await owner.post(`${path}/${kind}`, { note: 'My mistake' });
 
-  expect(await everythingSeenBy(deniz)).not.toMatch(WORDS);
-  expect(JSON.stringify(await owner.get(path))).toMatch(WORDS);
-});
+    expect(await everythingSeenBy(deniz)).not.toMatch(WORDS);
+    expect(JSON.stringify(await owner.get(path))).toMatch(WORDS);
+  },
+);
 
 test('a task for two clients is private, with no word said', async () => {
   const { task } = await cafeWithTask({}, { forClients: true });

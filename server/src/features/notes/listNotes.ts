@@ -1,5 +1,4 @@
 import { addMinutes, MINUTES_IN_DAY, toInstant, type Instant } from '@tikir/core/calendar/instants';
-import type { Calendar } from '@tikir/core/calendar/workingDay';
 import type { AssignedTask } from '@tikir/core/contract/agenda';
 import type { List } from '@tikir/core/contract/common';
 import type { Instance } from '@tikir/core/contract/instances';
@@ -12,7 +11,6 @@ import type {
   UnseenNotes,
 } from '@tikir/core/contract/notes';
 import { isKeptFromOthers } from '@tikir/core/instances/privacy';
-import { wasMarkedMissed } from '@tikir/core/instances/wording';
 import { sql, type NotNull } from 'kysely';
 import { whoseRows, type Caller } from '../../context/caller';
 import type { Database } from '../../db/database';
@@ -49,7 +47,7 @@ const OF_ITS_COPY = [
   'lastSendBack',
   'completion',
   'withdrawnAt',
-  'overdueUntil',
+  'doneBy',
   'state',
   'doneFor',
 ] as const;
@@ -57,16 +55,19 @@ const OF_ITS_COPY = [
 type NoteOnCopy = Note & Pick<Instance, (typeof OF_ITS_COPY)[number]> & { valueNow: number | null };
 
 /** What others have said since a note, read from the copy that it is on. */
-function saidSince(calendar: Calendar, note: NoteOnCopy): Omit<ListedNote, keyof Note> {
+function saidSince(note: NoteOnCopy): Omit<ListedNote, keyof Note> {
   const { at, lastSendBack, value, valueNow } = note;
   const asides = note.asides.filter((aside) => aside.at >= at);
   const reply = asides.find(({ kind }) => kind === 'reply');
   const wasCorrected =
-    value !== null && value !== valueNow && asides.some(({ kind }) => kind === 'correct');
+    note.authorId === note.doneBy &&
+    value !== null &&
+    value !== valueNow &&
+    asides.some(({ kind }) => kind === 'correct');
   const wasSentBack = lastSendBack !== null && lastSendBack.at > at;
   return {
     wasSentBack,
-    wasMarkedMissed: wasSentBack && wasMarkedMissed(calendar, note),
+    wasMarkedMissed: wasSentBack && lastSendBack.missedFrom !== undefined,
     correctedTo: wasCorrected ? valueNow : null,
     lastReply: reply ? { authorName: reply.memberName, note: reply.note } : null,
   };
@@ -95,7 +96,7 @@ export async function listNotes(
   return {
     items: notes.slice(0, PAGE_SIZE).map((note) => ({
       ...note,
-      ...(isKeptFromOthers(caller, note) ? NOTHING_SINCE : saidSince(caller.workspace, note)),
+      ...(isKeptFromOthers(caller, note) ? NOTHING_SINCE : saidSince(note)),
     })),
     next: last ? `${Date.parse(last.at)}-${last.sequence}` : null,
   };

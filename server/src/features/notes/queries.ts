@@ -17,6 +17,11 @@ const IS_RETRACTED = sql<boolean>`steps.kind in ('complete', 'unable', 'note') a
     and later.member_id = steps.member_id and later.kind in ('complete', 'unable', 'note', 'undo')
   order by later.sequence limit 1) is true`;
 
+const WAS_TAKEN_BACK = sql<boolean>`exists (
+  select from instance_steps as later
+  where later.instance_id = steps.instance_id and later.sequence > steps.sequence
+    and later.kind in ('undo', 'send-back'))`;
+
 /** The workspace's answers that have a note, a reason or a problem. `id` says what each leads to. */
 export function selectNotes(
   db: Database,
@@ -52,8 +57,11 @@ export function selectNotes(
 
 /** Those on instances that the member has, or shares. Each leads to the member's own copy. */
 export function selectNotesOf(db: Database, { workspace, member }: Caller): NoteQuery {
+  // As in `historyAsSeenBy`, a coach's tick that was taken back may have been another client's.
   if (workspace.forClients)
-    return selectNotes(db, workspace.id).where('forMemberId', '=', member.id);
+    return selectNotes(db, workspace.id)
+      .where('forMemberId', '=', member.id)
+      .where(sql<boolean>`(steps.member_id = for_member_id or not ${WAS_TAKEN_BACK})`);
   const ownCopy = sql<string>`case
     when instances.member_id = ${member.id} then instances.id
     when instances.completion = 'anyone' then (
