@@ -66,12 +66,19 @@ export function enteredLength(
   return minutes > 0 ? minutes : null;
 }
 
-/** The day that an end time most likely means: the next, if that makes a night's shift, or else the start's. */
-export function likelyEndDay(calendar: Calendar, start: WallClock, time: Time | null): Day {
-  if (!wallClockSchema.safeParse(start).success) return start.date;
+/**
+ * The day that an end time most likely means. One before the start's is the next day's, unless that
+ * would newly make an overlong shift: then it is more likely a slip, and is left to be refused.
+ */
+export function likelyEndDay(
+  calendar: Calendar,
+  start: WallClock,
+  { date, time }: ShiftEntry['clockOut'],
+): Day {
+  if (!time || time >= start.time || !wallClockSchema.safeParse(start).success) return start.date;
   const nextDay = addDays(start.date, 1);
-  const overnight = enteredLength(calendar, start, { date: nextDay, time });
-  return overnight && overnight <= REVIEW_AFTER_MIN ? nextDay : start.date;
+  const overnight = enteredLength(calendar, start, { date: nextDay, time }) ?? Infinity;
+  return date === nextDay || overnight <= REVIEW_AFTER_MIN ? nextDay : start.date;
 }
 
 function mapBreaks(breaks: Break[], convert: (value: string) => string): Break[] {

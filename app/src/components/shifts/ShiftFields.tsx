@@ -66,13 +66,14 @@ export function ShiftFields({ form, calendar }: Props): ReactNode {
   const minutes = enteredLength(calendar, clockIn.value, clockOut.value);
 
   const setStart = (start: WallClock): void => {
-    const { date, time } = clockOut.value;
-    if (!isEndDayChosen && date === likelyEndDay(calendar, clockIn.value, time))
-      clockOut.onChange({ date: likelyEndDay(calendar, start, time), time });
+    const end = clockOut.value;
+    if (!isEndDayChosen && end.date === likelyEndDay(calendar, clockIn.value, end))
+      clockOut.onChange({ ...end, date: likelyEndDay(calendar, start, end) });
     clockIn.onChange(start);
   };
   const setEndTime = (time: string): void => {
-    const date = isEndDayChosen ? clockOut.value.date : likelyEndDay(calendar, clockIn.value, time);
+    const end = { ...clockOut.value, time };
+    const date = isEndDayChosen ? end.date : likelyEndDay(calendar, clockIn.value, end);
     clockOut.onChange({ date, time });
   };
   const setEndDay = (date: string): void => {

@@ -22,7 +22,7 @@ function NewShiftForm({ members, known }: { members: Member[]; known: KnownShift
   const [addShift] = useAddShiftMutation();
   const { memberId = '', date = today, start = '', end = '' } = known;
   const clockIn = { date, time: start };
-  const clockOut = { date: likelyEndDay(workspace, clockIn, end), time: end };
+  const clockOut = { date: likelyEndDay(workspace, clockIn, { date, time: end }), time: end };
   const entry: ShiftEntry = { clockIn, clockOut, breaks: [], reason: '' };
   const form = useSchemaForm({
     schema: newShiftEntrySchema(workspace),

@@ -23,6 +23,7 @@ import { followShifts } from '../instances/settleInstances';
 import { sendMessages } from '../messages/sendMessages';
 import { spreadNews } from '../news/spreadNews';
 import { SHIFT_COLUMNS } from './columns';
+import { overlapsOtherBranch } from './otherBranches';
 import { toShift, toVoidedShift } from './queries';
 import { insertShift, moveToVoided, updateShift } from './saveShift';
 
@@ -102,7 +103,9 @@ export function addShift(services: Services, caller: Caller, input: NewShift): P
   return onRecord(services, caller, async (trx) => {
     await findMember(trx, workspace.id, memberId);
     const times = checkedTimes({ clockIn, clockOut, breaks }, now);
-    const row = await insertShift(trx, workspace, { ...times, memberId, corrected: true });
+    const shift = { ...times, memberId, corrected: true };
+    const unconfirmed = await overlapsOtherBranch(trx, shift);
+    const row = await insertShift(trx, workspace, { ...shift, unconfirmed });
     return { change: 'added', shift: toShift(row, now), reason, before: null };
   });
 }

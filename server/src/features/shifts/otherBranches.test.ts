@@ -1,5 +1,5 @@
 import { shareDeniz } from '@tikir/dev/testing/accounts';
-import { offline } from '@tikir/dev/testing/cafe';
+import { at, offline } from '@tikir/dev/testing/cafe';
 import { tapAt, work } from '@tikir/dev/testing/shifts';
 import { expect, test } from 'vitest';
 
@@ -52,6 +52,27 @@ test('a shift sent later needs review when another branch has counted its time',
   await start.send();
 
   expect(await tapAt(moda, '13:00', 'clock-out')).toMatchObject({ needsReview: true });
+});
+
+test('a stray Start and End in another branch leave the day’s shift counted', async () => {
+  const { kadikoy, moda } = await clockedInAtBoth();
+  await tapAt(moda, '14:01', 'clock-out');
+
+  expect(await tapAt(kadikoy, '18:00', 'clock-out')).toMatchObject({ needsReview: false });
+});
+
+test('a shift added over hours that another branch has counted needs review', async () => {
+  const kadikoy = await shareDeniz();
+  await work(kadikoy, '09:00', '17:00');
+  const times = { clockIn: at('2027-03-08 10:00'), clockOut: at('2027-03-08 16:00') };
+
+  const added = await kadikoy.modaOwner.post('/shifts', {
+    memberId: kadikoy.modaDeniz.id,
+    ...times,
+    reason: 'On the rota',
+  });
+
+  expect(added).toMatchObject({ needsReview: true });
 });
 
 test('shifts in two branches, one after the other, both count', async () => {

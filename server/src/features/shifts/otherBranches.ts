@@ -1,5 +1,5 @@
 import { CLOCK_TOLERANCE_MIN } from '@tikir/core/calendar/actionTime';
-import { addMinutes, type Instant } from '@tikir/core/calendar/instants';
+import { addMinutes, minutesBetween, type Instant } from '@tikir/core/calendar/instants';
 import type { Database } from '../../db/database';
 import { prepared, type Given } from '../../db/prepared';
 import type { ShiftRow } from '../../db/tables/shifts';
@@ -31,5 +31,9 @@ export async function overlapsOtherBranch(
     from: addMinutes(clockIn, CLOCK_TOLERANCE_MIN),
     to: addMinutes(clockOut, -CLOCK_TOLERANCE_MIN),
   });
-  return others.some((other) => other.clockIn >= clockIn || (other.clockOut && !other.unconfirmed));
+  return others
+    .filter(
+      (other) => minutesBetween(other.clockIn, other.clockOut ?? clockOut) > CLOCK_TOLERANCE_MIN,
+    )
+    .some((other) => other.clockIn >= clockIn || (other.clockOut && !other.unconfirmed));
 }
