@@ -1,6 +1,5 @@
-import type { Account } from '@tikir/core/contract/accounts';
 import { callServer } from '../api/callServer';
-import { accountRead } from '../state/account';
+import { refreshAccount } from '../copies/refresh';
 import { permissionRead } from '../state/alerts';
 import { selectTranslate } from '../state/selectors';
 import type { Thunk } from '../state/types';
@@ -19,8 +18,8 @@ export function registerForPush(): Thunk {
     const deviceToken = await device.pushToken().catch(() => null);
     if (!deviceToken) return;
     const { data } = await dispatch(
-      callServer<Account>({ method: 'POST', url: '/push/register', body: { deviceToken } }),
+      callServer({ method: 'POST', url: '/push/register', body: { deviceToken } }),
     );
-    if (data) dispatch(accountRead(data));
+    if (data) await dispatch(refreshAccount());
   };
 }

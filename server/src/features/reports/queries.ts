@@ -26,7 +26,7 @@ export function dueInstances(
     sql`due_date between ${from} and ${to}`,
     // Implied by the due day, and stated because the indexes are on the period's end.
     sql`period_end between ${from} and ${addDays(to, LONGEST_PERIOD_DAYS)}`,
-    endedOn && sql`period_end = ${endedOn}`,
+    endedOn && sql`period_end = ${endedOn} and least(period_end, withdrawn_on) = period_end`,
     memberId && sql`member_id = ${memberId}`,
     taskDefId && sql`task_def_id = ${taskDefId}`,
     lists &&
