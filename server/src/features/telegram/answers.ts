@@ -45,6 +45,12 @@ function confirmation({ t }: Chat, { workspace }: Caller, kind: Kind, saved: Ins
   });
 }
 
+/** Words that won't do are asked for again, in a message that can be answered. */
+function askAgain(chat: Chat, caller: Caller, id: string, why: Refusal): Promise<void> {
+  const text = why.toReply(chat.t).message;
+  return say(chat, caller, { text, instanceIds: [id], markup: { force_reply: true } });
+}
+
 async function saveWords(
   chat: Chat,
   caller: Caller,
@@ -60,18 +66,13 @@ async function saveWords(
   const saved = await actFromChat(chat, caller, request).catch(keepRefusal);
   if (saved instanceof Refusal) {
     if (saved.details.field !== 'note') throw saved;
-    // Words that won't do are asked for again, in a message that can be answered.
-    return say(chat, caller, {
-      text: saved.toReply(chat.t).message,
-      instanceIds: [id],
-      markup: { force_reply: true },
-    });
+    return askAgain(chat, caller, id, saved);
   }
 
   await say(chat, caller, {
     text: confirmation(chat, caller, kind, saved),
     instanceIds: [id],
-    takesReplies: kind === 'reply',
+    takesReplies: kind === 'reply' && !mayChangeReading(saved, caller),
   });
 }
 
@@ -84,10 +85,13 @@ function mayChangeReading(instance: Instance, caller: Caller): boolean {
 
 export async function saveNote(chat: Chat, id: string, text: string): Promise<void> {
   const { caller, instance } = await ownInstance(chat, id);
-  const { value } = parseReading(text, instance.reading?.unit);
-  // A number alone, after one's own reading, is that reading put right.
-  if (value !== undefined && mayChangeReading(instance, caller))
-    return saveWords(chat, caller, id, 'note', { note: instance.note, value });
+  if (mayChangeReading(instance, caller)) {
+    // A number alone, after one's own reading, is that reading put right.
+    const { value, refusal } = parseReading(text, instance.reading?.unit);
+    if (!refusal) return saveWords(chat, caller, id, 'note', { note: instance.note, value });
+    const isUnclearNumber = refusal !== 'reading_not_number' && !/\p{L}/u.test(text);
+    if (isUnclearNumber) return askAgain(chat, caller, id, new Refusal(refusal));
+  }
   await saveWords(chat, caller, id, kindFor(instance, caller), { note: text });
 }
 

@@ -57,6 +57,16 @@ test('a number sent after one’s own reading replaces it, and leaves the note',
   expect(await deniz.instance()).toMatchObject({ value: 91.3, note: 'after lunch' });
 });
 
+test('a second number that could be two is asked for again', async () => {
+  const { chat, reminder, answer } = await remindedOnTelegram({ reading: { unit: 'TL' } });
+  await chat.press(reminder, 'Done');
+  await answer('125');
+
+  await answer('1.250');
+
+  expect((await chat.lastMessage()).text).toContain('That could be two numbers');
+});
+
 test('a second reply joins the history, and leaves the note', async () => {
   const { deniz, chat, reminder, answer } = await remindedOnTelegram();
   await chat.press(reminder, 'Done');
