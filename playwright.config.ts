@@ -4,7 +4,13 @@ import { chromiumOptions } from './dev/chromium';
 export default defineConfig({
   testDir: 'e2e',
   projects: [
-    { name: 'app', testIgnore: 'release.spec.ts', outputDir: 'test-results/app' },
+    {
+      name: 'app',
+      testIgnore: 'release.spec.ts',
+      outputDir: 'test-results/app',
+      // Each test starts with no cache, and the server would compress the whole app for it again.
+      use: { extraHTTPHeaders: { 'accept-encoding': 'identity' } },
+    },
     { name: 'release', testMatch: 'release.spec.ts', outputDir: 'test-results/release' },
   ],
   fullyParallel: true,
