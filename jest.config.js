@@ -41,7 +41,7 @@ export default {
   globalSetup: './dev/testing/phone/startServers.cjs',
   globalTeardown: './dev/testing/phone/stopServers.cjs',
   reporters: [['summary', { summaryThreshold: 0 }]],
-  maxWorkers: 3,
+  maxWorkers: 4,
   // A worker grows with each file, and a large one ends too slowly for Jest, which then kills it.
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 90_000,

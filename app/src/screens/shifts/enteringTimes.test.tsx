@@ -6,6 +6,7 @@ async function openDenizsHours(cafe) {
   await cafe.clock.moveTo('2027-03-09 16:00');
   await openApp({ as: cafe.owner });
   await tap('Time');
+  await screen.findByText('Ece');
   await tap(/^Deniz/);
 }
 
