@@ -14,12 +14,14 @@ export function useLinesOf(): (instances: Instance[]) => TaskLine[] {
   const moment = useMoment();
   const ownTasks = useAppSelector(selectAgenda)?.tasks;
   const overlay = useAppSelector(selectOverlay);
-  const tasks = useTasksQuery(undefined, { skip: !isManager }).currentData?.items ?? ownTasks ?? [];
-  const members = useMembersQuery(undefined, { skip: !isManager }).currentData?.items ?? [];
+  const tasks = useTasksQuery(undefined, { skip: !isManager }).currentData?.items;
+  const members = useMembersQuery(undefined, { skip: !isManager }).currentData?.items;
 
   return (instances) => {
     const shown = instances.map(overlay);
     const areOwn = instances.every(({ memberId }) => memberId === member.id);
-    return areOwn ? personLines(shown, tasks, moment) : teamLines(shown, tasks, members, moment);
+    if (areOwn) return personLines(shown, tasks ?? ownTasks ?? [], moment);
+    // A sheet opened on a row that lacked its names would ask "Who did it?" over blank choices.
+    return tasks && members ? teamLines(shown, tasks, members, moment) : [];
   };
 }

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { workingDayAt } from '@tikir/core/calendar/workingDay';
 import { invitesReply, type InboxMessage, type MessageKind } from '@tikir/core/contract/messages';
 import { isAnswered } from '@tikir/core/instances/outcome';
-import { isBehind } from '@tikir/core/instances/standing';
 import { describeAnswer } from '@tikir/core/tasks/describeReading';
 import { isOutOfRange } from '@tikir/core/tasks/readings';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/workspace';
 import type { TaskLine } from '../../hooks/taskLines';
@@ -14,13 +13,12 @@ import { useWhen } from '../../hooks/useWhen';
 import { openMessage } from '../../links/openMessage';
 import type { Tone } from '../../theme/themes';
 import { Badge } from '../common/Badge';
-import { Button } from '../common/Button';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
-import { TaskRow } from '../instances/TaskRow';
 import { MessageActions } from './MessageActions';
+import { MessageRows } from './MessageRows';
 
 const TONES: Record<MessageKind, Tone> = {
   reminder: 'primary',
@@ -37,13 +35,6 @@ const TONES: Record<MessageKind, Tone> = {
   announcement: 'warning',
   test: 'neutral',
 };
-const FIRST_ROWS = 5;
-
-/** What is behind, then what is open, then the rest. */
-function urgencyOf({ instance, standing }: TaskLine): number {
-  if (isAnswered(instance)) return 0;
-  return isBehind(standing) ? 2 : 1;
-}
 
 /** A problem's message keeps its first words, so this says when they no longer hold. */
 function PutRight({ instance }: Pick<TaskLine, 'instance'>): ReactNode {
@@ -71,10 +62,6 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
   const when = useWhen();
   const navigation = useNavigation();
   const { workspace, today } = useWorkspace();
-  const [rowCount, setRowCount] = useState(FIRST_ROWS);
-  // Judged once, so that a row stays in its place when it is ticked.
-  const [urgencies] = useState(() => new Map(lines.map((line) => [line.key, urgencyOf(line)])));
-  const rows = [...lines].sort((a, b) => (urgencies.get(b.key) ?? 0) - (urgencies.get(a.key) ?? 0));
   const mark = isNew && <Badge tone="primary" label={t('reminders.unread')} />;
 
   const open = (): void => {
@@ -108,16 +95,7 @@ export function MessageCard({ message, isNew, lines, onOpenTask }: Props): React
       <Caption title={title} help={when(message.createdAt)}>
         {mark}
       </Caption>
-      {rows.slice(0, rowCount).map((line) => (
-        <TaskRow key={line.key} line={line} onOpen={onOpenTask} />
-      ))}
-      {lines.length > rowCount && (
-        <Button
-          label={t('reminders.showAll', { count: lines.length })}
-          look="plain"
-          onPress={() => setRowCount(lines.length)}
-        />
-      )}
+      <MessageRows lines={lines} onOpen={onOpenTask} />
       <MessageActions message={message} lines={lines} />
     </Column>
   );

@@ -42,6 +42,19 @@ test('putting yesterday’s shared task right credits the person who is chosen',
   expect(await ece.dueBetween('2027-03-08', '2027-03-08')).toMatchObject([{ doneFor: ece.id }]);
 });
 
+test('a colleague’s task cannot be ticked before the names have come', async () => {
+  const { owner, clock } = await cafeWithTask();
+  await clock.moveTo('2027-03-09 09:00');
+  const phone = await openApp({ as: owner });
+  phone.network.set((path) => (path.startsWith('/members') ? 'holdsReply' : 'fine'));
+  await tap('Yesterday: 1 missed');
+
+  await tap('Close the till');
+
+  await screen.findByText('History');
+  expect(screen.queryByText('Tick it')).toBeNull();
+});
+
 test('the shift of someone deactivated while clocked in waits under “Needs you”', async () => {
   const cafe = await openCafe();
   await tapAt(cafe, '09:00', 'clock-in');
@@ -79,7 +92,7 @@ test('a reply to one of two problems on a shared task stays with the person who 
     await tap('Reply');
     await type('Your reply', reply);
     await tap('Send reply');
-    await screen.findByText('Ayşe Yılmaz replied');
+    await screen.findByText(`“${reply}”`);
     await tap('Back');
   }
 
