@@ -38,8 +38,10 @@ export async function emptyServer({
   const anyone = new Client(serverUrl());
   const clock = {
     moveTo: (time: string) => {
-      trueTime.set(at(time, timeZone));
-      lastMove = setClock(serverUrl(), at(time, timeZone));
+      const instant = at(time, timeZone);
+      trueTime.set(instant);
+      // Set again, or a phone would learn that it runs ahead, and put its next tap before the next move.
+      lastMove = setClock(serverUrl(), instant).then(() => trueTime.set(instant));
       return lastMove;
     },
     /** Runs what is due, and sends what is waiting, without moving the clock. */

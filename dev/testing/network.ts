@@ -53,6 +53,11 @@ export async function startNetwork(serverUrl: string) {
       for (const deliver of heldReplies.splice(0)) deliver();
       await new Client(url).get('/health');
     },
+    /** Ends an outage, once the calls that were begun during it have failed. */
+    async mend() {
+      await fetch(`${url}/health`).catch(() => {});
+      conditionFor = () => 'fine';
+    },
     /** One condition for every call, or a function that chooses one for each. */
     set(condition: Condition | typeof conditionFor) {
       conditionFor = typeof condition === 'string' ? () => condition : condition;

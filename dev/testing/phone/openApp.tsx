@@ -50,9 +50,9 @@ export async function openApp(options: DeviceOptions = {}) {
       await becomes('active');
     },
     loseSignal: () => phone.network.set('down'),
-    regainSignal: () => {
-      phone.network.set('fine');
-      return act(async () =>
+    regainSignal: async () => {
+      await phone.network.mend();
+      await act(async () =>
         jest.mocked(NetInfo.addEventListener).mock.lastCall[0]({ isConnected: true }),
       );
     },

@@ -182,16 +182,16 @@ test('a manager puts yesterday right from the task’s page, which names whose i
 });
 
 test.each([
-  ['deleting a task', ['Delete', 'Delete the task']],
-  ['saving a duplicate', ['Duplicate', 'Save']],
-])('%s from its page leads back to the list', async (_name, [first, second]) => {
+  ['deleting a task', ['Delete', 'Delete the task'], 'Type or paste a list'],
+  ['saving a duplicate', ['Duplicate', 'Save'], 'Edit tasks'],
+])('%s from its page leads back to the list', async (_name, [first, second], name) => {
   await openTaskPage(await cafeWithTask());
   await tap('Edit task');
 
   await tap(first);
   await tap(second);
 
-  expect(await screen.findByRole('button', { name: 'Edit tasks' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('saving a title leaves the reminder that another manager has just moved', async () => {
