@@ -53,9 +53,9 @@ export async function startNetwork(serverUrl: string) {
       for (const deliver of heldReplies.splice(0)) deliver();
       await new Client(url).get('/health');
     },
-    /** Ends an outage, once the calls that were begun during it have failed. */
+    /** Ends an outage once the calls begun during it have failed, as a new connection waits behind theirs. */
     async mend() {
-      await fetch(`${url}/health`).catch(() => {});
+      await once(forward(`${url}/health`, { agent: false }).end(), 'response').catch(() => {});
       conditionFor = () => 'fine';
     },
     /** One condition for every call, or a function that chooses one for each. */
