@@ -8,14 +8,14 @@ export type Condition = 'fine' | 'holdsReply' | (typeof TROUBLES)[number];
 
 /** What lies between one phone and the test's server, and can be made to misbehave. */
 export async function startNetwork(serverUrl: string) {
-  let conditionFor: (path: string) => Condition = () => 'fine';
+  let conditionFor: (path: string, method: string) => Condition = () => 'fine';
   const heldReplies: (() => void)[] = [];
 
   const answers: Promise<unknown>[] = [];
 
   const agent = new Agent({ keepAlive: true });
   const proxy = createServer(async (request, reply) => {
-    const condition = conditionFor(request.url);
+    const condition = conditionFor(request.url, request.method);
     if (condition === 'down') return reply.destroy();
     if (condition === 'serverError') return reply.writeHead(502).end('Bad gateway');
     if (condition === 'wifiLogin')

@@ -194,6 +194,22 @@ test('an owner with no workspace can delete their account', async () => {
   expect(phone.secrets.items.size).toBe(0);
 });
 
+test('a deleted account is said to be deleted, though another call was refused first', async () => {
+  await emptyServer();
+  const phone = await openApp();
+  await tap('Continue with Google');
+  await tap('Delete my account');
+  phone.network.set((_path, method) => (method === 'DELETE' ? 'holdsReply' : 'fine'));
+  await tap('Yes, delete my account');
+  await waitFor(() => expect(phone.network.heldReplies).toHaveLength(1));
+  await phone.comeBack();
+  await screen.findByText('Please sign in again.');
+
+  await phone.network.deliverHeldReplies();
+
+  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+});
+
 test('an owner is told, before they confirm, that their workspace goes on', async () => {
   const { owner } = await openCafe();
   await addManager(owner);

@@ -64,10 +64,12 @@ export function signInAsOwner(provider: Provider, proof: ProviderSignIn): Thunk 
 /** Rejects with the server's refusal. */
 export function deleteAccount(): Thunk {
   return async (dispatch, getState) => {
-    const { error } = await dispatch(callServer({ method: 'DELETE', url: '/me' }));
+    const state = getState();
+    // Another call may be first to learn that the account has gone, and sign them out.
+    const token = state.session.signIn?.token;
+    const { error } = await dispatch(callServer({ method: 'DELETE', url: '/me', token }));
     if (error) throw error;
 
-    const state = getState();
     dispatch(signedOut({ because: selectTranslate(state)('branches.accountDeleted') }));
     // Nobody can sign in to send these now.
     for (const action of [...selectWaiting(state), ...selectRefused(state)]) {

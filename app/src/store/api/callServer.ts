@@ -16,7 +16,7 @@ export interface Call {
   body?: object;
   /** The open workspace, unless given. */
   workspaceId?: string;
-  /** The signed-in person's, unless given. */
+  /** The signed-in person's, unless given. A call with its own is answered though they sign out meanwhile. */
   token?: string;
   /** Makes a repeat of the call take effect once. */
   actionId?: string;
@@ -55,7 +55,7 @@ export function callServer<Reply>(call: Call): Thunk<Promise<CallResult<Reply>>>
       .catch(() => null);
 
     // A reply that outlives its sign-in must not reach whoever uses the phone next.
-    const isStale = getState().session.signIn !== state.session.signIn;
+    const isStale = !call.token && getState().session.signIn !== state.session.signIn;
     const serverTime: string | undefined = reply?.headers[SERVER_TIME_HEADER];
     if (!reply || !serverTime || typeof reply.data !== 'object' || isStale) {
       if (!isStale) dispatch(serverUnreachable());
