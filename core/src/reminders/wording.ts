@@ -3,7 +3,7 @@ import type { Instance } from '../contract/instances';
 import type { MessageText } from '../contract/messages';
 import type { Workspace } from '../contract/workspaces';
 import { describeAnswer } from '../tasks/describeReading';
-import { formatList } from '../text/format';
+import { formatDay, formatList } from '../text/format';
 import { compareNames } from '../text/letters';
 import type { Translate } from '../text/translate';
 import { bullet, fitLines } from './fitLines';
@@ -74,11 +74,12 @@ export function wordsText(
   t: Translate,
   kind: WordsKind,
   workspace: Pick<Workspace, 'name' | 'forClients'>,
-  words: Pick<Instance, 'title' | 'note' | 'value' | 'reading'> & { name: string },
+  words: Pick<Instance, 'title' | 'dueDate' | 'note' | 'value' | 'reading'> & { name: string },
 ): MessageText {
   const said = words.value === null ? words.note : describeAnswer(t, words);
+  const day = kind === 'markedMissed' ? ` (${formatDay(t, words.dueDate)})` : '';
   return {
     title: t(`messages.${kind}Title`, { workspace: workspace.name, name: words.name }),
-    body: `${words.title}\n${workspace.forClients ? t('messages.readInApp') : said}`,
+    body: `${words.title}${day}\n${workspace.forClients ? t('messages.readInApp') : said}`,
   };
 }

@@ -132,7 +132,7 @@ test('a tick that was marked as missed is never called sent back', async () => {
   await openApp({ as: deniz });
   await tap('Inbox, 1 unread');
 
-  await tap(/marked a task as missed/);
+  await tap(/^Close the till \(8 March\)/);
 
   expect(await screen.findByText('Marked as missed: The till was open')).toBeOnTheScreen();
   expect(screen.getByText('Ayşe Yılmaz marked it as missed')).toBeOnTheScreen();
