@@ -183,3 +183,13 @@ test('of a task done several times a day, the ticked row says which it was', asy
 
   expect(await row(/^Toilets \(12:00\)/, { checked: true })).toBeOnTheScreen();
 });
+
+test('a manager’s tick for someone says so on that person’s row', async () => {
+  const { owner, deniz } = await cafeWithTask();
+  await owner.post(`/instances/${(await deniz.instance()).id}/complete`);
+  await openApp({ as: deniz });
+
+  await tap('Tasks');
+
+  expect(await row(/Ayşe Yılmaz for you/)).toBeOnTheScreen();
+});

@@ -44,9 +44,12 @@ test('an end day that was chosen stays, and the form says how long that makes it
   expect(await screen.findByText('25 h from start to end.')).toBeOnTheScreen();
 });
 
-test('a scheduled night with no shift is added from its row', async () => {
-  const cafe = await openCafe();
-  await schedule(cafe, '22:00', '06:00');
+test.each([
+  ['22:00', '06:00'],
+  ['00:30', '08:30'],
+])('a scheduled night from %s with no shift is added from its row', async (start, end) => {
+  const cafe = await openCafe({ dayStartsAt: '04:00' });
+  await schedule(cafe, start, end);
   await openDenizsHours(cafe);
 
   await tap('They worked: add the shift');
