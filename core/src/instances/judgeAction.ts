@@ -32,9 +32,11 @@ export function hasEnded(instance: Instance, { day, at }: ActionMoment): boolean
   return day > lastDayOf(instance) || wasCutShort;
 }
 
-/** Whether sending it back asks for it again. Otherwise that only marks it as missed. */
-export function canBeRedone(instance: Instance, { day, at }: ActionMoment): boolean {
-  return !isWithdrawnBy(instance, at) && day <= (instance.overdueUntil ?? instance.periodEnd);
+/** Whether a send-back asks any of a task's people for it again. Otherwise that only marks it as missed. */
+export function canBeRedone(group: Instance[], { day, at }: ActionMoment): boolean {
+  return group.some(
+    (copy) => !isWithdrawnBy(copy, at) && day <= (copy.overdueUntil ?? copy.periodEnd),
+  );
 }
 
 export function takesRepliesOn({ periodEnd }: Pick<Instance, 'periodEnd'>, day: Day): boolean {

@@ -22,7 +22,7 @@ function reaches({ kind, at }: TaskAction, instance: Instance, other: Instance):
 
 function sendBack(instance: Instance, group: Instance[], action: TaskAction): Instance[] {
   const outcome = outcomeAfter(instance, action);
-  const asksAgain = group.some((copy) => canBeRedone(copy, action));
+  const asksAgain = canBeRedone(group, action);
   const lastSendBack = {
     at: action.at,
     reason: action.note,

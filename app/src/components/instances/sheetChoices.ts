@@ -99,7 +99,7 @@ export function wordsFor(
       return { question: addNote, button: 'instances.undo', link: 'instances.undo' };
     case 'send-back': {
       const copies = [instance, ...sharers.map((sharer) => sharer.instance)];
-      const asksAgain = copies.some((copy) => canBeRedone(copy, moment));
+      const asksAgain = canBeRedone(copies, moment);
       const label = asksAgain ? 'instances.sendBack' : 'instances.markMissed';
       return {
         question: asksAgain ? 'instances.whySendBack' : 'instances.whyMissed',

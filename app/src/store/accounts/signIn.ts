@@ -9,7 +9,7 @@ import type { KeyValueStore } from '../../services/device/device';
 import { callServer, type Call } from '../api/callServer';
 import { accountRead } from '../state/account';
 import { workspaceCodeUsed } from '../state/phone';
-import { selectLanguage, selectRefused, selectTranslate, selectWaiting } from '../state/selectors';
+import { selectLanguage, selectOwnActions, selectTranslate } from '../state/selectors';
 import { signedIn, signedOut, type SignIn } from '../state/session';
 import type { Thunk } from '../state/types';
 import { parseStored } from '../storage/readStored';
@@ -72,7 +72,7 @@ export function deleteAccount(): Thunk {
 
     dispatch(signedOut({ because: selectTranslate(state)('branches.accountDeleted') }));
     // Nobody can sign in to send these now.
-    for (const action of [...selectWaiting(state), ...selectRefused(state)]) {
+    for (const action of selectOwnActions(state)) {
       await dispatch(dropAction(action));
     }
   };

@@ -103,9 +103,7 @@ export async function tellOfStep(
   };
 
   if (step === 'send-back') {
-    const asksAgain = group.some((copy) =>
-      canBeRedone(copy, { at: caller.now, day: caller.today }),
-    );
+    const asksAgain = canBeRedone(group, { at: caller.now, day: caller.today });
     await tell(asksAgain ? 'sentBack' : 'markedMissed', [...holders(group), ...answerers(group)]);
   }
   if (step === 'reply') await tell('reply', await whoHearsReply(db, caller, instance, group));
