@@ -191,7 +191,8 @@ test.each([
   await tap(first);
   await tap(second);
 
-  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  // Found and checked in one step, because the list is drawn anew when it has been read again.
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeOnTheScreen());
 });
 
 test('saving a title leaves the reminder that another manager has just moved', async () => {
